@@ -1,0 +1,1 @@
+"""The Myna API, workers and content tools."""
