@@ -1,0 +1,7 @@
+import type { FileStore } from './fileStore';
+
+export { DiskFullError, type FileStore, type StoredFile } from './fileStore';
+
+export interface FileServices {
+  fileStore: FileStore;
+}
