@@ -1,0 +1,266 @@
+add: 加入
+agree: 同意
+arrive: 到达
+ask: 问；请求
+ate: 吃（过去式）
+bake: 烘烤
+became: 成为（过去式）
+become: 成为
+began: 开始（过去式）
+begin: 开始
+believe: 相信
+bite: 咬
+blew: 吹（过去式）
+blow: 吹
+boil: 煮
+born: 出生
+borrow: 借入
+bought: 买（过去式）
+break: 打破；课间休息
+breathe: 呼吸
+bring: 带来
+broke: 打破（过去式）
+brought: 带来（过去式）
+brush: 刷；毛笔 | paintbrush
+build: 建造
+built: 建造（过去式）
+buy: 买 | shopping-bags
+call: 打电话；叫 | telephone-receiver
+came: 来（过去式）
+camp: 露营 | camping
+care: 关心；照料
+carry: 搬；拿
+catch: 抓住；赶上
+caught: 抓住（过去式）
+celebrate: 庆祝 | party-popper
+change: 改变
+chase: 追赶
+check: 检查 | check-mark
+cheer: 欢呼；加油
+choose: 选择
+chose: 选择（过去式）
+clap: 拍手 | clapping-hands-light
+climb: 爬 | person-climbing-light
+close: 关上；近的
+collect: 收集
+come: 来
+cook: 做饭；厨师 | cook-light
+cost: 花费
+count: 数数 | abacus
+cover: 盖住
+cross: 穿过
+cry: 哭；喊 | loudly-crying-face
+cut: 切；剪 | scissors
+dance: 跳舞 | woman-dancing-light
+decide: 决定
+die: 死去
+dig: 挖
+drank: 喝（过去式）
+draw: 画画 | crayon
+dream: 梦；梦想 | thought-balloon
+drew: 画（过去式）
+drink: 喝；饮料 | cup-with-straw
+drive: 驾驶
+drove: 驾驶（过去式）
+dug: 挖（过去式）
+eat: 吃
+enjoy: 喜欢；享受
+exercise: 锻炼 | person-lifting-weights-light
+fall: 落下；摔倒
+fed: 喂（过去式）
+feed: 喂
+feel: 感觉
+fell: 落下；摔倒（过去式）
+felt: 感觉（过去式）
+fight: 打架；战斗
+fill: 装满
+find: 找到
+finish: 完成
+fix: 修理 | wrench
+flew: 飞（过去式）
+float: 漂浮
+fly: 飞；放（风筝）
+fold: 折叠
+follow: 跟随；遵守
+forget: 忘记
+forgot: 忘记（过去式）
+found: 找到（过去式）
+gave: 给（过去式）
+get: 得到；到达；变得
+give: 给
+go: 去
+got: 得到；到达（过去式）
+grew: 生长（过去式）
+grow: 生长；种植 | seedling
+guess: 猜 | thinking-face
+hang: 悬挂
+happen: 发生
+hear: 听见 | ear-light
+heard: 听见（过去式）
+held: 拿着；举办（过去式）
+help: 帮助
+hid: 躲藏（过去式）
+hide: 躲藏
+hit: 击打
+hold: 拿着；举办
+hop: 单脚跳；蹦
+hope: 希望
+hug: 拥抱 | people-hugging
+hurry: 赶快
+hurt: 疼；弄伤
+invent: 发明 | light-bulb
+invite: 邀请
+join: 参加
+jump: 跳
+keep: 保持；饲养
+kept: 保持（过去式）
+kick: 踢
+kiss: 亲吻
+knew: 知道（过去式）
+knock: 敲
+know: 知道；认识
+laugh: 大笑 | grinning-squinting-face
+lay: 下（蛋）；摆放；躺（过去式）
+learn: 学习
+learnt: 学习（过去式）
+leave: 离开；留下
+lend: 借给
+lie: 躺；说谎
+like: 喜欢；像
+listen: 听 | ear-light
+live: 居住；生活
+look: 看；看起来 | eyes
+lose: 丢失；输
+lost: 丢失了；输了；迷路的
+love: 爱；喜爱 | red-heart
+made: 制作（过去式）
+make: 制作；使
+matter: 问题；要紧
+mean: 意思是
+meet: 遇见；见面 | handshake
+melt: 融化
+met: 遇见（过去式）
+mind: 介意；想法
+mix: 混合
+move: 移动；搬家
+need: 需要
+nod: 点头
+open: 打开；开着的
+order: 点菜；顺序
+pack: 收拾行李 | luggage
+paid: 付钱（过去式）
+paint: 画；颜料 | paintbrush
+pass: 传递；经过
+pay: 付钱
+pick: 采摘
+plan: 计划 | clipboard
+play: 玩；演奏；戏剧
+point: 指
+post: 邮寄 | postbox
+pour: 倒 | pouring-liquid
+practice: 练习
+practise: 练习
+promise: 答应；承诺
+protect: 保护 | shield
+pull: 拉
+push: 推
+put: 放
+ran: 跑（过去式）
+rang: 响铃（过去式）
+reach: 够到；到达
+read: 读 | open-book
+recycle: 回收利用 | recycling-symbol
+remember: 记得
+rest: 休息
+return: 归还；返回
+reuse: 再利用
+ride: 骑 | person-biking-light
+ring: 响铃；戒指
+rise: 升起
+rode: 骑（过去式）
+roll: 滚动
+row: 划船；一排 | person-rowing-boat-light
+run: 跑 | person-running-light
+said: 说（过去式）
+sail: 航行 | sailboat
+sang: 唱（过去式）
+sat: 坐（过去式）
+save: 节约；救
+saw: 看见（过去式）
+say: 说
+see: 看见
+sell: 卖
+send: 寄；发送
+sent: 寄（过去式）
+shake: 摇动
+share: 分享
+shine: 照耀
+shout: 喊叫
+show: 给……看；演出
+shut: 关上
+sing: 唱歌 | microphone
+sink: 下沉
+sit: 坐
+skate: 滑冰 | ice-skate
+ski: 滑雪 | skier-light
+skip: 跳绳；蹦跳
+sleep: 睡觉 | sleeping-face
+slept: 睡觉（过去式）
+smell: 闻；气味 | nose-light
+smile: 微笑 | smiling-face-with-smiling-eyes
+sold: 卖（过去式）
+speak: 说；讲 | speaking-head
+spell: 拼写
+spend: 花费；度过
+spent: 花费；度过（过去式）
+spoke: 说（过去式）
+stand: 站 | person-standing-light
+start: 开始
+stay: 停留；保持
+step: 脚步；踩
+stood: 站（过去式）
+stop: 停下 | stop-sign
+study: 学习；书房
+swam: 游泳（过去式）
+sweep: 扫 | broom
+swim: 游泳 | person-swimming-light
+take: 拿；带；乘坐
+talk: 说话 | speech-balloon
+taste: 尝；味道
+taught: 教（过去式）
+teach: 教
+tell: 告诉；讲
+think: 想；认为 | thinking-face
+thought: 想（过去式）
+threw: 扔（过去式）
+throw: 扔
+tie: 系
+told: 告诉（过去式）
+took: 拿；乘坐（过去式）
+touch: 摸
+travel: 旅行 | luggage
+try: 尝试；努力
+turn: 转；轮到的机会
+understand: 明白
+use: 使用
+visit: 看望；参观
+wait: 等待
+wake: 醒来
+walk: 走路 | person-walking-light
+want: 想要
+wash: 洗 | soap
+waste: 浪费
+watch: 观看；手表
+wave: 挥手；波浪 | waving-hand-light
+wear: 穿；戴
+weigh: 称重 | balance-scale
+went: 去（过去式）
+win: 赢 | trophy
+wish: 愿望；祝愿
+woke: 醒来（过去式）
+won: 赢（过去式）
+wore: 穿（过去式）
+work: 工作
+worry: 担心
+write: 写 | writing-hand-light
+wrote: 写（过去式）
