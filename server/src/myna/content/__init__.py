@@ -1,0 +1,1 @@
+"""The content tools: validate, load and render."""

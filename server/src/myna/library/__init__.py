@@ -1,0 +1,1 @@
+"""Publishers, textbooks, lessons, cards and the glossary."""

@@ -1,0 +1,4 @@
+from typing import Literal
+
+Voice = Literal["male", "female"]
+MediaStatus = Literal["locked", "pending", "ready", "failed"]
