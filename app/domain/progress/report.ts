@@ -43,7 +43,8 @@ export function buildProgressReport(
     lessonCountByStage[lesson.stage] += 1;
     checkedCardCount += Object.keys(checks.preview).length;
     for (const card of outlines[deckKey]?.cards ?? []) {
-      if (card.kind === 'word' && checks.preview[card.id]) learnedWords.add(card.text.toLowerCase());
+      if (card.kind === 'word' && checks.preview[card.id])
+        learnedWords.add(card.text.toLowerCase());
     }
   }
   return {
