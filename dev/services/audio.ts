@@ -1,0 +1,59 @@
+import { AudioModule } from 'expo-audio';
+
+import type { AudioServices } from '@/services/audio';
+import { createAudioServices } from '@/services/audio/createAudioServices';
+import { deviceNativeAudio, RECORDING_OPTIONS } from '@/services/audio/device';
+import type { NativeAudio } from '@/services/audio/nativeAudio';
+import type { RecordingFiles } from '@/services/audio/recorder';
+
+/** The web build of expo-audio exports its recorder class under another name. */
+const { AudioRecorderWeb } = AudioModule as unknown as {
+  AudioRecorderWeb: typeof AudioModule.AudioRecorder;
+};
+
+async function queryMicrophonePermission() {
+  const { state } = await navigator.permissions.query({ name: 'microphone' });
+  return { granted: state === 'granted', status: state };
+}
+
+const browserNativeAudio: NativeAudio = {
+  ...deviceNativeAudio,
+  // expo-audio's web implementation prompts instead of only reading the permission.
+  getRecordingPermission: queryMicrophonePermission,
+  async prepareRecorder() {
+    const recorder = new AudioRecorderWeb(RECORDING_OPTIONS);
+    await recorder.prepareToRecordAsync();
+    // The web recorder neither stops its 60 s timer nor frees the microphone on release.
+    let isStopped = false;
+    const stop = recorder.stop.bind(recorder);
+    recorder.stop = async () => {
+      if (isStopped) return;
+      isStopped = true;
+      await stop();
+    };
+    recorder.release = () => {
+      if (!isStopped) recorder.record();
+      void recorder.stop();
+    };
+    return recorder;
+  },
+};
+
+/** Keeps blob URLs, which a page reload invalidates as if the system had purged the files. */
+function createBrowserRecordingFiles(): RecordingFiles {
+  const blobUrls = new Set<string>();
+  return {
+    async save(uri) {
+      blobUrls.add(uri);
+      return uri;
+    },
+    getUri: (fileName) => (blobUrls.has(fileName) ? fileName : null),
+    delete(fileName) {
+      if (blobUrls.delete(fileName)) URL.revokeObjectURL(fileName);
+    },
+  };
+}
+
+export function createBrowserAudioServices(): AudioServices {
+  return createAudioServices(browserNativeAudio, createBrowserRecordingFiles());
+}
