@@ -1,0 +1,38 @@
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from myna.accounts.email_codes import hash_email
+from myna.accounts.models import Account, AccountSession, EmailCode
+from myna.accounts.schemas import AccountResponse, SignInResponse
+from myna.accounts.sessions import create_session_token
+
+
+def find_or_create_account(session: Session, email: str) -> Account:
+    account = session.scalar(select(Account).where(Account.email == email))
+    if account is None:
+        account = Account(email=email)
+        session.add(account)
+        session.flush()
+    return account
+
+
+def sign_in(session: Session, account: Account) -> SignInResponse:
+    return SignInResponse(
+        token=create_session_token(session, account), account=AccountResponse.model_validate(account)
+    )
+
+
+def lock_account(session: Session, account_id: UUID) -> None:
+    """Serialize changes to one account's rows until the transaction ends."""
+    session.execute(select(Account.id).where(Account.id == account_id).with_for_update())
+
+
+def revoke_session(session: Session, account_session: AccountSession) -> None:
+    session.execute(delete(AccountSession).where(AccountSession.id == account_session.id))
+
+
+def delete_account(session: Session, account: Account) -> None:
+    session.execute(delete(EmailCode).where(EmailCode.email_hash == hash_email(account.email)))
+    session.execute(delete(Account).where(Account.id == account.id))

@@ -1,0 +1,52 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from myna.accounts.models import Account
+from myna.accounts.service import lock_account
+from myna.children.models import ChildProfile
+from myna.children.schemas import ChildCreation, ChildUpdate
+from myna.errors import MynaError, NotFoundError
+
+MAX_CHILD_COUNT = 6
+
+
+class ChildNotFoundError(NotFoundError):
+    code = "child_not_found"
+    message = "The account has no child with this id."
+
+
+class ChildLimitError(MynaError):
+    status_code = 409
+    code = "child_limit_reached"
+    message = f"An account has at most {MAX_CHILD_COUNT} children."
+
+
+def require_child(session: Session, account: Account, child_id: UUID) -> ChildProfile:
+    """Return the child, or raise `ChildNotFoundError` if it is missing or belongs to another account."""
+    child = session.get(ChildProfile, child_id)
+    if child is None or child.account_id != account.id:
+        raise ChildNotFoundError
+    return child
+
+
+def list_children(session: Session, account: Account) -> Sequence[ChildProfile]:
+    query = select(ChildProfile).where(ChildProfile.account_id == account.id)
+    return session.scalars(query.order_by(ChildProfile.created_at)).all()
+
+
+def create_child(session: Session, account: Account, creation: ChildCreation) -> ChildProfile:
+    lock_account(session, account.id)
+    if len(list_children(session, account)) >= MAX_CHILD_COUNT:
+        raise ChildLimitError
+    child = ChildProfile(account_id=account.id, **creation.model_dump())
+    session.add(child)
+    session.flush()
+    return child
+
+
+def update_child(child: ChildProfile, update: ChildUpdate) -> None:
+    for field_name, value in update.model_dump(exclude_none=True).items():
+        setattr(child, field_name, value)

@@ -1,0 +1,69 @@
+"""The API process: `uvicorn myna.main:create_app --factory`."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from myna.accounts.routes import router as accounts_router
+from myna.children.routes import router as children_router
+from myna.errors import InvalidRequestError, add_error_handlers, describe_errors
+from myna.events.hub import EventHub
+from myna.events.routes import router as events_router
+from myna.feedback.routes import router as feedback_router
+from myna.image_sets.routes import router as image_sets_router
+from myna.library.routes import router as library_router
+from myna.media.routes import router as media_router
+from myna.progress.routes import router as progress_router
+from myna.settings import get_settings
+from myna.stories.routes import router as stories_router
+from myna.subscriptions.routes import router as subscriptions_router
+
+# A route that accepts uploads sets its own `max_body_size`.
+MAX_BODY_BYTES = 1024 * 1024
+GZIP_LEVEL = 5
+
+ROUTERS = (
+    accounts_router,
+    children_router,
+    subscriptions_router,
+    library_router,
+    media_router,
+    stories_router,
+    progress_router,
+    image_sets_router,
+    feedback_router,
+    events_router,
+)
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[dict[str, EventHub]]:
+    get_settings()  # Invalid settings stop the process at start-up.
+    event_hub = EventHub()
+    relay = asyncio.create_task(event_hub.relay_events())
+    yield {"event_hub": event_hub}
+    relay.cancel()
+    with suppress(asyncio.CancelledError):
+        await relay
+
+
+def create_app() -> FastAPI:
+    app = FastAPI(
+        title="Myna API",
+        version=version("myna"),
+        lifespan=manage_lifespan,
+        max_body_size=MAX_BODY_BYTES,
+        responses=describe_errors(InvalidRequestError),
+        generate_unique_id_function=lambda route: route.name,
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,17 @@
+from typing import Literal
+
+from alembic import context
+
+from myna.database import UtcDateTime, get_engine
+from myna.models import metadata
+
+
+def render_item(item_type: str, item: object, autogenerate_context: object) -> str | Literal[False]:
+    """Write `UtcDateTime` as its column type, so that migrations do not import application code."""
+    return "mysql.DATETIME(fsp=6)" if isinstance(item, UtcDateTime) else False
+
+
+with get_engine().connect() as connection:
+    context.configure(connection=connection, target_metadata=metadata, render_item=render_item)
+    with context.begin_transaction():
+        context.run_migrations()
