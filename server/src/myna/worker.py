@@ -50,6 +50,7 @@ celery_app = Celery(
         "myna.accounts.tasks",
         "myna.image_sets.tasks",
         "myna.media.tasks",
+        "myna.progress.tasks",
         "myna.stories.tasks",
         "myna.subscriptions.tasks",
     ],
