@@ -9,13 +9,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export type ButtonVariant =
-  | 'primary'
-  | 'neutral'
-  | 'inverse'
-  | 'success'
-  | 'recording'
-  | 'danger'
-  | 'text';
+  'primary' | 'neutral' | 'inverse' | 'success' | 'recording' | 'danger' | 'text';
 
 export function useButtonColors(variant: ButtonVariant): { fill: string; content: string } {
   const { colors, tints } = useTheme();

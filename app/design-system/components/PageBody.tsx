@@ -40,7 +40,9 @@ export function PageBody({
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer ? <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+      ) : null}
     </>
   );
 }

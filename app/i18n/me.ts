@@ -1,0 +1,3 @@
+import { defineMessages } from './defineMessages';
+
+export const me = defineMessages({ en: {}, zh: {} });

@@ -1,0 +1,17 @@
+import { DarkTheme, DefaultTheme, type InitialState } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { useTheme } from '@/design-system';
+
+import { RootNavigation } from './RootStack';
+
+export function AppNavigator({ initialState }: { initialState?: InitialState }): ReactNode {
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <RootNavigation
+      initialState={initialState}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import { useAccountTasks } from '@/hooks/background/account';
+import { useImageSetTasks } from '@/hooks/background/imageSets';
+import { useProgressTasks } from '@/hooks/background/progress';
+import { useStoryTasks } from '@/hooks/background/stories';
+
+/** Work that continues on every screen while a child is selected. */
+export function BackgroundTasks(): null {
+  useAccountTasks();
+  useProgressTasks();
+  useStoryTasks();
+  useImageSetTasks();
+  return null;
+}

@@ -1,0 +1,65 @@
+import { createStaticNavigation, type StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useSessionStore } from '@/stores/session';
+
+import { BackgroundTasks } from './BackgroundTasks';
+import { accountScreens, setupScreens, signedOutScreens } from './routes/account';
+import { browseScreens } from './routes/browse';
+import { imageSetScreens } from './routes/imageSets';
+import { lessonScreens } from './routes/lessons';
+import { practiceScreens } from './routes/practice';
+import { storyScreens } from './routes/stories';
+import { Tabs } from './Tabs';
+
+function useIsSignedOut(): boolean {
+  return useSessionStore(({ accountId }) => accountId === null);
+}
+
+function useNeedsSetup(): boolean {
+  return useSessionStore(({ accountId, childId }) => accountId !== null && childId === null);
+}
+
+function useHasChild(): boolean {
+  return useSessionStore(({ childId }) => childId !== null);
+}
+
+const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  layout: ({ children }) => (
+    <>
+      {children}
+      <BackgroundTasksGate />
+    </>
+  ),
+  groups: {
+    SignedOut: { if: useIsSignedOut, screens: signedOutScreens },
+    FirstRun: { if: useNeedsSetup, screens: setupScreens },
+    Main: {
+      if: useHasChild,
+      screens: {
+        Tabs,
+        ...browseScreens,
+        ...lessonScreens,
+        ...practiceScreens,
+        ...storyScreens,
+        ...imageSetScreens,
+        ...accountScreens,
+      },
+    },
+  },
+});
+
+function BackgroundTasksGate(): React.ReactNode {
+  return useHasChild() ? <BackgroundTasks /> : null;
+}
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StaticParamList<typeof RootStack> {}
+  }
+}
+
+export const RootNavigation = createStaticNavigation(RootStack);

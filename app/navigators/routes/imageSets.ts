@@ -1,0 +1,3 @@
+export const imageSetTabs = {};
+
+export const imageSetScreens = {};

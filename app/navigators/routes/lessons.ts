@@ -1,0 +1,3 @@
+export const lessonTabs = {};
+
+export const lessonScreens = {};

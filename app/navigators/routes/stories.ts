@@ -1,0 +1,3 @@
+export const storyTabs = {};
+
+export const storyScreens = {};

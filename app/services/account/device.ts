@@ -1,0 +1,5 @@
+import type { AccountServices } from '.';
+
+export function createDeviceAccountServices(): AccountServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoServices } from '.';
+
+export function createDevicePhotoServices(): PhotoServices {
+  return {};
+}

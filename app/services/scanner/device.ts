@@ -1,0 +1,5 @@
+import type { ScannerServices } from '.';
+
+export function createDeviceScannerServices(): ScannerServices {
+  return {};
+}

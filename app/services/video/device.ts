@@ -1,0 +1,5 @@
+import type { VideoServices } from '.';
+
+export function createDeviceVideoServices(): VideoServices {
+  return {};
+}

@@ -1,0 +1,10 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const repositoryRoot = path.dirname(__dirname);
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [repositoryRoot];
+config.resolver.blockList = [...config.resolver.blockList, /[/\\](\.venv|\.data)[/\\]/];
+
+module.exports = config;
