@@ -40,7 +40,6 @@ http.interceptors.response.use(undefined, async (error) => {
 export function configureApi(nextConfiguration: ApiConfiguration): void {
   configuration = nextConfiguration;
   client.setConfig({ axios: http, baseURL: configuration.apiUrl });
-  client.instance = http;
 }
 
 /** Returns the absolute URL of a path on the API, such as a media URL. */

@@ -1,9 +1,8 @@
-import { createStaticNavigation, type StaticParamList } from '@react-navigation/native';
+import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useSessionStore } from '@/stores/session';
 
-import { BackgroundTasks } from './BackgroundTasks';
 import { accountScreens, setupScreens, signedOutScreens } from './routes/account';
 import { browseScreens } from './routes/browse';
 import { imageSetScreens } from './routes/imageSets';
@@ -26,12 +25,6 @@ function useHasChild(): boolean {
 
 const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
-  layout: ({ children }) => (
-    <>
-      {children}
-      <BackgroundTasksGate />
-    </>
-  ),
   groups: {
     SignedOut: { if: useIsSignedOut, screens: signedOutScreens },
     FirstRun: { if: useNeedsSetup, screens: setupScreens },
@@ -50,16 +43,11 @@ const RootStack = createNativeStackNavigator({
   },
 });
 
-function BackgroundTasksGate(): React.ReactNode {
-  return useHasChild() ? <BackgroundTasks /> : null;
-}
+type RootStackType = typeof RootStack;
 
-declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace
-  namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
-    interface RootParamList extends StaticParamList<typeof RootStack> {}
-  }
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  interface RootNavigator extends RootStackType {}
 }
 
 export const RootNavigation = createStaticNavigation(RootStack);
