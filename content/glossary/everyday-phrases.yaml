@@ -2,6 +2,7 @@ ah: 啊
 baa: 咩（羊叫声）
 beep: 嘀嘀声
 bye: 再见 | waving-hand-light
+course: 课程；当然
 dear: 亲爱的；哎呀
 excuse: 原谅
 excuse me: 打扰一下
@@ -29,6 +30,7 @@ moo: 哞（牛叫声）
 mr: 先生
 mrs: 夫人
 next to: 紧挨着
+of course: 当然
 oh: 哦
 ok: 好的 | ok-hand-light
 on foot: 步行 | person-walking-light
