@@ -6,7 +6,7 @@ from itertools import islice
 
 import numpy as np
 
-from myna.media.audio import SAMPLES_PER_MS, Samples, create_silence, get_duration_ms, normalize_loudness
+from myna.media.audio import SAMPLES_PER_MS, Samples, create_silence, normalize_loudness
 from myna.speech.flite import FliteWord, VoiceSettings, synthesize_words
 from myna.speech.intonation import find_rising_tokens, raise_pitch
 from myna.speech.lexicon import Pronunciations
@@ -16,9 +16,9 @@ from myna.speech.timings import (
     TRAIL_MARGIN_MS,
     Span,
     Speech,
-    WordTiming,
     create_speech,
     create_word_timings,
+    join_speeches,
 )
 from myna.speech.transcription import Transcription, transcribe_sentences
 
@@ -29,7 +29,6 @@ VOICE_SETTINGS: dict[str, VoiceSettings] = {
     "female": VoiceSettings("slt", duration_stretch=1.1, pitch_mean_hz=172, pitch_deviation_hz=27),
     "male": VoiceSettings("rms", duration_stretch=1.15, pitch_mean_hz=98, pitch_deviation_hz=24),
 }
-SENTENCE_GAP_MS = 600
 
 _PAUSE_MARKS = frozenset(",;:.!?—–-_。、")
 _UNPAUSED_ABBREVIATIONS = frozenset({"mr", "mrs", "ms", "dr", "st", "mt", "prof", "no", "p"})
@@ -37,32 +36,18 @@ _UNPAUSED_ABBREVIATIONS = frozenset({"mr", "mrs", "ms", "dr", "st", "mt", "prof"
 
 def synthesize_speech(sentences: Sequence[str], voice: str, pronunciations: Pronunciations) -> Speech:
     """Speak `sentences` in order. `voice` is "male" or "female"."""
-    return synthesize_transcriptions(transcribe_sentences(sentences, pronunciations), VOICE_SETTINGS[voice])
+    transcriptions = transcribe_sentences(sentences, pronunciations)
+    return join_speeches(
+        [synthesize_sentence(sentence, VOICE_SETTINGS[voice]) for sentence in transcriptions]
+    )
 
 
-def synthesize_transcriptions(
-    sentences: Sequence[Sequence[Transcription]], settings: VoiceSettings
-) -> Speech:
-    gap = create_silence(SENTENCE_GAP_MS - LEAD_MARGIN_MS - TRAIL_MARGIN_MS)
-    parts: list[Samples] = []
-    sentence_timings = []
-    offset_ms = 0
-    for sentence in sentences:
-        samples, timings = _synthesize_sentence(sentence, settings)
-        sentence_timings.append([timing.shift(offset_ms) for timing in timings])
-        parts += [samples, gap]
-        offset_ms += get_duration_ms(samples) + get_duration_ms(gap)
-    return create_speech(np.concatenate(parts[:-1] or [gap]), sentence_timings)
-
-
-def _synthesize_sentence(
-    sentence: Sequence[Transcription], settings: VoiceSettings
-) -> tuple[Samples, list[WordTiming]]:
+def synthesize_sentence(sentence: Sequence[Transcription], settings: VoiceSettings) -> Speech:
     texts = [transcription.token.text for transcription in sentence]
     words = _create_flite_words(sentence)
     if not words:
         silence = create_silence(LEAD_MARGIN_MS + TRAIL_MARGIN_MS)
-        return silence, create_word_timings(texts, [None] * len(texts), LEAD_MARGIN_MS)
+        return create_speech(silence, [create_word_timings(texts, [None] * len(texts), LEAD_MARGIN_MS)])
 
     samples, word_spans = synthesize_words(words, settings)
     remaining_spans = iter(word_spans)
@@ -74,7 +59,7 @@ def _synthesize_sentence(
     token_spans = [Span(group[0][0], group[-1][1]) if group else None for group in span_groups]
     start_ms, end_ms = word_spans[0][0] - LEAD_MARGIN_MS, word_spans[-1][1] + TRAIL_MARGIN_MS
     timings = [timing.shift(-start_ms) for timing in create_word_timings(texts, token_spans, 0)]
-    return normalize_loudness(_cut_with_padding(samples, start_ms, end_ms)), timings
+    return create_speech(normalize_loudness(_cut_with_padding(samples, start_ms, end_ms)), [timings])
 
 
 def _create_flite_words(sentence: Sequence[Transcription]) -> list[FliteWord]:

@@ -4,11 +4,14 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import pairwise
 
-from myna.media.audio import SAMPLES_PER_MS, Samples, get_duration_ms
+import numpy as np
+
+from myna.media.audio import SAMPLES_PER_MS, Samples, create_silence, get_duration_ms
 
 # A cut keeps this much around a sentence, so that quiet consonants at its ends stay whole.
 LEAD_MARGIN_MS = 150
 TRAIL_MARGIN_MS = 200
+SENTENCE_GAP_MS = 600
 
 
 @dataclass(frozen=True, slots=True)
@@ -70,6 +73,21 @@ def create_speech(samples: Samples, timings_per_sentence: Sequence[Sequence[Word
         for index, extent in enumerate(extents)
     ]
     return Speech(samples, [list(timings) for timings in timings_per_sentence], spans)
+
+
+def join_speeches(speeches: Sequence[Speech]) -> Speech:
+    """Concatenate `speeches`, with silence that brings their margins up to SENTENCE_GAP_MS."""
+    gap = create_silence(SENTENCE_GAP_MS - LEAD_MARGIN_MS - TRAIL_MARGIN_MS)
+    parts: list[Samples] = []
+    sentence_timings = []
+    offset_ms = 0
+    for speech in speeches:
+        sentence_timings += [
+            [timing.shift(offset_ms) for timing in timings] for timings in speech.sentence_timings
+        ]
+        parts += [speech.samples[: speech.duration_ms * SAMPLES_PER_MS], gap]
+        offset_ms += speech.duration_ms + get_duration_ms(gap)
+    return create_speech(np.concatenate(parts[:-1] or [gap]), sentence_timings)
 
 
 def create_word_timings(

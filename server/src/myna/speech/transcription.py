@@ -82,6 +82,19 @@ def transcribe_sentences(
     return transcriptions
 
 
+def pin_pronunciations(sentences: Sequence[str], pronunciations: Pronunciations) -> list[str]:
+    """Return `sentences` with an override on each token that would sound different in its sentence alone.
+
+    After "They sat down.", "They read it." becomes "They read{r eh1 d} it." and can be rendered by itself.
+    """
+    pinned_sentences = []
+    for sentence, in_passage in zip(sentences, transcribe_sentences(sentences, pronunciations), strict=True):
+        (alone,) = transcribe_sentences([sentence], pronunciations)
+        sources = (_format_source(token, other) for token, other in zip(in_passage, alone, strict=True))
+        pinned_sentences.append(sentence if in_passage == alone else " ".join(sources))
+    return pinned_sentences
+
+
 def get_word_clip_text(transcription: Transcription, pronunciations: Pronunciations) -> str:
     """Return the canonical text that speaks this token alone as it sounds in its sentence."""
     word = transcription.token.word
@@ -99,6 +112,12 @@ def find_unknown_words(text: str, pronunciations: Pronunciations) -> list[str]:
     sentences = transcribe_sentences(split_sentences(text), pronunciations)
     words = (word for sentence in sentences for transcription in sentence for word in transcription.words)
     return list(dict.fromkeys(word.spelling for word in words if word.is_guessed))
+
+
+def _format_source(in_passage: Transcription, alone: Transcription) -> str:
+    token = in_passage.token
+    override = token.override if in_passage == alone else " ".join(in_passage.phones)
+    return token.text if override is None else f"{token.text}{{{override}}}"
 
 
 def _is_past_narration(token_lists: list[list[Token]], index: int) -> bool:

@@ -1,0 +1,138 @@
+"""Forced alignment with pocketsphinx, through a grammar that tolerates unscripted and omitted speech."""
+
+import math
+import sys
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+
+import numpy as np
+
+from myna.media.audio import SAMPLE_RATE, Samples
+from myna.speech.dictionary import list_variants
+from myna.speech.phones import CONSONANTS, VOWELS, Phones, remove_stress
+from myna.speech.timings import Span
+from myna.speech.transcription import Transcription
+
+_FRAME_MS = 10
+_BEAM = 1e-90
+_UNSCRIPTED_PHONE_PROBABILITY = 1e-8
+_SKIP_PROBABILITY = 1e-10
+_MAX_SKIPPED_SENTENCES = 3
+_UNSCRIPTED_PHONES = sorted((VOWELS | CONSONANTS) - {"ax"})
+# pocketsphinx stores acoustic scores divided by this factor.
+_SCORE_SCALE = 1024
+_WORD_PREFIX = "word_"
+
+_Transition = tuple[int, int, float] | tuple[int, int, float, str]
+
+
+@dataclass(frozen=True, slots=True)
+class RecognizedSentence:
+    index: int
+    spans: list[Span | None]
+    """One per token; None for a silent token."""
+    score: float
+    """The mean acoustic log-likelihood per frame, relative to the best phone. 0 is a perfect match."""
+
+    @property
+    def end_ms(self) -> int:
+        return max(span.end_ms for span in self.spans if span)
+
+
+def convert_to_pcm(samples: Samples) -> bytes:
+    return (np.clip(samples, -1, 1) * 32767).astype(np.int16).tobytes()
+
+
+class Recognizer:
+    """Holds one dictionary entry for each spoken word of `sentences`, named by its position."""
+
+    def __init__(self, sentences: Sequence[Sequence[Transcription]]) -> None:
+        # Imported on use, so that the API process and the CLI start without it.
+        from pocketsphinx import Decoder
+
+        self._decoder = Decoder(
+            lm=None,
+            dict=None,
+            samprate=SAMPLE_RATE,
+            beam=_BEAM,
+            wbeam=_BEAM,
+            pbeam=_BEAM,
+            maxhmmpf=-1,
+            compallsen=True,
+            bestpath=False,
+            loglevel="FATAL",
+        )
+        self._token_counts = [len(sentence) for sentence in sentences]
+        self._entry_names = [self._add_sentence(index, sentence) for index, sentence in enumerate(sentences)]
+        for phone in _UNSCRIPTED_PHONES:
+            self._add_entry(f"phone_{phone}", [(phone,)])
+
+    def recognize(self, samples: Samples, indexes: range, offset_ms: int) -> list[RecognizedSentence]:
+        """Return those of the sentences at `indexes` that are spoken in `samples`, in order."""
+        grammar = self._decoder.create_fsg("text", 0, len(indexes), self._create_transitions(indexes))
+        self._decoder.add_fsg("text", grammar)
+        self._decoder.activate_search("text")
+        self._decoder.start_utt()
+        self._decoder.process_raw(convert_to_pcm(samples), full_utt=True)
+        self._decoder.end_utt()
+
+        spans: dict[int, dict[int, Span]] = {}
+        scores: dict[int, list[tuple[float, int]]] = {}
+        for segment in self._decoder.seg() or ():
+            if not segment.word.startswith(_WORD_PREFIX):
+                continue
+            sentence_index, token_index = map(int, segment.word.split("_")[1:3])
+            token_spans = spans.setdefault(sentence_index, {})
+            start_ms = offset_ms + segment.start_frame * _FRAME_MS
+            if token_index in token_spans:
+                start_ms = token_spans[token_index].start_ms
+            token_spans[token_index] = Span(start_ms, offset_ms + (segment.end_frame + 1) * _FRAME_MS)
+            log_score = math.log(max(segment.ascore, sys.float_info.min))
+            scores.setdefault(sentence_index, []).append(
+                (log_score, segment.end_frame + 1 - segment.start_frame)
+            )
+        return [
+            RecognizedSentence(
+                index,
+                [token_spans.get(token_index) for token_index in range(self._token_counts[index])],
+                _SCORE_SCALE
+                * sum(score for score, _ in scores[index])
+                / sum(count for _, count in scores[index]),
+            )
+            for index, token_spans in spans.items()
+        ]
+
+    def _add_sentence(self, sentence_index: int, sentence: Sequence[Transcription]) -> list[str]:
+        names = []
+        for token_index, transcription in enumerate(sentence):
+            for word_index, word in enumerate(transcription.words):
+                names.append(f"{_WORD_PREFIX}{sentence_index}_{token_index}_{word_index}")
+                self._add_entry(names[-1], [remove_stress(word.phones), *list_variants(word.spelling)])
+        return names
+
+    def _add_entry(self, name: str, variants: Iterable[Phones]) -> None:
+        for number, phones in enumerate(dict.fromkeys(variants), start=1):
+            self._decoder.add_word(
+                name if number == 1 else f"{name}({number})", " ".join(phones).upper(), False
+            )
+
+    def _create_transitions(self, indexes: range) -> list[_Transition]:
+        """State n lies before the window's nth sentence, and state len(indexes) is final."""
+        final_state = len(indexes)
+        transitions: list[_Transition] = []
+        state_count = final_state + 1
+        for boundary, index in enumerate(indexes):
+            names = self._entry_names[index]
+            states = [boundary, *range(state_count, state_count + len(names) - 1), boundary + 1]
+            state_count += len(names) - 1
+            transitions += [
+                (states[offset], states[offset + 1], 1.0, name) for offset, name in enumerate(names)
+            ]
+            skip_targets = range(boundary + 1, min(boundary + 1 + _MAX_SKIPPED_SENTENCES, final_state))
+            transitions += [(boundary, target, _SKIP_PROBABILITY) for target in (*skip_targets, final_state)]
+        transitions += [
+            (boundary, boundary, _UNSCRIPTED_PHONE_PROBABILITY, f"phone_{phone}")
+            for boundary in range(final_state + 1)
+            for phone in _UNSCRIPTED_PHONES
+        ]
+        return transitions
