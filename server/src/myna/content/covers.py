@@ -96,5 +96,6 @@ def _draw_volume(textbook: TextbookEntry, palette: _Palette) -> str:
     label = f"{textbook.grade}{'A' if textbook.term == 'up' else 'B'}"
     return (
         f'<path d="M350 0H452V138L401 112L350 138Z" fill="{palette.ink}"/>'
-        f'<text x="401" y="82" font-size="54" letter-spacing="-2" text-anchor="middle" fill="#fff">{label}</text>'
+        f'<text x="401" y="82" font-size="54" letter-spacing="-2" text-anchor="middle" fill="#fff">'
+        f"{label}</text>"
     )

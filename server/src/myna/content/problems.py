@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 @dataclass(frozen=True)
 class Location:
-    """An entry in a file. `file` is relative to the content directory; `entry` is empty for the whole file."""
+    """`file` is relative to the content directory; `entry` is empty for the whole file."""
 
     file: str
     entry: str = ""

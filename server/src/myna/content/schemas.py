@@ -65,6 +65,7 @@ class CoverEntry(ContentModel):
 class TextbookEntry(ContentModel):
     id: Identifier
     publisher: Identifier
+    series: Identifier | None = None
     title: Title
     grade: Annotated[int, Field(ge=1, le=6)]
     term: Term
