@@ -1,0 +1,12 @@
+# The shelves of the Stories tab, in display order. A shelf without books is hidden.
+- {id: first-stories, title: First Stories, translation: 启蒙故事}
+- {id: fables, title: Fables, translation: 寓言故事}
+- {id: chinese-idioms, title: Chinese Idiom Stories, translation: 成语故事}
+- {id: chinese-tales, title: Chinese Tales, translation: 中国传说}
+- {id: grimm, title: Grimm's Fairy Tales, translation: 格林童话}
+- {id: andersen, title: Andersen's Fairy Tales, translation: 安徒生童话}
+- {id: indian-tales, title: Tales from India, translation: 印度故事}
+- {id: myths, title: Myths and Legends, translation: 神话传说}
+- {id: wit, title: Wit and Wisdom, translation: 机智故事}
+- {id: european-tales, title: Tales from Europe, translation: 欧洲民间故事}
+- {id: world-tales, title: Tales of the World, translation: 世界民间故事}

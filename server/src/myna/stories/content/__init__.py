@@ -1,0 +1,1 @@
+"""The story files of a content directory: their format, validation and loading."""
