@@ -6,6 +6,7 @@ from myna.content.context import ContentContext
 from myna.content.schemas import PublisherEntry, TextbookEntry
 from myna.content.textbooks import read_publishers, read_textbooks
 from myna.content.words import GlossaryEntry, read_glossary
+from myna.stories.content.reading import StoryContent, read_stories
 
 
 @dataclass(frozen=True)
@@ -13,6 +14,7 @@ class Content:
     publishers: list[PublisherEntry]
     textbooks: list[TextbookEntry]
     glossary: dict[str, GlossaryEntry]
+    story_content: StoryContent
 
     def count_entries(self) -> dict[str, int]:
         lessons = [lesson for textbook in self.textbooks for lesson in textbook.lessons]
@@ -21,7 +23,7 @@ class Content:
             "textbookCount": len(self.textbooks),
             "lessonCount": len(lessons),
             "cardCount": sum(len(lesson.cards) for lesson in lessons),
-            "storyCount": 0,
+            "storyCount": len(self.story_content.stories),
         }
 
 
@@ -30,4 +32,5 @@ def read_content(context: ContentContext) -> Content:
     glossary = read_glossary(context)
     publishers = read_publishers(context)
     textbooks = read_textbooks(context, publishers, glossary)
-    return Content(publishers, textbooks, glossary)
+    story_content = read_stories(context)
+    return Content(publishers, textbooks, glossary, story_content)
