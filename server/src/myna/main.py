@@ -17,6 +17,8 @@ from myna.feedback.routes import router as feedback_router
 from myna.image_sets.routes import router as image_sets_router
 from myna.library.routes import router as library_router
 from myna.media.routes import router as media_router
+from myna.passkeys.browser_routes import router as passkey_browser_router
+from myna.passkeys.routes import router as passkeys_router
 from myna.progress.routes import router as progress_router
 from myna.settings import get_settings
 from myna.stories.routes import router as stories_router
@@ -28,6 +30,8 @@ GZIP_LEVEL = 5
 
 ROUTERS = (
     accounts_router,
+    passkeys_router,
+    passkey_browser_router,
     children_router,
     subscriptions_router,
     library_router,

@@ -7,6 +7,7 @@ from myna.feedback import models as feedback_models
 from myna.image_sets import models as image_set_models
 from myna.library import models as library_models
 from myna.media import models as media_models
+from myna.passkeys import models as passkey_models
 from myna.progress import models as progress_models
 from myna.stories import models as story_models
 from myna.subscriptions import models as subscription_models
@@ -19,6 +20,7 @@ __all__ = [
     "library_models",
     "media_models",
     "metadata",
+    "passkey_models",
     "progress_models",
     "story_models",
     "subscription_models",

@@ -6,7 +6,9 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from myna.accounts.errors import UnauthorizedError
 from myna.accounts.models import Account, AccountSession
 from myna.accounts.sessions import authenticate_token
+from myna.accounts.settings import get_account_settings
 from myna.database import DatabaseSession
+from myna.rate_limits import ClientAddress, enforce_rate_limit
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
@@ -25,3 +27,7 @@ async def require_account(account_session: CurrentAccountSession) -> Account:
 
 
 CurrentAccount = Annotated[Account, Depends(require_account)]
+
+
+def limit_sign_in_rate(client_address: ClientAddress) -> None:
+    enforce_rate_limit("sign-in-client", client_address, get_account_settings().sign_in_limit_per_client)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import VARBINARY, BigInteger, ForeignKey, String
+from sqlalchemy import ForeignKey, String
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from myna.database import Base, get_current_time
@@ -38,16 +38,3 @@ class EmailCode(Base):
     email_hash: Mapped[str] = mapped_column(String(64), primary_key=True)
     code_hash: Mapped[str] = mapped_column(String(64))
     expires_at: Mapped[datetime]
-
-
-class Passkey(Base):
-    __tablename__ = "passkeys"
-
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id", ondelete="CASCADE"), index=True)
-    credential_id: Mapped[bytes] = mapped_column(VARBINARY(1023), unique=True)
-    public_key: Mapped[bytes]
-    sign_count: Mapped[int] = mapped_column(BigInteger)
-    name: Mapped[str] = mapped_column(String(60))
-    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
-    last_used_at: Mapped[datetime | None]

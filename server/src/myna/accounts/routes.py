@@ -1,7 +1,7 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from myna.accounts import service
-from myna.accounts.dependencies import CurrentAccount, CurrentAccountSession
+from myna.accounts.dependencies import CurrentAccount, CurrentAccountSession, limit_sign_in_rate
 from myna.accounts.email_codes import consume_email_code, send_email_code
 from myna.accounts.errors import (
     InvalidCodeError,
@@ -28,13 +28,12 @@ def request_code(body: CodeRequest, client_address: ClientAddress) -> None:
 
 
 @router.post(
-    "/auth/verify", responses=describe_errors(InvalidCodeError, TooManyAttemptsError, RateLimitedError)
+    "/auth/verify",
+    dependencies=[Depends(limit_sign_in_rate)],
+    responses=describe_errors(InvalidCodeError, TooManyAttemptsError, RateLimitedError),
 )
-def verify_code(
-    body: CodeVerification, session: DatabaseSession, client_address: ClientAddress
-) -> SignInResponse:
+def verify_code(body: CodeVerification, session: DatabaseSession) -> SignInResponse:
     """Exchange a code for a session token, creating the account on first use."""
-    enforce_rate_limit("sign-in-client", client_address, get_account_settings().sign_in_limit_per_client)
     consume_email_code(session, body.email, body.code)
     return service.sign_in(session, service.find_or_create_account(session, body.email))
 

@@ -1,0 +1,20 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import VARBINARY, BigInteger, ForeignKey, String
+from sqlalchemy.orm import Mapped, mapped_column
+
+from myna.database import Base, get_current_time
+
+
+class Passkey(Base):
+    __tablename__ = "passkeys"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id", ondelete="CASCADE"), index=True)
+    credential_id: Mapped[bytes] = mapped_column(VARBINARY(1023), unique=True)
+    public_key: Mapped[bytes]
+    sign_count: Mapped[int] = mapped_column(BigInteger)
+    name: Mapped[str] = mapped_column(String(60))
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    last_used_at: Mapped[datetime | None]

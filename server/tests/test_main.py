@@ -1,0 +1,25 @@
+import pytest
+from fastapi.testclient import TestClient
+
+from myna.main import MAX_BODY_BYTES
+
+
+@pytest.mark.parametrize(
+    "body", ["{", '{"nickname": "a", "grade": NaN}', r'{"nickname": "\ud800", "grade": 3}', "[]"]
+)
+def test_malformed_body_gets_the_standard_error(signed_in_client: TestClient, body: str) -> None:
+    response = signed_in_client.post("/children", content=body, headers={"Content-Type": "application/json"})
+
+    assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+
+
+def test_unknown_path_gets_the_standard_error(client: TestClient) -> None:
+    assert client.get("/unknown").json() == {"code": "not_found", "message": "Not Found"}
+
+
+def test_body_size_is_limited(client: TestClient) -> None:
+    assert client.post("/auth/code", json={"email": "a" * MAX_BODY_BYTES}).status_code == 413
+
+
+def test_large_response_is_compressed(client: TestClient) -> None:
+    assert client.get("/openapi.json").headers["Content-Encoding"] == "gzip"
