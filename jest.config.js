@@ -4,6 +4,7 @@ const transformedPackages = [
   '@react-navigation',
   '@?expo.*',
   '@shopify',
+  '@iconify-icons',
   // ES modules that msw imports.
   'rettime',
   'until-async',
