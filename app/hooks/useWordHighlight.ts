@@ -28,16 +28,23 @@ function followPlayback(
 ): () => void {
   const clock = new PlaybackClock();
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let publishedAtMs = -Infinity;
 
   function publish(state: WordHighlightState) {
     const { wordIndex, firstUnreadIndex } = highlight.getState();
     if (state.wordIndex !== wordIndex || state.firstUnreadIndex !== firstUnreadIndex) {
+      publishedAtMs = performance.now();
       highlight.setState(state);
     }
   }
 
   function refresh(isContinuous: boolean) {
     clearTimeout(timer);
+    if (isContinuous && performance.now() - publishedAtMs < FRAME_MS) {
+      // Statuses that queued up behind a blocked JS thread must not replace an undrawn word.
+      timer = setTimeout(() => refresh(true), FRAME_MS);
+      return;
+    }
     const status = source.getStatus();
     const clockMs = clock.getPositionMs(performance.now());
     if (!status.isPlaying) {
