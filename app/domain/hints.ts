@@ -32,7 +32,10 @@ function getSpanMs(ranges: readonly TimeRange[]): number {
 }
 
 function getLongestGapMs(ranges: readonly TimeRange[]): number {
-  return Math.max(0, ...ranges.slice(1).map((range, index) => range.startMs - ranges[index]!.endMs));
+  return Math.max(
+    0,
+    ...ranges.slice(1).map((range, index) => range.startMs - ranges[index]!.endMs),
+  );
 }
 
 /** Picks the one most useful hint about `recording`, compared with the model and the last try. */

@@ -1,4 +1,4 @@
-import { LEVEL_FRAME_MS } from './recording';
+import { LEVEL_FRAME_MS, SILENCE_DB } from './recording';
 import type { TimeRange } from './wordTiming';
 
 const MIN_SPEECH_RUN_MS = 150;
@@ -17,9 +17,25 @@ export interface SpeechActivity {
 
 function getPercentile(sortedValues: readonly number[], fraction: number): number {
   const position = (sortedValues.length - 1) * fraction;
-  const lower = sortedValues[Math.floor(position)] ?? -Infinity;
-  const upper = sortedValues[Math.ceil(position)] ?? -Infinity;
-  return lower === upper ? lower : lower + (upper - lower) * (position % 1);
+  const lower = sortedValues[Math.floor(position)] ?? SILENCE_DB;
+  const upper = sortedValues[Math.ceil(position)] ?? SILENCE_DB;
+  return lower + (upper - lower) * (position % 1);
+}
+
+function measureLevels(levelsDb: readonly number[]) {
+  // A microphone reports digital silence while it starts, which is not the room's level.
+  const firstIndex = levelsDb.findIndex((levelDb) => levelDb > SILENCE_DB);
+  const sortedLevels = levelsDb.slice(Math.max(firstIndex, 0)).sort((a, b) => a - b);
+  const noiseLevelDb = getPercentile(sortedLevels, 0.1);
+  const peakLevelDb = getPercentile(sortedLevels, 0.95);
+  if (peakLevelDb - noiseLevelDb >= MIN_DYNAMIC_RANGE_DB) return { noiseLevelDb, peakLevelDb };
+
+  // The percentiles miss a short word in a long silence, and a short silence in long speech.
+  const runFrameCount = MIN_SPEECH_RUN_MS / LEVEL_FRAME_MS;
+  return {
+    noiseLevelDb: sortedLevels[runFrameCount - 1] ?? SILENCE_DB,
+    peakLevelDb: sortedLevels.at(-runFrameCount) ?? SILENCE_DB,
+  };
 }
 
 function findRuns(levelsDb: readonly number[], thresholdDb: number): TimeRange[] {
@@ -56,13 +72,7 @@ export function getTotalDurationMs(ranges: readonly TimeRange[]): number {
  * differ in gain and Android meters peak level where iOS meters average power.
  */
 export function detectSpeech(levelsDb: readonly number[]): SpeechActivity {
-  const sortedLevels = [...levelsDb].sort((a, b) => a - b);
-  const noiseLevelDb = getPercentile(sortedLevels, 0.1);
-  // In a long, mostly silent recording the 95th percentile is noise; the loudest frames are not.
-  const sustainedLevelDb = sortedLevels.at(-MIN_SPEECH_RUN_MS / LEVEL_FRAME_MS) ?? -Infinity;
-  const loudLevelDb = getPercentile(sortedLevels, 0.95);
-  const peakLevelDb =
-    loudLevelDb - noiseLevelDb < MIN_DYNAMIC_RANGE_DB ? sustainedLevelDb : loudLevelDb;
+  const { noiseLevelDb, peakLevelDb } = measureLevels(levelsDb);
   if (peakLevelDb < MIN_SPEECH_LEVEL_DB || peakLevelDb - noiseLevelDb < MIN_DYNAMIC_RANGE_DB) {
     return { ranges: [], peakLevelDb };
   }

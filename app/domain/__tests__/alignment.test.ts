@@ -22,9 +22,13 @@ describe('detectSpeech', () => {
     expect(detectSpeech(levelsDb).ranges).toEqual([{ startMs: 10_000, endMs: 10_300 }]);
   });
 
-  it.each([[[]], [[-90, -90, -90, -90]], [[-35, -33, -36, -32, -34, -35]]])(
-    'hears nothing in the envelope %j',
-    (levelsDb) => expect(detectSpeech(levelsDb).ranges).toEqual([]),
+  it.each([
+    [[]],
+    [[-90, -90, -90, -90]],
+    [[-90, -90, -90, -45, -45, -45, -45]],
+    [[-35, -33, -36, -32, -34, -35]],
+  ])('hears nothing in the envelope %j', (levelsDb) =>
+    expect(detectSpeech(levelsDb).ranges).toEqual([]),
   );
 });
 
@@ -45,7 +49,10 @@ describe('alignRecording', () => {
 
   it('keeps a silent token silent', () => {
     const timings = [...createTimings(1, 200), { startMs: 200, endMs: 200 }];
-    const [, silentTiming] = alignRecording({ durationMs: 300, timings }, createEnvelope([500, 500, 500]));
+    const [, silentTiming] = alignRecording(
+      { durationMs: 300, timings },
+      createEnvelope([500, 500, 500]),
+    );
     expect(silentTiming?.startMs).toBe(silentTiming?.endMs);
   });
 
@@ -53,7 +60,10 @@ describe('alignRecording', () => {
     const levels = fc.array(fc.integer({ min: -90, max: 0 }), { maxLength: 80, size: 'max' });
     const property = fc.property(levels, (levelsDb) => {
       const durationMs = levelsDb.length * 50;
-      const edges = alignRecording(model, { levelsDb, durationMs }).flatMap((t) => [t.startMs, t.endMs]);
+      const edges = alignRecording(model, { levelsDb, durationMs }).flatMap((t) => [
+        t.startMs,
+        t.endMs,
+      ]);
       return [0, ...edges, durationMs].every((edge, index, all) => edge >= (all[index - 1] ?? 0));
     });
     fc.assert(property, { seed: 1 });

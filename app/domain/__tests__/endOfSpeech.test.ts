@@ -7,8 +7,11 @@ const sentence = createTimings(5, 400);
 
 describe('hasFinishedSpeaking', () => {
   it('never ends a sentence during a hesitation of up to 3 s', () => {
-    const property = fc.property(fc.nat(4000), fc.integer({ min: 200, max: 9000 }), fc.nat(3000), (...durationsMs) =>
-      !hasFinishedSpeaking(createEnvelope(durationsMs).levelsDb, sentence),
+    const property = fc.property(
+      fc.integer({ min: 200, max: 4000 }),
+      fc.integer({ min: 200, max: 9000 }),
+      fc.nat(3000),
+      (...durationsMs) => !hasFinishedSpeaking(createEnvelope(durationsMs).levelsDb, sentence),
     );
     fc.assert(property, { seed: 1 });
   });

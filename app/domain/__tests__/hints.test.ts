@@ -23,7 +23,9 @@ describe('chooseHint', () => {
 
   it('notices a try that is faster than the last one', () => {
     const previous = createEnvelope([500, 3500, 500]);
-    expect(chooseHint(sentence, createEnvelope([500, 2400, 500]), previous)).toBe('fasterThanLastTry');
+    expect(chooseHint(sentence, createEnvelope([500, 2400, 500]), previous)).toBe(
+      'fasterThanLastTry',
+    );
   });
 
   it('says nothing about the pace of a single word', () => {

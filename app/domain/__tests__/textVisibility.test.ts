@@ -5,7 +5,11 @@ import { getNextVisibility, limitVisibility, maskToken } from '../textVisibility
 describe('text visibility', () => {
   it('goes from full text to first letters to hidden and back', () => {
     const visibilities = ['full', 'firstLetters', 'hidden'] as const;
-    expect(visibilities.map((value) => getNextVisibility(value, true))).toEqual(['firstLetters', 'hidden', 'full']);
+    expect(visibilities.map((value) => getNextVisibility(value, true))).toEqual([
+      'firstLetters',
+      'hidden',
+      'full',
+    ]);
   });
 
   it('goes no further than first letters without an image or a translation', () => {
@@ -16,7 +20,11 @@ describe('text visibility', () => {
 
 describe('maskToken', () => {
   it('keeps the first letter and the outer punctuation', () => {
-    expect(maskToken('"Don\'t!"', 'firstLetters')).toEqual({ prefix: '"D', masked: "on't", suffix: '!"' });
+    expect(maskToken('"Don\'t!"', 'firstLetters')).toEqual({
+      prefix: '"D',
+      masked: "on't",
+      suffix: '!"',
+    });
   });
 
   it('masks the whole word when hidden', () => {

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { findNearestWordIndex, findWordIndex, mapToSameWord, NO_WORD, snapToWord } from '../wordTiming';
+import {
+  findNearestWordIndex,
+  findWordIndex,
+  mapToSameWord,
+  NO_WORD,
+  snapToWord,
+} from '../wordTiming';
 
 const timings = [
   { startMs: 100, endMs: 300 },
@@ -39,7 +45,9 @@ describe('findWordIndex', () => {
 
 describe('findNearestWordIndex', () => {
   it('picks the closer side of a gap', () => {
-    expect([600, 800].map((positionMs) => findNearestWordIndex(timings, positionMs))).toEqual([2, 3]);
+    expect([600, 800].map((positionMs) => findNearestWordIndex(timings, positionMs))).toEqual([
+      2, 3,
+    ]);
   });
 
   it('never picks a silent token', () => {
@@ -58,7 +66,10 @@ describe('snapToWord', () => {
 });
 
 describe('mapToSameWord', () => {
-  const slowerTimings = timings.map(({ startMs, endMs }) => ({ startMs: startMs * 2, endMs: endMs * 2 }));
+  const slowerTimings = timings.map(({ startMs, endMs }) => ({
+    startMs: startMs * 2,
+    endMs: endMs * 2,
+  }));
 
   it('returns the start of the current word in the other voice', () => {
     expect(mapToSameWord(timings, slowerTimings, 400)).toBe(600);

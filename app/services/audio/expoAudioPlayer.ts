@@ -29,7 +29,10 @@ export class ExpoAudioPlayer implements AudioPlayer {
   private isReleased = false;
 
   constructor(
-    private readonly native: Pick<NativeAudio, 'addInactiveListener' | 'createPlayer' | 'setAudioMode'>,
+    private readonly native: Pick<
+      NativeAudio,
+      'addInactiveListener' | 'createPlayer' | 'setAudioMode'
+    >,
     private readonly focus: AudioFocus,
   ) {
     this.player = native.createPlayer({

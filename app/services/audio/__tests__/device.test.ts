@@ -31,7 +31,9 @@ describe('the device recorder', () => {
   it('is prepared once, with options, so that iOS creates a new file', async () => {
     await deviceNativeAudio.prepareRecorder();
     const { prepareToRecordAsync } = AudioRecorder.mock.results.at(-1)!.value;
-    expect(prepareToRecordAsync.mock.calls).toEqual([[expect.objectContaining({ extension: '.m4a' })]]);
+    expect(prepareToRecordAsync.mock.calls).toEqual([
+      [expect.objectContaining({ extension: '.m4a' })],
+    ]);
   });
 });
 

@@ -24,7 +24,10 @@ async function startPlayer(services = createFakeAudioServices()) {
 
 describe('the native player', () => {
   it('keeps the session active and reports every 100 ms', () => {
-    expect(createPlayer().native.options).toEqual({ keepAudioSessionActive: true, updateInterval: 100 });
+    expect(createPlayer().native.options).toEqual({
+      keepAudioSessionActive: true,
+      updateInterval: 100,
+    });
   });
 
   it('plays in a complete mode: loudspeaker, silent switch ignored, no mixing', async () => {

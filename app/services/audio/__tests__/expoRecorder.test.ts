@@ -19,7 +19,11 @@ describe('a recording', () => {
     expect(await outcome).toEqual({
       type: 'recorded',
       wasInterrupted: false,
-      segment: { fileName: 'recording-1.m4a', durationMs: 250, levelsDb: [-60, -60, -20, -20, -60] },
+      segment: {
+        fileName: 'recording-1.m4a',
+        durationMs: 250,
+        levelsDb: [-60, -60, -20, -20, -60],
+      },
     });
   });
 
@@ -32,7 +36,10 @@ describe('a recording', () => {
 
   it('stops by itself after 60 s', async () => {
     const { outcome } = await recordFor(61_000);
-    expect(await outcome).toMatchObject({ wasInterrupted: false, segment: { durationMs: expect.closeTo(60_000, -3) } });
+    expect(await outcome).toMatchObject({
+      wasInterrupted: false,
+      segment: { durationMs: expect.closeTo(60_000, -3) },
+    });
   });
 
   it('fails when Android reports no file', async () => {
