@@ -1,5 +1,6 @@
 afraid: 害怕的 | fearful-face
 amazing: 令人惊叹的
+ancient: 古代的
 angry: 生气的 | angry-face
 asleep: 睡着的 | sleeping-face
 awake: 醒着的
@@ -127,6 +128,7 @@ silver: 银色的
 sleepy: 困的 | yawning-face
 slow: 慢的 | snail
 small: 小的
+smart: 聪明的；智能的
 soft: 柔软的
 sour: 酸的 | lemon
 special: 特别的
@@ -145,6 +147,7 @@ tiny: 极小的
 tired: 累的 | tired-face
 "true": 真实的
 ugly: 难看的
+unhappy: 不高兴的
 useful: 有用的
 warm: 暖和的
 weak: 虚弱的

@@ -11,6 +11,7 @@ all: 全部；都
 almost: 几乎
 alone: 独自
 along: 沿着
+aloud: 出声地；大声地
 already: 已经
 also: 也
 always: 总是
@@ -57,6 +58,7 @@ done: 做完了的
 down: 向下
 during: 在……期间
 each: 每个
+each other: 互相
 either: 也（不）
 else: 别的
 enough: 足够

@@ -1,3 +1,4 @@
+abroad: 在国外
 africa: 非洲
 air: 空气
 airport: 机场 | airplane-departure
@@ -7,6 +8,7 @@ bamboo: 竹子
 bank: 银行；河岸 | bank
 beach: 海滩 | beach-with-umbrella
 beijing: 北京
+bench: 长椅
 bike: 自行车 | bicycle
 boat: 小船 | sailboat
 bookshop: 书店 | books
@@ -34,6 +36,7 @@ crossing: 十字路口；人行横道 | children-crossing
 desert: 沙漠 | desert
 drop: 一滴；掉落 | droplet
 earth: 地球 | globe-showing-asia-australia
+earthquake: 地震
 east: 东方
 end: 结束；尽头
 energy: 能量 | high-voltage
@@ -42,8 +45,10 @@ factory: 工厂 | factory
 farm: 农场 | tractor
 field: 田野 | sheaf-of-rice
 fire: 火 | fire
+flight: 航班 | airplane
 flower: 花 | blossom
 foggy: 有雾的 | fog
+footprint: 脚印 | footprints
 forest: 森林 | evergreen-tree
 france: 法国
 front: 前面
@@ -56,6 +61,7 @@ hometown: 家乡
 hospital: 医院 | hospital
 hotel: 旅馆 | hotel
 ice: 冰 | ice
+indoors: 在室内
 island: 岛 | desert-island
 journey: 旅程
 lake: 湖

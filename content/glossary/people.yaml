@@ -7,6 +7,7 @@ baby: 宝宝 | baby-light
 body: 身体
 bone: 骨头 | bone
 boy: 男孩 | boy-light
+brain: 大脑 | brain
 brother: 哥哥；弟弟 | boy-light
 child: 孩子 | child-light
 children: 孩子们
@@ -49,6 +50,7 @@ guide: 导游
 habit: 习惯
 hair: 头发
 hand: 手 | hand-with-fingers-splayed-light
+happiness: 幸福
 head: 头
 headache: 头疼
 health: 健康
@@ -56,6 +58,7 @@ heart: 心 | red-heart
 helper: 帮手
 hero: 英雄 | person-superhero-light
 husband: 丈夫
+illness: 疾病
 inventor: 发明家 | light-bulb
 job: 工作；职业
 keeper: 饲养员
@@ -110,6 +113,7 @@ toe: 脚趾
 tongue: 舌头 | tongue
 tooth: 牙齿 | tooth
 toothache: 牙疼
+traveller: 旅行者
 tummy: 肚子
 twin: 双胞胎之一
 uncle: 叔叔；舅舅 | man-light

@@ -1,3 +1,4 @@
+address: 地址
 answer: 回答；答案
 art: 美术 | artist-palette
 badminton: 羽毛球 | badminton
@@ -13,6 +14,7 @@ candle: 蜡烛 | candle
 card: 卡片
 cartoon: 动画片
 case: 盒；套
+champion: 冠军 | trophy
 chess: 棋 | chess-pawn
 chinese: 语文；中文；中国的
 circle: 圆形 | blue-circle
@@ -46,6 +48,7 @@ hobby: 爱好
 homework: 家庭作业 | memo
 idea: 主意 | light-bulb
 ink: 墨水
+invention: 发明 | light-bulb
 joke: 玩笑
 kite: 风筝 | kite
 kung fu: 功夫 | martial-arts-uniform
@@ -66,6 +69,7 @@ medal: 奖牌 | sports-medal
 memory: 回忆
 middle school: 中学 | school
 mistake: 错误 | cross-mark
+model: 模型
 music: 音乐 | musical-notes
 note: 便条；笔记 | spiral-notepad
 notebook: 笔记本 | notebook
@@ -74,6 +78,7 @@ packet: 小包
 page: 页 | page-facing-up
 paper: 纸 | page-facing-up
 party: 聚会 | party-popper
+password: 密码 | locked
 pe: 体育课 | person-running-light
 pen: 钢笔 | fountain-pen
 pencil: 铅笔 | pencil
@@ -96,6 +101,7 @@ race: 赛跑；比赛 | chequered-flag
 rectangle: 长方形
 red packet: 红包 | red-envelope
 report: 报告
+review: 复习
 riddle: 谜语
 robot: 机器人 | robot
 rope: 绳子 | knot
@@ -118,6 +124,7 @@ stage: 舞台
 stamp: 邮票
 story: 故事 | open-book
 storybook: 故事书 | open-book
+string: 细绳
 subject: 科目
 surprise: 惊喜
 swing: 秋千

@@ -35,6 +35,7 @@ caught: 抓住（过去式）
 celebrate: 庆祝 | party-popper
 change: 改变
 chase: 追赶
+chat: 聊天 | speech-balloon
 check: 检查 | check-mark
 cheer: 欢呼；加油
 choose: 选择
@@ -55,6 +56,7 @@ dance: 跳舞 | woman-dancing-light
 decide: 决定
 die: 死去
 dig: 挖
+disappear: 消失
 drank: 喝（过去式）
 draw: 画画 | crayon
 dream: 梦；梦想 | thought-balloon
@@ -66,6 +68,7 @@ dug: 挖（过去式）
 eat: 吃
 enjoy: 喜欢；享受
 exercise: 锻炼 | person-lifting-weights-light
+fail: 失败
 fall: 落下；摔倒
 fed: 喂（过去式）
 feed: 喂
@@ -83,6 +86,7 @@ fly: 飞；放（风筝）
 fold: 折叠
 follow: 跟随；遵守
 forget: 忘记
+forgive: 原谅
 forgot: 忘记（过去式）
 found: 找到（过去式）
 gave: 给（过去式）
@@ -221,6 +225,7 @@ step: 脚步；踩
 stood: 站（过去式）
 stop: 停下 | stop-sign
 study: 学习；书房
+succeed: 成功
 swam: 游泳（过去式）
 sweep: 扫 | broom
 swim: 游泳 | person-swimming-light

@@ -8,7 +8,7 @@ isbn: "9799000003029"
 cover: {color: green, image: kite}
 speakers:
   Miss Tang: woman-teacher-light
-  Coco: child-light
+  Coco: girl-medium-light
   Mia: girl-medium-light
   Inky: blackbird
   Dad: man-light

@@ -17,7 +17,7 @@ speakers:
   Inky: blackbird
   Grandma: old-woman-light
   Grandpa: old-man-light
-  Coco: child-light
+  Coco: girl-medium-light
 units:
   - label: Unit 1
     title: Our classroom

@@ -17,7 +17,7 @@ speakers:
   Mia: girl-medium-light
   Miss Tang: woman-teacher-light
   Anan: girl-light
-  Coco: child-light
+  Coco: girl-medium-light
   Doctor: woman-health-worker-light
   Mum: woman-light
 units:

@@ -11,7 +11,7 @@ speakers:
   Mum: woman-light
   Grandpa: old-man-light
   Anan: girl-light
-  Coco: child-light
+  Coco: girl-medium-light
   Mia: girl-medium-light
   Miss Tang: woman-teacher-light
   Oscar: boy-medium-light

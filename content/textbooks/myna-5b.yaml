@@ -17,7 +17,7 @@ speakers:
   Inky: blackbird
   Mum: woman-light
   Dad: man-light
-  Coco: child-light
+  Coco: girl-medium-light
 units:
   - label: Unit 1
     title: Getting around

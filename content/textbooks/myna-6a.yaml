@@ -15,7 +15,7 @@ speakers:
   Oscar: boy-medium-light
   Mum: woman-light
   Inky: blackbird
-  Coco: child-light
+  Coco: girl-medium-light
   Miss Tang: woman-teacher-light
 units:
   - label: Unit 1

@@ -12,7 +12,7 @@ speakers:
   Anan: girl-light
   Dad: man-light
   Miss Tang: woman-teacher-light
-  Coco: child-light
+  Coco: girl-medium-light
   Oscar: boy-medium-light
   Inky: blackbird
 units:
