@@ -5,9 +5,12 @@ from difflib import get_close_matches
 from pathlib import Path
 from typing import Generic
 
+from rich.progress import Progress
+
 from myna.content.emoji import EmojiSet
 from myna.content.problems import Location, Problem
 from myna.content.yaml_files import ModelT, read_yaml_file
+from myna.media.storage import MediaStorage, hash_file
 
 
 @dataclass(frozen=True)
@@ -25,9 +28,20 @@ class SpokenText:
 class ContentContext:
     """Collects problems instead of raising them, so that one run reports them all."""
 
-    def __init__(self, directory: Path, emoji: EmojiSet) -> None:
+    def __init__(
+        self,
+        directory: Path,
+        emoji: EmojiSet,
+        progress: Progress | None = None,
+        alignment_cache: MediaStorage | None = None,
+    ) -> None:
         self.directory = directory
         self.emoji = emoji
+        self.progress = progress or Progress(disable=True)
+        self.alignment_cache = alignment_cache
+        self.pronunciations: dict[str, str] = {}
+        self.media_files: dict[str, Path] = {}
+        """The editors' files that a load copies, by their name in media storage."""
         self.errors: list[Problem] = []
         self.warnings: list[Problem] = []
         self.texts: list[SpokenText] = []
@@ -43,6 +57,16 @@ class ContentContext:
         """Register English that is read aloud, for the pronunciation check and the glossary coverage."""
         self.texts.append(SpokenText(text, location))
 
+    def add_media_file(self, path: str, storage_directory: str, location: Location) -> str | None:
+        """Register the file at `path` to be copied by a load, and return its name in media storage."""
+        source_path = self.directory / path
+        if Path(path).is_absolute() or ".." in Path(path).parts or not source_path.is_file():
+            self.add_error(location, f"{path} is not a file in the content directory")
+            return None
+        name = f"{storage_directory}/{hash_file(source_path)}{source_path.suffix.lower()}"
+        self.media_files[name] = source_path
+        return name
+
     def read_file(self, path: str, model: type[ModelT]) -> ModelT | None:
         """Return the required file at `path`, or None after reporting why it is unusable."""
         data, errors = read_yaml_file(self.directory, path, model)
@@ -52,7 +76,8 @@ class ContentContext:
     def read_files(self, pattern: str, model: type[ModelT]) -> list[ContentFile[ModelT]]:
         """Return the usable files that match the glob `pattern`, in name order, and report the others."""
         files = []
-        for absolute_path in sorted(self.directory.glob(pattern)):
+        paths = sorted(self.directory.glob(pattern))
+        for absolute_path in self.progress.track(paths, description=f"Reading {pattern}"):
             path = absolute_path.relative_to(self.directory).as_posix()
             if (data := self.read_file(path, model)) is not None:
                 files.append(ContentFile(path, data))

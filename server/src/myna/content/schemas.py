@@ -58,8 +58,11 @@ class UnitEntry(ContentModel):
 
 
 class CoverEntry(ContentModel):
-    color: CoverColor
-    image: str
+    """`file`, a JPEG, PNG or WebP of the printed cover, replaces the one drawn from `color` and `image`."""
+
+    color: CoverColor = "blue"
+    image: str = "open-book"
+    file: Text | None = None
 
 
 class TextbookEntry(ContentModel):

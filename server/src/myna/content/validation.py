@@ -3,24 +3,22 @@
 from dataclasses import dataclass
 
 from myna.content.context import ContentContext
-from myna.content.schemas import PublisherEntry, TextbookEntry
-from myna.content.textbooks import read_publishers, read_textbooks
-from myna.content.words import GlossaryEntry, read_glossary
+from myna.content.textbooks import TextbookLibrary, read_textbooks
+from myna.content.words import GlossaryEntry, read_glossary, read_pronunciations
 from myna.stories.content.reading import StoryContent, read_stories
 
 
 @dataclass(frozen=True)
 class Content:
-    publishers: list[PublisherEntry]
-    textbooks: list[TextbookEntry]
     glossary: dict[str, GlossaryEntry]
+    library: TextbookLibrary
     story_content: StoryContent
 
     def count_entries(self) -> dict[str, int]:
-        lessons = [lesson for textbook in self.textbooks for lesson in textbook.lessons]
+        lessons = [lesson for textbook in self.library.textbooks for lesson in textbook.lessons]
         return {
-            "publisherCount": len(self.publishers),
-            "textbookCount": len(self.textbooks),
+            "publisherCount": len(self.library.publishers),
+            "textbookCount": len(self.library.textbooks),
             "lessonCount": len(lessons),
             "cardCount": sum(len(lesson.cards) for lesson in lessons),
             "storyCount": len(self.story_content.stories),
@@ -29,8 +27,6 @@ class Content:
 
 def read_content(context: ContentContext) -> Content:
     """Return the content in `context.directory`. It is complete only if `context.errors` is then empty."""
+    context.pronunciations = read_pronunciations(context)
     glossary = read_glossary(context)
-    publishers = read_publishers(context)
-    textbooks = read_textbooks(context, publishers, glossary)
-    story_content = read_stories(context)
-    return Content(publishers, textbooks, glossary, story_content)
+    return Content(glossary, read_textbooks(context, glossary), read_stories(context))

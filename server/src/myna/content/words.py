@@ -6,6 +6,9 @@ from myna.content.context import ContentContext
 from myna.content.problems import Location
 from myna.content.schemas import WordMapping
 from myna.library.glossary import normalize_headword
+from myna.speech.phones import InvalidPhonesError, parse_phones
+from myna.speech.text import split_tokens, strip_overrides
+from myna.speech.transcription import find_unknown_words
 
 
 @dataclass(frozen=True)
@@ -28,6 +31,38 @@ def read_glossary(context: ContentContext) -> dict[str, GlossaryEntry]:
                 context.check_image(image, location)
             glossary[headword] = GlossaryEntry(meaning, image or None)
     return glossary
+
+
+def read_pronunciations(context: ContentContext) -> dict[str, str]:
+    """Return the valid entries of pronunciations/*.yaml, each written `word: ARPAbet phones`."""
+    pronunciations = {}
+    for file in context.read_files("pronunciations/*.yaml", WordMapping):
+        for word, phones in file.data.root.items():
+            location = Location(file.path, word)
+            _check_headword(context, "pronunciation key", word, location)
+            try:
+                parse_phones(phones)
+            except InvalidPhonesError as error:
+                context.add_error(location, f"Invalid pronunciation: {error}")
+            else:
+                pronunciations[word] = phones
+    return pronunciations
+
+
+def check_spoken_texts(context: ContentContext) -> None:
+    """Report registered texts that cannot be spoken. An unknown word is reported once per file."""
+    reported_words = set()
+    for spoken_text in context.progress.track(context.texts, description="Checking pronunciations"):
+        text, location = spoken_text.text, spoken_text.location
+        if not any(token.word for token in split_tokens(text)):
+            context.add_error(location, f"The text {text!r} has no English word")
+        if {"{", "}"} & set(strip_overrides(text)):
+            context.add_error(location, f"Unmatched brace in {text!r}")
+        for word in find_unknown_words(text, context.pronunciations):
+            if (location.file, word) not in reported_words:
+                reported_words.add((location.file, word))
+                message = f"No known pronunciation for {word!r}; correct it, or add it to pronunciations/"
+                context.add_error(location, message)
 
 
 def _check_headword(context: ContentContext, kind: str, headword: str, location: Location) -> None:

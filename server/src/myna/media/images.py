@@ -6,11 +6,15 @@ import resvg_py
 
 from myna.media.storage import MediaStorage
 
-FONT_NAME = "sources/font.ttf"
+_FONT_NAME = "sources/font.ttf"
 
 
 def store_font(storage: MediaStorage, font_file: Path) -> None:
-    storage.write_file(FONT_NAME, font_file.read_bytes())
+    storage.write_file(_FONT_NAME, font_file.read_bytes())
+
+
+def has_font(storage: MediaStorage) -> bool:
+    return storage.has_file(_FONT_NAME)
 
 
 def store_image(storage: MediaStorage, svg: str) -> str:
@@ -29,7 +33,7 @@ def render_image(storage: MediaStorage, image_id: str) -> Path | None:
             return None
         png = resvg_py.svg_to_bytes(
             svg_string=storage.read_file(_get_source_name(image_id)).decode(),
-            font_files=[str(storage.get_path(FONT_NAME))],
+            font_files=[str(storage.get_path(_FONT_NAME))],
             skip_system_fonts=True,
         )
         storage.write_file(name, bytes(png))

@@ -59,13 +59,11 @@ def run_render(key: str) -> None:
 @register_requeue_handler
 def requeue_pending_renders(session: Session) -> None:
     now = get_current_time()
-    is_overdue = or_(
-        *(
-            and_(Render.queue == queue, Render.enqueued_at <= now - delay)
-            for queue, delay in REQUEUE_DELAYS.items()
-        )
-    )
-    query = select(Render).where(Render.status == "pending", is_overdue).order_by(Render.enqueued_at)
+    conditions = [
+        and_(Render.queue == queue, Render.enqueued_at <= now - delay)
+        for queue, delay in REQUEUE_DELAYS.items()
+    ]
+    query = select(Render).where(Render.status == "pending", or_(*conditions)).order_by(Render.enqueued_at)
     for render in session.scalars(query.limit(REQUEUE_BATCH_SIZE).with_for_update(skip_locked=True)):
         render.enqueued_at = now
         enqueue_render(session, render.key, render.queue)

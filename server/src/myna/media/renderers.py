@@ -1,0 +1,27 @@
+"""The renderer of each render kind: a function of the job's inputs that returns the result to store."""
+
+from collections.abc import Callable
+
+from myna.library.card_sets import CardSetSource, render_card_set
+from myna.library.service import LESSON_RENDER_KIND
+from myna.media.clips import ClipRenderer, Utterance
+from myna.media.letters import LETTERS_RENDER_KIND
+from myna.media.schemas import LetterClips
+from myna.media.storage import MediaStorage
+from myna.speech.transcription import LETTER_CLIP_TEXTS
+
+
+def render_lesson(inputs: str, storage: MediaStorage) -> str:
+    return render_card_set(CardSetSource.model_validate_json(inputs), storage).model_dump_json(by_alias=True)
+
+
+def render_letters(inputs: str, storage: MediaStorage) -> str:
+    renderer = ClipRenderer(storage, pronunciations={})
+    letters = {letter: renderer.render_clips([Utterance(text)]) for letter, text in LETTER_CLIP_TEXTS.items()}
+    return LetterClips(media_status="ready", letters=letters).model_dump_json(by_alias=True)
+
+
+RENDERERS: dict[str, Callable[[str, MediaStorage], str]] = {
+    LESSON_RENDER_KIND: render_lesson,
+    LETTERS_RENDER_KIND: render_letters,
+}
