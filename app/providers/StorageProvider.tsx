@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { createQueryClient } from '@/api/queryClient';
 import { useTheme } from '@/design-system';
+import { useServices } from '@/services';
 import { useSessionStore } from '@/stores/session';
 import { DEVICE_KEY_PREFIX, getAccountKeyPrefix, loadStorageScope } from '@/stores/storageScope';
 
@@ -14,6 +15,7 @@ import { DEVICE_KEY_PREFIX, getAccountKeyPrefix, loadStorageScope } from '@/stor
  */
 export function StorageProvider({ children }: PropsWithChildren): ReactNode {
   const { colors } = useTheme();
+  const { fileStore } = useServices();
   const { showBoundary } = useErrorBoundary();
   const accountId = useSessionStore((session) => session.accountId);
   const childId = useSessionStore((session) => session.childId);
@@ -21,8 +23,9 @@ export function StorageProvider({ children }: PropsWithChildren): ReactNode {
   const [loadedScope, setLoadedScope] = useState<typeof scope>();
 
   useEffect(() => {
-    loadStorageScope(scope).then(() => setLoadedScope(scope), showBoundary);
-  }, [scope, showBoundary]);
+    const loading = Promise.all([loadStorageScope(scope), fileStore.initialize()]);
+    loading.then(() => setLoadedScope(scope), showBoundary);
+  }, [scope, fileStore, showBoundary]);
 
   const queryClient = useMemo(
     () => createQueryClient(accountId ? getAccountKeyPrefix(accountId) : DEVICE_KEY_PREFIX),

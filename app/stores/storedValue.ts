@@ -4,6 +4,8 @@ import type { ZodType } from 'zod';
 import { showToast } from '@/design-system';
 import { i18n } from '@/i18n';
 
+const UNREADABLE_KEY_SUFFIX = '.unreadable';
+
 export interface StoredFormat<Value> {
   version: number;
   schema: ZodType<Value>;
@@ -25,19 +27,32 @@ export async function readStoredValue<Value>(
   } catch (error) {
     console.warn(`Stored value at key ${key} is invalid`, error);
   }
-  await AsyncStorage.setItem(`${key}.unreadable`, json);
+  await AsyncStorage.setItem(key + UNREADABLE_KEY_SUFFIX, json);
   return null;
 }
 
-/** Writes `value` at `key`, and tells the user if the device refuses. */
+/** Returns every value under `keyPrefix`, with null for each one that is unreadable. */
+export async function readStoredValues<Value>(
+  keyPrefix: string,
+  format: StoredFormat<Value>,
+): Promise<(Value | null)[]> {
+  const keys = (await AsyncStorage.getAllKeys()).filter(
+    (key) => key.startsWith(keyPrefix) && !key.endsWith(UNREADABLE_KEY_SUFFIX),
+  );
+  return Promise.all(keys.map((key) => readStoredValue(key, format)));
+}
+
+/** Writes `value` at `key`. If the device refuses, tells the user and returns false. */
 export async function writeStoredValue<Value>(
   key: string,
   { version }: StoredFormat<Value>,
   value: Value,
-): Promise<void> {
+): Promise<boolean> {
   try {
     await AsyncStorage.setItem(key, JSON.stringify({ version, value }));
+    return true;
   } catch {
     showToast(i18n.t('common.storageFailed'));
+    return false;
   }
 }

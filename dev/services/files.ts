@@ -51,7 +51,7 @@ function createBrowserFileStore(): FileStore {
   return {
     async initialize() {
       const files = await runTransaction<File[]>((objectStore) => objectStore.getAll());
-      files.forEach(registerFile);
+      files.filter((file) => !entries.has(file.name)).forEach(registerFile);
     },
     findFile: (fileName) => entries.get(fileName) ?? null,
     listFileNames: () => [...entries.keys()],

@@ -16,7 +16,8 @@ export interface CardOutline {
 export interface DeckOutline {
   deck: DeckRef;
   title: string;
-  unitLabel: string | null;
+  /** Null for an image set and for a retired lesson. */
+  lesson: { textbookId: string; unitLabel: string; contentVersion: string } | null;
   cards: CardOutline[];
 }
 

@@ -1,1 +1,5 @@
-export function useProgressTasks(): void {}
+import { useProgressSync } from '../useProgressSync';
+
+export function useProgressTasks(): void {
+  useProgressSync();
+}

@@ -16,6 +16,7 @@ function isDiskFull(): boolean {
 }
 
 export function createDeviceFileStore(): FileStore {
+  let isInitialized = false;
   let temporaryFileCount = 0;
 
   // Android streams into the destination, so an interrupted write would leave a truncated file.
@@ -39,10 +40,12 @@ export function createDeviceFileStore(): FileStore {
 
   return {
     async initialize() {
+      if (isInitialized) return;
       const temporaryDirectory = new Directory(Paths.document, TEMPORARY_DIRECTORY_NAME);
       if (temporaryDirectory.exists) temporaryDirectory.delete();
       temporaryDirectory.create();
       new Directory(Paths.document, DIRECTORY_NAME).create({ idempotent: true });
+      isInitialized = true;
     },
     findFile(fileName) {
       const file = getFile(fileName);

@@ -9,7 +9,7 @@ export interface StoredFile {
  * A file becomes visible only when it is complete.
  */
 export interface FileStore {
-  /** Prepares the directory. Must resolve before any other method is called. */
+  /** Prepares the directory, once. Must resolve before any other method is called. */
   initialize(): Promise<void>;
   findFile(fileName: string): StoredFile | null;
   listFileNames(): string[];

@@ -18,7 +18,7 @@ function createSession(daysAgo: number, fields: Partial<PracticeSession> = {}): 
 }
 
 function buildReport(records: ProgressRecord[]) {
-  const outline = { deck: LESSON, title: 'Hello', unitLabel: 'Unit 1', cards: CARDS };
+  const outline = { deck: LESSON, title: 'Hello', lesson: null, cards: CARDS };
   const outlines = { [getDeckKey(LESSON)]: outline };
   return buildProgressReport(putRecords(EMPTY_PROGRESS, records), outlines, NOW);
 }

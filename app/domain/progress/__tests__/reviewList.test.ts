@@ -6,7 +6,7 @@ import { createReviewItem } from '../reviewSchedule';
 import { CARDS, LESSON, NOW } from './fixtures';
 
 const outlines = {
-  [getDeckKey(LESSON)]: { deck: LESSON, title: 'Hello', unitLabel: 'Unit 1', cards: CARDS },
+  [getDeckKey(LESSON)]: { deck: LESSON, title: 'Hello', lesson: null, cards: CARDS },
 };
 
 function buildReviewDays(dayOffsetByCardId: Record<string, number>) {

@@ -1,0 +1,24 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { getDayStart } from '@/domain/progress/calendar';
+
+function subscribeToClock(notify: () => void): () => void {
+  const timer = setInterval(notify, millisecondsInMinute);
+  const subscription = AppState.addEventListener('change', notify);
+  return () => {
+    clearInterval(timer);
+    subscription.remove();
+  };
+}
+
+/** Returns the start of the local day, and re-renders when the day changes. */
+export function useTodayStart(): number {
+  return useSyncExternalStore(subscribeToClock, () => getDayStart(Date.now()));
+}
+
+/** Returns the local hour from 0 to 23, and re-renders when it changes. */
+export function useLocalHour(): number {
+  return useSyncExternalStore(subscribeToClock, () => new Date().getHours());
+}

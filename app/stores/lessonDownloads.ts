@@ -1,0 +1,50 @@
+import type { Lesson, RenderRequest } from '@/api/generated';
+import { fetchLessonContent, postRenderRequest, type LessonContent } from '@/api/library';
+import { listCardSetMediaUrls } from '@/domain/cardSet';
+import { getDeckKey } from '@/domain/progress/deck';
+
+import type { DownloadContent, DownloadSource } from './downloads/store';
+
+const RENDER_POLL_INTERVAL_MS = 1500;
+const MAX_RENDER_POLL_COUNT = 200;
+
+export function toDownloadContent({ lesson, cardSet }: LessonContent): DownloadContent {
+  return {
+    document: { lesson, cardSet },
+    mediaUrls: [lesson.imageUrl, ...listCardSetMediaUrls(cardSet)],
+    contentVersion: cardSet.contentVersion,
+  };
+}
+
+async function fetchRenderedContent(
+  lessonId: string,
+  renderRequest: RenderRequest,
+  signal: AbortSignal,
+): Promise<LessonContent> {
+  let content = await fetchLessonContent(lessonId, signal);
+  if (content.cardSet.mediaStatus === 'ready') return content;
+  await postRenderRequest(renderRequest, signal);
+  for (let pollCount = 0; pollCount < MAX_RENDER_POLL_COUNT; pollCount += 1) {
+    content = await fetchLessonContent(lessonId, signal);
+    if (content.cardSet.mediaStatus === 'ready') return content;
+    if (content.cardSet.mediaStatus !== 'pending') break;
+    await new Promise((resolve) => setTimeout(resolve, RENDER_POLL_INTERVAL_MS));
+  }
+  throw new Error(`Render of lessonId=${lessonId} ended as ${content.cardSet.mediaStatus}`);
+}
+
+/** Pass `{ textbookId }` as `renderRequest` for a whole textbook, which renders as bulk work. */
+export function createLessonSource(
+  lesson: Lesson,
+  renderRequest: RenderRequest = { lessonId: lesson.id },
+): DownloadSource {
+  return {
+    key: getDeckKey({ kind: 'lesson', id: lesson.id }),
+    kind: 'lesson',
+    title: lesson.title,
+    imageUrl: lesson.imageUrl,
+    parentId: lesson.textbookId,
+    loadContent: async (signal) =>
+      toDownloadContent(await fetchRenderedContent(lesson.id, renderRequest, signal)),
+  };
+}
