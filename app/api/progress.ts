@@ -70,7 +70,10 @@ export async function postSyncOperations(
   queuedOperations: SyncOperation[],
   signal?: AbortSignal,
 ): Promise<SyncPage> {
-  const operations = queuedOperations.map(({ id, record }) => ({ id, record: encodeRecord(record) }));
+  const operations = queuedOperations.map(({ id, record }) => ({
+    id,
+    record: encodeRecord(record),
+  }));
   const body = { childId, cursor, operations };
   const { data } = await syncProgress({ body, signal, throwOnError: true });
   return { records: data.records.map(decodeRecord), cursor: data.cursor, hasMore: data.hasMore };

@@ -21,7 +21,9 @@ export function useDownload(source: DownloadSource | DownloadSource[]) {
   const { fileStore } = useServices();
   const sources = [source].flat();
   const keys = sources.map(({ key }) => key);
-  const downloads = useDownloadsStore(useShallow((state) => keys.flatMap((key) => state[key] ?? [])));
+  const downloads = useDownloadsStore(
+    useShallow((state) => keys.flatMap((key) => state[key] ?? [])),
+  );
   const missingSources = sources.filter(({ key }) => !downloads.some((item) => item.key === key));
   const tasks = useDownloadTasksStore(
     useShallow((state) => missingSources.flatMap(({ key }) => state[key] ?? [])),

@@ -4,11 +4,7 @@ import { createDeckProgress, type DeckProgress } from '@/domain/progress/childPr
 import { getDeckKey, type DeckRef } from '@/domain/progress/deck';
 import type { StoryProgress } from '@/domain/progress/records';
 import { buildProgressReport, type ProgressReport } from '@/domain/progress/report';
-import {
-  getDueEntries,
-  groupByDueDay,
-  listReviewEntries,
-} from '@/domain/progress/reviewList';
+import { getDueEntries, groupByDueDay, listReviewEntries } from '@/domain/progress/reviewList';
 import { countStreakDays } from '@/domain/progress/streak';
 import {
   addPracticeTime,
@@ -48,7 +44,10 @@ export function usePendingSyncCount(): number {
 export function useStreakDays(): number {
   const sessions = useProgressStore(({ progress }) => progress.sessions);
   const todayStart = useTodayStart();
-  return useMemo(() => countStreakDays(Object.values(sessions), todayStart), [sessions, todayStart]);
+  return useMemo(
+    () => countStreakDays(Object.values(sessions), todayStart),
+    [sessions, todayStart],
+  );
 }
 
 export function useReviewSchedule() {

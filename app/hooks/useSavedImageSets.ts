@@ -29,7 +29,12 @@ export function useSavedImageSets() {
   const imageSets = useSavedImageSetsStore((state) => state.imageSets);
 
   /** Saves a set whose media is ready. It is listed only if the result is `downloaded`. */
-  async function saveImageSet({ cardSet, id, title, secret }: NewImageSet): Promise<DownloadResult> {
+  async function saveImageSet({
+    cardSet,
+    id,
+    title,
+    secret,
+  }: NewImageSet): Promise<DownloadResult> {
     const { childId } = useProgressStore.getState();
     if (childId === null || cardSet.mediaStatus !== 'ready') return 'error';
     const key = getImageSetKey(id);
@@ -37,7 +42,14 @@ export function useSavedImageSets() {
     const mediaUrls = listCardSetMediaUrls(cardSet);
     const content = { document: cardSet, mediaUrls, contentVersion: cardSet.contentVersion };
     const result = await startDownloads(fileStore, [
-      { key, kind: 'imageSet', title, imageUrl, parentId: childId, loadContent: async () => content },
+      {
+        key,
+        kind: 'imageSet',
+        title,
+        imageUrl,
+        parentId: childId,
+        loadContent: async () => content,
+      },
     ]);
     if (result !== 'downloaded') return result;
     if (useProgressStore.getState().childId !== childId) {
@@ -47,7 +59,9 @@ export function useSavedImageSets() {
     const cardCount = cardSet.cards.length;
     const imageSet = { id, title, secret, cardCount, imageUrl, savedAt: Date.now() };
     updateImageSets((current) => [imageSet, ...current.filter((other) => other.id !== id)]);
-    saveOutline(createOutline({ ref: { kind: 'imageSet', id }, title, imageUrl, lesson: null, cardSet }));
+    saveOutline(
+      createOutline({ ref: { kind: 'imageSet', id }, title, imageUrl, lesson: null, cardSet }),
+    );
     return result;
   }
 

@@ -79,5 +79,7 @@ export async function loadDeck(
 ): Promise<Deck> {
   if (ref.kind === 'imageSet') return loadImageSetDeck(fileStore, ref);
   const content = await readDownloadedDocument<LessonContent>(fileStore, getDeckKey(ref));
-  return content ? createLessonDeck(content) : fetchLessonDeck(fileStore, ref.id, isRenderRequested);
+  return content
+    ? createLessonDeck(content)
+    : fetchLessonDeck(fileStore, ref.id, isRenderRequested);
 }

@@ -36,7 +36,10 @@ async function fetchLessonsByKey(textbookIds: string[]): Promise<Map<string, Les
  * Brings stored outlines and lesson downloads up to the server's content versions, with one
  * request per textbook when nothing changed.
  */
-export async function updateStoredLessons(fileStore: FileStore, signal: AbortSignal): Promise<void> {
+export async function updateStoredLessons(
+  fileStore: FileStore,
+  signal: AbortSignal,
+): Promise<void> {
   const outlines = Object.values(useProgressStore.getState().outlines);
   const downloads = Object.values(useDownloadsStore.getState()).filter(
     ({ kind }) => kind === 'lesson',

@@ -116,7 +116,13 @@ export async function startDownloads(
   const tasks = sources
     .filter(({ key }) => useDownloadTasksStore.getState()[key]?.failure !== null)
     .map((source): DownloadTask => {
-      return { source, controller: new AbortController(), fileNames: [], fraction: 0, failure: null };
+      return {
+        source,
+        controller: new AbortController(),
+        fileNames: [],
+        fraction: 0,
+        failure: null,
+      };
     });
   useDownloadTasksStore.setState(Object.fromEntries(tasks.map((task) => [task.source.key, task])));
 
@@ -147,5 +153,8 @@ export function removeMatchingDownloads(
     ...Object.values(useDownloadsStore.getState()),
     ...Object.values(useDownloadTasksStore.getState()).map((task) => task.source),
   ];
-  return removeDownloads(fileStore, descriptions.filter(predicate).map(({ key }) => key));
+  return removeDownloads(
+    fileStore,
+    descriptions.filter(predicate).map(({ key }) => key),
+  );
 }

@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { getDeckKey, type DeckOutline, type DeckOutlines, type DeckRef } from '@/domain/progress/deck';
+import {
+  getDeckKey,
+  type DeckOutline,
+  type DeckOutlines,
+  type DeckRef,
+} from '@/domain/progress/deck';
 import type { ProgressRecord } from '@/domain/progress/records';
 import type { Replica } from '@/domain/progress/replica';
 
@@ -21,7 +26,9 @@ export function createProgressStorage(childKeyPrefix: string) {
   let lastWrite: Promise<unknown> = Promise.resolve();
 
   function enqueueWrite(write: () => Promise<unknown>): void {
-    lastWrite = lastWrite.then(write).catch((error) => console.warn('Progress write failed', error));
+    lastWrite = lastWrite
+      .then(write)
+      .catch((error) => console.warn('Progress write failed', error));
   }
 
   async function writeReplica(replica: Replica, changedRecords: ProgressRecord[]): Promise<void> {
@@ -29,12 +36,14 @@ export function createProgressStorage(childKeyPrefix: string) {
     const writes = [...unsavedRecords].map(async ([partitionKey, record]) => {
       const partition = selectPartition(replica, record);
       const key = partitionKeyPrefix + partitionKey;
-      if (await writeStoredValue(key, partitionFormat, partition)) unsavedRecords.delete(partitionKey);
+      if (await writeStoredValue(key, partitionFormat, partition))
+        unsavedRecords.delete(partitionKey);
     });
     await Promise.all(writes);
     // A cursor saved ahead of its records would skip them in every later pull.
     if (unsavedRecords.size > 0 || replica.cursor === savedCursor) return;
-    if (await writeStoredValue(cursorKey, cursorFormat, replica.cursor)) savedCursor = replica.cursor;
+    if (await writeStoredValue(cursorKey, cursorFormat, replica.cursor))
+      savedCursor = replica.cursor;
   }
 
   return {
@@ -59,7 +68,9 @@ export function createProgressStorage(childKeyPrefix: string) {
       enqueueWrite(() => writeStoredValue(key, outlineFormat, outline));
     },
     removeDeck(deck: DeckRef): void {
-      const keys = [partitionKeyPrefix, outlineKeyPrefix].map((prefix) => prefix + getDeckKey(deck));
+      const keys = [partitionKeyPrefix, outlineKeyPrefix].map(
+        (prefix) => prefix + getDeckKey(deck),
+      );
       enqueueWrite(() => AsyncStorage.multiRemove(keys));
     },
     waitForWrites: () => lastWrite,

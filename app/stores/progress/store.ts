@@ -59,7 +59,9 @@ export function commitRuleRecords(records: DeckRecord[]): void {
   for (const record of records) {
     if (record.type !== 'lessonProgress') continue;
     useProgressStore.setState(({ stageChanges }) => {
-      const otherChanges = stageChanges.filter(({ deck }) => getDeckKey(deck) !== getDeckKey(record.deck));
+      const otherChanges = stageChanges.filter(
+        ({ deck }) => getDeckKey(deck) !== getDeckKey(record.deck),
+      );
       return { stageChanges: [...otherChanges, record] };
     });
   }
