@@ -1,3 +1,4 @@
+able: 能够
 afraid: 害怕的 | fearful-face
 amazing: 令人惊叹的
 ancient: 古代的
@@ -9,6 +10,7 @@ beautiful: 美丽的
 best: 最好的
 better: 更好的
 big: 大的
+bigger: 更大的
 black: 黑色（的） | black-circle
 blue: 蓝色（的） | blue-circle
 boring: 无聊的
@@ -41,12 +43,14 @@ dry: 干的
 early: 早的
 easy: 容易的
 empty: 空的
+everyday: 日常的
 excited: 兴奋的 | star-struck
 exciting: 令人兴奋的
 expensive: 昂贵的
 fair: 公平的
 famous: 著名的
 far: 远的
+faraway: 遥远的
 fast: 快的；快地
 fat: 胖的
 favourite: 最喜爱的
@@ -89,7 +93,7 @@ long: 长的
 loud: 大声的 | speaker-high-volume
 lovely: 可爱的
 low: 低的
-lucky: 幸运的 | four-leaf-clover
+lucky: 幸运的
 merry: 快乐的
 messy: 凌乱的
 naughty: 淘气的
@@ -116,7 +120,7 @@ rich: 富有的
 round: 圆的
 sad: 难过的 | crying-face
 safe: 安全的
-salty: 咸的 | salt
+salty: 咸的
 same: 相同的
 scared: 害怕的 | fearful-face
 sharp: 锋利的
@@ -136,7 +140,7 @@ spicy: 辣的 | hot-pepper
 straight: 直的；笔直地
 strange: 奇怪的
 strict: 严格的
-strong: 强壮的 | flexed-biceps-light
+strong: 强壮的；结实的
 surprised: 惊讶的 | astonished-face
 tall: 高的
 thick: 厚的
@@ -160,7 +164,7 @@ wise: 有智慧的
 wonderful: 精彩的
 worried: 担心的 | worried-face
 worse: 更糟的
-wrong: 错的 | cross-mark
+wrong: 错的
 yellow: 黄色（的） | yellow-circle
 young: 年轻的；年幼的
 yummy: 好吃的 | face-savoring-food

@@ -46,7 +46,7 @@ lamb: 小羊 | ewe
 lion: 狮子 | lion
 mice: 老鼠（复数） | mouse
 monkey: 猴子 | monkey
-mouse: 老鼠 | mouse
+mouse: 老鼠；鼠标 | mouse
 myna: 八哥 | blackbird
 nest: 鸟窝 | nest-with-eggs
 octopus: 章鱼 | octopus

@@ -58,6 +58,7 @@ pan: 平底锅 | cooking
 pancake: 薄煎饼 | pancakes
 pea: 豌豆 | pea-pod
 peach: 桃子 | peach
+peanut: 花生 | peanuts
 pear: 梨 | pear
 pepper: 辣椒；胡椒 | hot-pepper
 picnic: 野餐 | basket
@@ -80,7 +81,7 @@ soup: 汤 | pot-of-food
 spoon: 勺子 | spoon
 strawberry: 草莓 | strawberry
 sugar: 糖
-sweet: 甜的；糖果 | candy
+sweet: 甜的；糖果
 tea: 茶 | teacup-without-handle
 tofu: 豆腐
 tomato: 西红柿 | tomato

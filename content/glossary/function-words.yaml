@@ -23,6 +23,7 @@ another: 另一个
 any: 任何；一些
 anyone: 任何人
 anything: 任何东西
+anyway: 反正；不管怎样
 anywhere: 任何地方
 are: 是
 aren't: 不是
@@ -48,6 +49,7 @@ cannot: 不能；不会
 carefully: 仔细地；小心地
 could: 能；可以
 couldn't: 不能（过去式）
+deeply: 深深地
 did: 做；用于提问（过去式）
 didn't: 没有
 do: 做；用于提问
@@ -59,6 +61,7 @@ down: 向下
 during: 在……期间
 each: 每个
 each other: 互相
+easily: 容易地
 either: 也（不）
 else: 别的
 enough: 足够
@@ -80,7 +83,7 @@ had: 有；吃（过去式）
 happily: 快乐地
 has: 有；吃
 hasn't: 还没有
-have: 有；吃
+have: 有；吃；喝
 haven't: 还没有
 he: 他
 he'll: 他将会
@@ -212,6 +215,7 @@ twice: 两次
 under: 在……下面
 until: 直到
 up: 向上
+upside: 上面；颠倒
 us: 我们
 usually: 通常
 very: 很；非常
@@ -231,6 +235,7 @@ when: 什么时候；当……时
 when's: 在什么时候
 where: 哪里
 where's: 在哪里
+wherever: 无论在哪里
 which: 哪一个
 while: 当……的时候
 who: 谁

@@ -4,7 +4,7 @@ bath: 洗澡 | bathtub
 bathroom: 浴室 | bathtub
 battery: 电池 | battery
 bed: 床 | bed
-bedroom: 卧室 | bed
+bedroom: 卧室
 bin: 垃圾桶 | wastebasket
 blanket: 毯子
 boot: 靴子 | womans-boot
@@ -32,23 +32,23 @@ garden: 花园 | tulip
 gate: 大门
 glasses: 眼镜 | glasses
 glove: 手套 | gloves
-gold: 金子 | coin
+gold: 金子
 hat: 帽子 | womans-hat
 helmet: 头盔 | rescue-workers-helmet
 home: 家 | house
 house: 房子 | house-with-garden
 housework: 家务 | broom
 internet: 互联网 | globe-with-meridians
-jacket: 夹克衫 | coat
+jacket: 夹克衫
 jeans: 牛仔裤 | jeans
 key: 钥匙 | key
-kitchen: 厨房 | cooking
+kitchen: 厨房
 ladder: 梯子 | ladder
 lamp: 台灯
 lift: 电梯；举起 | elevator
 light: 灯；光；轻的 | light-bulb
-living room: 客厅 | couch-and-lamp
-machine: 机器 | gear
+living room: 客厅
+machine: 机器
 mess: 乱糟糟
 message: 消息 | speech-balloon
 mirror: 镜子 | mirror
@@ -61,16 +61,17 @@ phone: 电话 | mobile-phone
 pillow: 枕头
 plastic: 塑料
 pocket: 口袋
-price: 价格 | label
+price: 价格
 radio: 收音机 | radio
 raincoat: 雨衣
 roof: 屋顶
 room: 房间
-rubbish: 垃圾 | wastebasket
+rubbish: 垃圾
 scarf: 围巾 | scarf
 screen: 屏幕
 seat: 座位 | seat
 shelf: 架子
+shelves: 架子（复数）
 shirt: 衬衫
 shoe: 鞋 | running-shoe
 shorts: 短裤 | shorts

@@ -11,7 +11,7 @@ beijing: 北京
 bench: 长椅
 bike: 自行车 | bicycle
 boat: 小船 | sailboat
-bookshop: 书店 | books
+bookshop: 书店
 bottom: 底部
 branch: 树枝
 bridge: 桥 | bridge-at-night
@@ -32,7 +32,7 @@ cloudy: 多云的 | cloud
 corner: 拐角；角落
 country: 国家；乡村
 countryside: 乡村
-crossing: 十字路口；人行横道 | children-crossing
+crossing: 十字路口；人行横道
 desert: 沙漠 | desert
 drop: 一滴；掉落 | droplet
 earth: 地球 | globe-showing-asia-australia

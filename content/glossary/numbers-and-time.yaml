@@ -10,11 +10,12 @@ christmas: 圣诞节 | christmas-tree
 date: 日期 | tear-off-calendar
 day: 天；白天
 december: 十二月
-degree: 度 | thermometer
+degree: 度
 eight: 八 | keycap-8
 eighteen: 十八
 eighth: 第八
 eighty: 八十
+eighty-one: 八十一
 eleven: 十一
 evening: 傍晚；晚上 | sunset
 february: 二月
@@ -41,6 +42,7 @@ kilo: 千克
 kilometre: 千米
 march: 三月
 metre: 米
+mid-autumn: 中秋
 midnight: 午夜
 million: 百万
 minus: 减 | minus
@@ -49,6 +51,7 @@ moment: 片刻
 monday: 星期一
 month: 月份 | spiral-calendar
 morning: 早晨；上午 | sunrise
+national: 国家的
 new year: 新年 | fireworks
 night: 夜晚 | night-with-stars
 nine: 九 | keycap-9
@@ -82,9 +85,10 @@ summer: 夏天 | sun
 sunday: 星期日
 ten: 十 | keycap-10
 tenth: 第十
-third: 第三 | 3rd-place-medal
+third: 第三
 thirteen: 十三
 thirty: 三十
+thirty-five: 三十五
 thousand: 千
 three: 三 | keycap-3
 thursday: 星期四
@@ -97,6 +101,8 @@ twelfth: 第十二
 twelve: 十二
 twentieth: 第二十
 twenty: 二十
+twenty-five: 二十五
+twenty-two: 二十二
 two: 二 | keycap-2
 wednesday: 星期三
 week: 星期；周

@@ -19,7 +19,7 @@ cousin: 堂（表）兄弟姐妹
 dad: 爸爸 | man-light
 dancer: 舞者 | woman-dancing-light
 daughter: 女儿
-dentist: 牙医 | tooth
+dentist: 牙医
 detective: 侦探 | detective-light
 doctor: 医生 | man-health-worker-light
 driver: 司机
@@ -41,6 +41,7 @@ friendship: 友谊 | handshake
 girl: 女孩 | girl-light
 grandfather: 祖父；外祖父 | old-man-light
 grandma: 奶奶；外婆 | old-woman-light
+grandmas: 奶奶们；外婆们 | old-woman-light
 grandmother: 祖母；外祖母 | old-woman-light
 grandpa: 爷爷；外公 | old-man-light
 grandparent: 祖父母；外祖父母
@@ -59,11 +60,11 @@ helper: 帮手
 hero: 英雄 | person-superhero-light
 husband: 丈夫
 illness: 疾病
-inventor: 发明家 | light-bulb
+inventor: 发明家
 job: 工作；职业
 keeper: 饲养员
 kid: 小孩 | child-light
-king: 国王 | crown
+king: 国王 | person-with-crown-light
 knee: 膝盖
 leg: 腿 | leg-light
 life: 生活；生命
@@ -75,7 +76,7 @@ mouth: 嘴 | mouth
 mum: 妈妈 | woman-light
 name: 名字 | name-badge
 neck: 脖子
-neighbour: 邻居 | houses
+neighbour: 邻居
 nose: 鼻子 | nose-light
 nurse: 护士 | woman-health-worker-light
 officer: 警官
@@ -88,12 +89,12 @@ player: 运动员
 poet: 诗人
 police: 警察 | police-officer-light
 police officer: 警察 | police-officer-light
-postman: 邮递员 | postbox
+postman: 邮递员
 prince: 王子 | prince-light
 princess: 公主 | princess-light
 pupil: 小学生
 queen: 女王；王后 | crown
-reporter: 记者 | microphone
+reporter: 记者
 runner: 跑步的人 | person-running-light
 scientist: 科学家 | scientist-light
 shoulder: 肩膀
@@ -123,7 +124,7 @@ voice: 嗓音
 volunteer: 志愿者
 waiter: 服务员
 wife: 妻子
-winner: 获胜者 | trophy
+winner: 获胜者
 woman: 女人 | woman-light
 women: 女人（复数）
 worker: 工人 | factory-worker-light

@@ -1,3 +1,4 @@
+actor: 演员
 address: 地址
 answer: 回答；答案
 art: 美术 | artist-palette
@@ -26,6 +27,7 @@ crayon: 蜡笔 | crayon
 desk: 书桌
 diary: 日记 | notebook-with-decorative-cover
 dictionary: 词典 | closed-book
+difference: 不同；改变
 doll: 玩具娃娃 | nesting-dolls
 drum: 鼓 | drum
 english: 英语；英国的 | input-latin-letters
@@ -34,6 +36,7 @@ fireworks: 烟花 | fireworks
 flag: 旗 | triangular-flag
 flute: 长笛；笛子 | flute
 football: 足球 | soccer-ball
+fu: 夫（功夫的“夫”）
 fun: 乐趣；有趣的
 game: 游戏；比赛 | game-die
 gift: 礼物 | wrapped-gift
@@ -43,6 +46,7 @@ grade: 年级
 guitar: 吉他 | guitar
 gym: 体育馆
 hall: 大厅
+hide-and-seek: 捉迷藏
 history: 历史 | scroll
 hobby: 爱好
 homework: 家庭作业 | memo
@@ -51,6 +55,7 @@ ink: 墨水
 invention: 发明 | light-bulb
 joke: 玩笑
 kite: 风筝 | kite
+kung: 功（功夫的“功”）
 kung fu: 功夫 | martial-arts-uniform
 lab: 实验室 | test-tube
 language: 语言
@@ -70,6 +75,7 @@ memory: 回忆
 middle school: 中学 | school
 mistake: 错误 | cross-mark
 model: 模型
+monitor: 班长
 music: 音乐 | musical-notes
 note: 便条；笔记 | spiral-notepad
 notebook: 笔记本 | notebook
@@ -83,7 +89,7 @@ pe: 体育课 | person-running-light
 pen: 钢笔 | fountain-pen
 pencil: 铅笔 | pencil
 pencil case: 笔袋
-photo: 照片 | camera
+photo: 照片
 piano: 钢琴 | musical-keyboard
 picture: 图画 | framed-picture
 playground: 操场 | playground-slide

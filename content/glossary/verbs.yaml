@@ -21,7 +21,7 @@ breathe: 呼吸
 bring: 带来
 broke: 打破（过去式）
 brought: 带来（过去式）
-brush: 刷；毛笔 | paintbrush
+brush: 刷；毛笔
 build: 建造
 built: 建造（过去式）
 buy: 买 | shopping-bags
@@ -47,7 +47,7 @@ collect: 收集
 come: 来
 cook: 做饭；厨师 | cook-light
 cost: 花费
-count: 数数 | abacus
+count: 数数
 cover: 盖住
 cross: 穿过
 cry: 哭；喊 | loudly-crying-face
@@ -59,6 +59,7 @@ dig: 挖
 disappear: 消失
 drank: 喝（过去式）
 draw: 画画 | crayon
+drawing: 画画；图画 | crayon
 dream: 梦；梦想 | thought-balloon
 drew: 画（过去式）
 drink: 喝；饮料 | cup-with-straw
@@ -72,14 +73,17 @@ fail: 失败
 fall: 落下；摔倒
 fed: 喂（过去式）
 feed: 喂
+feeding: 喂
 feel: 感觉
 fell: 落下；摔倒（过去式）
 felt: 感觉（过去式）
-fight: 打架；战斗
+fight: 争吵；打架；战斗
 fill: 装满
 find: 找到
+finding: 找到
 finish: 完成
 fix: 修理 | wrench
+fixed: 修好了
 flew: 飞（过去式）
 float: 漂浮
 fly: 飞；放（风筝）
@@ -112,7 +116,7 @@ hope: 希望
 hug: 拥抱 | people-hugging
 hurry: 赶快
 hurt: 疼；弄伤
-invent: 发明 | light-bulb
+invent: 发明
 invite: 邀请
 join: 参加
 jump: 跳
@@ -133,6 +137,7 @@ lie: 躺；说谎
 like: 喜欢；像
 listen: 听 | ear-light
 live: 居住；生活
+living: 居住；生活
 look: 看；看起来 | eyes
 lose: 丢失；输
 lost: 丢失了；输了；迷路的
@@ -146,19 +151,21 @@ melt: 融化
 met: 遇见（过去式）
 mind: 介意；想法
 mix: 混合
+mixes: 混合
 move: 移动；搬家
 need: 需要
 nod: 点头
 open: 打开；开着的
 order: 点菜；顺序
-pack: 收拾行李 | luggage
+pack: 收拾行李
 paid: 付钱（过去式）
 paint: 画；颜料 | paintbrush
 pass: 传递；经过
 pay: 付钱
-pick: 采摘
-plan: 计划 | clipboard
-play: 玩；演奏；戏剧
+pick: 采摘；捡
+plan: 计划
+play: 玩；打（球）；演奏；戏剧
+playing: 玩；打（球）；演奏
 point: 指
 post: 邮寄 | postbox
 pour: 倒 | pouring-liquid
@@ -189,7 +196,7 @@ said: 说（过去式）
 sail: 航行 | sailboat
 sang: 唱（过去式）
 sat: 坐（过去式）
-save: 节约；救
+save: 节约；存（钱）；救
 saw: 看见（过去式）
 say: 说
 see: 看见
@@ -199,12 +206,15 @@ sent: 寄（过去式）
 shake: 摇动
 share: 分享
 shine: 照耀
+shook: 摇动；握（过去式）
 shout: 喊叫
 show: 给……看；演出
 shut: 关上
 sing: 唱歌 | microphone
+singing: 唱歌 | microphone
 sink: 下沉
 sit: 坐
+sitting: 坐着
 skate: 滑冰 | ice-skate
 ski: 滑雪 | skier-light
 skip: 跳绳；蹦跳
@@ -228,6 +238,7 @@ study: 学习；书房
 succeed: 成功
 swam: 游泳（过去式）
 sweep: 扫 | broom
+swept: 扫（过去式）
 swim: 游泳 | person-swimming-light
 take: 拿；带；乘坐
 talk: 说话 | speech-balloon
@@ -253,7 +264,7 @@ wait: 等待
 wake: 醒来
 walk: 走路 | person-walking-light
 want: 想要
-wash: 洗 | soap
+wash: 洗
 waste: 浪费
 watch: 观看；手表
 wave: 挥手；波浪 | waving-hand-light
@@ -268,4 +279,5 @@ wore: 穿（过去式）
 work: 工作
 worry: 担心
 write: 写 | writing-hand-light
+writing: 写；写字 | writing-hand-light
 wrote: 写（过去式）

@@ -27,14 +27,15 @@ units:
         image: cat-face
         cards:
           - {id: w1, kind: word, text: hello, translation: 你好, image: waving-hand-light}
-          - {id: w2, kind: word, text: hi, translation: 嗨, image: waving-hand-light}
-          - {id: w3, kind: word, text: cat, translation: 猫, image: cat}
-          - {id: w4, kind: word, text: bye, translation: 再见, image: waving-hand-light}
+          - {id: w2, kind: word, text: cat, translation: 猫, image: cat}
+          - {id: w3, kind: word, text: bye, translation: 再见, image: waving-hand-light}
+          - {id: w4, kind: word, text: my, translation: 我的}
           - {id: s1, kind: sentence, speaker: Duoduo, passage: talk, key: true, text: "Hello! I'm Duoduo.", translation: "你好！我是朵朵。"}
           - {id: s2, kind: sentence, speaker: Kai, passage: talk, key: true, text: "Hi! I'm Kai.", translation: "嗨！我是凯凯。"}
           - {id: s3, kind: sentence, speaker: Duoduo, passage: talk, text: "This is my cat, Dumpling.", translation: "这是我的猫，饺子。"}
           - {id: s4, kind: sentence, speaker: Kai, passage: talk, text: "Hi, Dumpling!", translation: "嗨，饺子！"}
           - {id: s5, kind: sentence, speaker: Dumpling, passage: talk, text: "Miaow!", translation: "喵！"}
+          - {id: s6, kind: sentence, text: "Bye, Dumpling!", translation: "再见，饺子！"}
           - {id: g1, kind: grammar, text: "I'm Kai.", translation: "我是凯凯。", explanation: "I'm 就是“我是”。在后面加上你的名字，试一试吧！"}
       - id: bamboo-1a-1b
         title: "Good morning!"
@@ -50,6 +51,7 @@ units:
           - {id: s3, kind: sentence, speaker: Theo, passage: talk, text: "Good night, Mr Lu.", translation: "陆老师，晚安。"}
           - {id: s4, kind: sentence, speaker: Mr Lu, passage: talk, text: "Wake up, Theo!", translation: "醒一醒，西奥！"}
           - {id: s5, kind: sentence, speaker: Theo, passage: talk, key: true, text: "Oh! Good morning!", translation: "哦！早上好！"}
+          - {id: s6, kind: sentence, text: "Goodbye, teacher!", translation: "老师，再见！"}
           - {id: g1, kind: grammar, text: "Good afternoon!", translation: "下午好！", explanation: "上午见面说 Good morning，下午见面说 Good afternoon，睡觉前才说 Good night。"}
   - label: Unit 2
     title: My school things
@@ -101,6 +103,7 @@ units:
           - {id: s3, kind: sentence, speaker: Duoduo, passage: talk, key: true, text: "This is my ear.", translation: "这是我的耳朵。"}
           - {id: s4, kind: sentence, speaker: Duoduo, passage: talk, text: "Wow, your ear can move!", translation: "哇，你的耳朵会动！"}
           - {id: s5, kind: sentence, speaker: Dumpling, passage: talk, text: "Miaow!", translation: "喵！"}
+          - {id: s6, kind: sentence, text: "This is my eye.", translation: "这是我的眼睛。"}
           - {id: g1, kind: grammar, text: "This is my mouth.", translation: "这是我的嘴。", explanation: "my 是“我的”，your 是“你的”。一边指，一边说吧。"}
       - id: bamboo-1a-3b
         title: Clap your hands
@@ -135,7 +138,8 @@ units:
           - {id: s3, kind: sentence, speaker: Kai, passage: talk, key: true, text: "Three fish!", translation: "三条鱼！"}
           - {id: s4, kind: sentence, speaker: Dumpling, passage: talk, text: "Miaow!", translation: "喵！"}
           - {id: s5, kind: sentence, speaker: Duoduo, passage: talk, text: "No, Dumpling! No!", translation: "不行，饺子！不行！"}
-          - {id: g1, kind: grammar, text: "How many?", translation: "有多少？", explanation: "想知道有几个，就问 How many? 回答时说出数字就可以。"}
+          - {id: s6, kind: sentence, text: "One, two, three, four, five!", translation: "一、二、三、四、五！"}
+          - {id: g1, kind: grammar, text: "How many?", translation: "有多少？", explanation: "想知道有几个，就问“How many?”，回答时说出数字就可以。"}
       - id: bamboo-1a-4b
         title: I am six
         translation: 我六岁了
@@ -151,6 +155,7 @@ units:
           - {id: s3, kind: sentence, speaker: Ruby, passage: talk, text: "I'm seven.", translation: "我七岁。"}
           - {id: s4, kind: sentence, speaker: Kai, passage: talk, text: "How old is Dumpling?", translation: "饺子几岁了？"}
           - {id: s5, kind: sentence, speaker: Duoduo, passage: talk, text: "He's one. He's a big baby!", translation: "他一岁。他是个大宝宝！"}
+          - {id: s6, kind: sentence, text: "Six, seven, eight, nine, ten!", translation: "六、七、八、九、十！"}
           - {id: g1, kind: grammar, text: "I'm seven.", translation: "我七岁。", explanation: "I'm 后面加上数字，就能告诉别人你几岁。"}
   - label: Unit 5
     title: Colours
@@ -184,6 +189,7 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "Now Dumpling is a green cat. Bath time, Dumpling!", translation: "现在饺子是一只绿猫了。该洗澡啦，饺子！"}
           - {id: s1, kind: sentence, key: true, text: "What colour is it?", translation: "它是什么颜色的？"}
           - {id: s2, kind: sentence, key: true, text: "It's green.", translation: "它是绿色的。"}
+          - {id: s3, kind: sentence, text: "His nose is pink.", translation: "他的鼻子是粉色的。"}
           - {id: g1, kind: grammar, text: "I see a black cat.", translation: "我看见一只黑猫。", explanation: "先说颜色，再说东西：black cat 就是“黑猫”。"}
   - label: Unit 6
     title: My family
@@ -202,6 +208,7 @@ units:
           - {id: s3, kind: sentence, speaker: Kai, passage: talk, key: true, text: "Nice to meet you!", translation: "很高兴见到你们！"}
           - {id: s4, kind: sentence, speaker: Mum, passage: talk, text: "Hello, Kai. Come in!", translation: "你好，凯凯。进来吧！"}
           - {id: s5, kind: sentence, speaker: Dad, passage: talk, text: "Have an apple!", translation: "吃个苹果吧！"}
+          - {id: s6, kind: sentence, text: "Look at the baby!", translation: "看这个宝宝！"}
           - {id: g1, kind: grammar, text: "This is my family.", translation: "这是我的家人。", explanation: "把家人介绍给朋友时，说 This is，意思是“这是”。"}
       - id: bamboo-1a-6b
         title: I love you

@@ -49,6 +49,7 @@ units:
           - {id: s3, kind: sentence, speaker: Theo, passage: talk, text: "Can my teddy get on?", translation: "我的玩具熊可以上车吗？"}
           - {id: s4, kind: sentence, speaker: Kai, passage: talk, text: "Yes! Here we go!", translation: "可以！出发啦！"}
           - {id: s5, kind: sentence, speaker: Theo, passage: talk, key: true, text: "Thank you, Kai!", translation: "谢谢你，凯凯！"}
+          - {id: s6, kind: sentence, text: "Here is my plane.", translation: "这是我的飞机。"}
           - {id: g1, kind: grammar, text: "Let's go!", translation: "我们走吧！", explanation: "想叫朋友一起做一件事，就用 Let's 开头。"}
   - label: Unit 2
     title: Animals
@@ -67,7 +68,8 @@ units:
           - {id: s3, kind: sentence, speaker: Ruby, passage: talk, text: "No! It's a dog.", translation: "不对！是一只狗。"}
           - {id: s4, kind: sentence, speaker: Kai, passage: talk, text: "But look at the ears!", translation: "可是你看它的耳朵！"}
           - {id: s5, kind: sentence, speaker: Ruby, passage: talk, text: "It's a dog with long ears.", translation: "这是一只长耳朵的狗。"}
-          - {id: g1, kind: grammar, text: "It's a bird.", translation: "它是一只鸟。", explanation: "别人问 What's this?（这是什么），你可以用 It's a 开头来回答。"}
+          - {id: s6, kind: sentence, text: "It's a fish.", translation: "它是一条鱼。"}
+          - {id: g1, kind: grammar, text: "It's a bird.", translation: "它是一只鸟。", explanation: "别人问“What's this?”（这是什么），你可以用 It's a 开头来回答。"}
       - id: bamboo-1b-2b
         title: "Who says moo?"
         translation: 谁在哞哞叫？
@@ -115,6 +117,7 @@ units:
           - {id: s3, kind: sentence, speaker: Mum, passage: talk, key: true, text: "Here you are.", translation: "给你。"}
           - {id: s4, kind: sentence, speaker: Duoduo, passage: talk, text: "Thank you, Mum.", translation: "谢谢妈妈。"}
           - {id: s5, kind: sentence, speaker: Mum, passage: talk, text: "And water for you, Dumpling.", translation: "饺子，这是你的水。"}
+          - {id: s6, kind: sentence, text: "Cake, please.", translation: "请给我蛋糕。"}
           - {id: g1, kind: grammar, text: "Water, please.", translation: "请给我水。", explanation: "想要什么，就说出它的名字，再加上 please。拿到以后别忘了说 Thank you。"}
   - label: Unit 4
     title: My room
@@ -149,6 +152,7 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "The toys go in the box. The books go on the desk. Now I can see my chair!", translation: "玩具放进箱子里。书放到书桌上。现在我能看见我的椅子啦！"}
           - {id: s1, kind: sentence, key: true, text: "Put it in the box.", translation: "把它放进箱子里。"}
           - {id: s2, kind: sentence, key: true, text: "My room is tidy.", translation: "我的房间很整洁。"}
+          - {id: s3, kind: sentence, text: "Open the door.", translation: "打开门。"}
           - {id: g1, kind: grammar, text: "Put the book on the desk.", translation: "把书放在书桌上。", explanation: "put 是“放”。先说放什么，再说放在哪儿。"}
   - label: Unit 5
     title: I can do it
@@ -182,7 +186,8 @@ units:
           - {id: s3, kind: sentence, speaker: Mr Lu, passage: talk, text: "Can you dance, Kai?", translation: "凯凯，你会跳舞吗？"}
           - {id: s4, kind: sentence, speaker: Kai, passage: talk, text: "No, I can't.", translation: "我不会。"}
           - {id: s5, kind: sentence, speaker: Ruby, passage: talk, text: "Come on! Dance with me!", translation: "来吧！和我一起跳！"}
-          - {id: g1, kind: grammar, text: "Can you draw?", translation: "你会画画吗？", explanation: "问别人会不会，用 Can you 开头。会就说 Yes, I can.，不会就说 No, I can't.。"}
+          - {id: s6, kind: sentence, text: "I can read.", translation: "我会读书。"}
+          - {id: g1, kind: grammar, text: "Can you draw?", translation: "你会画画吗？", explanation: "问别人会不会，用 Can you 开头。会就说“Yes, I can.”，不会就说“No, I can't.”。"}
   - label: Unit 6
     title: Summer is here
     lessons:
@@ -200,6 +205,7 @@ units:
           - {id: s3, kind: sentence, speaker: Kai, passage: talk, text: "Look, ice cream!", translation: "看，冰激凌！"}
           - {id: s4, kind: sentence, speaker: Grandma, passage: talk, text: "One for you, and one for me.", translation: "你一个，我一个。"}
           - {id: s5, kind: sentence, speaker: Kai, passage: talk, text: "Yummy! Thank you, Grandma.", translation: "真好吃！谢谢奶奶。"}
+          - {id: s6, kind: sentence, text: "Look at the sun on my hat!", translation: "看我帽子上的太阳！"}
           - {id: g1, kind: grammar, text: "It's hot today.", translation: "今天很热。", explanation: "说天气的时候，用 It's 开头。hot 是“热”，cold 是“冷”。"}
       - id: bamboo-1b-6b
         title: A happy day
@@ -215,4 +221,5 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "Look, the sun! Look, a rainbow! Now I am happy.", translation: "看，太阳！看，彩虹！现在我高兴了。"}
           - {id: s1, kind: sentence, key: true, text: "Are you happy?", translation: "你高兴吗？"}
           - {id: s2, kind: sentence, key: true, text: "Yes, I am.", translation: "是的，我很高兴。"}
+          - {id: s3, kind: sentence, text: "Here is my umbrella.", translation: "这是我的伞。"}
           - {id: g1, kind: grammar, text: "I am happy.", translation: "我很高兴。", explanation: "I am 后面可以加上你的心情：happy 是高兴，sad 是难过。"}

@@ -34,7 +34,7 @@ units:
           - {id: s3, kind: sentence, speaker: Kai, passage: talk, text: "I'm great! Look at my mouth.", translation: "我好极了！看我的嘴。"}
           - {id: s4, kind: sentence, speaker: Ruby, passage: talk, text: "Oh! Where is your tooth?", translation: "哦！你的牙呢？"}
           - {id: s5, kind: sentence, speaker: Kai, passage: talk, text: "It's in my pocket!", translation: "在我的口袋里！"}
-          - {id: g1, kind: grammar, text: "I'm fine.", translation: "我很好。", explanation: "别人问 How are you?，是在关心你好不好。回答后再问一句 And you? 会更有礼貌。"}
+          - {id: g1, kind: grammar, text: "I'm fine.", translation: "我很好。", explanation: "别人问“How are you?”，是在关心你好不好。回答后再问一句“And you?”会更有礼貌。"}
       - id: bamboo-2a-1b
         title: "Who is he?"
         translation: 他是谁？
@@ -43,8 +43,8 @@ units:
           - {id: w1, kind: word, text: boy, translation: 男孩, image: boy-light}
           - {id: w2, kind: word, text: girl, translation: 女孩, image: girl-light}
           - {id: w3, kind: word, text: friend, translation: 朋友, image: people-hugging}
-          - {id: w4, kind: word, text: brother, translation: 哥哥；弟弟, image: boy-light}
-          - {id: w5, kind: word, text: sister, translation: 姐姐；妹妹, image: girl-light}
+          - {id: w4, kind: word, text: who, translation: 谁}
+          - {id: w5, kind: word, text: little, translation: 小的}
           - {id: s1, kind: sentence, speaker: Duoduo, passage: talk, key: true, text: "Who is that girl?", translation: "那个女孩是谁？"}
           - {id: s2, kind: sentence, speaker: Theo, passage: talk, key: true, text: "She is my sister.", translation: "她是我的姐姐。"}
           - {id: s3, kind: sentence, speaker: Duoduo, passage: talk, text: "Who is that little boy?", translation: "那个小男孩是谁？"}
@@ -103,6 +103,7 @@ units:
           - {id: s3, kind: sentence, speaker: Theo, passage: talk, text: "One, two, ten!", translation: "一、二、十！"}
           - {id: s4, kind: sentence, speaker: Ruby, passage: talk, text: "No, Theo! Try again.", translation: "不对，西奥！再数一次。"}
           - {id: s5, kind: sentence, speaker: Ruby, passage: talk, key: true, text: "OK, it's your turn now.", translation: "好了，现在轮到你了。"}
+          - {id: s6, kind: sentence, text: "I like the slide in the park.", translation: "我喜欢公园里的滑梯。"}
           - {id: g1, kind: grammar, text: "Can I ride your bike?", translation: "我可以骑你的自行车吗？", explanation: "想做一件事，先用 Can I 问一问别人可不可以。"}
       - id: bamboo-2a-3b
         title: Flowers and bees
@@ -137,7 +138,8 @@ units:
           - {id: s3, kind: sentence, speaker: Grandma, passage: talk, text: "Do you like dumplings?", translation: "你喜欢饺子吗？"}
           - {id: s4, kind: sentence, speaker: Ruby, passage: talk, text: "Yes! I can eat ten!", translation: "喜欢！我能吃十个！"}
           - {id: s5, kind: sentence, speaker: Duoduo, passage: talk, text: "Come back, Dumpling! Not you!", translation: "回来，饺子！不是说你！"}
-          - {id: g1, kind: grammar, text: "Do you like rice?", translation: "你喜欢米饭吗？", explanation: "问别人喜不喜欢，用 Do you like 开头。喜欢就说 Yes, I do.。"}
+          - {id: s6, kind: sentence, text: "I like eggs and chicken soup.", translation: "我喜欢鸡蛋和鸡汤。"}
+          - {id: g1, kind: grammar, text: "Do you like rice?", translation: "你喜欢米饭吗？", explanation: "问别人喜不喜欢，用 Do you like 开头。喜欢就说“Yes, I do.”。"}
       - id: bamboo-2a-4b
         title: Try a carrot
         translation: 尝尝胡萝卜
@@ -153,6 +155,7 @@ units:
           - {id: s3, kind: sentence, speaker: Kai, passage: talk, key: true, text: "It's yummy! I want more.", translation: "真好吃！我还想要。"}
           - {id: s4, kind: sentence, speaker: Dad, passage: talk, text: "It's a carrot cake!", translation: "这是胡萝卜蛋糕！"}
           - {id: s5, kind: sentence, speaker: Kai, passage: talk, text: "Oh! I like carrots now.", translation: "哦！现在我喜欢胡萝卜了。"}
+          - {id: s6, kind: sentence, text: "Try a potato, too.", translation: "也尝尝土豆吧。"}
           - {id: g1, kind: grammar, text: "I don't like tomatoes.", translation: "我不喜欢西红柿。", explanation: "在 like 前面加上 don't，就变成了“不喜欢”。"}
   - label: Unit 5
     title: Shapes and numbers
@@ -172,6 +175,7 @@ units:
           - {id: s3, kind: sentence, speaker: Kai, passage: talk, key: true, text: "What shape are the eyes?", translation: "眼睛是什么形状的？"}
           - {id: s4, kind: sentence, speaker: Mr Lu, passage: talk, text: "They are small circles.", translation: "是小小的圆形。"}
           - {id: s5, kind: sentence, speaker: Duoduo, passage: talk, text: "I know! It's Dumpling!", translation: "我知道了！是饺子！"}
+          - {id: s6, kind: sentence, text: "His box is a square.", translation: "他的盒子是正方形的。"}
           - {id: g1, kind: grammar, text: "They are stars.", translation: "它们是星星。", explanation: "说一个东西用 It is，说几个东西用 They are。"}
       - id: bamboo-2a-5b
         title: Let's skip
@@ -208,6 +212,7 @@ units:
           - {id: s3, kind: sentence, speaker: Mum, passage: talk, text: "Here is one.", translation: "这儿有一只。"}
           - {id: s4, kind: sentence, speaker: Duoduo, passage: talk, text: "And Dumpling has one.", translation: "还有一只在饺子那儿。"}
           - {id: s5, kind: sentence, speaker: Mum, passage: talk, text: "He is cold, too!", translation: "他也怕冷呀！"}
+          - {id: s6, kind: sentence, text: "My scarf is warm.", translation: "我的围巾很暖和。"}
           - {id: g1, kind: grammar, text: "Take off your shoes.", translation: "脱下你的鞋。", explanation: "put on 是“穿上”，take off 是“脱下”，它们是一对反义词。"}
       - id: bamboo-2a-6b
         title: "Happy New Year!"
@@ -224,4 +229,5 @@ units:
           - {id: s3, kind: sentence, speaker: Grandpa, passage: talk, text: "Thank you! What a nice dog!", translation: "谢谢！这只小狗画得真好！"}
           - {id: s4, kind: sentence, speaker: Kai, passage: talk, text: "It's a dragon, Grandpa.", translation: "爷爷，这是龙。"}
           - {id: s5, kind: sentence, speaker: Grandpa, passage: talk, text: "A very nice dragon! Here is your red packet.", translation: "这条龙画得真好！这是给你的红包。"}
+          - {id: s6, kind: sentence, text: "Look at my red lantern!", translation: "看我的红灯笼！"}
           - {id: g1, kind: grammar, text: "This present is for you.", translation: "这份礼物是给你的。", explanation: "for you 是“给你的”。送礼物时就可以这样说。"}

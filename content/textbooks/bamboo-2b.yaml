@@ -36,6 +36,7 @@ units:
           - {id: s3, kind: sentence, speaker: Ruby, passage: talk, text: "Good! Let's fly a kite.", translation: "太好了！我们去放风筝吧。"}
           - {id: s4, kind: sentence, speaker: Kai, passage: talk, text: "Look! What's that in the sky?", translation: "看！天上那是什么？"}
           - {id: s5, kind: sentence, speaker: Mr Lu, passage: talk, text: "That's my hat!", translation: "那是我的帽子！"}
+          - {id: s6, kind: sentence, text: "It's cloudy and rainy.", translation: "天上有云，还下着雨。"}
           - {id: g1, kind: grammar, text: "It's sunny.", translation: "天气晴朗。", explanation: "sun 是“太阳”，sunny 是“晴朗的”；rain 是“雨”，rainy 是“下雨的”。"}
       - id: bamboo-2b-1b
         title: Little tadpoles
@@ -61,7 +62,7 @@ units:
         image: alarm-clock
         cards:
           - {id: w1, kind: word, text: get up, translation: 起床}
-          - {id: w2, kind: word, text: wash, translation: 洗, image: soap}
+          - {id: w2, kind: word, text: wash, translation: 洗}
           - {id: w3, kind: word, text: brush, translation: 刷, image: toothbrush}
           - {id: w4, kind: word, text: teeth, translation: 牙齿（复数）, image: tooth}
           - {id: w5, kind: word, text: breakfast, translation: 早餐, image: cooking}
@@ -105,6 +106,7 @@ units:
           - {id: s3, kind: sentence, speaker: Theo, passage: talk, text: "I go to school by rocket.", translation: "我坐火箭上学。"}
           - {id: s4, kind: sentence, speaker: Kai, passage: talk, text: "Really?", translation: "真的吗？"}
           - {id: s5, kind: sentence, speaker: Theo, passage: talk, text: "Yes! Rocket is the name of Mum's car.", translation: "真的！“火箭”是我妈妈那辆车的名字。"}
+          - {id: s6, kind: sentence, text: "Grandpa goes by boat.", translation: "爷爷坐船去。"}
           - {id: g1, kind: grammar, text: "I go by taxi.", translation: "我坐出租车去。", explanation: "by 后面加上车或船，表示“坐什么去”。"}
       - id: bamboo-2b-3b
         title: "Red light, green light"
@@ -140,6 +142,7 @@ units:
           - {id: s3, kind: sentence, speaker: Ruby, passage: talk, text: "Let's play! I'm the doctor.", translation: "我们来玩吧！我当医生。"}
           - {id: s4, kind: sentence, speaker: Kai, passage: talk, text: "Help, doctor! My bus is ill.", translation: "医生，快帮帮忙！我的公交车生病了。"}
           - {id: s5, kind: sentence, speaker: Ruby, passage: talk, text: "Open your door and say ah!", translation: "张开车门，说“啊”！"}
+          - {id: s6, kind: sentence, text: "My aunt is a nurse.", translation: "我的阿姨是护士。"}
           - {id: g1, kind: grammar, text: "He is a farmer.", translation: "他是农民。", explanation: "说一个人做什么工作，别忘了在工作前面加 a。"}
       - id: bamboo-2b-4b
         title: I can help
@@ -157,6 +160,7 @@ units:
           - {id: s4, kind: sentence, speaker: Mum, passage: talk, text: "Four? Who is that one for?", translation: "四个？那个是给谁的？"}
           - {id: s5, kind: sentence, speaker: Duoduo, passage: talk, text: "It's for Dumpling!", translation: "是给饺子的！"}
           - {id: s6, kind: sentence, speaker: Mum, passage: talk, key: true, text: "You are a good helper.", translation: "你真是个好帮手。"}
+          - {id: s7, kind: sentence, text: "I can clean the cups and spoons.", translation: "我会把杯子和勺子擦干净。"}
           - {id: g1, kind: grammar, text: "You are kind.", translation: "你真好。", explanation: "I 和 am 是好朋友，you 和 are 是好朋友：I am，you are。"}
   - label: Unit 5
     title: My week
@@ -176,6 +180,7 @@ units:
           - {id: s3, kind: sentence, speaker: Theo, passage: talk, text: "Is it Friday tomorrow?", translation: "明天是星期五吗？"}
           - {id: s4, kind: sentence, speaker: Ruby, passage: talk, text: "No, it's Tuesday.", translation: "不，是星期二。"}
           - {id: s5, kind: sentence, speaker: Theo, passage: talk, text: "Oh. This week is so long!", translation: "唉。这个星期好长呀！"}
+          - {id: s6, kind: sentence, text: "I like Thursday.", translation: "我喜欢星期四。"}
           - {id: g1, kind: grammar, text: "Today is Wednesday.", translation: "今天是星期三。", explanation: "写星期几的时候，第一个字母要大写。"}
       - id: bamboo-2b-5b
         title: A Sunday picnic
@@ -211,6 +216,7 @@ units:
           - {id: s4, kind: sentence, speaker: Bolt, passage: talk, text: "Hello! My name is Bolt.", translation: "你们好！我叫闪电。"}
           - {id: s5, kind: sentence, speaker: Kai, passage: talk, text: "Have some cake, Bolt.", translation: "闪电，吃点蛋糕吧。"}
           - {id: s6, kind: sentence, speaker: Bolt, passage: talk, text: "No, thanks. One battery, please!", translation: "不用了，谢谢。请给我一节电池！"}
+          - {id: s7, kind: sentence, text: "We have candles for the party.", translation: "我们为生日会准备了蜡烛。"}
           - {id: g1, kind: grammar, text: "My name is Bolt.", translation: "我叫闪电。", explanation: "告诉别人你的名字，可以说 I'm，也可以说 My name is。"}
       - id: bamboo-2b-6b
         title: I'm sorry
@@ -227,4 +233,4 @@ units:
           - {id: s3, kind: sentence, speaker: Ruby, passage: talk, key: true, text: "That's OK.", translation: "没关系。"}
           - {id: s4, kind: sentence, speaker: Bolt, passage: talk, text: "Let's make it again.", translation: "我们重新搭一个吧。"}
           - {id: s5, kind: sentence, speaker: Ruby, passage: talk, text: "Yes, together! Give me a block.", translation: "好，一起搭！给我一块积木。"}
-          - {id: g1, kind: grammar, text: "I'm sorry.", translation: "对不起。", explanation: "做错了事要说 I'm sorry.。原谅别人时可以说 That's OK.。"}
+          - {id: g1, kind: grammar, text: "I'm sorry.", translation: "对不起。", explanation: "做错了事要说“I'm sorry.”。原谅别人时可以说“That's OK.”。"}

@@ -72,6 +72,7 @@ units:
           - {id: s4, kind: sentence, speaker: Theo, passage: talk, text: "Yes, they are. Thank you!", translation: "是的。谢谢你！"}
           - {id: s5, kind: sentence, speaker: Duoduo, passage: talk, text: "And is that your glue on the chair?", translation: "椅子上那个是你的胶水吗？"}
           - {id: s6, kind: sentence, speaker: Theo, passage: talk, text: "Oh, no! I can't stand up!", translation: "哎呀！我站不起来了！"}
+          - {id: s7, kind: sentence, text: "This is my rubber.", translation: "这是我的橡皮。"}
           - {id: g1, kind: grammar, text: "Are these your scissors?", translation: "这是你的剪刀吗？", explanation: "问一个东西用 Is this，问几个东西用 Are these。scissors（剪刀）有两片，总是当作复数。"}
       - id: bamboo-3a-2b
         title: A paper boat
@@ -88,6 +89,7 @@ units:
           - {id: s3, kind: sentence, speaker: Ruby, passage: talk, text: "Fold it here, and fold it again. Look, a boat!", translation: "在这儿折一下，再折一下。看，一只小船！"}
           - {id: s4, kind: sentence, speaker: Bolt, passage: talk, text: "Nice boat! It has numbers on it.", translation: "这船真好看！上面还有数字呢。"}
           - {id: s5, kind: sentence, speaker: Kai, passage: talk, text: "Oh, no! That's my maths homework!", translation: "哎呀，糟了！那是我的数学作业！"}
+          - {id: s6, kind: sentence, text: "Don't cut my homework!", translation: "别剪我的作业！"}
           - {id: g1, kind: grammar, text: "Let's make a paper plane.", translation: "我们来做一架纸飞机吧。", explanation: "把材料放在物品前面，可以说明它是用什么做的：paper boat（纸船）、paper plane（纸飞机）。"}
   - label: Unit 3
     title: Pets
@@ -107,7 +109,7 @@ units:
           - {id: s3, kind: sentence, speaker: Theo, passage: talk, text: "I have a turtle. His name is Speedy.", translation: "我有一只乌龟。他叫“飞毛腿”。"}
           - {id: s4, kind: sentence, speaker: Kai, passage: talk, text: "Is he fast?", translation: "他跑得快吗？"}
           - {id: s5, kind: sentence, speaker: Theo, passage: talk, text: "No, he's very slow. But he likes his name.", translation: "不，他特别慢。不过他喜欢这个名字。"}
-          - {id: g1, kind: grammar, text: "I don't have a dog.", translation: "我没有狗。", explanation: "说“没有”用 don't have；问“你有……吗”用 Do you have...?。"}
+          - {id: g1, kind: grammar, text: "I don't have a dog.", translation: "我没有狗。", explanation: "说“没有”用 don't have；问“你有……吗”用“Do you have...?”。"}
       - id: bamboo-3a-3b
         title: Dumpling's day
         translation: 饺子的一天
@@ -116,7 +118,7 @@ units:
           - {id: w1, kind: word, text: feed, translation: 喂}
           - {id: w2, kind: word, text: sleep, translation: 睡觉, image: sleeping-face}
           - {id: w3, kind: word, text: catch, translation: 抓住}
-          - {id: w4, kind: word, text: mouse, translation: 老鼠, image: mouse}
+          - {id: w4, kind: word, text: mouse, translation: 老鼠；鼠标, image: mouse}
           - {id: w5, kind: word, text: lazy, translation: 懒惰的}
           - {id: p1, kind: paragraph, passage: reading, text: "Dumpling is a lazy cat. He sleeps on the sofa in the morning. He sleeps in the sun in the afternoon.", translation: "饺子是一只懒猫。上午他在沙发上睡觉。下午他在太阳底下睡觉。"}
           - {id: p2, kind: paragraph, passage: reading, text: "I feed him and brush him every day. Can he catch a mouse? Yes, but only Dad's computer mouse!", translation: "我每天喂他，给他梳毛。他会抓老鼠吗？会，不过只会抓爸爸的电脑鼠标！"}
@@ -131,9 +133,9 @@ units:
         translation: 捉迷藏
         image: see-no-evil-monkey
         cards:
-          - {id: w1, kind: word, text: kitchen, translation: 厨房, image: cooking}
-          - {id: w2, kind: word, text: bedroom, translation: 卧室, image: bed}
-          - {id: w3, kind: word, text: living room, translation: 客厅, image: couch-and-lamp}
+          - {id: w1, kind: word, text: kitchen, translation: 厨房}
+          - {id: w2, kind: word, text: bedroom, translation: 卧室}
+          - {id: w3, kind: word, text: living room, translation: 客厅}
           - {id: w4, kind: word, text: behind, translation: 在……后面}
           - {id: w5, kind: word, text: hide, translation: 躲藏}
           - {id: s1, kind: sentence, speaker: Kai, passage: talk, key: true, text: "Where are you, Bolt? Are you in the kitchen?", translation: "闪电，你在哪儿？你在厨房里吗？"}
@@ -142,7 +144,7 @@ units:
           - {id: s4, kind: sentence, speaker: Bolt, passage: talk, key: true, text: "No, I'm behind the sofa.", translation: "不，我在沙发后面。"}
           - {id: s5, kind: sentence, speaker: Kai, passage: talk, text: "Don't tell me! You have to hide!", translation: "别告诉我呀！你得藏好！"}
           - {id: s6, kind: sentence, speaker: Bolt, passage: talk, text: "Sorry. A good robot always answers.", translation: "对不起。好机器人总是有问必答。"}
-          - {id: g1, kind: grammar, text: "Are you in the living room?", translation: "你在客厅里吗？", explanation: "用 Are you 提问时，回答要把 you 换成 I：Yes, I am. 或 No, I'm not.。"}
+          - {id: g1, kind: grammar, text: "Are you in the living room?", translation: "你在客厅里吗？", explanation: "用 Are you 提问时，回答要把 you 换成 I：“Yes, I am.”或“No, I'm not.”。"}
       - id: bamboo-3a-4b
         title: Our balcony
         translation: 我家的阳台
@@ -152,8 +154,8 @@ units:
           - {id: w2, kind: word, text: plant, translation: 植物, image: potted-plant}
           - {id: w3, kind: word, text: window, translation: 窗户, image: window}
           - {id: w4, kind: word, text: nest, translation: 鸟窝, image: nest-with-eggs}
-          - {id: w5, kind: word, text: floor, translation: 楼层}
-          - {id: p1, kind: paragraph, passage: reading, text: "We live on the sixth floor. We have a small balcony. There are many green plants on it.", translation: "我们住在六楼。我们家有一个小阳台。阳台上有许多绿色的植物。"}
+          - {id: w5, kind: word, text: live, translation: 居住}
+          - {id: p1, kind: paragraph, passage: reading, text: "We live in a tall building. We have a small balcony. There are many green plants on it.", translation: "我们住在一栋高楼里。我们家有一个小阳台。阳台上有许多绿色的植物。"}
           - {id: p2, kind: paragraph, passage: reading, text: "Look, there is a nest in Grandma's flowers! There are two eggs in it. Dumpling can only watch from the window.", translation: "看，奶奶的花丛里有一个鸟窝！里面有两个蛋。饺子只能隔着窗户看。"}
           - {id: s1, kind: sentence, key: true, text: "There is a bird on the balcony.", translation: "阳台上有一只鸟。"}
           - {id: s2, kind: sentence, key: true, text: "I love my home.", translation: "我爱我的家。"}
@@ -170,12 +172,13 @@ units:
           - {id: w2, kind: word, text: grape, translation: 葡萄, image: grapes}
           - {id: w3, kind: word, text: mango, translation: 芒果, image: mango}
           - {id: w4, kind: word, text: market, translation: 市场}
-          - {id: w5, kind: word, text: sweet, translation: 甜的, image: honey-pot}
+          - {id: w5, kind: word, text: sweet, translation: 甜的}
           - {id: s1, kind: sentence, speaker: Shopkeeper, passage: talk, key: true, text: "Good morning! Can I help you?", translation: "早上好！你想买点什么？"}
           - {id: s2, kind: sentence, speaker: Duoduo, passage: talk, key: true, text: "I want some peaches, please.", translation: "我想买一些桃子。"}
           - {id: s3, kind: sentence, speaker: Shopkeeper, passage: talk, text: "How many do you want?", translation: "你要几个？"}
           - {id: s4, kind: sentence, speaker: Duoduo, passage: talk, text: "Six, please. Are they sweet?", translation: "请给我六个。它们甜吗？"}
           - {id: s5, kind: sentence, speaker: Shopkeeper, passage: talk, text: "Ask your grandpa. He is on his second one!", translation: "问问你爷爷吧。他都在尝第二个了！"}
+          - {id: s6, kind: sentence, text: "We buy grapes at the market.", translation: "我们在市场买葡萄。"}
           - {id: g1, kind: grammar, text: "I want two mangoes.", translation: "我想要两个芒果。", explanation: "大多数名词变复数加 s，但 peach、mango、tomato 这些词要加 es。"}
       - id: bamboo-3a-5b
         title: Bolt goes shopping
@@ -192,6 +195,7 @@ units:
           - {id: s3, kind: sentence, speaker: Shopkeeper, passage: talk, key: true, text: "They're one yuan each.", translation: "一元一个。"}
           - {id: s4, kind: sentence, speaker: Bolt, passage: talk, text: "Forty eggs, please.", translation: "请给我四十个鸡蛋。"}
           - {id: s5, kind: sentence, speaker: Mum, passage: talk, text: "Oh, Bolt! Now it's eggs for breakfast, lunch and dinner.", translation: "哎呀，闪电！这下早饭、午饭和晚饭都得吃鸡蛋了。"}
+          - {id: s6, kind: sentence, text: "We still have thirty eggs.", translation: "我们还有三十个鸡蛋。"}
           - {id: g1, kind: grammar, text: "It's twenty-five yuan.", translation: "二十五元。", explanation: "说“几十几”，先说整十，再说个位，中间加一条短横线：twenty-five。"}
   - label: Unit 6
     title: Autumn days

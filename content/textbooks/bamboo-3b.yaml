@@ -35,7 +35,8 @@ units:
           - {id: s3, kind: sentence, speaker: Bolt, passage: talk, text: "My favourite is maths. Numbers are my friends.", translation: "我最喜欢数学。数字是我的朋友。"}
           - {id: s4, kind: sentence, speaker: Ruby, passage: talk, text: "I like art and Chinese. What about you, Theo?", translation: "我喜欢美术和语文。你呢，西奥？"}
           - {id: s5, kind: sentence, speaker: Theo, passage: talk, text: "Is lunch a subject?", translation: "午饭算一门课吗？"}
-          - {id: g1, kind: grammar, text: "What about you?", translation: "你呢？", explanation: "说完自己的情况，想问别人同样的问题，可以说 What about you?，不用再重复整句话。"}
+          - {id: s6, kind: sentence, text: "We have English today.", translation: "我们今天有英语课。"}
+          - {id: g1, kind: grammar, text: "What about you?", translation: "你呢？", explanation: "说完自己的情况，想问别人同样的问题，可以说“What about you?”，不用再重复整句话。"}
       - id: bamboo-3b-1b
         title: In the classroom
         translation: 课堂上
@@ -51,7 +52,8 @@ units:
           - {id: s3, kind: sentence, speaker: Kai, passage: talk, key: true, text: "Can you say it again slowly?", translation: "您能慢慢地再说一遍吗？"}
           - {id: s4, kind: sentence, speaker: Mr Lu, passage: talk, text: "Of course. Do you have a question, too, Bolt?", translation: "当然可以。闪电，你也有问题吗？"}
           - {id: s5, kind: sentence, speaker: Bolt, passage: talk, text: "No, Mr Lu. My arm can't come down!", translation: "没有，陆老师。是我的胳膊放不下来了！"}
-          - {id: g1, kind: grammar, text: "May I ask a question?", translation: "我可以问一个问题吗？", explanation: "May I...? 是很有礼貌的问法，对老师和长辈说很合适。"}
+          - {id: s6, kind: sentence, text: "I know the answer.", translation: "我知道答案。"}
+          - {id: g1, kind: grammar, text: "May I ask a question?", translation: "我可以问一个问题吗？", explanation: "“May I...?”是很有礼貌的问法，对老师和长辈说很合适。"}
   - label: Unit 2
     title: Sports
     lessons:
@@ -70,6 +72,7 @@ units:
           - {id: s3, kind: sentence, speaker: Ruby, passage: talk, key: true, text: "Kick the ball and pass it to me.", translation: "踢球，把它传给我。"}
           - {id: s4, kind: sentence, speaker: Bolt, passage: talk, text: "Look, it's in! Goal!", translation: "看，球进了！进球啦！"}
           - {id: s5, kind: sentence, speaker: Ruby, passage: talk, text: "Good kick, Bolt. But that's our goal!", translation: "踢得好，闪电。可那是我们自己的球门！"}
+          - {id: s6, kind: sentence, text: "We are on the same team.", translation: "我们是同一个队的。"}
           - {id: g1, kind: grammar, text: "I want to play basketball.", translation: "我想打篮球。", explanation: "“想要某样东西”说 want，“想做某件事”要说 want to。"}
       - id: bamboo-3b-2b
         title: Grandma the champion
@@ -85,6 +88,7 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "Kai plays with her on Sundays. He is fast, but she always wins. And she has her tea in her other hand!", translation: "每个星期日，凯凯都和她打球。凯凯动作很快，可赢的总是奶奶。而且她另一只手还端着茶呢！"}
           - {id: s1, kind: sentence, key: true, text: "What sport do you like?", translation: "你喜欢什么运动？"}
           - {id: s2, kind: sentence, key: true, text: "Sport is good for us.", translation: "运动对我们有好处。"}
+          - {id: s3, kind: sentence, text: "Grandma can play basketball, too.", translation: "奶奶还会打篮球呢。"}
           - {id: g1, kind: grammar, text: "He swims very well.", translation: "他游泳游得很好。", explanation: "说人或东西“好”用 good，说一件事“做得好”用 well。"}
   - label: Unit 3
     title: What we wear
@@ -130,7 +134,7 @@ units:
         image: tooth
         cards:
           - {id: w1, kind: word, text: hurt, translation: 疼}
-          - {id: w2, kind: word, text: dentist, translation: 牙医, image: tooth}
+          - {id: w2, kind: word, text: dentist, translation: 牙医}
           - {id: w3, kind: word, text: sweet, translation: 糖果, image: candy}
           - {id: w4, kind: word, text: chocolate, translation: 巧克力, image: chocolate-bar}
           - {id: w5, kind: word, text: twice, translation: 两次}
@@ -174,6 +178,7 @@ units:
           - {id: s3, kind: sentence, speaker: Duoduo, passage: talk, text: "What about you, Bolt?", translation: "你呢，闪电？"}
           - {id: s4, kind: sentence, speaker: Bolt, passage: talk, text: "My head is from March, and my legs are from June.", translation: "我的头是三月造的，腿是六月造的。"}
           - {id: s5, kind: sentence, speaker: Ruby, passage: talk, text: "Great! You can have two parties!", translation: "太好了！你可以开两次生日会！"}
+          - {id: s6, kind: sentence, text: "There are twelve months in a year.", translation: "一年有十二个月。"}
           - {id: g1, kind: grammar, text: "Children's Day is in June.", translation: "儿童节在六月。", explanation: "说“在几月”用 in。月份的第一个字母要大写。"}
       - id: bamboo-3b-5b
         title: Tree Planting Day
@@ -208,13 +213,14 @@ units:
           - {id: s3, kind: sentence, speaker: Mum, passage: talk, text: "Where is your dad?", translation: "你爸爸在哪儿？"}
           - {id: s4, kind: sentence, speaker: Duoduo, passage: talk, text: "He's sleeping under the sand.", translation: "他正埋在沙子里睡觉呢。"}
           - {id: s5, kind: sentence, speaker: Dad, passage: talk, text: "Not now! A crab is walking on my nose!", translation: "现在可没睡！一只螃蟹正在我的鼻子上爬呢！"}
+          - {id: s6, kind: sentence, text: "We can see the sea from the beach.", translation: "我们在海滩上能看见大海。"}
           - {id: g1, kind: grammar, text: "I'm playing in the sand.", translation: "我正在玩沙子。", explanation: "说自己正在做什么，用“I'm + 动词的 ing 形式”。"}
       - id: bamboo-3b-6b
         title: "Smile, please!"
         translation: 请笑一笑！
         image: camera
         cards:
-          - {id: w1, kind: word, text: photo, translation: 照片, image: camera}
+          - {id: w1, kind: word, text: photo, translation: 照片}
           - {id: w2, kind: word, text: smile, translation: 微笑, image: smiling-face-with-smiling-eyes}
           - {id: w3, kind: word, text: sit, translation: 坐}
           - {id: w4, kind: word, text: stand, translation: 站, image: person-standing-light}

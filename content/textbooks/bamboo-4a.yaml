@@ -50,7 +50,8 @@ units:
           - {id: s3, kind: sentence, speaker: Duoduo, passage: talk, key: true, text: "Can you give him a message?", translation: "你能给他带个口信吗？"}
           - {id: s4, kind: sentence, speaker: Bolt, passage: talk, text: "Yes. Does it go in a box or a bag?", translation: "能。要装在盒子里还是袋子里？"}
           - {id: s5, kind: sentence, speaker: Duoduo, passage: talk, text: "Just ask him to call me, Bolt!", translation: "闪电，让他给我回个电话就行！"}
-          - {id: g1, kind: grammar, text: "Hello, this is Ruby.", translation: "你好，我是露比。", explanation: "打电话时介绍自己，习惯说 This is...，一般不说 I am...。"}
+          - {id: s6, kind: sentence, text: "Duoduo is on the phone.", translation: "朵朵打电话来了。"}
+          - {id: g1, kind: grammar, text: "Hello, this is Ruby.", translation: "你好，我是露比。", explanation: "打电话时介绍自己，习惯说“This is...”，一般不说“I am...”。"}
   - label: Unit 2
     title: Our neighbourhood
     lessons:
@@ -59,7 +60,7 @@ units:
         translation: 有书店吗？
         image: books
         cards:
-          - {id: w1, kind: word, text: bookshop, translation: 书店, image: books}
+          - {id: w1, kind: word, text: bookshop, translation: 书店}
           - {id: w2, kind: word, text: supermarket, translation: 超市, image: shopping-cart}
           - {id: w3, kind: word, text: hospital, translation: 医院, image: hospital}
           - {id: w4, kind: word, text: near, translation: 在……附近}
@@ -69,7 +70,7 @@ units:
           - {id: s3, kind: sentence, speaker: Visitor, passage: talk, text: "Is it far?", translation: "远吗？"}
           - {id: s4, kind: sentence, speaker: Bolt, passage: talk, text: "It's three hundred and six steps from here.", translation: "离这儿三百零六步。"}
           - {id: s5, kind: sentence, speaker: Kai, passage: talk, text: "Those are robot steps. For you, it's two minutes!", translation: "那是机器人的步子。您走两分钟就到了！"}
-          - {id: g1, kind: grammar, text: "Is there a hospital in this street?", translation: "这条街上有医院吗？", explanation: "问“有没有”，把 There is 变成 Is there。回答用 Yes, there is. 或 No, there isn't.。"}
+          - {id: g1, kind: grammar, text: "Is there a hospital in this street?", translation: "这条街上有医院吗？", explanation: "问“有没有”，把 There is 变成 Is there。回答用“Yes, there is.”或“No, there isn't.”。"}
       - id: bamboo-4a-2b
         title: The noodle shop
         translation: 面馆
@@ -103,6 +104,7 @@ units:
           - {id: s3, kind: sentence, speaker: Theo, passage: talk, text: "I'd like a small pizza. And some water, because I'm thirsty.", translation: "我想要一个小比萨饼。再要点水，我渴了。"}
           - {id: s4, kind: sentence, speaker: Waiter, passage: talk, text: "Shall I cut it into four pieces or eight?", translation: "要切成四块还是八块？"}
           - {id: s5, kind: sentence, speaker: Theo, passage: talk, text: "Four, please. I can't eat eight!", translation: "请切四块。八块我可吃不完！"}
+          - {id: s6, kind: sentence, text: "May I have the menu, please?", translation: "请给我菜单好吗？"}
           - {id: g1, kind: grammar, text: "Would you like tea or juice?", translation: "你想喝茶还是果汁？", explanation: "用 or 让别人二选一。回答时直接说出选哪个，不用 Yes 或 No。"}
       - id: bamboo-4a-3b
         title: Clean plates
@@ -118,6 +120,7 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "Now we only take a little at first. If we are still hungry, we ask for more. Our plates are so clean that we can see our faces in them!", translation: "现在我们一开始只盛一点儿。如果还饿，就再去添。我们的盘子干净得能照出自己的脸！"}
           - {id: s1, kind: sentence, key: true, text: "Don't waste food.", translation: "不要浪费粮食。"}
           - {id: s2, kind: sentence, key: true, text: "That's enough, thank you.", translation: "够了，谢谢。"}
+          - {id: s3, kind: sentence, text: "I'm full now.", translation: "我现在吃饱了。"}
           - {id: g1, kind: grammar, text: "There is too much rice in my bowl.", translation: "我碗里的米饭太多了。", explanation: "rice、water 这类不能数的东西，“太多”说 too much；能数的东西说 too many。"}
   - label: Unit 4
     title: Feelings
@@ -171,7 +174,7 @@ units:
           - {id: s3, kind: sentence, speaker: Ruby, passage: talk, key: true, text: "Where does she work?", translation: "她在哪儿工作？"}
           - {id: s4, kind: sentence, speaker: Kai, passage: talk, text: "She works in a big factory.", translation: "她在一家大工厂工作。"}
           - {id: s5, kind: sentence, speaker: Bolt, passage: talk, text: "I call her Mum. I have two thousand brothers and sisters!", translation: "我管她叫妈妈。我有两千个兄弟姐妹！"}
-          - {id: g1, kind: grammar, text: "What does your father do?", translation: "你爸爸是做什么工作的？", explanation: "问他或她的职业，用 What does... do? 前面有了 does，后面的 do 就不再变化。"}
+          - {id: g1, kind: grammar, text: "What does your father do?", translation: "你爸爸是做什么工作的？", explanation: "问他或她的职业，用“What does... do?”。前面有了 does，后面的 do 就不再变化。"}
       - id: bamboo-4a-5b
         title: Dad drives a bus
         translation: 爸爸开公交车

@@ -39,6 +39,7 @@ units:
           - {id: s3, kind: sentence, speaker: Doctor, passage: talk, text: "That's a very good habit!", translation: "这是个很好的习惯！"}
           - {id: s4, kind: sentence, speaker: Ruby, passage: talk, text: "He runs because he's always late for the bus.", translation: "他跑步是因为他总是赶不上公交车。"}
           - {id: s5, kind: sentence, speaker: Doctor, passage: talk, text: "Then go to bed early, and run for fun once a week.", translation: "那就早点睡觉，每周再开开心心地跑一次步吧。"}
+          - {id: s6, kind: sentence, text: "Ruby is never late.", translation: "露比从不迟到。"}
           - {id: g1, kind: grammar, text: "I play football three times a week.", translation: "我每周踢三次足球。", explanation: "How often 问“多久一次”。三次或更多用“数字 + times”来回答。"}
       - id: bamboo-4b-1b
         title: Look after your eyes
@@ -48,7 +49,7 @@ units:
           - {id: w1, kind: word, text: glasses, translation: 眼镜, image: glasses}
           - {id: w2, kind: word, text: screen, translation: 屏幕}
           - {id: w3, kind: word, text: rest, translation: 休息}
-          - {id: w4, kind: word, text: close, translation: 近地}
+          - {id: w4, kind: word, text: lesson, translation: 课}
           - {id: w5, kind: word, text: outside, translation: 在外面}
           - {id: p1, kind: paragraph, passage: reading, text: "Kai can't see the blackboard well. He often reads in bed and sits too close to the screen. Today he says hello to a coat, because he thinks it is Mr Lu!", translation: "凯凯看不清黑板。他经常躺在床上看书，还坐得离屏幕太近。今天他对着一件外套问好，因为他以为那是陆老师！"}
           - {id: p2, kind: paragraph, passage: reading, text: "Now Kai has new glasses. He rests his eyes after every lesson. He also plays outside for two hours a day.", translation: "现在凯凯有了一副新眼镜。每节课后他都让眼睛休息。他每天还在户外玩两个小时。"}

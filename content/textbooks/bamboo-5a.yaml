@@ -94,8 +94,8 @@ units:
         cards:
           - {id: w1, kind: word, text: light, translation: 轻的, image: feather}
           - {id: w2, kind: word, text: heavy, translation: 重的}
-          - {id: w3, kind: word, text: strong, translation: 结实的, image: rock}
-          - {id: w4, kind: word, text: price, translation: 价格, image: label}
+          - {id: w3, kind: word, text: strong, translation: 结实的}
+          - {id: w4, kind: word, text: price, translation: 价格}
           - {id: w5, kind: word, text: choose, translation: 选择}
           - {id: s1, kind: sentence, speaker: Dad, passage: talk, key: true, text: "Which schoolbag do you like, the red one or the grey one?", translation: "你喜欢哪个书包，红色的还是灰色的？"}
           - {id: s2, kind: sentence, speaker: Duoduo, passage: talk, text: "The red one is prettier, and it's lighter, too.", translation: "红色的更漂亮，也更轻。"}
@@ -111,7 +111,7 @@ units:
         cards:
           - {id: w1, kind: word, text: race, translation: 比赛, image: chequered-flag}
           - {id: w2, kind: word, text: best, translation: 最好的}
-          - {id: w3, kind: word, text: winner, translation: 获胜者, image: trophy}
+          - {id: w3, kind: word, text: winner, translation: 获胜者}
           - {id: w4, kind: word, text: line, translation: 线}
           - {id: w5, kind: word, text: prize, translation: 奖品, image: trophy}
           - {id: p1, kind: paragraph, passage: reading, text: "Last Sunday, there was a pet race in our park. Ruby's dog was the fastest, but he stopped to play with a ball. Dumpling was the laziest, and he stayed on the starting line.", translation: "上周日，我们的公园里举行了一场宠物赛跑。露比的狗跑得最快，可他停下来玩球去了。饺子最懒，他一直趴在起跑线上。"}
@@ -129,7 +129,7 @@ units:
         cards:
           - {id: w1, kind: word, text: cook, translation: 做饭, image: cooking}
           - {id: w2, kind: word, text: boil, translation: 煮}
-          - {id: w3, kind: word, text: salty, translation: 咸的, image: salt}
+          - {id: w3, kind: word, text: salty, translation: 咸的}
           - {id: w4, kind: word, text: sugar, translation: 糖}
           - {id: w5, kind: word, text: mistake, translation: 错误, image: cross-mark}
           - {id: s1, kind: sentence, speaker: Duoduo, passage: talk, key: true, text: "What did you do last weekend?", translation: "你上周末做了什么？"}
@@ -138,6 +138,7 @@ units:
           - {id: s4, kind: sentence, speaker: Kai, passage: talk, text: "They liked the noodles. Bolt boiled those. But I added salt to the cake by mistake.", translation: "他们喜欢面条。那是闪电煮的。可我错把盐当成糖加进了蛋糕里。"}
           - {id: s5, kind: sentence, speaker: Duoduo, passage: talk, text: "Oh no! Was it very salty?", translation: "哎呀！是不是很咸？"}
           - {id: s6, kind: sentence, speaker: Kai, passage: talk, text: "Dad smiled and finished it all. Then he asked for six glasses of water.", translation: "爸爸笑着全吃完了。然后他要了六杯水。"}
+          - {id: s7, kind: sentence, text: "Salt looks just like sugar.", translation: "盐看起来和糖一模一样。"}
           - {id: g1, kind: grammar, text: "I washed the dishes last night.", translation: "我昨晚洗了碗。", explanation: "说过去的事，规则动词加 ed。常见的时间词有 yesterday、last night、last weekend。"}
       - id: bamboo-5a-4b
         title: Duoduo's diary
@@ -188,6 +189,7 @@ units:
           - {id: s4, kind: sentence, speaker: Ruby, passage: talk, key: true, text: "Stop! You must never give those to a stranger.", translation: "别发！绝对不能把这些告诉陌生人。"}
           - {id: s5, kind: sentence, speaker: Bolt, passage: talk, key: true, text: "Keep your password secret, and tell your parents about the message.", translation: "密码要保密，还要把这条消息告诉爸爸妈妈。"}
           - {id: s6, kind: sentence, speaker: Theo, passage: talk, text: "You're right. I can't ride a bike anyway!", translation: "你们说得对。反正我也不会骑自行车！"}
+          - {id: s7, kind: sentence, text: "Be careful on the internet.", translation: "上网要小心。"}
           - {id: g1, kind: grammar, text: "You must ask your parents first.", translation: "你必须先问问父母。", explanation: "must 表示“必须”，语气比 should 强。mustn't 表示“绝对不可以”。"}
   - label: Unit 6
     title: Chinese arts
@@ -220,7 +222,7 @@ units:
           - {id: w4, kind: word, text: voice, translation: 嗓音}
           - {id: w5, kind: word, text: clap, translation: 拍手, image: clapping-hands-light}
           - {id: p1, kind: paragraph, passage: reading, text: "Last night we watched a shadow play. On a small white screen, a monkey jumped and a dragon danced. We heard ten different voices.", translation: "昨晚我们看了一场皮影戏。在一块小小的白色幕布上，猴子在跳，龙在舞。我们听到了十种不同的嗓音。"}
-          - {id: p2, kind: paragraph, passage: reading, text: "After the show, we went behind the stage to meet all the players. There was only one old man with some sticks! We clapped until our hands hurt.", translation: "演出结束后，我们到后台去见所有的演员。那里只有一位老爷爷和一些小棍！我们把手都拍疼了。"}
+          - {id: p2, kind: paragraph, passage: reading, text: "After the show, we went behind the stage to meet all the actors. There was only one old man with some sticks! We clapped until our hands hurt.", translation: "演出结束后，我们到后台去见所有的演员。那里只有一位老爷爷和一些小棍！我们把手都拍疼了。"}
           - {id: s1, kind: sentence, key: true, text: "This art has a long history.", translation: "这门艺术有悠久的历史。"}
           - {id: s2, kind: sentence, key: true, text: "How did he do it?", translation: "他是怎么做到的？"}
           - {id: g1, kind: grammar, text: "We stopped and clapped.", translation: "我们停下来鼓掌。", explanation: "stop、clap 这类动词变过去式时，要先双写最后一个字母，再加 ed。"}

@@ -29,13 +29,14 @@ units:
           - {id: w2, kind: word, text: island, translation: 岛, image: desert-island}
           - {id: w3, kind: word, text: hotel, translation: 旅馆, image: hotel}
           - {id: w4, kind: word, text: plane, translation: 飞机, image: airplane}
-          - {id: w5, kind: word, text: plan, translation: 计划, image: clipboard}
+          - {id: w5, kind: word, text: plan, translation: 计划}
           - {id: s1, kind: sentence, speaker: Mum, passage: talk, key: true, text: "Where shall we go for the May holiday?", translation: "五一假期我们去哪儿呢？"}
           - {id: s2, kind: sentence, speaker: Duoduo, passage: talk, key: true, text: "How about going to an island? We could take a plane.", translation: "去海岛怎么样？我们可以坐飞机去。"}
           - {id: s3, kind: sentence, speaker: Dad, passage: talk, text: "I'd like to see the old city wall in Xi'an. The train is cheaper, too.", translation: "我想去看西安的古城墙。而且坐火车更便宜。"}
           - {id: s4, kind: sentence, speaker: Duoduo, passage: talk, text: "Can we ride bikes on the wall? Then I like your plan!", translation: "我们能在城墙上骑自行车吗？那我喜欢你的计划！"}
           - {id: s5, kind: sentence, speaker: Mum, passage: talk, text: "Good. I'll find a hotel, and Dumpling will stay with Kai.", translation: "好。我来找旅馆，饺子就住到凯凯家去。"}
-          - {id: g1, kind: grammar, text: "How about taking the train?", translation: "坐火车怎么样？", explanation: "How about...? 用来提建议，后面跟名词或动词的 ing 形式。"}
+          - {id: s6, kind: sentence, text: "We are going to travel by train.", translation: "我们打算坐火车去旅行。"}
+          - {id: g1, kind: grammar, text: "How about taking the train?", translation: "坐火车怎么样？", explanation: "“How about...?”用来提建议，后面跟名词或动词的 ing 形式。"}
       - id: bamboo-5b-1b
         title: On the fast train
         translation: 在高铁上
@@ -50,6 +51,7 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "Grandpa once made the same journey, and it took him two days. We arrived in five hours. I didn't even have time to finish my snacks.", translation: "爷爷以前走过同样的路，花了整整两天。我们五个小时就到了。我连零食都没来得及吃完。"}
           - {id: s1, kind: sentence, key: true, text: "How long does it take?", translation: "要花多长时间？"}
           - {id: s2, kind: sentence, key: true, text: "We arrived at two in the afternoon.", translation: "我们下午两点到达。"}
+          - {id: s3, kind: sentence, text: "When does the train leave?", translation: "火车什么时候开？"}
           - {id: g1, kind: grammar, text: "It takes me ten minutes to walk to school.", translation: "我走路上学要花十分钟。", explanation: "“It takes + 某人 + 时间 + to + 动词”表示做某事要花多长时间。"}
   - label: Unit 2
     title: Lost and found
@@ -61,7 +63,7 @@ units:
         cards:
           - {id: w1, kind: word, text: lost, translation: 丢失了}
           - {id: w2, kind: word, text: found, translation: 找到（过去式）}
-          - {id: w3, kind: word, text: jacket, translation: 夹克衫, image: coat}
+          - {id: w3, kind: word, text: jacket, translation: 夹克衫}
           - {id: w4, kind: word, text: pocket, translation: 口袋}
           - {id: w5, kind: word, text: button, translation: 纽扣；按钮}
           - {id: s1, kind: sentence, speaker: Theo, passage: talk, key: true, text: "Excuse me, I lost my jacket this morning.", translation: "打扰一下，我今天上午把夹克衫弄丢了。"}
@@ -85,6 +87,7 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "He followed them into the garden. There he found Dumpling, a thin mother cat and three kittens. Dumpling took the fish, but he didn't eat any of it himself!", translation: "他跟着脚印来到花园。在那里，他发现了饺子、一只瘦瘦的猫妈妈和三只小猫。鱼是饺子拿的，可他自己一口也没吃！"}
           - {id: s1, kind: sentence, key: true, text: "Who took the fish?", translation: "是谁拿走了鱼？"}
           - {id: s2, kind: sentence, key: true, text: "He gave it to his friends.", translation: "他把鱼给了他的朋友们。"}
+          - {id: s3, kind: sentence, text: "Bolt is a good detective.", translation: "闪电是个好侦探。"}
           - {id: g1, kind: grammar, text: "I heard something, but I didn't see anything.", translation: "我听见了动静，但是什么也没看见。", explanation: "肯定句里一般用 something，否定句和问句里一般用 anything。"}
   - label: Unit 3
     title: Health first
@@ -98,7 +101,7 @@ units:
           - {id: w2, kind: word, text: fell, translation: 落下；摔倒（过去式）}
           - {id: w3, kind: word, text: helmet, translation: 头盔, image: rescue-workers-helmet}
           - {id: w4, kind: word, text: rode, translation: 骑（过去式）}
-          - {id: w5, kind: word, text: lucky, translation: 幸运的, image: four-leaf-clover}
+          - {id: w5, kind: word, text: lucky, translation: 幸运的}
           - {id: s1, kind: sentence, speaker: Duoduo, passage: talk, key: true, text: "What happened to your knee, Ruby?", translation: "露比，你的膝盖怎么了？"}
           - {id: s2, kind: sentence, speaker: Ruby, passage: talk, key: true, text: "I rode my bike too fast and fell off.", translation: "我骑车太快，摔下来了。"}
           - {id: s3, kind: sentence, speaker: Duoduo, passage: talk, text: "Did you hurt your head?", translation: "你伤到头了吗？"}
@@ -120,6 +123,7 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "Children need about ten hours every night. Kai once stayed up late before a test. The next day he remembered all the answers but forgot to write his name!", translation: "孩子每晚需要睡大约十个小时。有一次，凯凯在测验前熬了夜。第二天，他记得所有的答案，却忘了写自己的名字！"}
           - {id: s1, kind: sentence, key: true, text: "Go to bed at the same time every night.", translation: "每天晚上在同一时间睡觉。"}
           - {id: s2, kind: sentence, key: true, text: "You shouldn't stay up late.", translation: "你不应该熬夜。"}
+          - {id: s3, kind: sentence, text: "My bedtime is nine o'clock.", translation: "我的睡觉时间是九点。"}
           - {id: g1, kind: grammar, text: "I was tired, so I went to bed early.", translation: "我累了，所以早早就睡了。", explanation: "so 表示“所以”，前面说原因，后面说结果。"}
   - label: Unit 4
     title: Festivals and dates
@@ -130,7 +134,7 @@ units:
         image: tear-off-calendar
         cards:
           - {id: w1, kind: word, text: date, translation: 日期, image: tear-off-calendar}
-          - {id: w2, kind: word, text: third, translation: 第三, image: 3rd-place-medal}
+          - {id: w2, kind: word, text: third, translation: 第三}
           - {id: w3, kind: word, text: fifth, translation: 第五}
           - {id: w4, kind: word, text: twelfth, translation: 第十二}
           - {id: w5, kind: word, text: calendar, translation: 日历, image: calendar}
@@ -175,6 +179,7 @@ units:
           - {id: s4, kind: sentence, speaker: Mr Lu, passage: talk, text: "That goes in the green one. It will become food for plants.", translation: "放进绿色的。它会变成植物的养料。"}
           - {id: s5, kind: sentence, speaker: Kai, passage: talk, text: "And where do old machines go?", translation: "那旧机器该放到哪儿呢？"}
           - {id: s6, kind: sentence, speaker: Bolt, passage: talk, text: "Why are you looking at me? I'm only three!", translation: "你看我干什么？我才三岁！"}
+          - {id: s7, kind: sentence, text: "Where should I put this old battery?", translation: "我该把这节旧电池放到哪儿？"}
           - {id: g1, kind: grammar, text: "This bottle is made of glass.", translation: "这个瓶子是玻璃做的。", explanation: "be made of 表示“由……制成”，后面跟材料。"}
       - id: bamboo-5b-5b
         title: The river is clean again
@@ -182,7 +187,7 @@ units:
         image: swan
         cards:
           - {id: w1, kind: word, text: dirty, translation: 脏的}
-          - {id: w2, kind: word, text: rubbish, translation: 垃圾, image: wastebasket}
+          - {id: w2, kind: word, text: rubbish, translation: 垃圾}
           - {id: w3, kind: word, text: volunteer, translation: 志愿者}
           - {id: w4, kind: word, text: protect, translation: 保护, image: shield}
           - {id: w5, kind: word, text: swan, translation: 天鹅, image: swan}
@@ -200,7 +205,7 @@ units:
         image: performing-arts
         cards:
           - {id: w1, kind: word, text: part, translation: 角色}
-          - {id: w2, kind: word, text: king, translation: 国王, image: crown}
+          - {id: w2, kind: word, text: king, translation: 国王, image: person-with-crown-light}
           - {id: w3, kind: word, text: wolf, translation: 狼, image: wolf}
           - {id: w4, kind: word, text: loudly, translation: 大声地}
           - {id: w5, kind: word, text: nervous, translation: 紧张的, image: anxious-face-with-sweat}
@@ -209,14 +214,14 @@ units:
           - {id: s3, kind: sentence, speaker: Duoduo, passage: talk, key: true, text: "I feel nervous on stage. Can I have a small part?", translation: "我一上台就紧张。我能演个小角色吗？"}
           - {id: s4, kind: sentence, speaker: Mr Lu, passage: talk, text: "Of course. We'll practise together until you feel ready.", translation: "当然可以。我们一起练习，直到你觉得准备好了。"}
           - {id: s5, kind: sentence, speaker: Theo, passage: talk, text: "I'll be the stone. I practise that part every morning in bed.", translation: "我来演石头。我每天早上都在床上练这个角色。"}
-          - {id: g1, kind: grammar, text: "Who wants to try?", translation: "谁想试一试？", explanation: "用 who 问“谁做某事”时，动词一般要加 s。简短的回答是 I do.。"}
+          - {id: g1, kind: grammar, text: "Who wants to try?", translation: "谁想试一试？", explanation: "用 who 问“谁做某事”时，动词一般要加 s。简短的回答是“I do.”。"}
       - id: bamboo-5b-6b
         title: The king's heavy hat
         translation: 国王的重帽子
         image: crown
         cards:
           - {id: w1, kind: word, text: once, translation: 从前}
-          - {id: w2, kind: word, text: gold, translation: 金子, image: coin}
+          - {id: w2, kind: word, text: gold, translation: 金子}
           - {id: w3, kind: word, text: wise, translation: 有智慧的}
           - {id: w4, kind: word, text: smile, translation: 微笑, image: smiling-face-with-smiling-eyes}
           - {id: w5, kind: word, text: end, translation: 结尾}

@@ -35,6 +35,7 @@ units:
           - {id: s4, kind: sentence, speaker: Ruby, passage: talk, text: "And now you read the school news every morning. We all changed a lot.", translation: "现在你每天早上都播报校园新闻。我们的变化都很大。"}
           - {id: s5, kind: sentence, speaker: Kai, passage: talk, text: "Not all of us. Look, Theo is asleep in the photo.", translation: "也不是都变了。看，照片里的西奥在睡觉。"}
           - {id: s6, kind: sentence, speaker: Theo, passage: talk, text: "What? Did someone say my name?", translation: "什么？有人叫我吗？"}
+          - {id: s7, kind: sentence, text: "We all change as we grow up.", translation: "我们都会在成长中改变。"}
           - {id: g1, kind: grammar, text: "I couldn't swim then, but I can now.", translation: "我那时不会游泳，但现在会了。", explanation: "对比过去和现在，动词也要跟着变：过去用 could、was，现在用 can、am。"}
       - id: bamboo-6a-1b
         title: In charge for a day
@@ -105,6 +106,7 @@ units:
           - {id: s4, kind: sentence, speaker: Grandma, passage: talk, text: "Hello, Noah! Did you eat?", translation: "你好，诺亚！吃了吗？"}
           - {id: s5, kind: sentence, speaker: Noah, passage: talk, text: "Yes, I did. Why does everyone ask me that?", translation: "吃了。为什么每个人都这么问我？"}
           - {id: s6, kind: sentence, speaker: Kai, passage: talk, text: "It's a way to say hello. But she'll feed you anyway!", translation: "这是一种打招呼的方式。不过不管你怎么回答，她都会给你做吃的！"}
+          - {id: s7, kind: sentence, text: "Kai met Noah at the airport.", translation: "凯凯在机场接到了诺亚。"}
           - {id: g1, kind: grammar, text: "I'm happy to see you.", translation: "见到你我很高兴。", explanation: "happy、glad、sorry 后面可以跟“to + 动词”，说明产生这种心情的原因。"}
       - id: bamboo-6a-3b
         title: Noah's week
@@ -130,7 +132,7 @@ units:
         image: cloud-with-lightning-and-rain
         cards:
           - {id: w1, kind: word, text: report, translation: 预报；报告}
-          - {id: w2, kind: word, text: degree, translation: 度, image: thermometer}
+          - {id: w2, kind: word, text: degree, translation: 度}
           - {id: w3, kind: word, text: storm, translation: 暴风雨, image: cloud-with-lightning-and-rain}
           - {id: w4, kind: word, text: foggy, translation: 有雾的, image: fog}
           - {id: w5, kind: word, text: indoors, translation: 在室内}
@@ -140,7 +142,7 @@ units:
           - {id: s4, kind: sentence, speaker: Theo, passage: talk, text: "Yes, there will be a storm. Stay indoors and keep away from trees.", translation: "会，将有一场暴风雨。请待在室内，远离大树。"}
           - {id: s5, kind: sentence, speaker: Ruby, passage: talk, text: "How do you know so much about clouds?", translation: "你怎么这么了解云？"}
           - {id: s6, kind: sentence, speaker: Theo, passage: talk, text: "You all thought I was just lying on the grass!", translation: "你们还都以为我只是躺在草地上呢！"}
-          - {id: g1, kind: grammar, text: "Will it be sunny tomorrow?", translation: "明天会是晴天吗？", explanation: "问将来的事，把 will 放到句首。回答用 Yes, it will. 或 No, it won't.。"}
+          - {id: g1, kind: grammar, text: "Will it be sunny tomorrow?", translation: "明天会是晴天吗？", explanation: "问将来的事，把 will 放到句首。回答用“Yes, it will.”或“No, it won't.”。"}
       - id: bamboo-6a-4b
         title: When the ground shakes
         translation: 地面摇晃的时候
@@ -165,7 +167,7 @@ units:
         image: robot
         cards:
           - {id: w1, kind: word, text: future, translation: 未来}
-          - {id: w2, kind: word, text: machine, translation: 机器, image: gear}
+          - {id: w2, kind: word, text: machine, translation: 机器}
           - {id: w3, kind: word, text: smart, translation: 聪明的；智能的}
           - {id: w4, kind: word, text: think, translation: 想；认为, image: thinking-face}
           - {id: w5, kind: word, text: agree, translation: 同意}
@@ -175,7 +177,7 @@ units:
           - {id: s4, kind: sentence, speaker: Bolt, passage: talk, text: "I can, but then I'll get cleverer and you won't.", translation: "我能写，可那样变聪明的是我，不是你。"}
           - {id: s5, kind: sentence, speaker: Kai, passage: talk, text: "All right. Will you sit with me while I write it?", translation: "好吧。那我写的时候你能陪着我吗？"}
           - {id: s6, kind: sentence, speaker: Bolt, passage: talk, text: "Yes. That's my favourite job.", translation: "能。这是我最喜欢的工作。"}
-          - {id: g1, kind: grammar, text: "I agree with you.", translation: "我同意你的看法。", explanation: "agree 本身就是动词，不能说 I am agree。不同意时说 I don't agree.。"}
+          - {id: g1, kind: grammar, text: "I agree with you.", translation: "我同意你的看法。", explanation: "agree 本身就是动词，不能说 I am agree。不同意时说“I don't agree.”。"}
       - id: bamboo-6a-5b
         title: A home on the moon
         translation: 月球上的家
@@ -190,6 +192,7 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "Everything will feel six times lighter, so even Dumpling will be able to jump high. But every night we will look at the blue Earth and miss it.", translation: "所有东西感觉都只有原来的六分之一重，所以连饺子都能跳得很高。不过每天晚上，我们都会望着蓝色的地球，想念它。"}
           - {id: s1, kind: sentence, key: true, text: "Would you like to be an astronaut?", translation: "你想当宇航员吗？"}
           - {id: s2, kind: sentence, key: true, text: "The Earth is our home.", translation: "地球是我们的家园。"}
+          - {id: s3, kind: sentence, text: "We will go there by rocket.", translation: "我们会坐火箭去那里。"}
           - {id: g1, kind: grammar, text: "We will be able to travel in space.", translation: "我们将能够在太空旅行。", explanation: "will 和 can 不能连用。说“将来能够”，要用 will be able to。"}
   - label: Unit 6
     title: Our community
@@ -209,6 +212,7 @@ units:
           - {id: s3, kind: sentence, speaker: Ruby, passage: talk, text: "I'll read the newspaper to them and play my guitar.", translation: "我来给他们读报纸、弹吉他。"}
           - {id: s4, kind: sentence, speaker: Kai, passage: talk, text: "I'll teach that grandpa to play chess.", translation: "我去教那位爷爷下棋。"}
           - {id: s5, kind: sentence, speaker: Mr Lu, passage: talk, text: "Good luck, Kai. He was the best player in the city for twenty years.", translation: "祝你好运，凯凯。他曾经连续二十年是全市最好的棋手。"}
+          - {id: s6, kind: sentence, text: "We work as volunteers once a month.", translation: "我们每个月当一次志愿者。"}
           - {id: g1, kind: grammar, text: "Some of us sing, and all of us dance.", translation: "我们有些人唱歌，所有人都跳舞。", explanation: "some of 是“其中一些”，all of 是“全部”，后面用 us、them，不用 we、they。"}
       - id: bamboo-6a-6b
         title: The little street library
@@ -218,7 +222,7 @@ units:
           - {id: w1, kind: word, text: empty, translation: 空的}
           - {id: w2, kind: word, text: shelf, translation: 架子}
           - {id: w3, kind: word, text: borrow, translation: 借入}
-          - {id: w4, kind: word, text: neighbour, translation: 邻居, image: houses}
+          - {id: w4, kind: word, text: neighbour, translation: 邻居}
           - {id: w5, kind: word, text: note, translation: 便条, image: spiral-notepad}
           - {id: p1, kind: paragraph, passage: reading, text: "There was an empty phone box at the end of our street. Last month, we painted it green and put three shelves in it. We left twenty books there with a note: \"Take one, leave one.\"", translation: "我们那条街的尽头有一个空电话亭。上个月，我们把它刷成绿色，在里面装了三层架子。我们在那儿放了二十本书，还留了一张便条：“取一本，留一本。”"}
           - {id: p2, kind: paragraph, passage: reading, text: "Now there are more than a hundred books, and our neighbours stop to talk about them. The bottom shelf is always full, too. Please don't borrow the round white thing on it, because that is Dumpling.", translation: "现在那里有一百多本书了，邻居们常常停下来聊书。最下面那层架子也总是满的。请不要借走上面那个圆圆的白东西，因为那是饺子。"}

@@ -34,6 +34,7 @@ units:
           - {id: s4, kind: sentence, speaker: Theo, passage: talk, text: "I put a dictionary under my pillow last night.", translation: "昨晚我把词典放在了枕头底下。"}
           - {id: s5, kind: sentence, speaker: Duoduo, passage: talk, text: "Did you learn anything?", translation: "你学到什么了吗？"}
           - {id: s6, kind: sentence, speaker: Theo, passage: talk, text: "Yes. I'll never forget the words \"my neck hurts\".", translation: "学到了。我永远也忘不了“我脖子疼”这句话。"}
+          - {id: s7, kind: sentence, text: "How do you remember new words?", translation: "你是怎么记新单词的？"}
           - {id: g1, kind: grammar, text: "I learn English by reading stories.", translation: "我通过读故事学英语。", explanation: "“by + 动词的 ing 形式”表示“通过某种方法”。"}
       - id: bamboo-6b-1b
         title: The book of mistakes
@@ -42,7 +43,7 @@ units:
         cards:
           - {id: w1, kind: word, text: mistake, translation: 错误, image: cross-mark}
           - {id: w2, kind: word, text: test, translation: 测验, image: memo}
-          - {id: w3, kind: word, text: wrong, translation: 错的, image: cross-mark}
+          - {id: w3, kind: word, text: wrong, translation: 错的}
           - {id: w4, kind: word, text: check, translation: 检查, image: check-mark}
           - {id: w5, kind: word, text: useful, translation: 有用的}
           - {id: p1, kind: paragraph, passage: reading, text: "Kai was unhappy with his maths test, and he wanted to throw it away. Mr Lu showed him an old notebook. It was full of wrong answers, and they were all Mr Lu's!", translation: "凯凯对自己的数学测验很不满意，想把试卷扔掉。陆老师给他看了一个旧笔记本。里面全是做错的题，而且都是陆老师自己的！"}
@@ -68,6 +69,7 @@ units:
           - {id: s3, kind: sentence, speaker: Duoduo, passage: talk, text: "I can't believe it! Who will I sit with?", translation: "我真不敢相信！那我和谁坐同桌呢？"}
           - {id: s4, kind: sentence, speaker: Ruby, passage: talk, text: "I'll miss you so much. I'll call every Sunday, I promise.", translation: "我会非常想你的。我保证每个星期日都给你打电话。"}
           - {id: s5, kind: sentence, speaker: Duoduo, passage: talk, text: "Then let's make these the best four months ever.", translation: "那就让这四个月成为最美好的四个月吧。"}
+          - {id: s6, kind: sentence, text: "Duoduo was sad to hear the news.", translation: "听到这个消息，朵朵很难过。"}
           - {id: g1, kind: grammar, text: "If you are sad, I will stay with you.", translation: "如果你难过，我会陪着你。", explanation: "if 后面的部分即使说的是将来，也用一般现在时；另一部分用 will。"}
       - id: bamboo-6b-2b
         title: A silly fight
@@ -83,6 +85,7 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "On the fourth day, Bolt got tired and changed both messages to \"I miss you\". The boys knew it was his idea, but it was also true. They laughed and shook hands.", translation: "第四天，闪电传累了，把两个人的话都改成了“我想你”。两个男孩知道这是他的主意，可这也是真心话。他们笑着握了握手。"}
           - {id: s1, kind: sentence, key: true, text: "I'm sorry. Please forgive me.", translation: "对不起。请原谅我。"}
           - {id: s2, kind: sentence, key: true, text: "Friends should listen to each other.", translation: "朋友之间应该互相倾听。"}
+          - {id: s3, kind: sentence, text: "It was a silly thing to fight about.", translation: "为这种事吵架真傻。"}
           - {id: g1, kind: grammar, text: "He said he was sorry.", translation: "他说他很抱歉。", explanation: "转述别人过去说的话时，前面用 said，后面的动词通常也变成过去式。"}
   - label: Unit 3
     title: The wide world
@@ -128,8 +131,8 @@ units:
         cards:
           - {id: w1, kind: word, text: writer, translation: 作家, image: writing-hand-light}
           - {id: w2, kind: word, text: coach, translation: 教练}
-          - {id: w3, kind: word, text: inventor, translation: 发明家, image: light-bulb}
-          - {id: w4, kind: word, text: reporter, translation: 记者, image: microphone}
+          - {id: w3, kind: word, text: inventor, translation: 发明家}
+          - {id: w4, kind: word, text: reporter, translation: 记者}
           - {id: w5, kind: word, text: future, translation: 未来}
           - {id: s1, kind: sentence, speaker: Mr Lu, passage: talk, key: true, text: "What will you be in twenty years?", translation: "二十年后你们会做什么？"}
           - {id: s2, kind: sentence, speaker: Duoduo, passage: talk, key: true, text: "I'll be a writer. My first book will be about a cat.", translation: "我会成为作家。我的第一本书会写一只猫。"}
@@ -137,22 +140,23 @@ units:
           - {id: s4, kind: sentence, speaker: Kai, passage: talk, text: "I want to be an inventor like my aunt.", translation: "我想像姑姑一样当发明家。"}
           - {id: s5, kind: sentence, speaker: Theo, passage: talk, text: "I'll be a weather reporter. What about you, Mr Lu?", translation: "我会当天气预报员。您呢，陆老师？"}
           - {id: s6, kind: sentence, speaker: Mr Lu, passage: talk, text: "I'll be right here, telling your children to wake up!", translation: "我还会在这儿，叫你们的孩子别打瞌睡！"}
+          - {id: s7, kind: sentence, text: "We all have dreams for the future.", translation: "我们对未来都有梦想。"}
           - {id: g1, kind: grammar, text: "I will be a doctor in twenty years.", translation: "二十年后我会成为医生。", explanation: "在说将来的句子里，“in + 一段时间”表示“多久以后”。"}
       - id: bamboo-6b-4b
         title: Kai's first invention
         translation: 凯凯的第一项发明
         image: light-bulb
         cards:
-          - {id: w1, kind: word, text: invent, translation: 发明, image: light-bulb}
+          - {id: w1, kind: word, text: invent, translation: 发明}
           - {id: w2, kind: word, text: wheel, translation: 轮子, image: wheel}
           - {id: w3, kind: word, text: fix, translation: 修理, image: wrench}
           - {id: w4, kind: word, text: idea, translation: 主意, image: light-bulb}
           - {id: w5, kind: word, text: succeed, translation: 成功}
           - {id: p1, kind: paragraph, passage: reading, text: "Dumpling is getting older, and he can't jump onto Duoduo's bed easily. So Kai decided to invent a lift for him. He used a basket, a rope and a wheel from his old bike.", translation: "饺子年纪大了，没法轻松地跳上朵朵的床了。于是凯凯决定为他发明一部电梯。他用了一个篮子、一根绳子，还有旧自行车上的一个轮子。"}
-          - {id: p2, kind: paragraph, passage: reading, text: "It broke twice, but he fixed it, and the third time he succeeded. Dumpling loves it. He loves it so much that he sleeps in the basket and never goes to the bed at all.", translation: "电梯坏了两次，但他都修好了，第三次终于成功了。饺子很喜欢它。他喜欢得干脆睡在篮子里，再也不上床了。"}
+          - {id: p2, kind: paragraph, passage: reading, text: "It broke twice, but he fixed it, and the third time he succeeded. Dumpling loves it. He loves it so much that he sleeps in the basket and never gets onto the bed at all.", translation: "电梯坏了两次，但他都修好了，第三次终于成功了。饺子很喜欢它。他喜欢得干脆睡在篮子里，再也不上床了。"}
           - {id: s1, kind: sentence, key: true, text: "Good ideas come from everyday life.", translation: "好点子来自日常生活。"}
           - {id: s2, kind: sentence, key: true, text: "If you keep trying, you will succeed.", translation: "只要不断尝试，你就会成功。"}
-          - {id: g1, kind: grammar, text: "The box is so heavy that I can't carry it.", translation: "这个箱子太重了，我搬不动。", explanation: "so... that... 表示“太……以至于……”，that 后面说的是结果。"}
+          - {id: g1, kind: grammar, text: "The box is so heavy that I can't carry it.", translation: "这个箱子太重了，我搬不动。", explanation: "“so... that...”表示“太……以至于……”，that 后面说的是结果。"}
   - label: Unit 5
     title: Looking back
     lessons:
@@ -172,6 +176,7 @@ units:
           - {id: s4, kind: sentence, speaker: Theo, passage: talk, text: "I never forgot it. That's why I started looking at the sky.", translation: "我一直没忘。我就是从那时起开始看天空的。"}
           - {id: s5, kind: sentence, speaker: Ruby, passage: talk, key: true, text: "We have so many happy memories.", translation: "我们有这么多快乐的回忆。"}
           - {id: s6, kind: sentence, speaker: Bolt, passage: talk, text: "I have four thousand photos of them. Shall we start with number one?", translation: "这些回忆我存了四千张照片。我们从第一张看起好吗？"}
+          - {id: s7, kind: sentence, text: "The old photos made us laugh.", translation: "那些老照片把我们逗笑了。"}
           - {id: g1, kind: grammar, text: "I remember meeting you on the first day.", translation: "我记得第一天见到你的情景。", explanation: "“remember + 动词的 ing 形式”表示“记得做过某事”。"}
       - id: bamboo-6b-5b
         title: Our tree
@@ -180,7 +185,7 @@ units:
         cards:
           - {id: w1, kind: word, text: branch, translation: 树枝}
           - {id: w2, kind: word, text: root, translation: 根}
-          - {id: w3, kind: word, text: strong, translation: 强壮的, image: flexed-biceps-light}
+          - {id: w3, kind: word, text: strong, translation: 强壮的；结实的}
           - {id: w4, kind: word, text: fruit, translation: 水果}
           - {id: w5, kind: word, text: twice, translation: 两次}
           - {id: p1, kind: paragraph, passage: reading, text: "In Grade Three, we planted a little apple tree on the hill. It was shorter than Duoduo and as thin as a pencil. Yesterday we went back to see it.", translation: "三年级时，我们在小山上种了一棵小苹果树。它那时比朵朵还矮，像铅笔一样细。昨天我们回去看它了。"}
@@ -222,4 +227,5 @@ units:
           - {id: s4, kind: sentence, speaker: Duoduo, passage: talk, key: true, text: "Wherever you are, we'll be friends forever.", translation: "无论你在哪里，我们永远是朋友。"}
           - {id: s5, kind: sentence, speaker: Ruby, passage: talk, text: "Give me a hug! Wait, why is my bag so heavy?", translation: "来抱一下！等等，我的包怎么这么重？"}
           - {id: s6, kind: sentence, speaker: Dumpling, passage: talk, text: "Miaow!", translation: "喵！"}
+          - {id: s7, kind: sentence, text: "It's hard to say goodbye.", translation: "说再见真不容易。"}
           - {id: g1, kind: grammar, text: "I'll write to you as soon as I arrive.", translation: "我一到就给你写信。", explanation: "as soon as 表示“一……就……”。它后面的动词用一般现在时来表示将来。"}

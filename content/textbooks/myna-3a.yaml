@@ -47,7 +47,7 @@ units:
           - {id: s4, kind: sentence, speaker: Inky, passage: talk, text: "My name is Anan!", translation: "我叫安安！"}
           - {id: s5, kind: sentence, speaker: Lele, passage: talk, text: "No, no! Your name is Inky.", translation: "不对，不对！你叫墨墨。"}
           - {id: s6, kind: sentence, speaker: Miss Tang, passage: talk, text: "Nice to meet you, Inky.", translation: "很高兴认识你，墨墨。"}
-          - {id: g1, kind: grammar, text: "My name is Oscar.", translation: "我叫奥斯卡。", explanation: "my 是“我的”，your 是“你的”。别人问 What's your name? 时，用“My name is + 名字”回答。"}
+          - {id: g1, kind: grammar, text: "My name is Oscar.", translation: "我叫奥斯卡。", explanation: "my 是“我的”，your 是“你的”。别人问“What's your name?”时，用“My name is + 名字”回答。"}
   - label: Unit 2
     title: At school
     lessons:
@@ -151,7 +151,7 @@ units:
           - {id: s3, kind: sentence, speaker: Anan, passage: talk, text: "Give me your hand. Let me help you.", translation: "把手给我。我来帮你。"}
           - {id: s4, kind: sentence, speaker: Oscar, passage: talk, text: "Thank you. How are you?", translation: "谢谢你。你好吗？"}
           - {id: s5, kind: sentence, speaker: Anan, passage: talk, key: true, text: "I'm fine, thanks.", translation: "我很好，谢谢。"}
-          - {id: g1, kind: grammar, text: "How are you?", translation: "你好吗？", explanation: "这是熟人见面时的问候语。可以回答 I'm fine, thanks.，再用 And you? 问候对方。"}
+          - {id: g1, kind: grammar, text: "How are you?", translation: "你好吗？", explanation: "这是熟人见面时的问候语。可以回答“I'm fine, thanks.”，再用“And you?”问候对方。"}
   - label: Unit 5
     title: Animal friends
     lessons:
@@ -165,13 +165,13 @@ units:
           - {id: w3, kind: word, text: duck, translation: 鸭子, image: duck}
           - {id: w4, kind: word, text: rabbit, translation: 兔子, image: rabbit}
           - {id: w5, kind: word, text: box, translation: 盒子；箱子, image: package}
-          - {id: s1, kind: sentence, speaker: Mia, passage: talk, key: true, text: "What's this in the box?", translation: "箱子里的这个是什么？"}
+          - {id: s1, kind: sentence, speaker: Mia, passage: talk, key: true, text: "What's this in the box?", translation: "箱子里这是什么？"}
           - {id: s2, kind: sentence, speaker: Inky, passage: talk, text: "Woof, woof!", translation: "汪，汪！"}
           - {id: s3, kind: sentence, speaker: Mia, passage: talk, key: true, text: "It's a dog!", translation: "是一只狗！"}
           - {id: s4, kind: sentence, speaker: Inky, passage: talk, text: "Quack, quack!", translation: "嘎，嘎！"}
           - {id: s5, kind: sentence, speaker: Mia, passage: talk, text: "A dog and a duck?", translation: "一只狗和一只鸭子？"}
           - {id: s6, kind: sentence, speaker: Lele, passage: talk, text: "No, it's Inky!", translation: "不，是墨墨！"}
-          - {id: g1, kind: grammar, text: "What's that?", translation: "那是什么？", explanation: "问近处的东西用 What's this?，问远处的用 What's that?，都用 It's 开头来回答。"}
+          - {id: g1, kind: grammar, text: "What's that?", translation: "那是什么？", explanation: "问近处的东西用“What's this?”，问远处的用“What's that?”，都用 It's 开头来回答。"}
       - id: myna-3a-5b
         title: At the zoo
         translation: 在动物园

@@ -67,13 +67,14 @@ units:
           - {id: w3, kind: word, text: mother, translation: 母亲, image: woman-light}
           - {id: w4, kind: word, text: brother, translation: 哥哥；弟弟, image: boy-light}
           - {id: w5, kind: word, text: sister, translation: 姐姐；妹妹, image: girl-light}
-          - {id: w6, kind: word, text: photo, translation: 照片, image: camera}
+          - {id: w6, kind: word, text: photo, translation: 照片}
           - {id: s1, kind: sentence, speaker: Anan, passage: talk, text: "This is a photo of my family.", translation: "这是我家的全家福。"}
           - {id: s2, kind: sentence, speaker: Mia, passage: talk, key: true, text: "Is this your mother?", translation: "这是你的妈妈吗？"}
           - {id: s3, kind: sentence, speaker: Anan, passage: talk, key: true, text: "Yes, she is my mother.", translation: "是的，她是我的妈妈。"}
           - {id: s4, kind: sentence, speaker: Mia, passage: talk, text: "Is the baby your brother?", translation: "这个宝宝是你的弟弟吗？"}
           - {id: s5, kind: sentence, speaker: Anan, passage: talk, text: "No, that's me!", translation: "不，那是我！"}
-          - {id: g1, kind: grammar, text: "Is he your father?", translation: "他是你的爸爸吗？", explanation: "把 is 放到句首，就变成了问句。肯定回答是 Yes, he is.，否定回答是 No, he isn't.。"}
+          - {id: s6, kind: sentence, text: "This is my big sister.", translation: "这是我的姐姐。"}
+          - {id: g1, kind: grammar, text: "Is he your father?", translation: "他是你的爸爸吗？", explanation: "把 is 放到句首，就变成了问句。肯定回答是“Yes, he is.”，否定回答是“No, he isn't.”。"}
       - id: myna-3b-2b
         title: Grandpa's glasses
         translation: 爷爷的眼镜
@@ -88,6 +89,7 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "Grandma looks at him and laughs. The glasses are on his head!", translation: "奶奶看着他，笑了起来。眼镜就在他头上呢！"}
           - {id: s1, kind: sentence, key: true, text: "These are Grandpa's glasses.", translation: "这是爷爷的眼镜。"}
           - {id: s2, kind: sentence, key: true, text: "I love my family.", translation: "我爱我的家人。"}
+          - {id: s3, kind: sentence, text: "My uncle and aunt wear glasses, too.", translation: "我的叔叔和婶婶也戴眼镜。"}
           - {id: g1, kind: grammar, text: "This is Grandma's cup.", translation: "这是奶奶的杯子。", explanation: "在人名或称呼后面加 's，表示“某人的”：Grandma's（奶奶的）、Lele's（乐乐的）。"}
   - label: Unit 3
     title: "Where is it?"
@@ -109,6 +111,7 @@ units:
           - {id: s4, kind: sentence, speaker: Anan, passage: talk, key: true, text: "Look, it's under the desk.", translation: "看，它在书桌下面。"}
           - {id: s5, kind: sentence, speaker: Oscar, passage: talk, text: "Thanks! Now where is my pencil?", translation: "谢谢！那我的铅笔又在哪儿？"}
           - {id: s6, kind: sentence, speaker: Anan, passage: talk, text: "It's in your hand!", translation: "就在你手里！"}
+          - {id: s7, kind: sentence, text: "Your cap is on your head.", translation: "你的帽子在你头上。"}
           - {id: g1, kind: grammar, text: "The book is on the chair.", translation: "书在椅子上。", explanation: "in 是“在里面”，on 是“在上面”，under 是“在下面”。它们要放在地点的前面。"}
       - id: myna-3b-3b
         title: Inky's toy box
@@ -124,6 +127,7 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "A red ball is in it. A toy car is in it. And look, Dad's keys are in it, too!", translation: "里面有一个红色的球。里面有一辆玩具汽车。看，爸爸的钥匙也在里面！"}
           - {id: s1, kind: sentence, key: true, text: "Where are my keys?", translation: "我的钥匙在哪儿？"}
           - {id: s2, kind: sentence, key: true, text: "They're in the box.", translation: "它们在箱子里。"}
+          - {id: s3, kind: sentence, text: "My boat is in the box, too!", translation: "我的小船也在箱子里！"}
           - {id: g1, kind: grammar, text: "Where are the toys?", translation: "玩具在哪儿？", explanation: "问一件东西在哪儿用 Where is，问几件东西用 Where are，回答时说 They're。"}
   - label: Unit 4
     title: Time to eat
@@ -144,7 +148,7 @@ units:
           - {id: s4, kind: sentence, speaker: Mum, passage: talk, text: "Here you are.", translation: "给你。"}
           - {id: s5, kind: sentence, speaker: Inky, passage: talk, text: "Cake, please! Cake, please!", translation: "请给我蛋糕！请给我蛋糕！"}
           - {id: s6, kind: sentence, speaker: Mum, passage: talk, text: "No cake for breakfast, Inky.", translation: "早餐不能吃蛋糕，墨墨。"}
-          - {id: g1, kind: grammar, text: "Can I have some juice?", translation: "我可以喝点果汁吗？", explanation: "想要吃的或喝的，可以说 Can I have some...? some 的意思是“一些”。"}
+          - {id: g1, kind: grammar, text: "Can I have some juice?", translation: "我可以喝点果汁吗？", explanation: "想要吃的或喝的，可以说“Can I have some...?”。some 的意思是“一些”。"}
       - id: myna-3b-4b
         title: "Do you like pears?"
         translation: 你喜欢梨吗？
@@ -161,6 +165,7 @@ units:
           - {id: s4, kind: sentence, speaker: Oscar, passage: talk, text: "Oh, it's sour! What is it?", translation: "哎呀，好酸！这是什么？"}
           - {id: s5, kind: sentence, speaker: Coco, passage: talk, text: "It's a lemon. Do you like lemons?", translation: "是柠檬。你喜欢柠檬吗？"}
           - {id: s6, kind: sentence, speaker: Oscar, passage: talk, text: "No, I don't!", translation: "不，我不喜欢！"}
+          - {id: s7, kind: sentence, text: "I like bananas, grapes and watermelons.", translation: "我喜欢香蕉、葡萄和西瓜。"}
           - {id: g1, kind: grammar, text: "I don't like lemons.", translation: "我不喜欢柠檬。", explanation: "说“不喜欢”，在 like 前面加 don't。说喜欢某一类水果时，常用复数，如 pears、bananas。"}
   - label: Unit 5
     title: On the farm
@@ -181,6 +186,7 @@ units:
           - {id: s4, kind: sentence, speaker: Mia, passage: talk, text: "Are those hens?", translation: "那些是母鸡吗？"}
           - {id: s5, kind: sentence, speaker: Farmer, passage: talk, text: "Yes, but the little black one isn't my hen.", translation: "是的，不过那只黑色的小家伙不是我的母鸡。"}
           - {id: s6, kind: sentence, speaker: Lele, passage: talk, text: "Inky, come here!", translation: "墨墨，过来！"}
+          - {id: s7, kind: sentence, text: "These horses are tall.", translation: "这些马真高。"}
           - {id: g1, kind: grammar, text: "Those are cows.", translation: "那些是奶牛。", explanation: "these 指近处的“这些”，those 指远处的“那些”，后面都用 are。sheep 的复数还是 sheep。"}
       - id: myna-3b-5b
         title: Twelve little ducks
@@ -192,11 +198,12 @@ units:
           - {id: w3, kind: word, text: thirteen, translation: 十三}
           - {id: w4, kind: word, text: fifteen, translation: 十五}
           - {id: w5, kind: word, text: twenty, translation: 二十}
-          - {id: w6, kind: word, text: count, translation: 数数, image: abacus}
+          - {id: w6, kind: word, text: count, translation: 数数}
           - {id: p1, kind: paragraph, passage: reading, text: "Mother Duck has twelve babies. They swim in the pond. She counts them and gets eleven!", translation: "鸭妈妈有十二个宝宝。它们在池塘里游泳。她数了数，只有十一只！"}
           - {id: p2, kind: paragraph, passage: reading, text: "Where is number twelve? He is on her back. He is asleep.", translation: "第十二只在哪儿？他在妈妈的背上。他睡着了。"}
           - {id: s1, kind: sentence, key: true, text: "How many ducks can you see?", translation: "你能看见多少只鸭子？"}
           - {id: s2, kind: sentence, key: true, text: "I can see thirteen.", translation: "我能看见十三只。"}
+          - {id: s3, kind: sentence, text: "Can you count to twenty?", translation: "你能数到二十吗？"}
           - {id: g1, kind: grammar, text: "I have fifteen eggs.", translation: "我有十五个鸡蛋。", explanation: "十三到十九都以 teen 结尾。注意 thirteen 和 fifteen 的拼写，不能直接在 three、five 后面加 teen。"}
   - label: Unit 6
     title: Play outside
@@ -231,4 +238,4 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "Mia sings and Coco dances. Oscar draws a funny cat. But it is a tiger, he says!", translation: "米娅唱歌，可可跳舞。奥斯卡画了一只滑稽的猫。可他说那是老虎！"}
           - {id: s1, kind: sentence, key: true, text: "Happy Children's Day!", translation: "儿童节快乐！"}
           - {id: s2, kind: sentence, key: true, text: "Let's sing together.", translation: "我们一起唱歌吧。"}
-          - {id: g1, kind: grammar, text: "Let's dance!", translation: "我们跳舞吧！", explanation: "提议大家一起做某事，用“Let's + 动词”。同意时可以说 OK! 或 Great!。"}
+          - {id: g1, kind: grammar, text: "Let's dance!", translation: "我们跳舞吧！", explanation: "提议大家一起做某事，用“Let's + 动词”。同意时可以说“OK!”或“Great!”。"}

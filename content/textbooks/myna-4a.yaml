@@ -38,6 +38,7 @@ units:
           - {id: s4, kind: sentence, speaker: Oscar, passage: talk, text: "Where is my seat?", translation: "我的座位在哪儿？"}
           - {id: s5, kind: sentence, speaker: Anan, passage: talk, text: "It's next to the teacher's desk.", translation: "就在讲台旁边。"}
           - {id: s6, kind: sentence, speaker: Oscar, passage: talk, text: "Oh dear. No more biscuits for me!", translation: "哎呀。我再也吃不成饼干了！"}
+          - {id: s7, kind: sentence, text: "There is a light above the blackboard.", translation: "黑板上方有一盏灯。"}
           - {id: g1, kind: grammar, text: "There is a computer on the desk.", translation: "书桌上有一台电脑。", explanation: "表示“某处有一个东西”，用 There is，地点通常放在句子最后。"}
       - id: myna-4a-1b
         title: Let me help
@@ -68,7 +69,7 @@ units:
           - {id: w2, kind: word, text: short, translation: 短的；矮的}
           - {id: w3, kind: word, text: long, translation: 长的}
           - {id: w4, kind: word, text: hair, translation: 头发}
-          - {id: w5, kind: word, text: strong, translation: 强壮的, image: flexed-biceps-light}
+          - {id: w5, kind: word, text: strong, translation: 强壮的；结实的}
           - {id: s1, kind: sentence, speaker: Mia, passage: talk, text: "Guess! Who is my good friend?", translation: "猜一猜！谁是我的好朋友？"}
           - {id: s2, kind: sentence, speaker: Dad, passage: talk, text: "Is your friend a boy or a girl?", translation: "你的朋友是男孩还是女孩？"}
           - {id: s3, kind: sentence, speaker: Mia, passage: talk, key: true, text: "A girl. She has long black hair.", translation: "是女孩。她留着乌黑的长发。"}
@@ -90,6 +91,7 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "One day Oscar has no lunch. Coco shares her noodles with him. Now they are good friends.", translation: "有一天，奥斯卡没带午饭。可可把自己的面条分给他吃。现在他们是好朋友了。"}
           - {id: s1, kind: sentence, key: true, text: "She is kind to everyone.", translation: "她对每个人都很友善。"}
           - {id: s2, kind: sentence, key: true, text: "Good friends help each other.", translation: "好朋友互相帮助。"}
+          - {id: s3, kind: sentence, text: "My classmates are friendly.", translation: "我的同学们很友好。"}
           - {id: g1, kind: grammar, text: "His name is Oscar, and her name is Coco.", translation: "他叫奥斯卡，她叫可可。", explanation: "his 是“他的”，her 是“她的”，后面要跟名词。"}
   - label: Unit 3
     title: My home
@@ -99,10 +101,10 @@ units:
         translation: 他在厨房里吗？
         image: house
         cards:
-          - {id: w1, kind: word, text: bedroom, translation: 卧室, image: bed}
-          - {id: w2, kind: word, text: kitchen, translation: 厨房, image: cooking}
+          - {id: w1, kind: word, text: bedroom, translation: 卧室}
+          - {id: w2, kind: word, text: kitchen, translation: 厨房}
           - {id: w3, kind: word, text: bathroom, translation: 浴室, image: bathtub}
-          - {id: w4, kind: word, text: living room, translation: 客厅, image: couch-and-lamp}
+          - {id: w4, kind: word, text: living room, translation: 客厅}
           - {id: w5, kind: word, text: sofa, translation: 沙发, image: couch-and-lamp}
           - {id: s1, kind: sentence, speaker: Lele, passage: talk, key: true, text: "Mum, is Inky in the living room?", translation: "妈妈，墨墨在客厅里吗？"}
           - {id: s2, kind: sentence, speaker: Mum, passage: talk, text: "No, he isn't. Look in the kitchen.", translation: "不，他不在。去厨房看看。"}
@@ -110,7 +112,8 @@ units:
           - {id: s4, kind: sentence, speaker: Inky, passage: talk, text: "Wash your face! Wash your face!", translation: "洗洗脸！洗洗脸！"}
           - {id: s5, kind: sentence, speaker: Mum, passage: talk, key: true, text: "He's in the bathroom.", translation: "他在浴室里。"}
           - {id: s6, kind: sentence, speaker: Lele, passage: talk, text: "He's having a bath in my cup!", translation: "他正在我的杯子里洗澡呢！"}
-          - {id: g1, kind: grammar, text: "Is she in the bedroom?", translation: "她在卧室里吗？", explanation: "说在哪个房间，用“in the + 房间”。回答说 Yes, she is. 或 No, she isn't.。"}
+          - {id: s7, kind: sentence, text: "He isn't on the sofa.", translation: "他不在沙发上。"}
+          - {id: g1, kind: grammar, text: "Is she in the bedroom?", translation: "她在卧室里吗？", explanation: "说在哪个房间，用“in the + 房间”。回答说“Yes, she is.”或“No, she isn't.”。"}
       - id: myna-4a-3b
         title: Mia's room
         translation: 米娅的房间
@@ -161,7 +164,8 @@ units:
           - {id: s4, kind: sentence, speaker: Oscar, passage: talk, text: "Oops! My dumpling is in the soup.", translation: "哎呀！我的饺子掉进汤里了。"}
           - {id: s5, kind: sentence, speaker: Lele, passage: talk, text: "It can swim! Try again.", translation: "它会游泳呢！再试一次。"}
           - {id: s6, kind: sentence, speaker: Oscar, passage: talk, text: "Look, I've got it!", translation: "看，我夹住了！"}
-          - {id: g1, kind: grammar, text: "Would you like a spoon?", translation: "你想要一把勺子吗？", explanation: "问别人要不要，用 Would you like...? 要就说 Yes, please.，不要就说 No, thanks.。"}
+          - {id: s7, kind: sentence, text: "There are six dumplings in my bowl.", translation: "我的碗里有六个饺子。"}
+          - {id: g1, kind: grammar, text: "Would you like a spoon?", translation: "你想要一把勺子吗？", explanation: "问别人要不要，用“Would you like...?”。要就说“Yes, please.”，不要就说“No, thanks.”。"}
   - label: Unit 5
     title: People at work
     lessons:
@@ -181,6 +185,7 @@ units:
           - {id: s4, kind: sentence, speaker: Anan, passage: talk, text: "He's a cook in a big restaurant.", translation: "他是一家大餐馆的厨师。"}
           - {id: s5, kind: sentence, speaker: Coco, passage: talk, text: "Lucky you! Does he cook at home?", translation: "你真幸运！他在家做饭吗？"}
           - {id: s6, kind: sentence, speaker: Anan, passage: talk, text: "No, Grandpa does!", translation: "不，是爷爷做！"}
+          - {id: s7, kind: sentence, text: "My aunt is a nurse.", translation: "我的阿姨是护士。"}
           - {id: g1, kind: grammar, text: "My uncle is a driver.", translation: "我的叔叔是司机。", explanation: "说一个人的职业时，职业前面要加 a 或 an，如 a nurse、an artist。"}
       - id: myna-4a-5b
         title: Early in the morning
@@ -189,7 +194,7 @@ units:
         cards:
           - {id: w1, kind: word, text: cleaner, translation: 清洁工}
           - {id: w2, kind: word, text: police officer, translation: 警察, image: police-officer-light}
-          - {id: w3, kind: word, text: postman, translation: 邮递员, image: postbox}
+          - {id: w3, kind: word, text: postman, translation: 邮递员}
           - {id: w4, kind: word, text: street, translation: 街道}
           - {id: w5, kind: word, text: busy, translation: 忙碌的}
           - {id: p1, kind: paragraph, passage: reading, text: "It is five in the morning. We are still in bed. But a cleaner is already in the street.", translation: "现在是早晨五点。我们还在床上。可是清洁工已经在街上了。"}
@@ -232,4 +237,4 @@ units:
           - {id: s4, kind: sentence, speaker: Anan, passage: talk, key: true, text: "Whose scarf is this?", translation: "这是谁的围巾？"}
           - {id: s5, kind: sentence, speaker: Lele, passage: talk, text: "It's my dad's. The hat is his, too.", translation: "是我爸爸的。帽子也是他的。"}
           - {id: s6, kind: sentence, speaker: Dad, passage: talk, text: "So that's why I'm so cold!", translation: "怪不得我这么冷呢！"}
-          - {id: g1, kind: grammar, text: "Whose gloves are these?", translation: "这是谁的手套？", explanation: "whose 用来问“谁的”。一件东西问 Whose... is this?，成双的或多件东西问 Whose... are these?。"}
+          - {id: g1, kind: grammar, text: "Whose gloves are these?", translation: "这是谁的手套？", explanation: "whose 用来问“谁的”。一件东西问“Whose... is this?”，成双的或多件东西问“Whose... are these?”。"}

@@ -39,7 +39,7 @@ units:
           - {id: s3, kind: sentence, speaker: Dad, passage: talk, key: true, text: "It's six o'clock.", translation: "六点。"}
           - {id: s4, kind: sentence, speaker: Lele, passage: talk, text: "Quick! Where is my schoolbag?", translation: "快！我的书包在哪儿？"}
           - {id: s5, kind: sentence, speaker: Dad, passage: talk, text: "Go back to bed, Lele. It's Sunday.", translation: "回床上去吧，乐乐。今天是星期日。"}
-          - {id: g1, kind: grammar, text: "It's time for breakfast.", translation: "该吃早饭了。", explanation: "“It's time for + 名词”表示“该……了”。后面跟动词时用 to：It's time to get up.。"}
+          - {id: g1, kind: grammar, text: "It's time for breakfast.", translation: "该吃早饭了。", explanation: "“It's time for + 名词”表示“该……了”。后面跟动词时用 to：“It's time to get up.”。"}
       - id: myna-4b-1b
         title: Anan's busy day
         translation: 安安忙碌的一天
@@ -74,6 +74,7 @@ units:
           - {id: s4, kind: sentence, speaker: Oscar, passage: talk, text: "Yes. This way, please.", translation: "是的。请这边走。"}
           - {id: s5, kind: sentence, speaker: Visitor, passage: talk, text: "You know the school very well.", translation: "你对学校很熟悉呀。"}
           - {id: s6, kind: sentence, speaker: Oscar, passage: talk, text: "I look for my things here every day!", translation: "我每天都在这儿到处找我的东西！"}
+          - {id: s7, kind: sentence, text: "The playground is behind the library.", translation: "操场在图书馆后面。"}
           - {id: g1, kind: grammar, text: "The office is the first room.", translation: "办公室是第一个房间。", explanation: "表示顺序用 first（第一）、second（第二）、third（第三），前面通常加 the。"}
       - id: myna-4b-2b
         title: Library rules
@@ -91,6 +92,7 @@ units:
           - {id: s4, kind: sentence, speaker: Inky, passage: talk, text: "Be quiet! Be quiet!", translation: "安静！安静！"}
           - {id: s5, kind: sentence, speaker: Librarian, passage: talk, key: true, text: "Don't shout here.", translation: "不要在这里大喊大叫。"}
           - {id: s6, kind: sentence, speaker: Lele, passage: talk, text: "Sorry, it's my schoolbag. I mean, it's my bird!", translation: "对不起，是我的书包在叫。我是说，是我的鸟！"}
+          - {id: s7, kind: sentence, text: "Follow the rules and talk quietly.", translation: "遵守规则，小声说话。"}
           - {id: g1, kind: grammar, text: "Don't eat in the library.", translation: "不要在图书馆里吃东西。", explanation: "叫别人不要做某事，用“Don't + 动词”。"}
   - label: Unit 3
     title: Going shopping
@@ -111,6 +113,7 @@ units:
           - {id: s4, kind: sentence, speaker: Mia, passage: talk, text: "That's too expensive. What about the T-shirt with a black bird?", translation: "太贵了。那件印着黑鸟的T恤衫呢？"}
           - {id: s5, kind: sentence, speaker: Shopkeeper, passage: talk, text: "It's thirty yuan.", translation: "三十元。"}
           - {id: s6, kind: sentence, speaker: Mia, passage: talk, text: "It looks like Inky. I'll take it!", translation: "它长得像墨墨。我买了！"}
+          - {id: s7, kind: sentence, text: "This T-shirt is nice and cheap.", translation: "这件T恤衫又好看又便宜。"}
           - {id: g1, kind: grammar, text: "How much are the socks?", translation: "这些袜子多少钱？", explanation: "问价钱用 How much。一件东西用 is，多件或成双的东西用 are。yuan 不加 s。"}
       - id: myna-4b-3b
         title: New shoes
@@ -127,6 +130,7 @@ units:
           - {id: s3, kind: sentence, speaker: Oscar, passage: talk, key: true, text: "Ouch! They're too small.", translation: "哎哟！它们太小了。"}
           - {id: s4, kind: sentence, speaker: Dad, passage: talk, text: "Wait. There is some paper in them!", translation: "等等。鞋里塞着纸呢！"}
           - {id: s5, kind: sentence, speaker: Oscar, passage: talk, text: "Oh! Now they're just right.", translation: "哦！现在正合适。"}
+          - {id: s6, kind: sentence, text: "I'd like this pair, please.", translation: "我想要这一双。"}
           - {id: g1, kind: grammar, text: "These trousers are too long.", translation: "这条裤子太长了。", explanation: "too 放在形容词前面，表示“太……了”。trousers 和 shoes 是复数，要用 are。"}
   - label: Unit 4
     title: The four seasons
@@ -153,7 +157,7 @@ units:
         image: sunflower
         cards:
           - {id: w1, kind: word, text: seed, translation: 种子}
-          - {id: w2, kind: word, text: plant, translation: 种植, image: seedling}
+          - {id: w2, kind: word, text: plant, translation: 种植, image: potted-plant}
           - {id: w3, kind: word, text: water, translation: 浇水, image: droplet}
           - {id: w4, kind: word, text: grow, translation: 生长, image: seedling}
           - {id: w5, kind: word, text: sunflower, translation: 向日葵, image: sunflower}
@@ -197,6 +201,7 @@ units:
           - {id: s4, kind: sentence, speaker: Mia, passage: talk, text: "Good idea! I can draw all my friends.", translation: "好主意！我可以把朋友们都画上。"}
           - {id: s5, kind: sentence, speaker: Anan, passage: talk, text: "How do you feel now?", translation: "你现在感觉怎么样？"}
           - {id: s6, kind: sentence, speaker: Mia, passage: talk, key: true, text: "I feel much better.", translation: "我感觉好多了。"}
+          - {id: s7, kind: sentence, text: "I'm not angry. I'm excited!", translation: "我不是生气。我是兴奋！"}
           - {id: g1, kind: grammar, text: "He looks worried.", translation: "他看起来很担心。", explanation: "look（看起来）和 feel（感觉）后面可以直接跟表示心情的词。"}
   - label: Unit 6
     title: Free time
@@ -217,6 +222,8 @@ units:
           - {id: s4, kind: sentence, speaker: Inky, passage: talk, text: "I'm doing my homework.", translation: "我正在做作业。"}
           - {id: s5, kind: sentence, speaker: Mia, passage: talk, text: "Wait! Is that you, Inky?", translation: "等等！是你吗，墨墨？"}
           - {id: s6, kind: sentence, speaker: Lele, passage: talk, text: "Sorry, Mia! He's standing on the phone again.", translation: "对不起，米娅！他又站在电话上了。"}
+          - {id: s7, kind: sentence, text: "Dad is watching TV and Mum is listening to music.", translation: "爸爸在看电视，妈妈在听音乐。"}
+          - {id: s8, kind: sentence, text: "Grandpa is writing a letter.", translation: "爷爷正在写信。"}
           - {id: g1, kind: grammar, text: "I'm reading a book.", translation: "我正在读书。", explanation: "说正在做的事，用“am、is 或 are + 动词的 ing 形式”。"}
       - id: myna-4b-6b
         title: The dragon boat race

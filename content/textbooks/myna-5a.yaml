@@ -37,13 +37,15 @@ units:
           - {id: s5, kind: sentence, speaker: Lele, passage: talk, text: "Yes, but he always runs with the last one, so nobody feels bad.", translation: "是的，不过他总是陪着最后一名跑，这样谁都不会难过。"}
           - {id: s6, kind: sentence, speaker: Mum, passage: talk, text: "How do you know all that?", translation: "你怎么知道得这么清楚？"}
           - {id: s7, kind: sentence, speaker: Lele, passage: talk, text: "Because the last one is usually me!", translation: "因为最后一名通常是我！"}
-          - {id: g1, kind: grammar, text: "What's she like?", translation: "她是个什么样的人？", explanation: "这里的 like 是“像”，不是“喜欢”。这个句子问性格或特点，回答如 She's polite.。"}
+          - {id: s8, kind: sentence, text: "Our class monitor is polite and helpful.", translation: "我们的班长有礼貌，又乐于助人。"}
+          - {id: s9, kind: sentence, text: "Coco is clever but a little shy.", translation: "可可很聪明，就是有点儿害羞。"}
+          - {id: g1, kind: grammar, text: "What's she like?", translation: "她是个什么样的人？", explanation: "这里的 like 是“像”，不是“喜欢”。这个句子问性格或特点，回答如“She's polite.”。"}
       - id: myna-5a-1b
         title: Our neighbour
         translation: 我们的邻居
         image: old-woman-light
         cards:
-          - {id: w1, kind: word, text: neighbour, translation: 邻居, image: houses}
+          - {id: w1, kind: word, text: neighbour, translation: 邻居}
           - {id: w2, kind: word, text: carry, translation: 搬；拿}
           - {id: w3, kind: word, text: heavy, translation: 重的}
           - {id: w4, kind: word, text: alone, translation: 独自}
@@ -72,6 +74,7 @@ units:
           - {id: s3, kind: sentence, speaker: Grandpa, passage: talk, text: "Then why are you taking your paints to school?", translation: "那你为什么带着颜料去上学？"}
           - {id: s4, kind: sentence, speaker: Anan, passage: talk, text: "Because we have art on Tuesdays, and today is Tuesday.", translation: "因为我们星期二有美术课，而今天就是星期二。"}
           - {id: s5, kind: sentence, speaker: Grandpa, passage: talk, text: "Is it? Oh no, I'm late for my chess club!", translation: "是吗？哎呀，我去棋社要迟到了！"}
+          - {id: s6, kind: sentence, text: "Let's look at the timetable.", translation: "我们看看课程表吧。"}
           - {id: g1, kind: grammar, text: "We have music on Wednesdays.", translation: "我们每周三有音乐课。", explanation: "星期前面用 on，第一个字母要大写。加上 s 表示“每个星期几”。"}
       - id: myna-5a-2b
         title: At the weekend
@@ -88,6 +91,7 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "On Sundays, he sometimes makes pancakes for the family. They are never round, but they are always delicious.", translation: "星期日，他有时给全家人做薄煎饼。他的煎饼从来都不圆，但总是很好吃。"}
           - {id: s1, kind: sentence, key: true, text: "What do you usually do at the weekend?", translation: "你周末通常做什么？"}
           - {id: s2, kind: sentence, key: true, text: "I sometimes go to the park.", translation: "我有时去公园。"}
+          - {id: s3, kind: sentence, text: "I plan my weekend on Thursday.", translation: "我在星期四计划周末怎么过。"}
           - {id: g1, kind: grammar, text: "I always get up early.", translation: "我总是早起。", explanation: "always（总是）、usually（通常）、sometimes（有时）、never（从不）一般放在动作的前面。"}
   - label: Unit 3
     title: Healthy food
@@ -109,6 +113,7 @@ units:
           - {id: s4, kind: sentence, speaker: Mia, passage: talk, text: "It's very red. Are those tomatoes?", translation: "它好红呀。那些是西红柿吗？"}
           - {id: s5, kind: sentence, speaker: Coco, passage: talk, text: "No, they're hot peppers.", translation: "不，是辣椒。"}
           - {id: s6, kind: sentence, speaker: Mia, passage: talk, text: "Water, please! It's delicious, but my mouth is on fire!", translation: "请给我水！好吃是好吃，可我的嘴着火了！"}
+          - {id: s7, kind: sentence, text: "The tofu is fresh and spicy.", translation: "这豆腐又新鲜又辣。"}
           - {id: g1, kind: grammar, text: "The soup tastes good.", translation: "这汤很好喝。", explanation: "taste（尝起来）、smell（闻起来）后面直接跟形容词，说明食物怎么样。"}
       - id: myna-5a-3b
         title: A rainbow on your plate
@@ -121,7 +126,7 @@ units:
           - {id: w4, kind: word, text: sugar, translation: 糖}
           - {id: w5, kind: word, text: plate, translation: 盘子, image: fork-and-knife-with-plate}
           - {id: p1, kind: paragraph, passage: reading, text: "Anan's father is a cook. He says a healthy meal looks like a rainbow. There are orange carrots, green beans and purple cabbage on his plates.", translation: "安安的爸爸是厨师。他说，健康的一餐看起来就像彩虹。他的盘子里有橙色的胡萝卜、绿色的豆角和紫色的卷心菜。"}
-          - {id: p2, kind: paragraph, passage: reading, text: "\"My sweets have seven colours, too,\" says Oscar. Anan's father laughs. \"Nice try, but they have too much sugar!\"", translation: "“我的糖果也有七种颜色呀。”奥斯卡说。安安的爸爸笑了。“想得美，它们含的糖太多啦！”"}
+          - {id: p2, kind: paragraph, passage: reading, text: "\"My sweets have seven colours, too,\" says Oscar. Anan's father laughs. \"Nice try, but they have too much sugar!\"", translation: "奥斯卡说：“我的糖果也有七种颜色呀。”安安的爸爸笑了。“想得美，它们含的糖太多啦！”"}
           - {id: s1, kind: sentence, key: true, text: "We need lots of vegetables every day.", translation: "我们每天需要吃很多蔬菜。"}
           - {id: s2, kind: sentence, key: true, text: "Don't eat too many sweets.", translation: "不要吃太多糖果。"}
           - {id: g1, kind: grammar, text: "I eat a few nuts and drink a little milk.", translation: "我吃几颗坚果，喝一点儿牛奶。", explanation: "能一个个数的东西用 a few 和 many；不能数的东西，如 milk、sugar，用 a little 和 much。"}
@@ -160,7 +165,8 @@ units:
           - {id: s3, kind: sentence, speaker: Oscar, passage: talk, text: "Leaves? What does she do with them?", translation: "树叶？她拿树叶做什么？"}
           - {id: s4, kind: sentence, speaker: Anan, passage: talk, text: "She keeps them in a notebook and writes down their names.", translation: "她把树叶夹在笔记本里，再写下它们的名字。"}
           - {id: s5, kind: sentence, speaker: Oscar, passage: talk, text: "Our garden is full of leaves. She can come and collect them all!", translation: "我家花园里全是落叶。她可以来把它们都收走！"}
-          - {id: g1, kind: grammar, text: "Does he like reading?", translation: "他喜欢读书吗？", explanation: "问他或她的习惯和爱好，用 Does 开头，后面的动词不再加 s。回答用 Yes, he does. 或 No, he doesn't.。"}
+          - {id: s6, kind: sentence, text: "Every leaf is different.", translation: "每一片叶子都不一样。"}
+          - {id: g1, kind: grammar, text: "Does he like reading?", translation: "他喜欢读书吗？", explanation: "问他或她的习惯和爱好，用 Does 开头，后面的动词不再加 s。回答用“Yes, he does.”或“No, he doesn't.”。"}
   - label: Unit 5
     title: Out in nature
     lessons:
@@ -195,7 +201,7 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "At night, the sky is full of stars and the field is full of frogs. Inky learns their song. Now we have a frog in our flat in the city!", translation: "夜里，天上满是星星，田里满是青蛙。墨墨学会了它们的歌。现在，我们城里的家中也有一只“青蛙”了！"}
           - {id: s1, kind: sentence, key: true, text: "The air is fresh and the water is clean.", translation: "空气清新，水也干净。"}
           - {id: s2, kind: sentence, key: true, text: "There is a river behind the village.", translation: "村庄后面有一条河。"}
-          - {id: g1, kind: grammar, text: "The house is between the river and the hill.", translation: "房子在河和小山之间。", explanation: "between... and... 表示“在两者之间”。in front of 是“在前面”，behind 是“在后面”。"}
+          - {id: g1, kind: grammar, text: "The house is between the river and the hill.", translation: "房子在河和小山之间。", explanation: "“between... and...”表示“在两者之间”。in front of 是“在前面”，behind 是“在后面”。"}
   - label: Unit 6
     title: Festivals
     lessons:
@@ -215,6 +221,8 @@ units:
           - {id: s3, kind: sentence, speaker: Anan, passage: talk, text: "That's in winter. Do you have a party in the snow?", translation: "那是在冬天。你会在雪地里开生日会吗？"}
           - {id: s4, kind: sentence, speaker: Coco, passage: talk, text: "In Australia, we have it on the beach. January is a summer month there!", translation: "在澳大利亚，我们在海滩上开。那里的一月是夏天！"}
           - {id: s5, kind: sentence, speaker: Anan, passage: talk, text: "Then this year, bring your gloves!", translation: "那今年你可要戴上手套了！"}
+          - {id: s6, kind: sentence, text: "Winter here is from December to February.", translation: "这里的冬天是从十二月到二月。"}
+          - {id: s7, kind: sentence, text: "What's the date today?", translation: "今天几号？"}
           - {id: g1, kind: grammar, text: "National Day is on the first of October.", translation: "国庆节是十月一日。", explanation: "只说月份用 in，如 in October；说具体哪一天用 on，日期要用 first、second 这样的序数词。"}
       - id: myna-5a-6b
         title: The Spring Festival

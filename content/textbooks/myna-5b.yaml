@@ -49,7 +49,7 @@ units:
           - {id: w3, kind: word, text: left, translation: 左边, image: left-arrow}
           - {id: w4, kind: word, text: right, translation: 右边, image: right-arrow}
           - {id: w5, kind: word, text: straight, translation: 笔直地}
-          - {id: w6, kind: word, text: crossing, translation: 十字路口；人行横道, image: children-crossing}
+          - {id: w6, kind: word, text: crossing, translation: 十字路口；人行横道}
           - {id: s1, kind: sentence, speaker: Visitor, passage: talk, key: true, text: "Excuse me, how can I get to the science museum?", translation: "打扰一下，去科学博物馆怎么走？"}
           - {id: s2, kind: sentence, speaker: Lele, passage: talk, key: true, text: "Go straight on and turn left at the second crossing.", translation: "一直往前走，在第二个十字路口左转。"}
           - {id: s3, kind: sentence, speaker: Visitor, passage: talk, text: "But my map says it's on the right.", translation: "可我的地图上说它在右边。"}
@@ -75,6 +75,7 @@ units:
           - {id: s4, kind: sentence, speaker: Officer, passage: talk, text: "There's another bus in five minutes, but there's only one you.", translation: "五分钟后还有一辆车，可世界上只有一个你。"}
           - {id: s5, kind: sentence, speaker: Anan, passage: talk, key: true, text: "We must look both ways before we cross.", translation: "过马路前，我们必须看看左右两边。"}
           - {id: s6, kind: sentence, speaker: Oscar, passage: talk, text: "You're right. I'm sorry.", translation: "你们说得对。对不起。"}
+          - {id: s7, kind: sentence, text: "It's safe to cross at the traffic lights.", translation: "在有红绿灯的地方过马路很安全。"}
           - {id: g1, kind: grammar, text: "You mustn't play in the road.", translation: "你不可以在马路上玩。", explanation: "must 是“必须”，mustn't 是“不可以”，后面都跟动词原形。"}
       - id: myna-5b-2b
         title: A firefighter's visit
@@ -100,7 +101,7 @@ units:
         image: straight-ruler
         cards:
           - {id: w1, kind: word, text: tall, translation: 高的}
-          - {id: w2, kind: word, text: thin, translation: 瘦的；薄的}
+          - {id: w2, kind: word, text: thin, translation: 薄的；瘦的}
           - {id: w3, kind: word, text: young, translation: 年轻的；年幼的}
           - {id: w4, kind: word, text: metre, translation: 米}
           - {id: w5, kind: word, text: than, translation: 比}
@@ -110,6 +111,7 @@ units:
           - {id: s4, kind: sentence, speaker: Anan, passage: talk, text: "Wait, Lele. Take off your hat.", translation: "等等，乐乐。把帽子摘下来。"}
           - {id: s5, kind: sentence, speaker: Inky, passage: talk, text: "Hello, everyone!", translation: "大家好！"}
           - {id: s6, kind: sentence, speaker: Anan, passage: talk, key: true, text: "Without the bird, you're shorter than me!", translation: "去掉这只鸟，你比我矮！"}
+          - {id: s7, kind: sentence, text: "My book is thinner than yours.", translation: "我的书比你的薄。"}
           - {id: g1, kind: grammar, text: "Mia is younger than Oscar.", translation: "米娅比奥斯卡小。", explanation: "比较两个人或物，用“形容词加 er + than”。big、thin 要先双写最后一个字母：bigger、thinner。"}
       - id: myna-5b-3b
         title: Animal champions
@@ -136,7 +138,7 @@ units:
         cards:
           - {id: w1, kind: word, text: housework, translation: 家务, image: broom}
           - {id: w2, kind: word, text: dish, translation: 盘子}
-          - {id: w3, kind: word, text: rubbish, translation: 垃圾, image: wastebasket}
+          - {id: w3, kind: word, text: rubbish, translation: 垃圾}
           - {id: w4, kind: word, text: feed, translation: 喂}
           - {id: w5, kind: word, text: mine, translation: 我的（东西）}
           - {id: w6, kind: word, text: yours, translation: 你的（东西）}
@@ -145,13 +147,14 @@ units:
           - {id: s3, kind: sentence, speaker: Lele, passage: talk, text: "It's not mine. I'm feeding Inky.", translation: "也不是我。我正在喂墨墨。"}
           - {id: s4, kind: sentence, speaker: Mum, passage: talk, text: "Let me check the list. Oh, it has my name on it.", translation: "我来查查值日表。哦，上面写的是我的名字。"}
           - {id: s5, kind: sentence, speaker: Lele, passage: talk, key: true, text: "It's yours, Mum, but we can do it together.", translation: "轮到你了，妈妈，不过我们可以一起洗。"}
+          - {id: s6, kind: sentence, text: "We all help with the housework.", translation: "我们都帮忙做家务。"}
           - {id: g1, kind: grammar, text: "This cup is mine, and that one is hers.", translation: "这个杯子是我的，那个是她的。", explanation: "mine、yours、hers 后面不再跟名词。mine 在这里就等于 my cup。"}
       - id: myna-5b-4b
         title: Let's make a salad
         translation: 我们来做沙拉
         image: green-salad
         cards:
-          - {id: w1, kind: word, text: wash, translation: 洗, image: soap}
+          - {id: w1, kind: word, text: wash, translation: 洗}
           - {id: w2, kind: word, text: cut, translation: 切；剪, image: scissors}
           - {id: w3, kind: word, text: add, translation: 加入}
           - {id: w4, kind: word, text: mix, translation: 混合}
@@ -187,7 +190,7 @@ units:
         image: strawberry
         cards:
           - {id: w1, kind: word, text: visit, translation: 看望；参观}
-          - {id: w2, kind: word, text: pick, translation: 采摘}
+          - {id: w2, kind: word, text: pick, translation: 采摘；捡}
           - {id: w3, kind: word, text: climb, translation: 爬, image: person-climbing-light}
           - {id: w4, kind: word, text: strawberry, translation: 草莓, image: strawberry}
           - {id: w5, kind: word, text: basket, translation: 篮子, image: basket}
@@ -205,7 +208,7 @@ units:
         image: luggage
         cards:
           - {id: w1, kind: word, text: holiday, translation: 假期, image: beach-with-umbrella}
-          - {id: w2, kind: word, text: plan, translation: 计划, image: clipboard}
+          - {id: w2, kind: word, text: plan, translation: 计划}
           - {id: w3, kind: word, text: travel, translation: 旅行, image: luggage}
           - {id: w4, kind: word, text: learn, translation: 学习}
           - {id: w5, kind: word, text: sea, translation: 大海, image: water-wave}
@@ -215,13 +218,14 @@ units:
           - {id: s4, kind: sentence, speaker: Coco, passage: talk, text: "Who is going to look after Inky?", translation: "谁来照顾墨墨呢？"}
           - {id: s5, kind: sentence, speaker: Lele, passage: talk, text: "Oscar is. He's going to teach him to be quiet.", translation: "奥斯卡。他打算教墨墨保持安静。"}
           - {id: s6, kind: sentence, speaker: Mia, passage: talk, text: "And who is going to teach Oscar?", translation: "那谁来教奥斯卡呢？"}
+          - {id: s7, kind: sentence, text: "What's your plan for the holiday?", translation: "你假期有什么计划？"}
           - {id: g1, kind: grammar, text: "She is going to read five books.", translation: "她打算读五本书。", explanation: "说计划好要做的事，用“be going to + 动词原形”。be 要随主语变成 am、is 或 are。"}
       - id: myna-5b-6b
         title: Packing for the trip
         translation: 收拾行李
         image: bullet-train
         cards:
-          - {id: w1, kind: word, text: pack, translation: 收拾行李, image: luggage}
+          - {id: w1, kind: word, text: pack, translation: 收拾行李}
           - {id: w2, kind: word, text: suitcase, translation: 行李箱, image: luggage}
           - {id: w3, kind: word, text: ticket, translation: 票, image: ticket}
           - {id: w4, kind: word, text: station, translation: 车站, image: station}

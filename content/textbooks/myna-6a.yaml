@@ -37,7 +37,7 @@ units:
           - {id: s4, kind: sentence, speaker: Lele, passage: talk, text: "No, but I saw a crab. It saw my toe, too.", translation: "没有，不过我看见了一只螃蟹。它也看见了我的脚趾。"}
           - {id: s5, kind: sentence, speaker: Anan, passage: talk, text: "Oh dear! What happened next?", translation: "哎呀！后来怎么样了？"}
           - {id: s6, kind: sentence, speaker: Lele, passage: talk, text: "I learnt to swim very fast!", translation: "我一下子就游得飞快了！"}
-          - {id: g1, kind: grammar, text: "Did you go to the beach?", translation: "你去海滩了吗？", explanation: "问过去的事，用 Did 开头，后面的动词用原形。回答用 Yes, I did. 或 No, I didn't.。"}
+          - {id: g1, kind: grammar, text: "Did you go to the beach?", translation: "你去海滩了吗？", explanation: "问过去的事，用 Did 开头，后面的动词用原形。回答用“Yes, I did.”或“No, I didn't.”。"}
       - id: myna-6a-1b
         title: A postcard from London
         translation: 来自伦敦的明信片
@@ -52,6 +52,7 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "Then we ate fish and chips by the river. I bought you a little umbrella. I am sorry it is wet, but I had to use it!", translation: "然后我们在河边吃了炸鱼薯条。我给你买了一把小伞。很抱歉它是湿的，因为我不得不先用了一下！"}
           - {id: s1, kind: sentence, key: true, text: "I took lots of photos.", translation: "我拍了许多照片。"}
           - {id: s2, kind: sentence, key: true, text: "We had a great time.", translation: "我们玩得很开心。"}
+          - {id: s3, kind: sentence, text: "Mia sent Anan a postcard.", translation: "米娅给安安寄了一张明信片。"}
           - {id: g1, kind: grammar, text: "I didn't buy a hat.", translation: "我没有买帽子。", explanation: "说过去没做某事，用“didn't + 动词原形”。有些动词的过去式不加 ed，要单独记：buy 变 bought，eat 变 ate。"}
   - label: Unit 2
     title: Then and now
@@ -72,6 +73,7 @@ units:
           - {id: s4, kind: sentence, speaker: Grandpa, passage: talk, text: "We listened to the radio and wrote letters. A letter took two weeks.", translation: "我们听收音机，还写信。一封信要走两个星期。"}
           - {id: s5, kind: sentence, speaker: Lele, passage: talk, text: "Two weeks! Now a message only takes a second.", translation: "两个星期！现在一条消息只要一秒钟。"}
           - {id: s6, kind: sentence, speaker: Grandpa, passage: talk, text: "Yes, but your father still takes two weeks to answer mine.", translation: "是啊，可你爸爸还是要两个星期才回我的消息。"}
+          - {id: s7, kind: sentence, text: "Life is changing fast.", translation: "生活变化得很快。"}
           - {id: g1, kind: grammar, text: "There was a farm here ten years ago.", translation: "十年前这里有一个农场。", explanation: "表示“过去有”，用 There was 或 There were。ago 放在一段时间的后面，表示“……以前”。"}
       - id: myna-6a-2b
         title: I have changed
@@ -107,6 +109,7 @@ units:
           - {id: s4, kind: sentence, speaker: Guide, passage: talk, text: "They had no machines, so they carried them. They built it step by step.", translation: "他们没有机器，只能靠人搬。长城是一点一点修起来的。"}
           - {id: s5, kind: sentence, speaker: Oscar, passage: talk, text: "I'm only carrying a sandwich, and I'm tired already.", translation: "我只带了一个三明治，就已经累了。"}
           - {id: s6, kind: sentence, speaker: Anan, passage: talk, text: "Come on! You're not a hero until you reach the top.", translation: "加油！不到顶上非好汉。"}
+          - {id: s7, kind: sentence, text: "The Great Wall is famous all over the world.", translation: "长城闻名全世界。"}
           - {id: g1, kind: grammar, text: "How high is the tower?", translation: "这座塔有多高？", explanation: "How 后面加形容词，可以问程度：How long 问多长，How high 问多高，How far 问多远。"}
       - id: myna-6a-3b
         title: The story of paper
@@ -114,7 +117,7 @@ units:
         image: scroll
         cards:
           - {id: w1, kind: word, text: paper, translation: 纸, image: page-facing-up}
-          - {id: w2, kind: word, text: invent, translation: 发明, image: light-bulb}
+          - {id: w2, kind: word, text: invent, translation: 发明}
           - {id: w3, kind: word, text: bamboo, translation: 竹子}
           - {id: w4, kind: word, text: silk, translation: 丝绸}
           - {id: w5, kind: word, text: history, translation: 历史, image: scroll}
@@ -142,7 +145,7 @@ units:
           - {id: s4, kind: sentence, speaker: Mum, passage: talk, key: true, text: "Yes. Why don't you make a list and do the important things first?", translation: "是的。你为什么不列个清单，先做重要的事呢？"}
           - {id: s5, kind: sentence, speaker: Lele, passage: talk, key: true, text: "OK. I will turn off the screen now, I promise.", translation: "好。我现在就关掉屏幕，我保证。"}
           - {id: s6, kind: sentence, speaker: Mum, passage: talk, text: "Good. Your eyes need a rest, too.", translation: "很好。你的眼睛也需要休息。"}
-          - {id: g1, kind: grammar, text: "Why don't you take a break?", translation: "你为什么不休息一下呢？", explanation: "Why don't you...? 常常不是在问原因，而是在提建议，后面跟动词原形。"}
+          - {id: g1, kind: grammar, text: "Why don't you take a break?", translation: "你为什么不休息一下呢？", explanation: "“Why don't you...?”常常不是在问原因，而是在提建议，后面跟动词原形。"}
       - id: myna-6a-4b
         title: Pocket money
         translation: 零花钱

@@ -35,6 +35,7 @@ units:
           - {id: s4, kind: sentence, speaker: Lele, passage: talk, text: "At breakfast. He was sitting on top of his cage.", translation: "吃早饭的时候。他当时正待在笼子顶上。"}
           - {id: s5, kind: sentence, speaker: Anan, passage: talk, text: "Let's make a poster. What shall we write?", translation: "我们做一张启事吧。写些什么呢？"}
           - {id: s6, kind: sentence, speaker: Lele, passage: talk, text: "Lost: a small black bird. He never stops talking.", translation: "寻找一只走失的小黑鸟。他说起话来没完没了。"}
+          - {id: s7, kind: sentence, text: "Let's look for him together.", translation: "我们一起去找他吧。"}
           - {id: g1, kind: grammar, text: "He was singing at seven o'clock.", translation: "七点钟的时候他正在唱歌。", explanation: "说过去某个时刻正在做的事，用“was 或 were + 动词的 ing 形式”。"}
       - id: myna-6b-1b
         title: A voice in the park
@@ -70,6 +71,7 @@ units:
           - {id: s4, kind: sentence, speaker: Anan, passage: talk, text: "Only my knee. Everyone cheered for me, so I got up and ran on.", translation: "只是磕了膝盖。大家都为我加油，我就爬起来接着跑了。"}
           - {id: s5, kind: sentence, speaker: Anan, passage: talk, key: true, text: "We came last, but we didn't give up.", translation: "我们得了最后一名，但是没有放弃。"}
           - {id: s6, kind: sentence, speaker: Dad, passage: talk, text: "I'm prouder of that than of any medal.", translation: "这比任何奖牌都更让我骄傲。"}
+          - {id: s7, kind: sentence, text: "Anan was the last runner in her team.", translation: "安安是队里跑最后一棒的。"}
           - {id: g1, kind: grammar, text: "She ran quickly, and we cheered loudly.", translation: "她跑得很快，我们大声加油。", explanation: "许多形容词加上 ly 就变成副词，用来说明动作怎么样：quick 变 quickly，loud 变 loudly。"}
       - id: myna-6b-2b
         title: Saying sorry
@@ -85,6 +87,7 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "The next day, he told Lele everything. Lele was angry for about five minutes. Then they fixed the plane together, and now it flies in lovely circles.", translation: "第二天，他把一切都告诉了乐乐。乐乐生了大约五分钟的气。然后他们一起修好了飞机，现在它飞起来会转漂亮的圈。"}
           - {id: s1, kind: sentence, key: true, text: "I'm sorry I broke your plane.", translation: "对不起，我弄坏了你的飞机。"}
           - {id: s2, kind: sentence, key: true, text: "It's important to be honest.", translation: "诚实很重要。"}
+          - {id: s3, kind: sentence, text: "One mistake can't end a real friendship.", translation: "一次错误不会毁掉真正的友谊。"}
           - {id: g1, kind: grammar, text: "It's not easy to say sorry.", translation: "说对不起并不容易。", explanation: "“It's + 形容词 + to + 动词”表示“做某事怎么样”。这里的 it 不用翻译出来。"}
   - label: Unit 3
     title: Around the world
@@ -105,6 +108,8 @@ units:
           - {id: s4, kind: sentence, speaker: Lele, passage: talk, text: "No, but I'd love to. What is your country famous for, then?", translation: "不骑，不过我很想。那你们国家以什么闻名呢？"}
           - {id: s5, kind: sentence, speaker: Coco, passage: talk, key: true, text: "It's famous for its beaches and koalas.", translation: "它以海滩和考拉闻名。"}
           - {id: s6, kind: sentence, speaker: Miss Tang, passage: talk, text: "Every country is different. That's why we should ask questions.", translation: "每个国家都不一样。所以我们才要多问。"}
+          - {id: s7, kind: sentence, text: "Beijing is the capital of China.", translation: "北京是中国的首都。"}
+          - {id: s8, kind: sentence, text: "What language do people speak there?", translation: "那里的人说什么语言？"}
           - {id: g1, kind: grammar, text: "China is famous for its tea.", translation: "中国以茶闻名。", explanation: "be famous for 表示“因……而闻名”。its 是“它的”，不要和 it's（它是）弄混。"}
       - id: myna-6b-3b
         title: Table manners
@@ -120,7 +125,8 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "In Britain, people usually have their own plates of food. In China, we share the dishes on the table. In both countries, a good meal brings people together.", translation: "在英国，人们通常各吃各盘里的食物。在中国，我们一起分享桌上的菜。在这两个国家，一顿好饭都能让人们聚在一起。"}
           - {id: s1, kind: sentence, key: true, text: "Could you pass me the salt, please?", translation: "请把盐递给我好吗？"}
           - {id: s2, kind: sentence, key: true, text: "No more, thank you. I'm full.", translation: "不用再添了，谢谢。我吃饱了。"}
-          - {id: g1, kind: grammar, text: "Could you help me, please?", translation: "请你帮帮我好吗？", explanation: "请别人帮忙时，Could you...? 比 Can you...? 更客气。这里的 could 不表示过去。"}
+          - {id: s3, kind: sentence, text: "We gave our guest a knife and fork.", translation: "我们给客人拿了一副刀叉。"}
+          - {id: g1, kind: grammar, text: "Could you help me, please?", translation: "请你帮帮我好吗？", explanation: "请别人帮忙时，“Could you...?”比“Can you...?”更客气。这里的 could 不表示过去。"}
   - label: Unit 4
     title: Books and ideas
     lessons:
@@ -147,7 +153,7 @@ units:
         image: light-bulb
         cards:
           - {id: w1, kind: word, text: idea, translation: 主意, image: light-bulb}
-          - {id: w2, kind: word, text: machine, translation: 机器, image: gear}
+          - {id: w2, kind: word, text: machine, translation: 机器}
           - {id: w3, kind: word, text: problem, translation: 难题}
           - {id: w4, kind: word, text: try, translation: 尝试；努力}
           - {id: w5, kind: word, text: prize, translation: 奖品, image: trophy}
@@ -155,7 +161,8 @@ units:
           - {id: p2, kind: paragraph, passage: reading, text: "The first one watered the floor. The second one watered Miss Tang. The third one worked well, and it won a prize at the science show!", translation: "第一台浇了地板。第二台浇了唐老师。第三台很好用，还在科技展上得了奖！"}
           - {id: s1, kind: sentence, key: true, text: "We tried again and again.", translation: "我们试了一次又一次。"}
           - {id: s2, kind: sentence, key: true, text: "How does it work?", translation: "它是怎么工作的？"}
-          - {id: g1, kind: grammar, text: "What a clever idea!", translation: "多么巧妙的主意啊！", explanation: "表示赞叹，可以说“What a + 形容词 + 名词”，也可以说“How + 形容词”，如 How clever!。"}
+          - {id: s3, kind: sentence, text: "Every problem has an answer.", translation: "每个难题都有解决的办法。"}
+          - {id: g1, kind: grammar, text: "What a clever idea!", translation: "多么巧妙的主意啊！", explanation: "表示赞叹，可以说“What a + 形容词 + 名词”，也可以说“How + 形容词”，如“How clever!”。"}
   - label: Unit 5
     title: A new start
     lessons:
@@ -210,7 +217,7 @@ units:
           - {id: s4, kind: sentence, speaker: Oscar, passage: talk, text: "I'll bring a cake. Most of a cake, anyway.", translation: "我带一个蛋糕来。反正会剩下大半个。"}
           - {id: s5, kind: sentence, speaker: Lele, passage: talk, text: "And we'll sing a song for Miss Tang. It's a surprise, so don't tell her.", translation: "我们还要为唐老师唱一首歌。这是个惊喜，所以别告诉她。"}
           - {id: s6, kind: sentence, speaker: Inky, passage: talk, text: "It's a surprise, Miss Tang!", translation: "这是个惊喜，唐老师！"}
-          - {id: g1, kind: grammar, text: "Shall we take a photo?", translation: "我们拍张照片好吗？", explanation: "Shall we...? 用来和别人商量一起做某事，意思和 Let's... 差不多。"}
+          - {id: g1, kind: grammar, text: "Shall we take a photo?", translation: "我们拍张照片好吗？", explanation: "“Shall we...?”用来和别人商量一起做某事，意思和“Let's...”差不多。"}
       - id: myna-6b-6b
         title: Thank you and goodbye
         translation: 谢谢你，再见
