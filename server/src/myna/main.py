@@ -19,6 +19,9 @@ from myna.library.routes import router as library_router
 from myna.media.routes import router as media_router
 from myna.passkeys.browser_routes import router as passkey_browser_router
 from myna.passkeys.routes import router as passkeys_router
+from myna.operations.logs import configure_logging
+from myna.operations.request_logging import RequestLoggingMiddleware
+from myna.operations.routes import router as operations_router
 from myna.progress.routes import router as progress_router
 from myna.settings import get_settings
 from myna.stories.routes import router as stories_router
@@ -41,12 +44,14 @@ ROUTERS = (
     image_sets_router,
     feedback_router,
     events_router,
+    operations_router,
 )
 
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[dict[str, EventHub]]:
     get_settings()  # Invalid settings stop the process at start-up.
+    configure_logging()
     event_hub = EventHub()
     relay = asyncio.create_task(event_hub.relay_events())
     yield {"event_hub": event_hub}
@@ -67,6 +72,7 @@ def create_app() -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(RequestLoggingMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

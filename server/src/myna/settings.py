@@ -20,6 +20,7 @@ class Settings(BaseSettings):
     redis_prefix: str = "myna"
     secret_key: SecretStr
     media_directory: Path
+    log_level: Literal["info", "warning", "error"] = "info"
 
     smtp_host: str = "localhost"
     smtp_port: int = 587

@@ -6,10 +6,12 @@ from typing import Any, ParamSpec
 
 import structlog
 from celery import Celery, Task
+from celery.signals import setup_logging
 from kombu.exceptions import OperationalError
 from sqlalchemy.orm import Session
 
 from myna.database import open_session, run_after_commit
+from myna.operations.logs import configure_logging
 from myna.redis_client import build_redis_key
 from myna.settings import get_settings
 
@@ -57,6 +59,11 @@ celery_app = Celery(
 )
 # A callable defers reading the settings, so that importing a task module needs no environment.
 celery_app.add_defaults(build_configuration)
+
+
+@setup_logging.connect
+def configure_worker_logging(**signal_arguments: object) -> None:
+    configure_logging()
 
 
 def enqueue_after_commit(
