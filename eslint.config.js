@@ -13,7 +13,7 @@ const viewLayer = ['components', 'hooks'];
 const dataLayer = ['api', 'stores', 'services'];
 
 module.exports = defineConfig([
-  { ignores: ['app/api/generated', 'build', 'server', 'android', 'ios', '**/.expo'] },
+  { ignores: ['app/api/generated', 'build', 'dev/dist', 'server', 'android', 'ios', '**/.expo'] },
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },
