@@ -15,6 +15,7 @@ from myna.content.options import (
     FontFile,
 )
 from myna.content.reports import create_progress, print_changed_ids, print_problems
+from myna.content.spreadsheet.cli import import_textbook
 
 if TYPE_CHECKING:
     from myna.content.context import ContentContext
@@ -22,6 +23,7 @@ if TYPE_CHECKING:
     from myna.media.storage import MediaStorage
 
 app = typer.Typer(help="Validate, load and render content.", no_args_is_help=True)
+app.command("import-textbook")(import_textbook)
 
 
 @app.command("validate")

@@ -1,5 +1,6 @@
 """Audio encoding, decoding and level measurement. Samples are mono float32 in [-1, 1] at SAMPLE_RATE."""
 
+import wave
 from pathlib import Path
 
 import numpy as np
@@ -37,6 +38,19 @@ def encode_audio(samples: Samples, path: Path) -> None:
         frame.pts = 0
         container.mux(stream.encode(frame))
         container.mux(stream.encode(None))
+
+
+def write_wav(samples: Samples, path: Path) -> None:
+    with wave.open(str(path), "wb") as file:
+        file.setnchannels(1)
+        file.setsampwidth(2)
+        file.setframerate(SAMPLE_RATE)
+        file.writeframes(convert_to_pcm(samples))
+
+
+def convert_to_pcm(samples: Samples) -> bytes:
+    """Return `samples` as 16-bit PCM."""
+    return (np.clip(samples, -1, 1) * 32767).astype(np.int16).tobytes()
 
 
 def decode_audio(path: Path) -> Samples:

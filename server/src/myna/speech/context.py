@@ -11,7 +11,10 @@ from myna.speech.word_lists import parse_words
 DETERMINERS = parse_words("a an the my your his her its our their no every each another some any")
 PREPOSITIONS = parse_words("of in on at with without for from by into like against through under about")
 SUBJECT_PRONOUNS = parse_words("i you we they he she it who")
-OBJECT_PRONOUNS = parse_words("me you him her it us them this that these those")
+OBJECT_PRONOUNS = parse_words(
+    "me you him her it us them em this that these those myself yourself himself herself itself "
+    "ourselves themselves"
+)
 MODALS = parse_words(
     "can can't cannot could couldn't will won't would wouldn't shall should shouldn't may might must mustn't "
     "do don't does doesn't did didn't let's i'll you'll he'll she'll it'll we'll they'll"
@@ -21,7 +24,7 @@ BE_FORMS = parse_words(
     "i'm it's that's he's she's we're you're they're"
 )
 HAVE_FORMS = parse_words("have haven't has hasn't had hadn't having i've you've we've they've")
-TITLES = parse_words("mr mrs ms miss dr teacher uncle aunt grandpa grandma master")
+TITLES = parse_words("mr mrs ms miss dr teacher uncle aunt master")
 
 _ADVERBS = parse_words(
     "not never always often usually sometimes also just then still really all both only even ever already "

@@ -138,7 +138,8 @@ def _create_utterance(flite: ctypes.CDLL, words: Sequence[FliteWord]) -> int:
         flite.item_set_string(item, b"prepunctuation", b"")
         flite.item_set_string(item, b"punc", word.punctuation.encode("ascii"))
         # Flite skips a token whose phones string equals the previous one's; the padding prevents that.
-        flite.item_set_string(item, b"phones", (" ".join(word.phones) + " " * (index % 2)).encode("ascii"))
+        # It must lead: Flite reads a trailing space as one more phone.
+        flite.item_set_string(item, b"phones", (" " * (index % 2) + " ".join(word.phones)).encode("ascii"))
         # A missing feature reads as 0, which therefore identifies pauses.
         flite.item_set_int(item, _WORD_INDEX_KEY, index + 1)
     return utterance

@@ -25,7 +25,7 @@ _ADJECTIVES = parse_words(
 _NOUN_CUES = DETERMINERS | PREPOSITIONS | _ADJECTIVES
 _VERB_CUES = MODALS | SUBJECT_PRONOUNS | {"to"}
 _OBJECT_STARTS = DETERMINERS | OBJECT_PRONOUNS
-_PARTICLES = parse_words("up off apart open around round through along")
+_PARTICLES = parse_words("up down off apart open around round through along")
 _CAUSATIVES = parse_words("let lets help helps helped make makes made hear heard watch watched see saw")
 _PLURAL_SUBJECTS = parse_words("i you we they people children men women who")
 _PRESENT_MARKERS = parse_words("am is are i'm it's can do don't does has every usually often now today")
@@ -37,6 +37,19 @@ _CLOSE_ADJECTIVE_CUES = (
         "very so too quite how as come comes came coming get gets got getting stay stays stayed keep kept "
         "stand stood sit sat draw drew up"
     )
+)
+_BOW_OBJECT_CUES = parse_words("arrow arrows shoot shot hunter string ribbon hair violin tie tied")
+_BOW_GESTURES = (
+    "take a",
+    "takes a",
+    "took a",
+    "give a",
+    "gives a",
+    "gave a",
+    "low",
+    "deep",
+    "polite",
+    "many",
 )
 
 
@@ -57,7 +70,9 @@ def choose_heteronym(word: str, context: TokenContext) -> Phones | None:
 
 def _is_noun(context: TokenContext) -> bool:
     previous = context.previous_head
-    return previous in _NOUN_CUES or (previous.endswith("'s") and previous != "let's")
+    if previous.endswith("'s") and previous != "let's":
+        return True
+    return previous in _NOUN_CUES or (previous.endswith(("ful", "ous", "est")) and len(previous) > 6)
 
 
 def _is_verb(context: TokenContext) -> bool:
@@ -115,13 +130,18 @@ def _is_live_adjective(context: TokenContext) -> bool:
 
 
 def _is_lives_noun(context: TokenContext) -> bool:
-    return _is_noun(context) or context.previous_word in ("save", "saves", "saved", "saving")
+    if context.previous_word in ("save", "saves", "saved", "saving") or context.next_word == "of":
+        return True
+    # "Their evil lives" is a noun phrase, and "their son lives here" is not.
+    ends_plural_phrase = not context.next_word and context.get_word(-2).lower() in ("their", "our")
+    return ends_plural_phrase or _is_noun(context)
 
 
 def _is_close_adjective(context: TokenContext) -> bool:
     if context.next_word in ("to", "by", "behind", "beside", "together", "enough", "friend", "friends"):
         return True
-    if context.previous_head in MODALS | {"to"} or context.next_word in _OBJECT_STARTS:
+    is_ending = context.previous_word in DETERMINERS and context.next_word in ("", "of")
+    if is_ending or context.previous_head in MODALS | {"to"} or context.next_word in _OBJECT_STARTS:
         return False
     is_held_close = context.previous_word in ("him", "her", "them", "me") and not context.next_word
     return is_held_close or context.previous_word in _CLOSE_ADJECTIVE_CUES
@@ -144,17 +164,19 @@ def _is_winding(context: TokenContext) -> bool:
 
 
 def _is_rip(context: TokenContext) -> bool:
-    if any(word in ("eye", "eyes", "cheek", "cheeks", "face", "cry", "cried") for word in context.words):
+    is_crying = not {"eye", "eyes", "cheek", "cheeks", "face"}.isdisjoint(context.words)
+    if is_crying and context.previous_head not in _VERB_CUES:
         return False
     return _is_verb(context) or (context.previous_word in ("a", "big") and context.next_word == "in")
 
 
 def _is_bending(context: TokenContext) -> bool:
-    if any(word in ("arrow", "arrows", "ribbon", "hair", "violin", "tie", "tied") for word in context.words):
+    if context.previous_head in _VERB_CUES:
+        return True
+    if not _BOW_OBJECT_CUES.isdisjoint(context.words):
         return False
     if _is_noun(context):
-        gestures = ("take", "takes", "took", "low", "deep", "polite")
-        is_gesture = any(word in gestures for word in context.preceding_words[:2]) and "a" in context.words
+        is_gesture = " ".join(reversed(context.preceding_words[:3])).endswith(_BOW_GESTURES)
         return is_gesture or (context.next_word == "of" and not {"ship", "boat"}.isdisjoint(context.words))
     return len(context.words) > 1
 

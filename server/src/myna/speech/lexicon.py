@@ -31,6 +31,7 @@ _CORRECTIONS = {
     "lead": "l iy1 d",
     "live": "l ih1 v",
     "mm": "ah1 m",
+    "miaow": "m iy0 aw1",
     "minute": "m ih1 n ax0 t",
     "mouth": "m aw1 th",
     "mrs": "m ih1 s ih0 z",

@@ -40,15 +40,18 @@ _SYLLABLES = {
 _VOWEL_SYLLABLES = {final: _FINALS[final] for final in ("a", "e", "ai", "ao", "ou", "an", "en", "er")}
 
 _DISTINCTIVE_SPELLING = re.compile(r"zh|^x[iu]|x(?:ia|iu|ue)|q(?:i|u$)|iao|iang|iong|uang|eng|uo|iu$|.zi$")
+# A lower-case word such as "hete" is more likely a typo than pinyin, unless it has one of these.
+_LOANWORD_SPELLING = re.compile(r"ao|yuan|(?:ou|hu|fu|ang)$")
 _DOUBLED_SYLLABLE = re.compile(r"(\w+(?:ng|n|ei|ao|ui|ai))\1|lele")
 # Chinese names that CMUdict lists with an anglicized pronunciation, and that are not English names or words.
 _COMMON_NAMES = parse_words(
-    "bai cai cao chang chao chen cui dai dong du fei fu gao gong gu guan hao hong hou hu hua hui jia jian "
+    "bai cai cao chang chao chen cui dai dong du fei fu gao gong gu guan han hao hou hu hua hui jia jian "
     "jie jin jing ju kai kang lan lei li lian lin ling lu mei ming mulan ning ping qu ren rui shan shen shi "
-    "shu su sui tai tao tian wan wang wei wen wu yan yang yao ye yi yin ying yong yu yue yun zou"
+    "shu su sui tai tao tian wan wang wei wen wu yan yang yao ye yi yin ying yong yu yue yun zou "
+    "sima tang ting"
 )
 # English words that are read as pinyin only inside a Chinese name: "Mr He", "Sun Wukong".
-_AMBIGUOUS_NAMES = parse_words("an bo fan fang gang han he long ma pan song sun tan tang ting")
+_AMBIGUOUS_NAMES = parse_words("an bo fan fang gang he hong long ma pan song sun tan")
 _MAX_SYLLABLE_COUNT = 4
 
 
@@ -66,7 +69,8 @@ def is_pinyin(word: str, *, is_listed: bool) -> bool:
         is_candidate = _DISTINCTIVE_SPELLING.search(lower) or _DOUBLED_SYLLABLE.fullmatch(lower)
         return is_capitalized and (lower in _COMMON_NAMES or bool(is_candidate and _split_word(lower)))
     syllables = _split_word(lower)
-    return bool(syllables) and (len(syllables) <= 2 or bool(_DISTINCTIVE_SPELLING.search(lower)))
+    is_plausible = len(syllables) <= 2 and (is_capitalized or _LOANWORD_SPELLING.search(lower))
+    return bool(syllables and (is_plausible or _DISTINCTIVE_SPELLING.search(lower)))
 
 
 def is_ambiguous_name(word: str) -> bool:

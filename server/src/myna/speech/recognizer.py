@@ -1,24 +1,22 @@
-"""Forced alignment with pocketsphinx, through a grammar that tolerates unscripted and omitted speech."""
+"""Forced alignment with pocketsphinx.
+
+The grammar can skip sentences, and pocketsphinx's own noise models absorb unscripted speech.
+"""
 
 import math
 import sys
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
-import numpy as np
-
-from myna.media.audio import SAMPLE_RATE, Samples
+from myna.media.audio import SAMPLE_RATE, Samples, convert_to_pcm
 from myna.speech.dictionary import list_variants
-from myna.speech.phones import CONSONANTS, VOWELS, Phones, remove_stress
+from myna.speech.phones import Phones, remove_stress
 from myna.speech.timings import Span
 from myna.speech.transcription import Transcription
 
 _FRAME_MS = 10
-_BEAM = 1e-90
-_UNSCRIPTED_PHONE_PROBABILITY = 1e-8
 _SKIP_PROBABILITY = 1e-10
 _MAX_SKIPPED_SENTENCES = 3
-_UNSCRIPTED_PHONES = sorted((VOWELS | CONSONANTS) - {"ax"})
 # pocketsphinx stores acoustic scores divided by this factor.
 _SCORE_SCALE = 1024
 _WORD_PREFIX = "word_"
@@ -39,10 +37,6 @@ class RecognizedSentence:
         return max(span.end_ms for span in self.spans if span)
 
 
-def convert_to_pcm(samples: Samples) -> bytes:
-    return (np.clip(samples, -1, 1) * 32767).astype(np.int16).tobytes()
-
-
 class Recognizer:
     """Holds one dictionary entry for each spoken word of `sentences`, named by its position."""
 
@@ -54,9 +48,10 @@ class Recognizer:
             lm=None,
             dict=None,
             samprate=SAMPLE_RATE,
-            beam=_BEAM,
-            wbeam=_BEAM,
-            pbeam=_BEAM,
+            # With pruning, unscripted speech pushes the right path out of the beam.
+            beam=0,
+            wbeam=0,
+            pbeam=0,
             maxhmmpf=-1,
             compallsen=True,
             bestpath=False,
@@ -64,8 +59,6 @@ class Recognizer:
         )
         self._token_counts = [len(sentence) for sentence in sentences]
         self._entry_names = [self._add_sentence(index, sentence) for index, sentence in enumerate(sentences)]
-        for phone in _UNSCRIPTED_PHONES:
-            self._add_entry(f"phone_{phone}", [(phone,)])
 
     def recognize(self, samples: Samples, indexes: range, offset_ms: int) -> list[RecognizedSentence]:
         """Return those of the sentences at `indexes` that are spoken in `samples`, in order."""
@@ -130,9 +123,4 @@ class Recognizer:
             ]
             skip_targets = range(boundary + 1, min(boundary + 1 + _MAX_SKIPPED_SENTENCES, final_state))
             transitions += [(boundary, target, _SKIP_PROBABILITY) for target in (*skip_targets, final_state)]
-        transitions += [
-            (boundary, boundary, _UNSCRIPTED_PHONE_PROBABILITY, f"phone_{phone}")
-            for boundary in range(final_state + 1)
-            for phone in _UNSCRIPTED_PHONES
-        ]
         return transitions

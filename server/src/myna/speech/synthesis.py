@@ -22,7 +22,7 @@ from myna.speech.timings import (
 )
 from myna.speech.transcription import Transcription, transcribe_sentences
 
-RENDERER_VERSION = 1
+RENDERER_VERSION = 2
 """Part of every render key. Increment it when a change alters the audio or timings of the same text."""
 
 VOICE_SETTINGS: dict[str, VoiceSettings] = {

@@ -214,8 +214,9 @@ def _is_pinyin_name(word: str, context: TokenContext, pronunciations: Pronunciat
     if not is_ambiguous_name(word):
         return is_pinyin_word(word)
     previous = context.get_word(-1)
-    if previous.lower() in TITLES and word in ("He", "An"):
-        return previous.istitle() and previous.lower() in ("mr", "mrs", "ms", "miss", "dr")
+    # "Mr Sun" and "Mrs Long" are as likely to be English.
+    if previous.istitle() and previous.lower() in TITLES and word not in ("Sun", "Long"):
+        return True
     neighbours = [previous if context.previous_word else "", context.get_word(1) if context.next_word else ""]
     return any(name.istitle() and is_pinyin_word(_remove_accents(name)) for name in neighbours)
 

@@ -1,0 +1,2 @@
+class SpreadsheetError(ValueError):
+    """The spreadsheet cannot be imported. Each line of the message names one cause."""
