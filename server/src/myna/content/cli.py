@@ -73,6 +73,33 @@ def run_coverage(
         typer.echo("The content has errors, so the figures may omit files; run `validate`.", err=True)
 
 
+@app.command("preview")
+def run_preview(
+    directory: ContentDirectory,
+    targets: Annotated[
+        list[str], typer.Argument(help="Story ids, book ids, or sprites, backgrounds, covers or random.")
+    ],
+    output_directory: Annotated[
+        Path, typer.Option("--output", file_okay=False, help="The directory for the PNG files.")
+    ],
+    seed: Annotated[int, typer.Option(help="Selects the scenes of the random target.")] = 0,
+    emoji_directory: EmojiDirectory = DEFAULT_EMOJI_DIRECTORY,
+) -> None:
+    """Write contact sheets of story scenes or artwork, and print their paths. Needs no database."""
+    from myna.content.context import ContentContext
+    from myna.content.emoji import EmojiSet
+    from myna.stories.content.preview import PreviewError, write_preview
+    from myna.stories.content.reading import read_stories
+
+    content = read_stories(ContentContext(directory, EmojiSet(emoji_directory)))
+    for target in targets:
+        try:
+            paths = write_preview(content, target, output_directory, seed)
+        except PreviewError as error:
+            raise typer.BadParameter(str(error)) from error
+        typer.echo("\n".join(map(str, paths)))
+
+
 @app.command("load")
 def run_load(
     directory: ContentDirectory,

@@ -3,7 +3,8 @@
 from base64 import b64encode
 
 from myna.stories.scenes.layout import Placement, Support
-from myna.stories.scenes.raster import Box, measure_svg
+from myna.stories.scenes.raster import measure_svg
+from myna.stories.scenes.variants import apply_variants
 
 # Each support is the markup behind the sprite and the markup in front of it. The origin is the
 # contact point, and x runs from -100 to 100 across the footprint.
@@ -62,7 +63,7 @@ def draw_placement(placement: Placement) -> str:
 
 def _draw_sprite(placement: Placement) -> str:
     box = placement.box
-    image = embed_svg(placement.sprite.svg, box, placement.is_mirrored)
+    image = _embed_sprite(placement)
     if placement.contact_y >= box.bottom:
         return image
     # The part below the waterline is translucent.
@@ -75,13 +76,15 @@ def _draw_sprite(placement: Placement) -> str:
     )
 
 
-def embed_svg(svg: str, box: Box, is_mirrored: bool = False) -> str:
-    """Return an image element whose painted bounds fill `box`."""
-    metrics = measure_svg(svg)
-    bounds = metrics.bounds
-    scale = box.height / bounds.height
+def _embed_sprite(placement: Placement) -> str:
+    """Return an image element whose painted bounds fill the placement's box."""
+    box, metrics = placement.box, measure_svg(placement.sprite.svg)
+    svg = apply_variants(placement.sprite.svg, [placement.symbol_name] if placement.symbol_name else [])
+    scale_y = box.height / metrics.bounds.height
+    scale_x = -scale_y if placement.is_mirrored else scale_y
     return (
-        f'<image transform="translate({box.center_x} {box.top}) scale({-scale if is_mirrored else scale} {scale})" '
-        f'x="{-bounds.center_x}" y="{-bounds.top}" width="{metrics.canvas_width}" '
-        f'height="{metrics.canvas_height}" href="data:image/svg+xml;base64,{b64encode(svg.encode()).decode()}"/>'
+        f'<image transform="translate({box.center_x} {box.top}) scale({scale_x} {scale_y})" '
+        f'x="{-metrics.bounds.center_x}" y="{-metrics.bounds.top}" '
+        f'width="{metrics.canvas_width}" height="{metrics.canvas_height}" '
+        f'href="data:image/svg+xml;base64,{b64encode(svg.encode()).decode()}"/>'
     )

@@ -1,7 +1,7 @@
 """Position, scale and facing of a scene's sprites, in the 960 by 540 units of a background."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import StrEnum
 
 from myna.stories.scenes.artwork import MAX_SPRITE_COUNT, Anchor, Facing, Sprite, SpriteKind, Terrain
@@ -77,6 +77,8 @@ class Placement:
     box: Box
     is_mirrored: bool
     support: Support
+    symbol_name: str | None = None
+    """The overhead symbol attached to this sprite, which selects its expression."""
 
     @property
     def footprint_width(self) -> float:
@@ -101,7 +103,11 @@ def compute_layout(terrain: Terrain, sprites: Sequence[Sprite]) -> list[Placemen
     row_placements = iter(_place_row(terrain, row, has_symbols=any(is_attached)))
     placements: list[Placement] = []
     for sprite, attached in zip(sprites, is_attached, strict=True):
-        placements.append(_place_overhead(sprite, placements[-1]) if attached else next(row_placements))
+        if attached:
+            placements[-1] = replace(placements[-1], symbol_name=sprite.name)
+            placements.append(_place_overhead(sprite, placements[-1]))
+        else:
+            placements.append(next(row_placements))
     return placements
 
 

@@ -10,6 +10,7 @@ from myna.stories.scenes.artwork import Background, Sprite
 from myna.stories.scenes.drawing import draw_placement
 from myna.stories.scenes.layout import SCENE_HEIGHT, SCENE_WIDTH, Placement, compute_layout
 from myna.stories.scenes.raster import Box, rasterize_svg, wrap_svg
+from myna.stories.scenes.variants import apply_variants
 
 # Part of media cache keys: increment it when the same inputs give different pixels.
 SCENE_RENDERER_VERSION = 1
@@ -39,8 +40,9 @@ class SceneLayers:
 def render_layers(background: Background, sprites: Sequence[Sprite], width: int = SCENE_WIDTH) -> SceneLayers:
     """Rasterise a 16:9 scene that is `width` pixels wide."""
     placements = compute_layout(background.terrain, sprites)
+    background_svg = apply_variants(background.svg, (sprite.name for sprite in sprites))
     return SceneLayers(
-        _render_background(background.svg, width).copy(),
+        _render_background(background_svg, width).copy(),
         [_render_sprite_layer(placement, width / SCENE_WIDTH) for placement in placements],
     )
 
