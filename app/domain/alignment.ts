@@ -4,6 +4,8 @@ import { isSpoken, type TimeRange } from './wordTiming';
 
 /** Added to each word's model duration, because children give short words relatively more time. */
 const WORD_WEIGHT_OFFSET_MS = 200;
+/** A longer pause is no more likely to end a sentence than one of this length. */
+const MAX_SENTENCE_PAUSE_MS = 1500;
 
 export interface TimedClip {
   durationMs: number;
@@ -34,21 +36,13 @@ function toPositionMs(ranges: readonly TimeRange[], speechMs: number, edge: 'sta
   return ranges.at(-1)?.endMs ?? 0;
 }
 
-/**
- * Estimates when the child spoke each of the model's words, by the duration ratio taken over
- * speech time only. With no speech detected, the plain duration ratio applies.
- */
-export function alignRecording(model: TimedClip, recording: Envelope): TimeRange[] {
-  const { ranges } = detectSpeech(recording.levelsDb);
-  const weights = model.timings.map((timing) =>
-    isSpoken(timing) ? timing.endMs - timing.startMs + WORD_WEIGHT_OFFSET_MS : 0,
-  );
-  const totalWeight = weights.reduce((total, weight) => total + weight, 0);
-  if (ranges.length === 0 || totalWeight === 0) {
-    return alignByDurationRatio(model, recording.durationMs);
-  }
+function sum(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
 
-  const scale = getTotalDurationMs(ranges) / totalWeight;
+/** Shares the speech time of `ranges` among words in proportion to their `weights`. */
+function distributeWords(weights: readonly number[], ranges: readonly TimeRange[]): TimeRange[] {
+  const scale = getTotalDurationMs(ranges) / Math.max(sum(weights), 1);
   let elapsedWeight = 0;
   return weights.map((weight) => {
     const startMs = toPositionMs(ranges, elapsedWeight * scale, 'start');
@@ -56,4 +50,50 @@ export function alignRecording(model: TimedClip, recording: Envelope): TimeRange
     const endMs = Math.max(startMs, toPositionMs(ranges, elapsedWeight * scale, 'end'));
     return { startMs, endMs };
   });
+}
+
+/**
+ * Returns the number of ranges before the pause that best ends a sentence expected to take
+ * `fraction` of the speech time, or 0 if no pause is longer than its distance from there.
+ */
+function findSentenceBreak(ranges: readonly TimeRange[], fraction: number): number {
+  const expectedMs = getTotalDurationMs(ranges) * fraction;
+  let best = { rangeCount: 0, score: 0 };
+  for (let rangeCount = 1; rangeCount < ranges.length; rangeCount += 1) {
+    const pauseMs = ranges[rangeCount]!.startMs - ranges[rangeCount - 1]!.endMs;
+    const distanceMs = Math.abs(getTotalDurationMs(ranges.slice(0, rangeCount)) - expectedMs);
+    const score = Math.min(pauseMs, MAX_SENTENCE_PAUSE_MS) - distanceMs;
+    if (score > best.score) best = { rangeCount, score };
+  }
+  return best.rangeCount;
+}
+
+/**
+ * Estimates when the child spoke each of the model's words, by the duration ratio taken over
+ * speech time only. With no speech detected, the plain duration ratio applies.
+ * `sentenceStarts` holds the index of each sentence's first word; a pause near a sentence's
+ * expected start anchors it, so that errors do not accumulate through a paragraph.
+ */
+export function alignRecording(
+  model: TimedClip,
+  recording: Envelope,
+  sentenceStarts: readonly number[] = [],
+): TimeRange[] {
+  let { ranges } = detectSpeech(recording.levelsDb);
+  if (ranges.length === 0) return alignByDurationRatio(model, recording.durationMs);
+  const weights = model.timings.map((timing) =>
+    isSpoken(timing) ? timing.endMs - timing.startMs + WORD_WEIGHT_OFFSET_MS : 0,
+  );
+
+  const timings: TimeRange[] = [];
+  for (const sentenceStart of sentenceStarts) {
+    const leadingWeights = weights.slice(timings.length, sentenceStart);
+    if (sum(leadingWeights) === 0) continue;
+    const fraction = sum(leadingWeights) / sum(weights.slice(timings.length));
+    const rangeCount = findSentenceBreak(ranges, fraction);
+    if (rangeCount === 0) continue;
+    timings.push(...distributeWords(leadingWeights, ranges.slice(0, rangeCount)));
+    ranges = ranges.slice(rangeCount);
+  }
+  return [...timings, ...distributeWords(weights.slice(timings.length), ranges)];
 }

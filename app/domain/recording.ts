@@ -1,3 +1,5 @@
+import type { MarkResult } from './progress/records';
+
 /** The duration that one entry of a level envelope covers. */
 export const LEVEL_FRAME_MS = 50;
 /** The lowest level in an envelope; the recorder reports digital silence as -160 dB. */
@@ -13,13 +15,11 @@ export interface RecordingSegment {
   levelsDb: number[];
 }
 
-export type RecordingResult = 'checked' | 'again';
-
 /** One attempt at a target: a card, a story sentence or a story step. */
 export interface Recording {
   id: string;
-  /** ISO 8601. */
-  createdAt: string;
+  /** Milliseconds since the Unix epoch. */
+  createdAt: number;
   segments: RecordingSegment[];
-  result: RecordingResult | null;
+  result: MarkResult | null;
 }

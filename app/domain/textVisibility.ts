@@ -1,4 +1,11 @@
+import type { LessonStage } from './progress/records';
+
 export type TextVisibility = 'full' | 'firstLetters' | 'hidden';
+
+export function getSuggestedVisibility(stage: LessonStage | undefined): TextVisibility {
+  if (stage === 'review') return 'firstLetters';
+  return stage === 'consolidate' ? 'hidden' : 'full';
+}
 
 /** Text can be hidden only when an image or a translation remains to prompt the child. */
 export function limitVisibility(visibility: TextVisibility, hasPrompt: boolean): TextVisibility {
@@ -16,15 +23,9 @@ export interface MaskedToken {
   suffix: string;
 }
 
-/** Splits a token around the part that `visibility` masks. Outer punctuation always shows. */
-export function maskToken(text: string, visibility: TextVisibility): MaskedToken {
-  const match = /^([^A-Za-zÀ-ÿ0-9]*)(.*[A-Za-zÀ-ÿ0-9])(.*)$/.exec(text);
-  if (!match || visibility === 'full') return { prefix: text, masked: '', suffix: '' };
-  const [, leading = '', word = '', suffix = ''] = match;
-  const visibleLength = visibility === 'firstLetters' ? 1 : 0;
-  return {
-    prefix: leading + word.slice(0, visibleLength),
-    masked: word.slice(visibleLength),
-    suffix,
-  };
+/** Splits a token around the letters after its first. Outer punctuation is never masked. */
+export function maskToken(text: string): MaskedToken {
+  const match = /^([^A-Za-zÀ-ÿ0-9]*[A-Za-zÀ-ÿ0-9])(.*[A-Za-zÀ-ÿ0-9])(.*)$/.exec(text);
+  const [, prefix = text, masked = '', suffix = ''] = match ?? [];
+  return { prefix, masked, suffix };
 }

@@ -21,6 +21,11 @@ export type WordHighlight = StoreApi<WordHighlightState>;
 
 const IDLE_STATE: WordHighlightState = { wordIndex: NO_WORD, firstUnreadIndex: Infinity };
 
+/** Creates a highlight that rests on `wordIndex`. */
+export function createWordHighlight(wordIndex = NO_WORD): WordHighlight {
+  return createStore(() => ({ ...IDLE_STATE, wordIndex }));
+}
+
 function followPlayback(
   highlight: WordHighlight,
   source: PlaybackSource,
@@ -90,7 +95,7 @@ export function useWordHighlight(
   source: PlaybackSource | null,
   timings: readonly TimeRange[] | undefined,
 ): WordHighlight {
-  const [highlight] = useState(() => createStore<WordHighlightState>(() => IDLE_STATE));
+  const [highlight] = useState(createWordHighlight);
   useEffect(
     () => (source && timings ? followPlayback(highlight, source, timings) : undefined),
     [highlight, source, timings],

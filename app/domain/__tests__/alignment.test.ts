@@ -43,6 +43,11 @@ describe('alignRecording', () => {
     expect([timings[1]?.endMs, timings[2]?.startMs]).toEqual([1500, 3500]);
   });
 
+  it('starts a sentence after the pause nearest to its expected start', () => {
+    const timings = alignRecording(model, createEnvelope([500, 1400, 1000, 600, 500]), [0, 2]);
+    expect(timings).toEqual([...createTimings(2, 700, 500), ...createTimings(2, 300, 2900)]);
+  });
+
   it('uses the plain duration ratio when nothing was heard', () => {
     expect(alignRecording(model, createEnvelope([2000]))).toEqual(createTimings(4, 400, 200));
   });
@@ -60,7 +65,7 @@ describe('alignRecording', () => {
     const levels = fc.array(fc.integer({ min: -90, max: 0 }), { maxLength: 80, size: 'max' });
     const property = fc.property(levels, (levelsDb) => {
       const durationMs = levelsDb.length * 50;
-      const edges = alignRecording(model, { levelsDb, durationMs }).flatMap((t) => [
+      const edges = alignRecording(model, { levelsDb, durationMs }, [0, 2]).flatMap((t) => [
         t.startMs,
         t.endMs,
       ]);

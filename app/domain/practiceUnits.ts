@@ -1,0 +1,105 @@
+import type { Card, CardSet, Sentence, Token, VoiceClips, Word } from '@/api/generated';
+
+import type { LessonStage } from './progress/records';
+
+export const PRACTICE_MODES = ['word', 'sentence', 'paragraph'] as const;
+export type PracticeMode = (typeof PRACTICE_MODES)[number];
+
+export type UnitSentence = Pick<Sentence, 'speaker' | 'tokens'>;
+
+/** What the child listens to and records in one attempt. */
+export interface PracticeUnit {
+  /** Unique within a session, and the target id of the unit's recordings. */
+  id: string;
+  sentences: UnitSentence[];
+  translation: string | null;
+  imageUrl: string | null;
+  audio: VoiceClips | null;
+  /** True for one word of a longer card: its attempts are not kept and do not mark the card. */
+  isTemporary: boolean;
+}
+
+export function getCardUnit(card: Card): PracticeUnit {
+  const { id, sentences, translation, imageUrl, audio } = card;
+  return { id, sentences, translation, imageUrl, audio, isTemporary: false };
+}
+
+export function findWord(cardSet: CardSet, token: Token): Word | null {
+  return cardSet.words.find((word) => word.id === token.wordId) ?? null;
+}
+
+function getWordUnits(card: Card, cardSet: CardSet): PracticeUnit[] {
+  if (card.kind === 'word') return [getCardUnit(card)];
+  const tokens = card.sentences.flatMap((sentence) => sentence.tokens);
+  const words = new Set(tokens.flatMap((token) => findWord(cardSet, token) ?? []));
+  return [...words].map((word) => ({
+    id: `${card.id}#word-${word.id}`,
+    sentences: [{ speaker: null, tokens: [{ text: word.text, wordId: word.id }] }],
+    translation: word.meaning,
+    imageUrl: word.imageUrl,
+    audio: word.audio,
+    isTemporary: true,
+  }));
+}
+
+function getSentenceUnits(card: Card): PracticeUnit[] {
+  if (card.kind === 'word') return [];
+  // A line such as "Hi! I'm Lele." is spoken as one, although it has two sentences.
+  if (card.kind !== 'paragraph' || card.sentences.length === 1) return [getCardUnit(card)];
+  return card.sentences.map((sentence, index) => ({
+    ...getCardUnit(card),
+    id: `${card.id}#sentence-${index}`,
+    sentences: [sentence],
+    translation: sentence.translation,
+    audio: sentence.audio,
+  }));
+}
+
+function getParagraphUnits(card: Card, cardSet: CardSet): PracticeUnit[] {
+  const passage = cardSet.passages.find(({ id }) => id === card.passageId);
+  if (passage && passage.sentences.length > card.sentences.length) {
+    const { sentences, translation, audio } = passage;
+    const id = `${card.id}#passage`;
+    return [{ id, sentences, translation, audio, imageUrl: null, isTemporary: false }];
+  }
+  return card.kind === 'paragraph' ? [getCardUnit(card)] : [];
+}
+
+/** Returns the units that `mode` steps through. A mode with none is disabled. */
+export function getUnits(card: Card, cardSet: CardSet, mode: PracticeMode): PracticeUnit[] {
+  if (mode === 'word') return getWordUnits(card, cardSet);
+  return mode === 'sentence' ? getSentenceUnits(card) : getParagraphUnits(card, cardSet);
+}
+
+/** A paragraph is previewed sentence by sentence, and recited whole afterwards. */
+export function getDefaultMode(card: Card, stage: LessonStage | undefined): PracticeMode {
+  if (card.kind === 'word') return 'word';
+  const isRecited = stage === 'review' || stage === 'consolidate' || stage === 'mastered';
+  return card.kind === 'paragraph' && isRecited ? 'paragraph' : 'sentence';
+}
+
+/** Returns the index, among all of a unit's tokens, of each sentence's first token. */
+export function getSentenceStarts(sentences: readonly UnitSentence[]): number[] {
+  let tokenCount = 0;
+  return sentences.map(({ tokens }) => (tokenCount += tokens.length) - tokens.length);
+}
+
+export function countTokens(sentences: readonly UnitSentence[]): number {
+  return sentences.reduce((count, { tokens }) => count + tokens.length, 0);
+}
+
+export interface SpeakerTurn extends UnitSentence {
+  firstWordIndex: number;
+}
+
+/** Joins consecutive sentences of one speaker, or of no speaker, into one block of text. */
+export function groupIntoTurns(sentences: readonly UnitSentence[]): SpeakerTurn[] {
+  const sentenceStarts = getSentenceStarts(sentences);
+  const turns: SpeakerTurn[] = [];
+  sentences.forEach(({ speaker, tokens }, index) => {
+    const lastTurn = turns.at(-1);
+    if (lastTurn && lastTurn.speaker?.name === speaker?.name) lastTurn.tokens.push(...tokens);
+    else turns.push({ speaker, tokens: [...tokens], firstWordIndex: sentenceStarts[index]! });
+  });
+  return turns;
+}

@@ -1,0 +1,102 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+import { create } from 'zustand';
+
+import type { MarkResult } from '@/domain/progress/records';
+import { MAX_RECORDINGS_PER_TARGET, type Recording } from '@/domain/recording';
+import type { RecordingFiles } from '@/services/audio/recorder';
+
+import { getChildKeyPrefix, registerScopeLoader } from './storageScope';
+import { readStoredValue, type StoredFormat, writeStoredValue } from './storedValue';
+
+const KEY_SEGMENT = 'recordings/';
+
+const format: StoredFormat<Recording[]> = {
+  version: 1,
+  schema: z.array(
+    z.object({
+      id: z.string(),
+      createdAt: z.number(),
+      result: z.enum(['checked', 'again']).nullable(),
+      segments: z.array(
+        z.object({ fileName: z.string(), durationMs: z.number(), levelsDb: z.array(z.number()) }),
+      ),
+    }),
+  ),
+};
+
+/**
+ * The current child's recordings by target id, newest first. Each target is a stored value of its
+ * own, read on first use, because all the level envelopes together would exceed one row.
+ */
+export const useRecordingsStore = create<Record<string, Recording[] | undefined>>(() => ({}));
+
+let keyPrefix: string | null = null;
+let lastUpdate: Promise<unknown> = Promise.resolve();
+
+registerScopeLoader(async ({ accountId, childId }) => {
+  const nextPrefix = accountId && childId && getChildKeyPrefix(accountId, childId) + KEY_SEGMENT;
+  if (nextPrefix !== keyPrefix) useRecordingsStore.setState({}, true);
+  keyPrefix = nextPrefix;
+});
+
+/** Updates run one after another, each on the result of the last. */
+function updateRecordings(
+  targetId: string,
+  update: (recordings: Recording[]) => Recording[],
+): Promise<void> {
+  const prefix = keyPrefix;
+  async function run() {
+    if (prefix === null) return;
+    const stored = (await readStoredValue(prefix + targetId, format)) ?? [];
+    const recordings = update(stored);
+    if (prefix === keyPrefix) useRecordingsStore.setState({ [targetId]: recordings });
+    if (recordings !== stored) await writeStoredValue(prefix + targetId, format, recordings);
+  }
+  const result = lastUpdate.then(run, run);
+  lastUpdate = result;
+  return result;
+}
+
+function deleteFiles(recordings: readonly Recording[], files: RecordingFiles) {
+  recordings.forEach(({ segments }) => segments.forEach(({ fileName }) => files.delete(fileName)));
+}
+
+/** Reads a target's recordings, dropping those with a file that the system has purged. */
+export function loadRecordings(targetId: string, files: RecordingFiles): Promise<void> {
+  return updateRecordings(targetId, (recordings) => {
+    const purged = recordings.filter(({ segments }) =>
+      segments.some(({ fileName }) => files.getUri(fileName) === null),
+    );
+    deleteFiles(purged, files);
+    return purged.length > 0 ? recordings.filter((item) => !purged.includes(item)) : recordings;
+  });
+}
+
+/** Adds `recording`, and deletes the oldest ones beyond `MAX_RECORDINGS_PER_TARGET`. */
+export function addRecording(
+  targetId: string,
+  recording: Recording,
+  files: RecordingFiles,
+): Promise<void> {
+  return updateRecordings(targetId, (previous) => {
+    const recordings = [recording, ...previous];
+    deleteFiles(recordings.slice(MAX_RECORDINGS_PER_TARGET), files);
+    return recordings.slice(0, MAX_RECORDINGS_PER_TARGET);
+  });
+}
+
+export function markRecording(targetId: string, id: string, result: MarkResult): Promise<void> {
+  return updateRecordings(targetId, (recordings) =>
+    recordings.map((recording) => (recording.id === id ? { ...recording, result } : recording)),
+  );
+}
+
+/** Deletes the audio files of every recording stored under an account's or a child's prefix. */
+export async function deleteRecordingFiles(ownerKeyPrefix: string, files: RecordingFiles) {
+  for (const key of await AsyncStorage.getAllKeys()) {
+    if (key.startsWith(ownerKeyPrefix) && key.includes(`/${KEY_SEGMENT}`)) {
+      deleteFiles((await readStoredValue(key, format)) ?? [], files);
+    }
+  }
+}
