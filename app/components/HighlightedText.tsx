@@ -74,8 +74,10 @@ export function HighlightedText({
   );
 }
 
-interface HighlightedWordProps
-  extends Pick<HighlightedTextProps, 'highlight' | 'isMasked' | 'onWordLongPress' | 'onWordPress'> {
+interface HighlightedWordProps extends Pick<
+  HighlightedTextProps,
+  'highlight' | 'isMasked' | 'onWordLongPress' | 'onWordPress'
+> {
   token: Token;
   wordIndex: number;
   fontSize: number;

@@ -43,7 +43,12 @@ export function LevelMeter({ levels, color = 'recordingAccent' }: LevelMeterProp
       </View>
       <View style={styles.bars} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         <View style={styles.layer}>
-        <WaveformBars peaks={peaks.slice(-barCount)} width={width} height={HEIGHT} color={colors[color]} />
+          <WaveformBars
+            peaks={peaks.slice(-barCount)}
+            width={width}
+            height={HEIGHT}
+            color={colors[color]}
+          />
         </View>
       </View>
     </View>

@@ -14,7 +14,12 @@ interface MascotMessageProps {
 }
 
 /** An instruction or a hint in the mascot's speech bubble, with a button that speaks it. */
-export function MascotMessage({ title, message, pose, canSpeak = true }: MascotMessageProps): ReactNode {
+export function MascotMessage({
+  title,
+  message,
+  pose,
+  canSpeak = true,
+}: MascotMessageProps): ReactNode {
   return (
     <View style={styles.row}>
       <Mascot pose={pose} size={60} />

@@ -5,7 +5,16 @@ import { useWindowDimensions, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import type { Word } from '@/api/generated';
-import { Button, createStylesHook, durations, radii, Sheet, spacing, Text, Tile } from '@/design-system';
+import {
+  Button,
+  createStylesHook,
+  durations,
+  radii,
+  Sheet,
+  spacing,
+  Text,
+  Tile,
+} from '@/design-system';
 import { splitSpelling } from '@/domain/spelling';
 import { type SpellingPosition, useSpelling } from '@/hooks/useSpelling';
 
@@ -71,7 +80,12 @@ function Spelling({ word, isActive }: { word: Word; isActive: boolean }): ReactN
           {t('practice.spell.soundMissing')}
         </Text>
       )}
-      <Button label={t('practice.spell.again')} icon={speaker} variant="neutral" onPress={restart} />
+      <Button
+        label={t('practice.spell.again')}
+        icon={speaker}
+        variant="neutral"
+        onPress={restart}
+      />
     </>
   );
 }

@@ -1,7 +1,12 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { createStylesHook, sizes, useTheme } from '@/design-system';
 import { isAdvancing, type PlaybackSource, type PlaybackStatus } from '@/domain/playback';
@@ -26,7 +31,14 @@ interface WaveformProps {
 }
 
 /** A waveform with a playhead that follows `source`. A tap seeks. */
-export function Waveform({ label, peaks, durationMs, source, color, onSeek }: WaveformProps): ReactNode {
+export function Waveform({
+  label,
+  peaks,
+  durationMs,
+  source,
+  color,
+  onSeek,
+}: WaveformProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
@@ -77,7 +89,12 @@ export function Waveform({ label, peaks, durationMs, source, color, onSeek }: Wa
         style={styles.waveform}
       >
         <View style={styles.layer}>
-          <WaveformBars peaks={peaks} width={width} height={HEIGHT} color={colors.waveformInactive} />
+          <WaveformBars
+            peaks={peaks}
+            width={width}
+            height={HEIGHT}
+            color={colors.waveformInactive}
+          />
         </View>
         <Animated.View style={[styles.layer, playedStyle]}>
           <WaveformBars peaks={peaks} width={width} height={HEIGHT} color={color} />

@@ -4,7 +4,12 @@ import { useEffect } from 'react';
 import type { MarkResult } from '@/domain/progress/records';
 import type { Recording, RecordingSegment } from '@/domain/recording';
 import { useServices } from '@/services';
-import { addRecording, loadRecordings, markRecording, useRecordingsStore } from '@/stores/recordings';
+import {
+  addRecording,
+  loadRecordings,
+  markRecording,
+  useRecordingsStore,
+} from '@/stores/recordings';
 
 const NO_RECORDINGS: Recording[] = [];
 

@@ -45,7 +45,8 @@ export const practice = defineMessages({
     recordingPurged: 'This recording is no longer on the phone.',
     microphone: {
       title: 'The microphone is off',
-      message: 'Myna needs it to record your reading, which stays on this phone. You can still listen.',
+      message:
+        'Myna needs it to record your reading, which stays on this phone. You can still listen.',
     },
     media: {
       preparing: 'Getting the sound ready…',
