@@ -5,6 +5,7 @@ import secrets
 import shutil
 import tempfile
 from collections.abc import Iterator
+from pathlib import Path
 from uuid import uuid4
 
 import pytest
@@ -21,6 +22,7 @@ from myna.migrations.commands import create_database, upgrade_database
 from myna.models import metadata
 from myna.redis_client import build_redis_key, get_redis
 from tests.factories import create_account, create_child, create_purchase, create_signed_in_client
+from tests.sample_content import SampleContent
 from tests.task_queue import TaskQueue
 
 DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/"
@@ -115,3 +117,8 @@ def other_client(app: FastAPI, session: Session) -> TestClient:
 @pytest.fixture
 def task_queue(database: None) -> TaskQueue:
     return TaskQueue()
+
+
+@pytest.fixture
+def sample_content(tmp_path: Path) -> SampleContent:
+    return SampleContent(tmp_path / "content")

@@ -75,6 +75,10 @@ class ContentContext:
 
     def read_files(self, pattern: str, model: type[ModelT]) -> list[ContentFile[ModelT]]:
         """Return the usable files that match the glob `pattern`, in name order, and report the others."""
+        # A file that is skipped for its extension would have its content retired by the next load.
+        for skipped_path in sorted(self.directory.glob(pattern.replace(".yaml", ".yml"))):
+            location = Location(skipped_path.relative_to(self.directory).as_posix())
+            self.add_error(location, "Rename the file to end in .yaml")
         files = []
         paths = sorted(self.directory.glob(pattern))
         for absolute_path in self.progress.track(paths, description=f"Reading {pattern}"):

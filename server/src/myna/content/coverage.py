@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from pathlib import Path
 
 from myna.content.context import ContentContext
-from myna.library.glossary import find_headword, list_headword_candidates
+from myna.library.glossary import find_headword, find_lemma
 from myna.speech.text import split_tokens
 
 _SENTENCE_ENDINGS = (".", "!", "?", ":", '"', "”")
@@ -55,5 +55,5 @@ def measure_coverage(texts: Iterable[str], glossary: Mapping[str, object]) -> Co
     names = {word for word in undefined_words if word.removesuffix("'s") in possible_names}
     missing_words: Counter[str] = Counter()
     for word in sorted(undefined_words - names):
-        missing_words[list_headword_candidates(word)[-1]] += word_counts[word]
+        missing_words[find_lemma(word)] += word_counts[word]
     return Coverage(word_counts.total() - sum(word_counts[name] for name in names), missing_words, names)

@@ -1,5 +1,6 @@
 """Copies valid content into MySQL and media storage."""
 
+from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from myna.content.context import ContentContext
@@ -9,6 +10,8 @@ from myna.content.textbook_loading import load_textbooks
 from myna.content.validation import Content
 from myna.library.glossary import Definition
 from myna.library.models import GlossaryRecord, PronunciationRecord
+from myna.media.images import has_font
+from myna.media.models import Render
 from myna.media.storage import MediaStorage
 
 
@@ -19,6 +22,9 @@ def load_content(
 
     Stored files are named by their content and only added, so a rollback leaves the previous library intact.
     """
+    if not has_font(storage):
+        # The media directory is new or was emptied, so the files of earlier renders are gone.
+        session.execute(delete(Render))
     for name, path in source.media_files.items():
         if not storage.has_file(name):
             storage.copy_file(path, name)
