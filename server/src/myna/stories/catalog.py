@@ -1,0 +1,106 @@
+"""Lists of books and stories. A page is one index range scan, whatever the size of the library."""
+
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy import Select, and_, select
+from sqlalchemy.orm import Session, aliased
+
+from myna.errors import NotFoundError
+from myna.stories.models import StoryBookRecord, StoryRecord, StorySearchTerm
+from myna.stories.schemas import LevelCounts, StoryBook, StoryPage, StorySummary
+from myna.stories.search import create_query_terms
+from myna.stories.types import StoryLevel
+
+_SUMMARY_COLUMNS = (
+    StoryRecord.id,
+    StoryRecord.book_id,
+    StoryBookRecord.title.label("book_title"),
+    StoryBookRecord.translation.label("book_translation"),
+    StoryRecord.title,
+    StoryRecord.translation,
+    StoryRecord.level,
+    StoryRecord.word_count,
+    StoryRecord.image_url,
+    StoryRecord.thumbnail_url,
+    StoryRecord.sort_key,
+)
+
+
+class StoryNotFoundError(NotFoundError):
+    code = "story_not_found"
+    message = "The library has no such story."
+
+
+def list_books(session: Session) -> list[StoryBook]:
+    query = select(StoryBookRecord).where(StoryBookRecord.retired_at.is_(None))
+    return [
+        StoryBook(
+            id=book.id,
+            title=book.title,
+            translation=book.translation,
+            collection=book.collection,
+            collection_title=book.collection_title,
+            collection_translation=book.collection_translation,
+            cover_url=book.cover_url,
+            story_count=book.short_story_count + book.medium_story_count + book.long_story_count,
+            level_counts=LevelCounts(
+                short=book.short_story_count, medium=book.medium_story_count, long=book.long_story_count
+            ),
+        )
+        for book in session.scalars(query.order_by(StoryBookRecord.sort_order))
+    ]
+
+
+def list_stories(
+    session: Session,
+    *,
+    book_id: str | None,
+    level: StoryLevel | None,
+    search: str | None,
+    ids: Sequence[str] | None,
+    cursor: str | None,
+    limit: int,
+) -> StoryPage:
+    if search is None or not search.strip():
+        query, sort_key = select_summaries(), StoryRecord.sort_key
+    elif terms := create_query_terms(search):
+        query, sort_key = _select_matching_summaries(terms), StorySearchTerm.sort_key
+    else:
+        return StoryPage(items=[], next_cursor=None)
+
+    if book_id is not None:
+        query = query.where(StoryRecord.book_id == book_id)
+    if level is not None:
+        query = query.where(StoryRecord.level == level)
+    if ids is not None:
+        query = query.where(StoryRecord.id.in_(ids))
+    if cursor is not None:
+        query = query.where(sort_key > cursor)
+    rows = session.execute(query.order_by(sort_key).limit(limit + 1)).all()
+    return StoryPage(
+        items=[StorySummary.model_validate(row._asdict()) for row in rows[:limit]],
+        next_cursor=rows[limit - 1].sort_key if len(rows) > limit else None,
+    )
+
+
+def select_summaries() -> Select[*tuple[Any, ...]]:
+    """Return a query for the StorySummary fields of every story that is not retired."""
+    return _join_books(select(*_SUMMARY_COLUMNS).select_from(StoryRecord))
+
+
+def _select_matching_summaries(terms: Sequence[str]) -> Select[*tuple[Any, ...]]:
+    query = select(*_SUMMARY_COLUMNS).select_from(StorySearchTerm).where(StorySearchTerm.term == terms[0])
+    for term in terms[1:]:
+        other = aliased(StorySearchTerm)
+        query = query.join(other, and_(other.term == term, other.sort_key == StorySearchTerm.sort_key))
+    return _join_books(query.join(StoryRecord, StoryRecord.sort_key == StorySearchTerm.sort_key))
+
+
+def _join_books(query: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
+    # STRAIGHT_JOIN stops MySQL from starting at the small book table and then sorting every story.
+    return (
+        query.join(StoryBookRecord, StoryBookRecord.id == StoryRecord.book_id)
+        .where(StoryRecord.retired_at.is_(None))
+        .prefix_with("STRAIGHT_JOIN")
+    )

@@ -1,0 +1,73 @@
+"""One story per child and local date. Picks are stored, so a content load cannot change today's."""
+
+import random
+from datetime import date, timedelta
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.orm import Session
+
+from myna.children.models import ChildProfile
+from myna.stories.catalog import StoryNotFoundError, select_summaries
+from myna.stories.models import DailyPickRecord, StoryRecord
+from myna.stories.schemas import DailyPick, StorySummary
+from myna.stories.types import StoryLevel
+
+NO_REPEAT_PERIOD = timedelta(days=60)
+
+
+def get_daily_pick(session: Session, child: ChildProfile, local_date: date) -> DailyPick:
+    levels = _get_levels(child.grade)
+    story = _find_stored_pick(session, child, local_date, levels)
+    if story is None:
+        # The child's row lock makes two devices that ask at once agree on one pick.
+        session.refresh(child, with_for_update=True)
+        story = _find_stored_pick(session, child, local_date, levels)
+    return DailyPick(date=local_date, story=story or _create_pick(session, child, local_date, levels))
+
+
+def _get_levels(grade: int) -> list[StoryLevel]:
+    if grade <= 3:
+        return [StoryLevel.SHORT]
+    if grade <= 5:
+        return [StoryLevel.SHORT, StoryLevel.MEDIUM]
+    return list(StoryLevel)
+
+
+def _find_stored_pick(
+    session: Session, child: ChildProfile, local_date: date, levels: list[StoryLevel]
+) -> StorySummary | None:
+    """Return the stored pick, unless it has been retired or a change of grade has made it too hard."""
+    story_id = select(DailyPickRecord.story_id).filter_by(child_id=child.id, local_date=local_date)
+    query = select_summaries().where(
+        StoryRecord.id == story_id.scalar_subquery(), StoryRecord.level.in_(levels)
+    )
+    row = session.execute(query).first()
+    return StorySummary.model_validate(row._asdict()) if row else None
+
+
+def _create_pick(
+    session: Session, child: ChildProfile, local_date: date, levels: list[StoryLevel]
+) -> StorySummary:
+    is_own_pick = DailyPickRecord.child_id == child.id
+    session.execute(
+        delete(DailyPickRecord).where(is_own_pick, DailyPickRecord.local_date < local_date - NO_REPEAT_PERIOD)
+    )
+    picks = select(DailyPickRecord.story_id, DailyPickRecord.local_date).where(is_own_pick)
+    last_pick_dates = {
+        story_id: picked_on for story_id, picked_on in session.execute(picks.order_by("local_date"))
+    }
+    eligible_ids = session.scalars(
+        select(StoryRecord.id).where(StoryRecord.retired_at.is_(None), StoryRecord.level.in_(levels))
+    ).all()
+    if not eligible_ids:
+        raise StoryNotFoundError(f"The library has no story for grade {child.grade}.")
+
+    if unused_ids := [story_id for story_id in eligible_ids if story_id not in last_pick_dates]:
+        story_id = random.choice(unused_ids)
+    else:
+        story_id = min(eligible_ids, key=last_pick_dates.__getitem__)
+    statement = insert(DailyPickRecord).values(child_id=child.id, local_date=local_date, story_id=story_id)
+    session.execute(statement.on_duplicate_key_update(story_id=story_id))
+    row = session.execute(select_summaries().where(StoryRecord.id == story_id)).one()
+    return StorySummary.model_validate(row._asdict())
