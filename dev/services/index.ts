@@ -8,7 +8,6 @@ import { createBrowserAudioServices } from './audio';
 import { createBrowserFileServices } from './files';
 import { createBrowserPhotoServices } from './photos';
 import { createBrowserScannerServices } from './scanner';
-import { createBrowserVideoServices } from './video';
 
 function createBrowserServices(): Partial<Services> {
   return {
@@ -17,7 +16,6 @@ function createBrowserServices(): Partial<Services> {
     ...createBrowserFileServices(),
     ...createBrowserPhotoServices(),
     ...createBrowserScannerServices(),
-    ...createBrowserVideoServices(),
   };
 }
 

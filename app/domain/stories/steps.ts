@@ -1,0 +1,25 @@
+/** The six steps, in order. `StoryProgress.step` is a position in this list, from 1. */
+export const STORY_STEPS = ['watch', 'readAlong', 'follow', 'fluency', 'retell', 'recite'] as const;
+
+export type StoryStep = (typeof STORY_STEPS)[number];
+
+export function getStoryStep(stepNumber: number): StoryStep {
+  return STORY_STEPS[stepNumber - 1] ?? 'watch';
+}
+
+/** Retelling is from the pictures alone, so neither subtitles nor the transcript may show. */
+export function isTextHidden(step: StoryStep): boolean {
+  return step === 'retell';
+}
+
+/** Returns the ids of the latest stories that the child has begun and not taken to the last step. */
+export function listUnfinishedStoryIds(
+  progress: Readonly<Record<string, { step: number; updatedAt: number }>>,
+  maxCount: number,
+): string[] {
+  return Object.entries(progress)
+    .filter(([, { step }]) => step < STORY_STEPS.length)
+    .sort(([, left], [, right]) => right.updatedAt - left.updatedAt)
+    .slice(0, maxCount)
+    .map(([storyId]) => storyId);
+}

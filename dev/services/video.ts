@@ -1,5 +1,0 @@
-import type { VideoServices } from '@/services/video';
-
-export function createBrowserVideoServices(): Partial<VideoServices> {
-  return {};
-}
