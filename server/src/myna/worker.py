@@ -53,7 +53,6 @@ celery_app = Celery(
         "myna.image_sets.tasks",
         "myna.media.tasks",
         "myna.progress.tasks",
-        "myna.stories.tasks",
         "myna.subscriptions.tasks",
     ],
 )

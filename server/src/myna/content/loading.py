@@ -13,6 +13,7 @@ from myna.library.models import GlossaryRecord, PronunciationRecord
 from myna.media.images import has_font
 from myna.media.models import Render
 from myna.media.storage import MediaStorage
+from myna.stories.content.loading import load_stories
 
 
 def load_content(
@@ -31,6 +32,7 @@ def load_content(
     context = LoadContext(session, storage, source.emoji, source.progress, source.pronunciations)
     _load_words(context, content)
     load_textbooks(context, content.library)
+    load_stories(context, content.story_content)
     return context.changes
 
 

@@ -14,11 +14,12 @@ from myna.media.letters import create_letters_render_job
 from myna.media.renders import RenderJob, get_render_statuses, insert_renders, restart_renders
 from myna.media.tasks import run_render
 from myna.media.types import RenderStatus
+from myna.stories.jobs import list_story_render_jobs
 from myna.worker import BULK_QUEUE
 
 
 def list_render_jobs(session: Session) -> list[RenderJob]:
-    return [create_letters_render_job(), *list_lesson_render_jobs(session)]
+    return [create_letters_render_job(), *list_lesson_render_jobs(session), *list_story_render_jobs(session)]
 
 
 def render_jobs(jobs: Sequence[RenderJob], process_count: int, progress: Progress) -> Counter[RenderStatus]:

@@ -9,6 +9,8 @@ from myna.media.letters import LETTERS_RENDER_KIND
 from myna.media.schemas import LetterClips
 from myna.media.storage import MediaStorage
 from myna.speech.transcription import LETTER_CLIP_TEXTS
+from myna.stories.jobs import CLIPS_RENDER_KIND, NARRATION_RENDER_KIND, VIDEO_RENDER_KIND
+from myna.stories.renderers import render_narration, render_story_clips, render_story_video
 
 
 def render_lesson(inputs: str, storage: MediaStorage) -> str:
@@ -24,4 +26,7 @@ def render_letters(inputs: str, storage: MediaStorage) -> str:
 RENDERERS: dict[str, Callable[[str, MediaStorage], str]] = {
     LESSON_RENDER_KIND: render_lesson,
     LETTERS_RENDER_KIND: render_letters,
+    NARRATION_RENDER_KIND: render_narration,
+    CLIPS_RENDER_KIND: render_story_clips,
+    VIDEO_RENDER_KIND: render_story_video,
 }

@@ -13,6 +13,7 @@ from myna.media import letters
 from myna.media.images import render_image
 from myna.media.schemas import LetterClips, RenderRequest, RenderResponse
 from myna.media.storage import PUBLIC_PREFIX, get_storage
+from myna.stories.jobs import request_story_render
 from myna.subscriptions.dependencies import ActiveSubscription, SubscriptionRequiredError
 
 MEDIA_TYPES = {
@@ -39,7 +40,7 @@ def request_render(body: RenderRequest, session: DatabaseSession, _: ActiveSubsc
         return RenderResponse(media_status=request_lesson_render(session, body.lesson_id))
     if body.textbook_id is not None:
         return RenderResponse(media_status=request_textbook_render(session, body.textbook_id))
-    raise NotFoundError(f"No story has the id {body.story_id!r}.")
+    return RenderResponse(media_status=request_story_render(session, body.story_id or ""))
 
 
 @router.get("/letters", responses=describe_errors(UnauthorizedError, SubscriptionRequiredError))

@@ -54,9 +54,7 @@ def _create_pick(
         delete(DailyPickRecord).where(is_own_pick, DailyPickRecord.local_date < local_date - NO_REPEAT_PERIOD)
     )
     picks = select(DailyPickRecord.story_id, DailyPickRecord.local_date).where(is_own_pick)
-    last_pick_dates = {
-        story_id: picked_on for story_id, picked_on in session.execute(picks.order_by("local_date"))
-    }
+    last_pick_dates = dict(session.execute(picks.order_by(DailyPickRecord.local_date)).all())
     eligible_ids = session.scalars(
         select(StoryRecord.id).where(StoryRecord.retired_at.is_(None), StoryRecord.level.in_(levels))
     ).all()

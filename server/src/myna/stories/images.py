@@ -89,7 +89,9 @@ def _read_source(storage: MediaStorage, image_id: str) -> _ImageSource:
 
 
 def _read_background(storage: MediaStorage, source: _ImageSource) -> Background:
-    return Background.model_validate_json(storage.read_file(_get_source_name("artwork", source.background_id)))
+    return Background.model_validate_json(
+        storage.read_file(_get_source_name("artwork", source.background_id))
+    )
 
 
 def _read_sprites(storage: MediaStorage, source: _ImageSource) -> list[Sprite]:

@@ -8,6 +8,9 @@ from myna.media.recordings import Recording
 from myna.media.types import Voice
 from myna.stories.schemas import StoryScene
 
+VIDEO_RENDERER_VERSION = 1
+"""Increment it when a change to `myna.stories.video` alters the video of the same story."""
+
 
 class SentenceInputs(BaseModel, frozen=True):
     text: str
@@ -46,10 +49,13 @@ class StoryInputs(BaseModel, frozen=True):
     speech_version: int
     video_version: int
 
+    def list_texts(self) -> list[str]:
+        return [sentence.text for scene in self.scenes for sentence in scene.sentences]
+
     def select_narration_inputs(self, voice: Voice) -> NarrationInputs:
         return NarrationInputs(
             voice=voice,
-            sentences=[sentence.text for scene in self.scenes for sentence in scene.sentences],
+            sentences=self.list_texts(),
             pronunciations=self.pronunciations,
             recording=self.recordings.get(voice),
             speech_version=self.speech_version,

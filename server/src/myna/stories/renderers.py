@@ -1,11 +1,11 @@
 """The workers' side of `myna.stories.jobs`: each renderer maps a job's inputs to its result."""
 
 import secrets
-from itertools import count
+from itertools import islice
 
 from myna.library.sentences import SentenceBuilder
 from myna.media.audio import encode_audio
-from myna.media.clips import ClipRenderer, Utterance
+from myna.media.clips import ClipRenderer, create_utterances
 from myna.media.recordings import load_recorded_speech
 from myna.media.schemas import WordTiming
 from myna.media.storage import PUBLIC_PREFIX, MediaStorage
@@ -30,11 +30,13 @@ def render_narration(inputs: str, storage: MediaStorage) -> str:
 def render_story_clips(inputs: str, storage: MediaStorage) -> str:
     """Render a clip of each scene, sentence and distinct word, for Practice and Spell."""
     story = StoryInputs.model_validate_json(inputs)
-    builder = SentenceBuilder(story.definitions, story.pronunciations, ClipRenderer(storage, story.pronunciations))
-    sentence_indexes = count()
+    builder = SentenceBuilder(
+        story.definitions, story.pronunciations, ClipRenderer(storage, story.pronunciations)
+    )
+    remaining_utterances = iter(create_utterances(story.list_texts(), story.pronunciations, story.recordings))
     scenes = []
     for scene in story.scenes:
-        utterances = [Utterance(item.text, story.recordings, next(sentence_indexes)) for item in scene.sentences]
+        utterances = list(islice(remaining_utterances, len(scene.sentences)))
         sentences = [
             builder.build_sentence(utterance, item.translation)
             for utterance, item in zip(utterances, scene.sentences, strict=True)

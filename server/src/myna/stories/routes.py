@@ -12,7 +12,7 @@ from myna.database import DatabaseSession
 from myna.errors import NotFoundError, describe_errors
 from myna.etags import ETagRoute
 from myna.media.routes import IMAGE_ID_PATTERN, create_immutable_response
-from myna.media.storage import Storage
+from myna.media.storage import get_storage
 from myna.stories import catalog, daily_picks, service
 from myna.stories.catalog import StoryNotFoundError
 from myna.stories.images import ImageSize, render_story_image
@@ -75,10 +75,11 @@ router = APIRouter()
 router.include_router(library_router)
 
 
-@router.api_route("/media/story-images/{size}/{imageId}.webp", methods=["GET", "HEAD"], include_in_schema=False)
-def get_story_image(
-    size: ImageSize, image_id: Annotated[str, Path(alias="imageId")], storage: Storage
-) -> FileResponse:
+@router.api_route(
+    "/media/story-images/{size}/{imageId}.webp", methods=["GET", "HEAD"], include_in_schema=False
+)
+def get_story_image(size: ImageSize, image_id: Annotated[str, Path(alias="imageId")]) -> FileResponse:
+    storage = get_storage()
     name = render_story_image(storage, image_id, size) if IMAGE_ID_PATTERN.fullmatch(image_id) else None
     if name is None:
         raise NotFoundError

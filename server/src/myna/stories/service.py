@@ -44,7 +44,11 @@ class _Renders:
 
 
 def get_story(session: Session, story_id: str, has_access: bool) -> Story:
-    columns = (StoryRecord.source, StoryRecord.render_inputs, StoryRecord.content_hash.label("content_version"))
+    columns = (
+        StoryRecord.source,
+        StoryRecord.render_inputs,
+        StoryRecord.content_hash.label("content_version"),
+    )
     row = session.execute(select_summaries().add_columns(*columns).where(StoryRecord.id == story_id)).first()
     if row is None:
         raise StoryNotFoundError

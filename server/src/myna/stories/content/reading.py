@@ -7,6 +7,7 @@ from myna.content.problems import Location
 from myna.stories.content.artwork import Artwork, check_scene_artwork, check_sprite_names, read_artwork
 from myna.stories.content.duplicates import TaleIndex, TextIndex
 from myna.stories.content.levels import find_level_errors, split_scene_words
+from myna.stories.content.media import EditorMedia, read_editor_media
 from myna.stories.content.schemas import BookEntry, CollectionEntry, CollectionList, StoryEntry
 from myna.stories.content.script import ScriptScene, has_chinese, parse_script
 from myna.stories.content.titles import check_tale, check_title_lists
@@ -20,6 +21,7 @@ class ParsedStory:
     book_id: str
     scenes: list[ScriptScene]
     word_count: int
+    media: EditorMedia
 
 
 @dataclass(frozen=True)
@@ -40,7 +42,7 @@ def read_stories(context: ContentContext) -> StoryContent:
 
     content = StoryContent(_read_collections(context), artwork=read_artwork(context))
     reader = _StoryReader(context, content.artwork, tale_index)
-    for book_file in book_files:
+    for book_file in context.progress.track(book_files, description="Checking stories"):
         _check_book(context, content, book_file)
         content.books.append(book_file.data)
         content.stories.extend(reader.read_story(book_file, entry) for entry in book_file.data.stories)
@@ -87,10 +89,12 @@ class _StoryReader:
         )
 
         scenes, messages = parse_script(entry.scenes)
+        texts = [sentence.text for scene in scenes for sentence in scene.sentences]
+        media = EditorMedia() if messages else read_editor_media(context, entry, texts, location)
         for scene in scenes:
             check_scene_artwork(context, self._artwork, scene, location)
-            for sentence in scene.sentences:
-                context.add_text(sentence.text, location)
+        for text in texts:
+            context.add_text(text, location)
 
         words_by_scene = [split_scene_words(scene) for scene in scenes]
         words = [word for scene_words in words_by_scene for sentence in scene_words for word in sentence]
@@ -99,4 +103,4 @@ class _StoryReader:
             messages.append(duplicate_message)
         for message in messages:
             context.add_error(location, message)
-        return ParsedStory(entry, book_file.data.id, scenes, len(words))
+        return ParsedStory(entry, book_file.data.id, scenes, len(words), media)

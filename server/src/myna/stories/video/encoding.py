@@ -8,6 +8,7 @@ import math
 from collections.abc import Iterator, Sequence
 from fractions import Fraction
 from pathlib import Path
+from typing import Any
 
 import av
 from av.container import OutputContainer
@@ -39,11 +40,11 @@ def encode_video(scenes: Sequence[VideoScene], audio_path: Path, duration_ms: in
         av.open(output_path, "w", format="mp4", options={"movflags": "+faststart"}) as output,
     ):
         video_stream = output.add_stream("libx264", rate=FRAME_RATE, options=_ENCODER_OPTIONS)
-        video_stream.width, video_stream.height = scenes[0].layers.background.size
-        video_stream.pix_fmt = "yuv420p"
+        video_stream.cctx.width, video_stream.cctx.height = scenes[0].layers.background.size
+        video_stream.cctx.pix_fmt = "yuv420p"
         audio_stream = output.add_stream_from_template(audio_input.streams.audio[0])
 
-        packets = [
+        packets: list[av.Packet[Any]] = [
             packet for frame in _generate_frames(scenes, duration_ms) for packet in video_stream.encode(frame)
         ]
         packets += video_stream.encode(None)
@@ -88,6 +89,6 @@ def _stamp_frame(frame: av.VideoFrame, frame_index: int) -> av.VideoFrame:
     return frame
 
 
-def _mux_interleaved(output: OutputContainer, packets: list[av.Packet]) -> None:
+def _mux_interleaved(output: OutputContainer, packets: "list[av.Packet[Any]]") -> None:
     """Write in time order, so that playback can start before the file has finished downloading."""
     output.mux(sorted(packets, key=lambda packet: (packet.dts or 0) * (packet.time_base or 0)))
