@@ -7,7 +7,6 @@ import { createBrowserAccountServices, createFakeBillingServices } from './accou
 import { createBrowserAudioServices } from './audio';
 import { createBrowserFileServices } from './files';
 import { createBrowserPhotoServices } from './photos';
-import { createBrowserScannerServices } from './scanner';
 
 function createBrowserServices(): Partial<Services> {
   return {
@@ -15,7 +14,6 @@ function createBrowserServices(): Partial<Services> {
     ...createBrowserAudioServices(),
     ...createBrowserFileServices(),
     ...createBrowserPhotoServices(),
-    ...createBrowserScannerServices(),
   };
 }
 

@@ -13,8 +13,8 @@ import { writeMicrophoneFile } from './microphone';
 const WEB_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/dist');
 
 function exportWebBuild() {
-  execFileSync('npx', ['expo', 'export', 'dev', '--platform=web', '--no-minify'], {
-    cwd: REPOSITORY_ROOT,
+  execFileSync('npx', ['expo', 'export', '--platform=web', '--no-minify'], {
+    cwd: path.join(REPOSITORY_ROOT, 'dev'),
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 }

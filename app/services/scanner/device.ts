@@ -1,5 +1,0 @@
-import type { ScannerServices } from '.';
-
-export function createDeviceScannerServices(): ScannerServices {
-  return {};
-}

@@ -1,0 +1,29 @@
+import { Camera, CameraView } from 'expo-camera';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ScannerServices, ScannerViewProps } from '.';
+
+function ScannerView({ isTorchOn, onScan, onError }: ScannerViewProps): ReactNode {
+  return (
+    <CameraView
+      facing="back"
+      enableTorch={isTorchOn}
+      // Android reports UPC-A only when asked to; a grocery code should get an answer too.
+      barcodeScannerSettings={{ barcodeTypes: ['ean13', 'upc_a'] }}
+      onBarcodeScanned={({ data }) => onScan(data)}
+      onMountError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export function createDeviceScannerServices(): ScannerServices {
+  return {
+    barcodeScanner: {
+      getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
+      requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
+      ScannerView,
+    },
+  };
+}

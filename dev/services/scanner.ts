@@ -1,5 +1,0 @@
-import type { ScannerServices } from '@/services/scanner';
-
-export function createBrowserScannerServices(): Partial<ScannerServices> {
-  return {};
-}
