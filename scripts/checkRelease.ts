@@ -1,0 +1,108 @@
+/** `npm run check:release`: exports the production bundles and checks them and the native configuration. */
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import englishTexts from '../app/assets/locales/en.json';
+import chineseTexts from '../app/assets/locales/zh.json';
+
+const OUTPUT_DIRECTORY = 'build/release';
+const MAX_BUNDLE_BYTES = 6_000_000;
+
+const EXPECTED_ANDROID_PERMISSIONS = [
+  'CAMERA',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+  'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
+  'RECORD_AUDIO',
+  'VIBRATE',
+];
+
+const EXPECTED_IOS_USAGE_KEYS = [
+  'NSCameraUsageDescription',
+  'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+] as const;
+
+interface ManifestElement {
+  $: Record<string, string>;
+}
+
+interface NativeConfiguration {
+  ios: { infoPlist: Record<string, unknown>; entitlements: Record<string, unknown> };
+  android: {
+    manifest: {
+      manifest: {
+        'uses-permission': ManifestElement[];
+        application: [ManifestElement & { service: ManifestElement[] }];
+      };
+    };
+  };
+}
+
+function runExpo(...args: string[]): string {
+  return execFileSync('npx', ['expo', ...args], {
+    encoding: 'utf8',
+    env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env },
+    maxBuffer: Infinity,
+  });
+}
+
+function checkBundle(platform: string): void {
+  const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
+  const bundleName = readdirSync(directory).find((name) => name.endsWith('.hbc'));
+  assert(bundleName, `${directory} holds no Hermes bundle`);
+  const bundlePath = path.join(directory, bundleName);
+
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as { sources: string[] };
+  assert(sources.includes('/App.tsx'), 'Source paths are not relative to the repository root');
+  assert.deepEqual(
+    sources.filter((source) => /^\/(dev|testing|e2e)\//.test(source)),
+    [],
+    `The ${platform} bundle holds development code`,
+  );
+
+  const { size } = statSync(bundlePath);
+  console.log(`${platform} bundle: ${(size / 1e6).toFixed(2)} MB`);
+  assert(size <= MAX_BUNDLE_BYTES, `The ${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes`);
+}
+
+function checkIosConfiguration({ infoPlist, entitlements }: NativeConfiguration['ios']): void {
+  // The development client adds the local network text; its build phase strips it from releases.
+  const usageKeys = Object.keys(infoPlist).filter(
+    (key) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription',
+  );
+  assert.deepEqual(usageKeys.sort(), EXPECTED_IOS_USAGE_KEYS);
+  for (const key of EXPECTED_IOS_USAGE_KEYS) {
+    assert.equal(infoPlist[key], englishTexts.ios[key]);
+    assert.match(chineseTexts.ios[key], /\p{Script=Han}/u);
+  }
+  assert.deepEqual(infoPlist.UIBackgroundModes, ['audio']);
+  assert(!('aps-environment' in entitlements), 'The app has the push entitlement');
+}
+
+function checkAndroidConfiguration({ manifest }: NativeConfiguration['android']['manifest']): void {
+  const permissions = manifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name']?.replace('android.permission.', ''));
+  assert.deepEqual(permissions.sort(), EXPECTED_ANDROID_PERMISSIONS);
+  const [application] = manifest.application;
+  assert.equal(application.$['android:allowBackup'], 'false');
+  assert(
+    application.service.some(({ $ }) => $['android:foregroundServiceType'] === 'mediaPlayback'),
+    'The manifest has no media playback service',
+  );
+}
+
+const { ios, android }: NativeConfiguration = JSON.parse(
+  runExpo('config', '--type', 'introspect', '--json'),
+)._internal.modResults;
+checkIosConfiguration(ios);
+checkAndroidConfiguration(android.manifest);
+console.log('Native permissions and texts are as expected');
+
+runExpo('export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', OUTPUT_DIRECTORY);
+checkBundle('ios');
+checkBundle('android');
