@@ -39,6 +39,7 @@ def build_configuration() -> dict[str, Any]:
         },
         "task_publish_retry": False,
         "task_default_queue": INTERACTIVE_QUEUE,
+        "task_routes": {"myna.media.tasks.run_bulk_render": {"queue": BULK_QUEUE}},
         "task_acks_late": True,
         "task_ignore_result": True,
         "worker_prefetch_multiplier": 1,

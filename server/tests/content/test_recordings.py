@@ -70,6 +70,18 @@ def test_each_sentence_is_cut_from_the_recording(
     assert clip["timings"][0]["startMs"] < 300
 
 
+def test_sentence_that_the_recording_lacks_is_synthesized(
+    sample_content: SampleContent, render_lesson: RenderLesson
+) -> None:
+    write_recording(sample_content, "Hi!")
+    timings = [[1000, 1300], [1300, 1300], [1300, 1300]]
+    sample_content.cards[1]["recordings"] = {"female": {"file": FILE, "timings": timings}}
+
+    clip = render_lesson()["cards"][1]["sentences"][1]["audio"]["female"]
+
+    assert min(list_durations(clip["timings"])) > 0
+
+
 def test_recording_of_a_word_card_is_also_the_word_clip(
     sample_content: SampleContent, render_lesson: RenderLesson
 ) -> None:

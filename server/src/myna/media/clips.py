@@ -25,6 +25,12 @@ class Utterance:
     sentence_index: int = 0
     """The index of this sentence in each of `recordings`."""
 
+    def find_recording(self, voice: Voice) -> Recording | None:
+        """Return the recording for `voice`, unless the narrator left this sentence out."""
+        recording = self.recordings.get(voice)
+        timings = recording.timings[self.sentence_index] if recording else []
+        return recording if any(timing.end_ms > timing.start_ms for timing in timings) else None
+
 
 def create_utterances(
     sentences: Sequence[str], pronunciations: Mapping[str, str], recordings: Mapping[Voice, Recording]
@@ -76,13 +82,13 @@ class ClipRenderer:
         return clip
 
     def _describe_inputs(self, utterance: Utterance, voice: Voice) -> object:
-        if recording := utterance.recordings.get(voice):
+        if recording := utterance.find_recording(voice):
             return [recording.model_dump_json(), utterance.sentence_index]
         [transcriptions] = transcribe_sentences([utterance.text], self._pronunciations)
         return [[item.token.text, item.phones] for item in transcriptions]
 
     def _get_speech(self, utterance: Utterance, voice: Voice) -> Speech:
-        if recording := utterance.recordings.get(voice):
+        if recording := utterance.find_recording(voice):
             key = recording.model_dump_json()
             if key not in self._recorded_speeches:
                 self._recorded_speeches[key] = load_recorded_speech(self._storage, recording)

@@ -25,13 +25,14 @@ REQUEUE_DELAYS = {INTERACTIVE_QUEUE: timedelta(seconds=30), BULK_QUEUE: timedelt
 logger = structlog.get_logger()
 
 
-@celery_app.task(queue=INTERACTIVE_QUEUE)
+@celery_app.task
 def run_interactive_render(key: str) -> None:
     run_render(key)
 
 
-@celery_app.task(queue=BULK_QUEUE)
+@celery_app.task
 def run_bulk_render(key: str) -> None:
+    """`task_routes` in `myna.worker` sends this task to the bulk queue."""
     run_render(key)
 
 
