@@ -14,3 +14,9 @@ export function getErrorCode(error: unknown): string | undefined {
 export function isOfflineError(error: unknown): boolean {
   return isAxiosError(error) && error.response === undefined;
 }
+
+/** Returns how long a rate-limited request must wait, in whole minutes. */
+export function getRetryAfterMinutes(error: unknown): number {
+  const seconds = isAxiosError(error) ? Number(error.response?.headers['retry-after']) : 0;
+  return Math.ceil(seconds / 60) || 1;
+}

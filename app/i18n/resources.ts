@@ -2,6 +2,7 @@ import { account } from './account';
 import { browse } from './browse';
 import { common } from './common';
 import { imageSets } from './imageSets';
+import { legal } from './legal';
 import { lessons } from './lessons';
 import { me } from './me';
 import { offline } from './offline';
@@ -18,6 +19,7 @@ function collectMessages<L extends Language>(language: L) {
     browse: browse[language],
     common: common[language],
     imageSets: imageSets[language],
+    legal: legal[language],
     lessons: lessons[language],
     me: me[language],
     offline: offline[language],

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useSessionStore } from '@/stores/session';
 
-import { accountScreens, setupScreens, signedOutScreens } from './routes/account';
+import { accountScreens, legalScreens, setupScreens, signedOutScreens } from './routes/account';
 import { browseScreens } from './routes/browse';
 import { imageSetScreens } from './routes/imageSets';
 import { lessonScreens } from './routes/lessons';
@@ -40,6 +40,7 @@ const RootStack = createNativeStackNavigator({
         ...accountScreens,
       },
     },
+    Shared: { screens: legalScreens },
   },
 });
 

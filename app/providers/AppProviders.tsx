@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashScreen } from '@/components/CrashScreen';
+import { ParentCheckHost } from '@/components/ParentCheckHost';
 import { ServicesContext, type Services } from '@/services';
 
 import { ApiProvider } from './ApiProvider';
@@ -28,7 +29,10 @@ export function AppProviders({
           <InterfaceProvider>
             <ErrorBoundary FallbackComponent={CrashScreen}>
               <ApiProvider apiUrl={apiUrl}>
-                <StorageProvider>{children}</StorageProvider>
+                <StorageProvider>
+                  {children}
+                  <ParentCheckHost />
+                </StorageProvider>
               </ApiProvider>
             </ErrorBoundary>
           </InterfaceProvider>

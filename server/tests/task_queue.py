@@ -32,7 +32,7 @@ class TaskQueue:
         return task_names
 
     def _pop_message(self, queue_names: tuple[str, ...]) -> Message | None:
-        with celery_app.pool.acquire(block=True) as connection:
+        with celery_app.connection_for_read() as connection:
             for queue_name in queue_names:
                 message: Message | None = connection.default_channel.basic_get(queue_name, no_ack=True)
                 if message is not None:
