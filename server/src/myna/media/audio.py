@@ -30,7 +30,7 @@ def encode_audio(samples: Samples, path: Path) -> None:
 
     with av.open(str(path), "w", format="mp4", options={"movflags": "+faststart"}) as container:
         stream = container.add_stream("aac", rate=SAMPLE_RATE, layout="mono")
-        stream.bit_rate = AAC_BIT_RATE
+        stream.cctx.bit_rate = AAC_BIT_RATE
         frame = av.AudioFrame.from_ndarray(
             np.ascontiguousarray(samples, dtype=np.float32).reshape(1, -1), format="fltp", layout="mono"
         )

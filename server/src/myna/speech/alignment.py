@@ -20,6 +20,7 @@ from myna.speech.transcription import Transcription, transcribe_sentences
 
 # The search grows with audio length times text length, so a recording is aligned one window at a time.
 _WINDOW_MS = 45_000
+_MIN_WINDOW_MS = 100
 _WINDOW_TOKEN_COUNT = 200
 # A sentence that ends this close to a window's end may be cut off, and is left to the next window.
 _WINDOW_GUARD_MS = 3_000
@@ -47,6 +48,8 @@ def align_recording(path: Path, sentences: Sequence[str], pronunciations: Pronun
 
 
 def align_samples(samples: Samples, sentences: Sequence[str], pronunciations: Pronunciations) -> Alignment:
+    if not samples.any():
+        raise AlignmentError("the recording is silent, so it contains none of the text")
     samples = normalize_loudness(samples)
     transcriptions = transcribe_sentences(sentences, pronunciations)
     spoken_indexes = [
@@ -76,7 +79,7 @@ def _recognize_in_windows(samples: Samples, sentences: list[list[Transcription]]
     duration_ms = get_duration_ms(samples)
     recognized: list[RecognizedSentence] = []
     start_ms = next_index = 0
-    while next_index < len(sentences) and start_ms < duration_ms:
+    while next_index < len(sentences) and start_ms + _MIN_WINDOW_MS < duration_ms:
         end_ms = min(start_ms + _WINDOW_MS, duration_ms)
         window = samples[start_ms * SAMPLES_PER_MS : end_ms * SAMPLES_PER_MS]
         indexes = _select_window_sentences(sentences, next_index)
@@ -84,10 +87,11 @@ def _recognize_in_windows(samples: Samples, sentences: list[list[Transcription]]
         if end_ms < duration_ms:
             found = [sentence for sentence in found if sentence.end_ms < end_ms - _WINDOW_GUARD_MS]
         recognized += found
-        if end_ms == duration_ms and indexes.stop == len(sentences):
-            break
         if found:
+            # Resuming here also recovers the text after unscripted speech that ended this window's match.
             start_ms, next_index = found[-1].end_ms, found[-1].index + 1
+        elif end_ms == duration_ms:
+            break
         else:
             start_ms += _WINDOW_MS // 2
     return recognized

@@ -1,5 +1,6 @@
 """Chooses between the pronunciations of one spelling from the words around it."""
 
+import re
 from collections.abc import Callable
 from dataclasses import dataclass
 
@@ -19,8 +20,9 @@ from myna.speech.word_lists import parse_words
 
 _ADJECTIVES = parse_words(
     "big little small good bad great new old long short strong cold warm hot north south east west gentle "
-    "happy sad red pink blue golden silver beautiful pretty nice deep low many much two three nine own whole "
-    "daily few other fierce wild birthday christmas world school science favourite favorite"
+    "happy sad red pink blue green yellow purple black white golden silver wooden pretty nice deep low many "
+    "much two three nine own whole daily few other fierce wild mighty magic wicked evil birthday christmas "
+    "world school science favourite favorite"
 )
 _NOUN_CUES = DETERMINERS | PREPOSITIONS | _ADJECTIVES
 _VERB_CUES = MODALS | SUBJECT_PRONOUNS | {"to"}
@@ -39,18 +41,7 @@ _CLOSE_ADJECTIVE_CUES = (
     )
 )
 _BOW_OBJECT_CUES = parse_words("arrow arrows shoot shot hunter string ribbon hair violin tie tied")
-_BOW_GESTURES = (
-    "take a",
-    "takes a",
-    "took a",
-    "give a",
-    "gives a",
-    "gave a",
-    "low",
-    "deep",
-    "polite",
-    "many",
-)
+_BOW_GESTURE = re.compile(r"\b(?:(?:takes?|took|gives?|gave) a|low|deep|polite|many)$")
 
 
 @dataclass(frozen=True, slots=True)
@@ -98,8 +89,10 @@ def _is_past_read(context: TokenContext) -> bool:
     for word in heads[1 : subject_length + 1]:
         if word in MODALS | _CAUSATIVES | HAVE_FORMS:
             return word in HAVE_FORMS
-    is_plural = heads[0] in _PLURAL_SUBJECTS or heads[0].endswith("s") or heads[1:2] == ["and"]
     # A singular subject would take "reads" in the present.
+    if heads[0] in ("he", "she", "it"):
+        return True
+    is_plural = heads[0] in _PLURAL_SUBJECTS or heads[0].endswith("s") or heads[1:2] == ["and"]
     return not is_plural or _is_past_sentence(context)
 
 
@@ -126,7 +119,7 @@ def _is_past_sentence(context: TokenContext) -> bool:
 
 def _is_live_adjective(context: TokenContext) -> bool:
     nouns = ("music", "show", "concert", "band", "tv", "fish", "animals", "broadcast", "stream")
-    return context.next_word in nouns or context.previous_word in BE_FORMS | DETERMINERS | {"real"}
+    return context.next_word in nouns or context.previous_word in BE_FORMS | DETERMINERS | {"real", "of"}
 
 
 def _is_lives_noun(context: TokenContext) -> bool:
@@ -176,7 +169,7 @@ def _is_bending(context: TokenContext) -> bool:
     if not _BOW_OBJECT_CUES.isdisjoint(context.words):
         return False
     if _is_noun(context):
-        is_gesture = " ".join(reversed(context.preceding_words[:3])).endswith(_BOW_GESTURES)
+        is_gesture = bool(_BOW_GESTURE.search(" ".join(reversed(context.preceding_words))))
         return is_gesture or (context.next_word == "of" and not {"ship", "boat"}.isdisjoint(context.words))
     return len(context.words) > 1
 

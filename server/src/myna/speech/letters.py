@@ -15,11 +15,11 @@ _MAX_INITIALISM_LENGTH = 5
 
 
 def get_spelled_letters(word: str, context: TokenContext) -> str | None:
-    """Return the lower-case letters to name for the ASCII `word`, or None if it is spoken as a word."""
+    """Return the lower-case letters to name for `word`, or None if it is spoken as a word."""
     lower = word.lower()
     if _DOTTED.fullmatch(word):
         return lower.replace(".", "")
-    if not word.isalpha():
+    if not (word.isascii() and word.isalpha()):
         return None
     if len(word) == 1:
         return None if lower == "a" and _is_article(context) else lower

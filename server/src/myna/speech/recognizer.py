@@ -1,20 +1,33 @@
 """Forced alignment with pocketsphinx.
 
-The grammar can skip sentences, and pocketsphinx's own noise models absorb unscripted speech.
+The grammar can skip sentences. A loop of phones absorbs unscripted speech before and after the text, and
+noise models absorb it between sentences.
 """
 
 import math
 import sys
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from pathlib import Path
+from tempfile import TemporaryDirectory
+from typing import TYPE_CHECKING
 
 from myna.media.audio import SAMPLE_RATE, Samples, convert_to_pcm
 from myna.speech.dictionary import list_variants
-from myna.speech.phones import Phones, remove_stress
+from myna.speech.phones import CONSONANTS, VOWELS, Phones, remove_stress
 from myna.speech.timings import Span
 from myna.speech.transcription import Transcription
 
+if TYPE_CHECKING:
+    from pocketsphinx import Decoder
+
 _FRAME_MS = 10
+_ALL_STATES = -1
+_NOISE_FILLERS = {"[NOISE]": "+NSN+", "[SPEECH]": "+SPN+"}
+_PHONE_FILLERS = {f"[{phone}]": phone.upper() for phone in sorted((VOWELS | CONSONANTS) - {"ax"})}
+_PHONE_PROBABILITY = 1e-3
+_SILENCE_PROBABILITY = 5e-3
+_NOISE_PROBABILITY = 1e-8
 _SKIP_PROBABILITY = 1e-10
 _MAX_SKIPPED_SENTENCES = 3
 # pocketsphinx stores acoustic scores divided by this factor.
@@ -41,28 +54,20 @@ class Recognizer:
     """Holds one dictionary entry for each spoken word of `sentences`, named by its position."""
 
     def __init__(self, sentences: Sequence[Sequence[Transcription]]) -> None:
-        # Imported on use, so that the API process and the CLI start without it.
-        from pocketsphinx import Decoder
-
-        self._decoder = Decoder(
-            lm=None,
-            dict=None,
-            samprate=SAMPLE_RATE,
-            # With pruning, unscripted speech pushes the right path out of the beam.
-            beam=0,
-            wbeam=0,
-            pbeam=0,
-            maxhmmpf=-1,
-            compallsen=True,
-            bestpath=False,
-            loglevel="FATAL",
-        )
+        self._decoder = _create_decoder()
         self._token_counts = [len(sentence) for sentence in sentences]
         self._entry_names = [self._add_sentence(index, sentence) for index, sentence in enumerate(sentences)]
 
     def recognize(self, samples: Samples, indexes: range, offset_ms: int) -> list[RecognizedSentence]:
         """Return those of the sentences at `indexes` that are spoken in `samples`, in order."""
         grammar = self._decoder.create_fsg("text", 0, len(indexes), self._create_transitions(indexes))
+        grammar.add_silence("<sil>", _ALL_STATES, _SILENCE_PROBABILITY)
+        for boundary in range(len(indexes) + 1):
+            for noise in _NOISE_FILLERS:
+                grammar.add_silence(noise, boundary, _NOISE_PROBABILITY)
+        for boundary in (0, len(indexes)):
+            for phone in _PHONE_FILLERS:
+                grammar.add_silence(phone, boundary, _PHONE_PROBABILITY)
         self._decoder.add_fsg("text", grammar)
         self._decoder.activate_search("text")
         self._decoder.start_utt()
@@ -124,3 +129,29 @@ class Recognizer:
             skip_targets = range(boundary + 1, min(boundary + 1 + _MAX_SKIPPED_SENTENCES, final_state))
             transitions += [(boundary, target, _SKIP_PROBABILITY) for target in (*skip_targets, final_state)]
         return transitions
+
+
+def _create_decoder() -> "Decoder":
+    # Imported on use, so that the API process and the CLI start without it.
+    from pocketsphinx import Decoder
+
+    with TemporaryDirectory() as directory:
+        # Words of the filler dictionary use context-independent models, which keeps the phone loop cheap.
+        filler_path = Path(directory) / "fillers.dict"
+        fillers = {"<s>": "SIL", "</s>": "SIL", "<sil>": "SIL"} | _NOISE_FILLERS | _PHONE_FILLERS
+        filler_path.write_text("".join(f"{word} {phone}\n" for word, phone in fillers.items()), "ascii")
+        return Decoder(
+            lm=None,
+            dict=None,
+            fdict=str(filler_path),
+            samprate=SAMPLE_RATE,
+            # With pruning, unscripted speech pushes the right path out of the beam.
+            beam=0,
+            wbeam=0,
+            pbeam=0,
+            maxhmmpf=-1,
+            compallsen=True,
+            bestpath=False,
+            fsgusefiller=False,
+            loglevel="FATAL",
+        )

@@ -47,6 +47,7 @@ _UNAMBIGUOUS_DATES = parse_words("mon tue tues thu thur thurs fri feb apr aug se
 _PART = re.compile(
     r"[¥$£€]?\d+(?:[:.,]\d+)*(?:st|nd|rd|th|%)?|(?:[A-Za-z]\.){2,}|[A-Za-z]+(?:'[A-Za-z]+)*|[&+=@#]"
 )
+_LIGATURES = str.maketrans({"ß": "ss", "æ": "ae", "Æ": "Ae", "œ": "oe", "ø": "o", "Ø": "O"})
 _NARRATION_WINDOW = 2
 
 
@@ -232,4 +233,5 @@ def _look_up_word(word: str, pronunciations: Pronunciations) -> SpokenWord:
 def _remove_accents(word: str) -> str:
     if word.isascii():
         return word
+    word = word.translate(_LIGATURES)
     return "".join(char for char in unicodedata.normalize("NFD", word) if not unicodedata.combining(char))

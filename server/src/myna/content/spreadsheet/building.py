@@ -48,7 +48,7 @@ def build_textbook(draft: TextbookDraft, content_directory: Path) -> tuple[Textb
         "term": draft.term,
         "startGrade": draft.start_grade,
         "isbn": draft.isbn,
-        "cover": previous.cover if previous else {"color": "blue", "image": _DEFAULT_IMAGE},
+        "cover": previous.cover if previous else {},
         "speakers": {name: speaker_images.get(name, _DEFAULT_SPEAKER_IMAGE) for name in speakers},
         "units": [
             {
@@ -65,6 +65,8 @@ def build_textbook(draft: TextbookDraft, content_directory: Path) -> tuple[Textb
 def format_textbook(textbook: TextbookEntry) -> str:
     """Return the YAML of `textbook`, with one line per card."""
     document = textbook.model_dump(mode="json", by_alias=True, exclude_defaults=True)
+    # The default cover is written out, so that an editor sees what to change.
+    document["cover"] = textbook.cover.model_dump(mode="json", exclude_none=True)
     return yaml.safe_dump(
         document, allow_unicode=True, sort_keys=False, default_flow_style=None, width=10_000
     )

@@ -33,9 +33,10 @@ def create_id(prefix: str, source: str, used_ids: set[str]) -> str:
 
     A counter would hand a deleted card's id, and with it children's progress, to the next new card.
     """
+    digest = _normalize_text(source)
     while True:
-        source = hashlib.sha256(source.encode()).hexdigest()
-        candidate = prefix + source[:_HASH_LENGTH]
+        digest = hashlib.sha256(digest.encode()).hexdigest()
+        candidate = prefix + digest[:_HASH_LENGTH]
         if candidate not in used_ids:
             used_ids.add(candidate)
             return candidate

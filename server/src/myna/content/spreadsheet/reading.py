@@ -2,6 +2,7 @@
 
 import csv
 import io
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, time, timedelta
@@ -30,6 +31,7 @@ _REQUIRED_COLUMNS = (
     Column.ENGLISH,
     Column.CHINESE,
 )
+_INVISIBLE_CHARACTERS = re.compile("[\0\u00ad\u200b\ufeff]")
 _FORMULA_ERRORS = frozenset({"#N/A", "#NAME?", "#REF!", "#VALUE!", "#DIV/0!", "#NUM!", "#NULL!"})
 _NO_HEADER_MESSAGE = "No header row found; expected headers such as Unit, Lesson, English or 单元, 课文, 英文"
 
@@ -168,4 +170,4 @@ def _format_cell(value: object) -> str:
         return str(value).lower()
     if isinstance(value, float) and value.is_integer():
         return str(int(value))
-    return " ".join(str(value).replace("\u200b", "").split())
+    return " ".join(_INVISIBLE_CHARACTERS.sub("", str(value)).split())

@@ -91,7 +91,7 @@ def parse_unit_heading(text: str) -> tuple[str, str]:
 
 
 def _parse_choice(text: str, choices: Mapping[ChoiceT, tuple[str, ...]]) -> ChoiceT:
-    label = unicodedata.normalize("NFKC", _remove_zero_decimals(text)).lower()
+    label = unicodedata.normalize("NFKC", _remove_zero_decimals(text)).lower().rstrip(".。")
     for choice, labels in choices.items():
         if label in labels:
             return choice
