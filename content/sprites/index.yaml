@@ -235,10 +235,24 @@ pancake: {height: 0.36, facing: right}
 winged-dragon: {height: 1.2, facing: right}
 dragon: {height: 1, facing: right, anchor: air}
 dragon-king: {height: 1.05, facing: right}
+camel: {height: 1.18, facing: right}
+giraffe: {height: 1.48, facing: right}
+zebra: {height: 1, facing: right}
+hippo: {height: 0.75, facing: right}
+owl: {height: 0.42}
+swan: {height: 0.6, facing: right, anchor: surface}
+bee: {height: 0.2, facing: right, anchor: air}
+squirrel: {height: 0.36, facing: right}
+hedgehog: {height: 0.27, facing: right}
+crab: {height: 0.26}
+spider: {height: 0.28}
+whale: {height: 0.8, facing: right, anchor: water}
+baby: {height: 0.26, facing: right}
 
 # Props
 well: {height: 0.9, kind: prop}
 pot: {height: 0.32, kind: prop}
+stew: {height: 0.44, kind: prop}
 porridge: {height: 0.46, kind: prop}
 pot-of-gold: {height: 0.42, kind: prop}
 sack: {height: 0.42, kind: prop}
@@ -321,23 +335,25 @@ cloud: {height: 0.4, anchor: air, kind: prop}
 rain: {height: 0.58, anchor: air, kind: prop}
 question: {height: 0.25, anchor: overhead, kind: prop}
 surprise: {height: 0.25, anchor: overhead, kind: prop}
+flag: {height: 0.72, kind: prop}
+ball: {height: 0.18, kind: prop}
+golden-ball: {height: 0.17, kind: prop}
+stones: {height: 0.12, kind: prop}
+rock: {height: 0.36, kind: prop}
+mountain: {height: 1.2, kind: prop}
+rainbow: {height: 0.55, anchor: air, kind: prop}
+lotus: {height: 0.24, anchor: surface, kind: prop}
 
 # Emoji animals
 gorilla: {height: 0.9, facing: left, emoji: gorilla}
 orangutan: {height: 0.8, emoji: orangutan}
 poodle: {height: 0.55, facing: left, emoji: poodle}
-zebra: {height: 0.95, facing: left, emoji: zebra}
 bison: {height: 0.95, facing: left, emoji: bison}
 ram: {height: 0.62, facing: left, emoji: ram}
-camel: {height: 1.15, facing: left, emoji: camel}
 two-hump-camel: {height: 1.15, facing: left, emoji: two-hump-camel}
 llama: {height: 0.95, facing: left, emoji: llama}
-giraffe: {height: 1.45, facing: left, emoji: giraffe}
 rhino: {height: 0.8, facing: left, emoji: rhinoceros}
-hippo: {height: 0.72, facing: left, emoji: hippopotamus}
-squirrel: {height: 0.34, facing: left, emoji: chipmunk}
 beaver: {height: 0.4, facing: left, emoji: beaver}
-hedgehog: {height: 0.28, facing: left, emoji: hedgehog}
 bat: {height: 0.34, anchor: air, emoji: bat}
 otter: {height: 0.38, facing: left, anchor: surface, emoji: otter}
 skunk: {height: 0.4, facing: left, emoji: skunk}
@@ -346,18 +362,14 @@ badger: {height: 0.34, facing: left, emoji: badger}
 turkey: {height: 0.5, facing: left, emoji: turkey}
 chick: {height: 0.22, facing: left, emoji: baby-chick}
 hatching-chick: {height: 0.24, emoji: hatching-chick}
-red-bird: {height: 0.28, facing: left, emoji: bird}
 blackbird: {height: 0.32, facing: left, emoji: blackbird}
 penguin: {height: 0.5, emoji: penguin}
-swan: {height: 0.55, facing: left, anchor: surface, emoji: swan}
-owl: {height: 0.42, emoji: owl}
 flamingo: {height: 0.85, facing: left, emoji: flamingo}
 peacock: {height: 0.68, emoji: peacock}
 parrot: {height: 0.42, facing: left, emoji: parrot}
 phoenix: {height: 0.85, anchor: air, emoji: phoenix-bird}
 lizard: {height: 0.28, emoji: lizard}
 green-dragon: {height: 1.05, facing: left, emoji: dragon}
-whale: {height: 0.95, facing: left, anchor: water, emoji: spouting-whale}
 dolphin: {height: 0.6, facing: left, anchor: water, emoji: dolphin}
 seal: {height: 0.48, facing: left, anchor: surface, emoji: seal}
 blue-fish: {height: 0.28, facing: left, anchor: water, emoji: fish}
@@ -366,7 +378,6 @@ pufferfish: {height: 0.28, facing: left, anchor: water, emoji: blowfish}
 shark: {height: 0.68, facing: left, anchor: water, emoji: shark}
 octopus: {height: 0.48, anchor: water, emoji: octopus}
 jellyfish: {height: 0.4, anchor: water, emoji: jellyfish}
-crab: {height: 0.26, emoji: crab}
 lobster: {height: 0.32, emoji: lobster}
 shrimp: {height: 0.24, facing: left, anchor: water, emoji: shrimp}
 squid: {height: 0.42, anchor: water, emoji: squid}
@@ -374,11 +385,9 @@ clam: {height: 0.24, emoji: oyster}
 snail: {height: 0.22, facing: left, emoji: snail}
 butterfly: {height: 0.24, anchor: air, emoji: butterfly}
 caterpillar: {height: 0.2, facing: left, emoji: bug}
-bee: {height: 0.2, facing: left, anchor: air, emoji: honeybee}
 beetle: {height: 0.2, emoji: beetle}
 ladybird: {height: 0.18, emoji: lady-beetle}
 cricket: {height: 0.18, facing: left, emoji: cricket}
-spider: {height: 0.26, emoji: spider}
 scorpion: {height: 0.27, emoji: scorpion}
 mosquito: {height: 0.2, facing: left, anchor: air, emoji: mosquito}
 fly: {height: 0.18, anchor: air, emoji: fly}
@@ -430,7 +439,6 @@ cheese: {height: 0.18, kind: prop, emoji: cheese-wedge}
 meat: {height: 0.2, kind: prop, emoji: meat-on-bone}
 drumstick: {height: 0.19, kind: prop, emoji: poultry-leg}
 bone: {height: 0.17, kind: prop, emoji: bone}
-stew: {height: 0.26, kind: prop, emoji: pot-of-food}
 rice: {height: 0.19, kind: prop, emoji: cooked-rice}
 rice-ball: {height: 0.16, kind: prop, emoji: rice-ball}
 noodles: {height: 0.22, kind: prop, emoji: steaming-bowl}
@@ -466,11 +474,9 @@ flower: {height: 0.28, kind: prop, emoji: blossom}
 cherry-blossom: {height: 0.19, kind: prop, emoji: cherry-blossom}
 hibiscus: {height: 0.21, kind: prop, emoji: hibiscus}
 hyacinth: {height: 0.32, kind: prop, emoji: hyacinth}
-lotus: {height: 0.26, anchor: surface, kind: prop, emoji: lotus}
 bouquet: {height: 0.3, kind: prop, emoji: bouquet}
 potted-plant: {height: 0.38, kind: prop, emoji: potted-plant}
 cactus: {height: 0.7, kind: prop, emoji: cactus}
-rock: {height: 0.42, kind: prop, emoji: rock}
 log: {height: 0.3, kind: prop, emoji: wood}
 hole: {height: 0.14, kind: prop, emoji: hole}
 feather: {height: 0.22, kind: prop, emoji: feather}
@@ -480,7 +486,6 @@ web: {height: 0.48, anchor: air, kind: prop, emoji: spider-web}
 star: {height: 0.27, anchor: air, kind: prop, emoji: star}
 shining-star: {height: 0.32, anchor: air, kind: prop, emoji: glowing-star}
 crescent-moon: {height: 0.42, anchor: air, kind: prop, emoji: crescent-moon}
-rainbow: {height: 0.6, anchor: air, kind: prop, emoji: rainbow}
 lightning: {height: 0.45, anchor: air, kind: prop, emoji: high-voltage}
 storm: {height: 0.58, anchor: air, kind: prop, emoji: cloud-with-lightning-and-rain}
 snowflake: {height: 0.24, anchor: air, kind: prop, emoji: snowflake}
@@ -489,8 +494,6 @@ water-drop: {height: 0.18, anchor: air, kind: prop, emoji: droplet}
 wave: {height: 0.65, facing: left, anchor: surface, kind: prop, emoji: water-wave}
 ice: {height: 0.26, kind: prop, emoji: ice}
 flame: {height: 0.32, kind: prop, emoji: fire}
-mountain: {height: 1.15, kind: prop, emoji: mountain}
-snowy-mountain: {height: 1.2, kind: prop, emoji: snow-capped-mountain}
 volcano: {height: 1.15, kind: prop, emoji: volcano}
 paw-prints: {height: 0.2, kind: prop, emoji: paw-prints}
 footprints: {height: 0.2, kind: prop, emoji: footprints}
@@ -526,19 +529,15 @@ anchor: {height: 0.4, kind: prop, emoji: anchor}
 scales: {height: 0.38, kind: prop, emoji: balance-scale}
 abacus: {height: 0.28, kind: prop, emoji: abacus}
 trap: {height: 0.26, kind: prop, emoji: mouse-trap}
-brick: {height: 0.22, kind: prop, emoji: brick}
 key: {height: 0.21, kind: prop, emoji: old-key}
 lock: {height: 0.2, kind: prop, emoji: locked}
 bell: {height: 0.25, kind: prop, emoji: bell}
 candle: {height: 0.27, kind: prop, emoji: candle}
-oil-lamp: {height: 0.17, kind: prop, emoji: diya-lamp}
 lantern: {height: 0.3, anchor: air, kind: prop, emoji: red-paper-lantern}
 firecracker: {height: 0.28, kind: prop, emoji: firecracker}
-fireworks: {height: 0.4, anchor: air, kind: prop, emoji: sparkler}
 red-envelope: {height: 0.21, kind: prop, emoji: red-envelope}
 kite: {height: 0.42, anchor: air, kind: prop, emoji: kite}
 balloon: {height: 0.38, anchor: air, kind: prop, emoji: balloon}
-ball: {height: 0.17, kind: prop, emoji: softball}
 gift: {height: 0.26, kind: prop, emoji: wrapped-gift}
 crown: {height: 0.21, kind: prop, emoji: crown}
 ring: {height: 0.17, kind: prop, emoji: ring}
@@ -557,7 +556,6 @@ scroll: {height: 0.26, kind: prop, emoji: scroll}
 letter: {height: 0.14, kind: prop, emoji: envelope}
 brush: {height: 0.28, kind: prop, emoji: paintbrush}
 palette: {height: 0.24, kind: prop, emoji: artist-palette}
-map: {height: 0.26, kind: prop, emoji: world-map}
 fan: {height: 0.26, kind: prop, emoji: folding-hand-fan}
 umbrella: {height: 0.48, kind: prop, emoji: umbrella}
 hat: {height: 0.19, kind: prop, emoji: womans-hat}
@@ -581,7 +579,6 @@ horn: {height: 0.26, kind: prop, emoji: postal-horn}
 trumpet: {height: 0.24, kind: prop, emoji: trumpet}
 banjo: {height: 0.38, kind: prop, emoji: banjo}
 doll: {height: 0.3, kind: prop, emoji: nesting-dolls}
-flag: {height: 0.55, kind: prop, emoji: triangular-flag}
 finish-flag: {height: 0.5, kind: prop, emoji: chequered-flag}
 target: {height: 0.42, kind: prop, emoji: bullseye}
 trophy: {height: 0.3, kind: prop, emoji: trophy}

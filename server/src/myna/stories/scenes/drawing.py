@@ -47,6 +47,11 @@ _SUPPORT_MARKUP = {
     ),
 }
 _MAX_SUPPORT_SCALE_Y = 1.2
+# A faint dark edge separates a white sprite from snow and a green one from grass.
+_EDGE_FILTER = (
+    '<filter id="edge" color-interpolation-filters="sRGB">'
+    '<feDropShadow dx="0" dy=".6" stdDeviation="1.3" flood-color="#2A2018" flood-opacity=".5"/></filter>'
+)
 
 
 def draw_placement(placement: Placement) -> str:
@@ -63,7 +68,7 @@ def draw_placement(placement: Placement) -> str:
 
 def _draw_sprite(placement: Placement) -> str:
     box = placement.box
-    image = _embed_sprite(placement)
+    image = f'{_EDGE_FILTER}<g filter="url(#edge)">{_embed_sprite(placement)}</g>'
     if placement.contact_y >= box.bottom:
         return image
     # The part below the waterline is translucent.

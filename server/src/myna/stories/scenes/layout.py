@@ -16,7 +16,7 @@ MIN_SPRITE_SIZE = 72
 
 _ADULT_HEIGHT = 290
 _CLOSE_UP_HEIGHT = 215
-_MAX_ZOOM = 1.9
+_MAX_ZOOM = 1.7
 _MAX_SPRITE_WIDTH = 440
 _AIR_CENTER_Y = 215
 _UNDERWATER_CENTER_Y = 290
@@ -25,7 +25,9 @@ _MIN_GAP = 18
 _MAX_GAP = 130
 _OVERHEAD_SIZE = 72
 _OVERHEAD_GAP = 8
-_SUBMERGED_FRACTION = {Anchor.WATER: 0.22, Anchor.SURFACE: 0.14}
+_SUBMERGED_FRACTION = 0.24
+_MAX_BOAT_PASSENGER_HEIGHT = 1.2
+_SHRINK_STEP = 0.97
 
 
 class Support(StrEnum):
@@ -61,6 +63,15 @@ _SUPPORTS = {
     Terrain.UNDERWATER: {Anchor.GROUND: Support.SHADOW},
     Terrain.SKY: {Anchor.GROUND: Support.CLOUD, Anchor.SURFACE: Support.CLOUD, Anchor.WATER: Support.CLOUD},
 }
+_GROUND_LINES = {
+    Terrain.LAND: GROUND_Y,
+    Terrain.INDOOR: GROUND_Y,
+    Terrain.SHORE: BANK_Y,
+    Terrain.SEA: GROUND_Y - 20,
+    Terrain.UNDERWATER: GROUND_Y,
+    Terrain.SKY: GROUND_Y - 30,
+}
+_WATERLINES = {Support.RIPPLES: WATERLINE_Y, Support.POOL: GROUND_Y - 10, Support.TUB: GROUND_Y - 55}
 _SUPPORT_WIDTH_RATIOS = {
     Support.RIPPLES: 1.2,
     Support.POOL: 1.4,
@@ -87,7 +98,7 @@ class Placement:
     @property
     def contact_y(self) -> float:
         """The y at which the sprite meets the ground or the water."""
-        return self.box.bottom - self.box.height * _get_submerged_fraction(self.sprite, self.support)
+        return self.box.bottom - self.box.height * _get_submerged_fraction(self.support)
 
 
 def compute_layout(terrain: Terrain, sprites: Sequence[Sprite]) -> list[Placement]:
@@ -125,21 +136,21 @@ def _place_row(terrain: Terrain, sprites: Sequence[Sprite], has_symbols: bool) -
         for sprite, support in zip(sprites, supports, strict=True)
     ]
     top_margin = _MARGIN + (_OVERHEAD_SIZE if has_symbols else 0)
-    heights = _compute_heights(sprites, footprint_ratios, _get_ground_y(terrain) - top_margin)
-    footprints = [height * ratio for height, ratio in zip(heights, footprint_ratios, strict=True)]
-    free_width = SCENE_WIDTH - 2 * _MARGIN - sum(footprints)
+    heights = _compute_heights(sprites, footprint_ratios, _GROUND_LINES[terrain] - top_margin)
+    column_widths = _compute_column_widths(heights, footprint_ratios)
+    free_width = SCENE_WIDTH - 2 * _MARGIN - sum(column_widths)
     gap = min(_MAX_GAP, max(_MIN_GAP, free_width / (len(sprites) + 1)))
-    left = (SCENE_WIDTH - sum(footprints) - gap * (len(sprites) - 1)) / 2
+    left = (SCENE_WIDTH - sum(column_widths) - gap * (len(sprites) - 1)) / 2
 
     placements = []
     for index, sprite in enumerate(sprites):
         height = heights[index]
         width = height * get_aspect_ratio(sprite)
-        top = max(top_margin, _compute_top(terrain, sprite, supports[index], height))
-        box = Box(left + (footprints[index] - width) / 2, top, width, height)
+        top = max(top_margin, _compute_top(terrain, supports[index], height))
+        box = Box(left + (column_widths[index] - width) / 2, top, width, height)
         is_mirrored = sprite.facing not in (Facing.FRONT, _choose_facing(sprites, index))
         placements.append(Placement(sprite, box, is_mirrored, supports[index]))
-        left += footprints[index] + gap
+        left += column_widths[index] + gap
     return placements
 
 
@@ -161,47 +172,48 @@ def _compute_heights(
             max(sprite.height * scale, MIN_SPRITE_SIZE / max(1, get_aspect_ratio(sprite)))
             for sprite in sprites
         ]
-        row_width = sum(height * ratio for height, ratio in zip(heights, footprint_ratios, strict=True))
-        if row_width <= available_width:
+        if sum(_compute_column_widths(heights, footprint_ratios)) <= available_width:
             return heights
-        scale *= 0.97
+        scale *= _SHRINK_STEP
 
 
 def _choose_support(terrain: Terrain, sprite: Sprite) -> Support:
     support = _SUPPORTS[terrain].get(sprite.anchor, Support.NONE)
     fits_in_boat = (
-        sprite.kind is SpriteKind.CHARACTER and sprite.height <= 1.2 and get_aspect_ratio(sprite) < 1
+        sprite.kind is SpriteKind.CHARACTER and sprite.height <= _MAX_BOAT_PASSENGER_HEIGHT and get_aspect_ratio(sprite) < 1
     )
     return Support.ISLET if support is Support.BOAT and not fits_in_boat else support
 
 
 def _choose_facing(sprites: Sequence[Sprite], index: int) -> Facing:
-    """Face the other characters, or the props if there are none; on a tie, face the centre."""
-    others = [other for other in range(len(sprites)) if other != index]
-    targets = [other for other in others if sprites[other].kind is SpriteKind.CHARACTER] or others
-    right_excess = sum(1 if target > index else -1 for target in targets)
-    if right_excess == 0:
-        return Facing.RIGHT if index <= (len(sprites) - 1) / 2 else Facing.LEFT
-    return Facing.RIGHT if right_excess > 0 else Facing.LEFT
+    """Face the side with more characters, and the first character on a tie. Alone, face the props."""
+    left, right = sprites[:index], sprites[index + 1 :]
+    left_count, right_count = _count_characters(left), _count_characters(right)
+    if left_count or right_count:
+        return Facing.RIGHT if right_count > left_count else Facing.LEFT
+    return Facing.RIGHT if len(right) >= len(left) else Facing.LEFT
 
 
-def _get_ground_y(terrain: Terrain) -> float:
-    return {Terrain.SHORE: BANK_Y, Terrain.SEA: 440, Terrain.SKY: 440}.get(terrain, GROUND_Y)
+def _count_characters(sprites: Sequence[Sprite]) -> int:
+    return sum(sprite.kind is SpriteKind.CHARACTER for sprite in sprites)
 
 
-def _get_submerged_fraction(sprite: Sprite, support: Support) -> float:
-    return (
-        _SUBMERGED_FRACTION[sprite.anchor] if support in (Support.RIPPLES, Support.POOL, Support.TUB) else 0
-    )
+def _compute_column_widths(heights: Sequence[float], footprint_ratios: Sequence[float]) -> list[float]:
+    """A column holds a sprite, its support, and a symbol above it."""
+    return [
+        max(height * ratio, _OVERHEAD_SIZE) for height, ratio in zip(heights, footprint_ratios, strict=True)
+    ]
 
 
-def _compute_top(terrain: Terrain, sprite: Sprite, support: Support, height: float) -> float:
+def _get_submerged_fraction(support: Support) -> float:
+    return _SUBMERGED_FRACTION if support in _WATERLINES else 0
+
+
+def _compute_top(terrain: Terrain, support: Support, height: float) -> float:
     if support is Support.NONE:
         return (_UNDERWATER_CENTER_Y if terrain is Terrain.UNDERWATER else _AIR_CENTER_Y) - height / 2
-    contact_y = {Support.RIPPLES: WATERLINE_Y, Support.POOL: GROUND_Y - 10, Support.TUB: GROUND_Y - 55}.get(
-        support, _get_ground_y(terrain)
-    )
-    return contact_y - height * (1 - _get_submerged_fraction(sprite, support))
+    contact_y = _WATERLINES.get(support, _GROUND_LINES[terrain])
+    return min(contact_y - height * (1 - _get_submerged_fraction(support)), SCENE_HEIGHT - height)
 
 
 def _place_overhead(symbol: Sprite, owner: Placement) -> Placement:
