@@ -36,3 +36,8 @@ desert-town: {terrain: land}
 african-village: {terrain: land}
 japanese-village: {terrain: land}
 bamboo-forest: {terrain: land}
+night-village: {terrain: land}
+night-pond: {terrain: shore}
+night-cottage: {terrain: indoor}
+night-courtyard: {terrain: land}
+stormy-sea: {terrain: sea}

@@ -43,7 +43,9 @@ def test_padding_in_the_source_does_not_lift_a_sprite() -> None:
 
 
 def test_mirroring_swaps_the_sides_of_a_sprite() -> None:
-    blue_on_left = build_sprite(facing=Facing.LEFT, body=f'{RED_BODY}<rect width="25" height="100" fill="blue"/>')
+    blue_on_left = build_sprite(
+        facing=Facing.LEFT, body=f'{RED_BODY}<rect width="25" height="100" fill="blue"/>'
+    )
 
     scene = render_scene(build_background(), [blue_on_left])
 

@@ -84,7 +84,9 @@ def test_preview_writes_a_contact_sheet(tmp_path: Path, target: str) -> None:
         ("fables", "@ meadow fox fox fox fox fox", "more than 4 sprites"),
     ],
 )
-def test_preview_names_what_it_cannot_draw(tmp_path: Path, target: str, scene_line: str, expected: str) -> None:
+def test_preview_names_what_it_cannot_draw(
+    tmp_path: Path, target: str, scene_line: str, expected: str
+) -> None:
     result = run_preview(tmp_path, target, scene_line)
 
     assert result.exit_code == 2

@@ -16,6 +16,7 @@ _CANVAS = Box(0, 0, 360, 480)
 _ART_AREA = Box(40, 205, 304, 235)
 _GAP = 8
 _MIN_HEIGHT_RATIO = 0.45
+_MAX_HEIGHT_RATIO = 1.35
 
 
 class CoverColor(StrEnum):
@@ -54,11 +55,14 @@ def render_cover(color: CoverColor, sprites: Sequence[Sprite], width: int = 480)
 
 
 def _place_sprites(sprites: Sequence[Sprite]) -> list[Placement]:
-    tallest = max(sprite.height for sprite in sprites)
-    heights = [max(sprite.height / tallest, _MIN_HEIGHT_RATIO) for sprite in sprites]
+    # The first sprite is the subject, so the second is never much taller.
+    heights = [
+        min(max(sprite.height / sprites[0].height, _MIN_HEIGHT_RATIO), _MAX_HEIGHT_RATIO)
+        for sprite in sprites
+    ]
     widths = [height * get_aspect_ratio(sprite) for height, sprite in zip(heights, sprites, strict=True)]
     total_gap = _GAP * (len(sprites) - 1)
-    scale = min(_ART_AREA.height, (_ART_AREA.width - total_gap) / sum(widths))
+    scale = min(_ART_AREA.height / max(heights), (_ART_AREA.width - total_gap) / sum(widths))
     left = _ART_AREA.center_x - (sum(widths) * scale + total_gap) / 2
     placements = []
     for sprite, width, height, facing in zip(

@@ -180,7 +180,9 @@ def _compute_heights(
 def _choose_support(terrain: Terrain, sprite: Sprite) -> Support:
     support = _SUPPORTS[terrain].get(sprite.anchor, Support.NONE)
     fits_in_boat = (
-        sprite.kind is SpriteKind.CHARACTER and sprite.height <= _MAX_BOAT_PASSENGER_HEIGHT and get_aspect_ratio(sprite) < 1
+        sprite.kind is SpriteKind.CHARACTER
+        and sprite.height <= _MAX_BOAT_PASSENGER_HEIGHT
+        and get_aspect_ratio(sprite) < 1
     )
     return Support.ISLET if support is Support.BOAT and not fits_in_boat else support
 
@@ -220,9 +222,13 @@ def _place_overhead(symbol: Sprite, owner: Placement) -> Placement:
     aspect_ratio = get_aspect_ratio(symbol)
     height = _OVERHEAD_SIZE / max(1, aspect_ratio)
     width = height * aspect_ratio
-    # The head of a sprite in profile is near its leading edge.
+    # The head of a wide sprite is near its leading edge; that of an upright one is central.
     direction = {Facing.LEFT: -1, Facing.FRONT: 0, Facing.RIGHT: 1}[owner.sprite.facing]
-    head_offset = max(0, owner.box.width - width) * 0.35 * (-direction if owner.is_mirrored else direction)
+    head_offset = (
+        max(0, owner.box.width - max(width, owner.box.height * 0.6))
+        * 0.45
+        * (-direction if owner.is_mirrored else direction)
+    )
     left = owner.box.center_x + head_offset - width / 2
     box = Box(left, owner.box.top - _OVERHEAD_GAP - height, width, height)
     return Placement(symbol, box, is_mirrored=False, support=Support.NONE)
