@@ -18,14 +18,14 @@ _ADULT_HEIGHT = 290
 _CLOSE_UP_HEIGHT = 215
 _MAX_ZOOM = 1.7
 _MAX_SPRITE_WIDTH = 440
-_AIR_CENTER_Y = 215
+_AIR_CENTER_Y = {SpriteKind.CHARACTER: 205, SpriteKind.PROP: 130}
 _UNDERWATER_CENTER_Y = 290
 _MARGIN = 28
 _MIN_GAP = 18
 _MAX_GAP = 130
 _OVERHEAD_SIZE = 72
 _OVERHEAD_GAP = 8
-_SUBMERGED_FRACTION = 0.24
+_SUBMERGED_FRACTIONS = {SpriteKind.CHARACTER: 0.24, SpriteKind.PROP: 0.08}
 _MAX_BOAT_PASSENGER_HEIGHT = 1.2
 _SHRINK_STEP = 0.97
 
@@ -98,7 +98,7 @@ class Placement:
     @property
     def contact_y(self) -> float:
         """The y at which the sprite meets the ground or the water."""
-        return self.box.bottom - self.box.height * _get_submerged_fraction(self.support)
+        return self.box.bottom - self.box.height * _get_submerged_fraction(self.sprite, self.support)
 
 
 def compute_layout(terrain: Terrain, sprites: Sequence[Sprite]) -> list[Placement]:
@@ -146,7 +146,7 @@ def _place_row(terrain: Terrain, sprites: Sequence[Sprite], has_symbols: bool) -
     for index, sprite in enumerate(sprites):
         height = heights[index]
         width = height * get_aspect_ratio(sprite)
-        top = max(top_margin, _compute_top(terrain, supports[index], height))
+        top = max(top_margin, _compute_top(terrain, sprite, supports[index], height))
         box = Box(left + (column_widths[index] - width) / 2, top, width, height)
         is_mirrored = sprite.facing not in (Facing.FRONT, _choose_facing(sprites, index))
         placements.append(Placement(sprite, box, is_mirrored, supports[index]))
@@ -207,15 +207,16 @@ def _compute_column_widths(heights: Sequence[float], footprint_ratios: Sequence[
     ]
 
 
-def _get_submerged_fraction(support: Support) -> float:
-    return _SUBMERGED_FRACTION if support in _WATERLINES else 0
+def _get_submerged_fraction(sprite: Sprite, support: Support) -> float:
+    return _SUBMERGED_FRACTIONS[sprite.kind] if support in _WATERLINES else 0
 
 
-def _compute_top(terrain: Terrain, support: Support, height: float) -> float:
+def _compute_top(terrain: Terrain, sprite: Sprite, support: Support, height: float) -> float:
     if support is Support.NONE:
-        return (_UNDERWATER_CENTER_Y if terrain is Terrain.UNDERWATER else _AIR_CENTER_Y) - height / 2
+        center_y = _UNDERWATER_CENTER_Y if terrain is Terrain.UNDERWATER else _AIR_CENTER_Y[sprite.kind]
+        return center_y - height / 2
     contact_y = _WATERLINES.get(support, _GROUND_LINES[terrain])
-    return min(contact_y - height * (1 - _get_submerged_fraction(support)), SCENE_HEIGHT - height)
+    return min(contact_y - height * (1 - _get_submerged_fraction(sprite, support)), SCENE_HEIGHT - height)
 
 
 def _place_overhead(symbol: Sprite, owner: Placement) -> Placement:
