@@ -40,6 +40,8 @@ class ContentContext:
         self.progress = progress or Progress(disable=True)
         self.alignment_cache = alignment_cache
         self.pronunciations: dict[str, str] = {}
+        self.used_pronunciations: dict[str, dict[str, str]] = {}
+        """The entries that each registered text depends on, found while the text is checked."""
         self.media_files: dict[str, Path] = {}
         """The editors' files that a load copies, by their name in media storage."""
         self.errors: list[Problem] = []

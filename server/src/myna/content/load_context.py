@@ -21,6 +21,7 @@ class LoadContext:
     emoji: EmojiSet
     progress: Progress
     pronunciations: Mapping[str, str]
+    used_pronunciations: Mapping[str, Mapping[str, str]]
     glossary: dict[str, Definition] = field(default_factory=dict)
     changes: list[TableChanges] = field(default_factory=list)
     _emoji_urls: dict[str, str] = field(default_factory=dict)
@@ -30,6 +31,10 @@ class LoadContext:
         if name not in self._emoji_urls:
             self._emoji_urls[name] = store_image(self.storage, self.emoji.build_svg(name))
         return self._emoji_urls[name]
+
+    def select_pronunciations(self, texts: Sequence[str]) -> dict[str, str]:
+        """Return the entries that the registered `texts` depend on, without transcribing them again."""
+        return dict(sorted({entry for text in texts for entry in self.used_pronunciations[text].items()}))
 
     def sync_table(self, model: type[ContentRecord], rows: Sequence[Row]) -> None:
         self.changes.append(sync_table(self.session, model, rows))

@@ -29,7 +29,9 @@ def load_content(
     for name, path in source.media_files.items():
         if not storage.has_file(name):
             storage.copy_file(path, name)
-    context = LoadContext(session, storage, source.emoji, source.progress, source.pronunciations)
+    context = LoadContext(
+        session, storage, source.emoji, source.progress, source.pronunciations, source.used_pronunciations
+    )
     _load_words(context, content)
     load_textbooks(context, content.library)
     load_stories(context, content.story_content)

@@ -6,6 +6,7 @@ from myna.content.context import ContentContext
 from myna.content.problems import Location
 from myna.content.schemas import WordMapping
 from myna.library.glossary import normalize_headword
+from myna.library.pronunciations import PronunciationTracker
 from myna.speech.phones import InvalidPhonesError, parse_phones
 from myna.speech.text import split_tokens, strip_overrides
 from myna.speech.transcription import find_unknown_words
@@ -58,7 +59,10 @@ def check_spoken_texts(context: ContentContext) -> None:
             context.add_error(location, f"The text {text!r} has no English word")
         if {"{", "}"} & set(strip_overrides(text)):
             context.add_error(location, f"Unmatched brace in {text!r}")
-        for word in find_unknown_words(text, context.pronunciations):
+        tracker = PronunciationTracker(context.pronunciations)
+        unknown_words = find_unknown_words(text, tracker)
+        context.used_pronunciations[text] = tracker.used_entries
+        for word in unknown_words:
             if (location.file, word) not in reported_words:
                 reported_words.add((location.file, word))
                 message = f"No known pronunciation for {word!r}; correct it, or add it to pronunciations/"

@@ -5,7 +5,9 @@ from collections.abc import Iterable, Iterator, Mapping
 from myna.speech.transcription import transcribe_sentences
 
 
-class _TrackingMapping(Mapping[str, str]):
+class PronunciationTracker(Mapping[str, str]):
+    """A view of the pronunciations that records the entries that are read."""
+
     def __init__(self, entries: Mapping[str, str]) -> None:
         self._entries = entries
         self.used_entries: dict[str, str] = {}
@@ -23,6 +25,6 @@ class _TrackingMapping(Mapping[str, str]):
 
 def select_pronunciations(texts: Iterable[str], pronunciations: Mapping[str, str]) -> dict[str, str]:
     """Return the entries that transcribing `texts` reads, including stems and parts of compounds."""
-    tracker = _TrackingMapping(pronunciations)
+    tracker = PronunciationTracker(pronunciations)
     transcribe_sentences(list(texts), tracker)
     return dict(sorted(tracker.used_entries.items()))
