@@ -23,3 +23,7 @@ export interface Recording {
   segments: RecordingSegment[];
   result: MarkResult | null;
 }
+
+export function formatSeconds(durationMs: number): string {
+  return (durationMs / 1000).toFixed(1);
+}

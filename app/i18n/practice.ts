@@ -41,7 +41,7 @@ export const practice = defineMessages({
     checked: 'Checked',
     speakMessage: 'Read this aloud',
     recordingFailed: 'That did not record. Please try once more.',
-    playbackFailed: 'The sound did not load. Tap Listen to try again.',
+    playbackFailed: 'The sound did not load. Please try again.',
     recordingPurged: 'This recording is no longer on the phone.',
     microphone: {
       title: 'The microphone is off',

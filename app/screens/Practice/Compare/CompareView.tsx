@@ -1,0 +1,185 @@
+import arrowCounterclockwise from '@iconify-icons/fluent/arrow-counterclockwise-24-filled';
+import arrowSwap from '@iconify-icons/fluent/arrow-swap-24-filled';
+import checkmark from '@iconify-icons/fluent/checkmark-24-filled';
+import chevronLeft from '@iconify-icons/fluent/chevron-left-24-filled';
+import mic from '@iconify-icons/fluent/mic-24-filled';
+import speakerOff from '@iconify-icons/fluent/speaker-off-24-filled';
+import panda from '@iconify-icons/fluent-emoji-flat/panda';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { Clip, Token } from '@/api/generated';
+import { MascotMessage } from '@/components/MascotMessage';
+import { Banner, Button, Card, createStylesHook, spacing, Text } from '@/design-system';
+import { chooseHint, type Hint } from '@/domain/hints';
+import type { PracticeUnit } from '@/domain/practiceUnits';
+import type { MarkResult } from '@/domain/progress/records';
+import type { RecordingSegment } from '@/domain/recording';
+import { convertLevelsToPeaks } from '@/domain/waveform';
+
+import { ButtonRow } from '../ButtonRow';
+import { PlaybackErrorBanner } from '../PlaybackErrorBanner';
+import { VOICE_IMAGES } from '../PlaybackOptions';
+import { PracticeFrame, type PracticeFrameProps } from '../PracticeFrame';
+import { PracticeSteps } from '../PracticeSteps';
+import { ReadingText } from '../ReadingText';
+import { useIsShortScreen } from '../useIsShortScreen';
+import type { PracticeAudio } from '../usePracticeAudio';
+import type { PracticeOptions } from '../usePracticeOptions';
+import { TrackRow } from './TrackRow';
+import { useComparison } from './useComparison';
+
+/** Hints about a recording that is hardly worth comparing. They are shown above everything else. */
+const RETRY_HINTS: Hint[] = ['nothingHeard', 'tooShort', 'tooQuiet'];
+const PRAISE_HINTS: Hint[] = ['smooth', 'clear', 'fasterThanLastTry'];
+
+interface CompareViewProps {
+  frame: PracticeFrameProps;
+  unit: PracticeUnit;
+  clip: Clip;
+  audio: PracticeAudio;
+  options: PracticeOptions;
+  segment: RecordingSegment;
+  previousSegment: RecordingSegment | undefined;
+  /** Null for an earlier recording that has its mark already. */
+  onMark: ((result: MarkResult) => void) | null;
+  onBack: () => void;
+  onRecord: () => void;
+  onSpell: (token: Token) => void;
+}
+
+/** The Compare and Check steps of one recording. */
+export function CompareView({
+  frame,
+  unit,
+  clip,
+  audio,
+  options,
+  segment,
+  previousSegment,
+  onMark,
+  onBack,
+  onRecord,
+  onSpell,
+}: CompareViewProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const cardStyle = useIsShortScreen() && styles.compactCard;
+  const comparison = useComparison({
+    audio,
+    clip,
+    segment,
+    rate: options.rate,
+    sentences: unit.sentences,
+  });
+  const recordingPeaks = useMemo(() => convertLevelsToPeaks(segment.levelsDb), [segment]);
+
+  const hint = chooseHint(clip, segment, previousSegment);
+  const shouldRetry = RETRY_HINTS.includes(hint);
+  const restingPose = PRAISE_HINTS.includes(hint) ? 'cheer' : 'idle';
+  const hintMessage = (
+    <MascotMessage
+      title={t(`practice.hints.${hint}`)}
+      message={t(shouldRetry ? 'practice.compare.tryAgain' : 'practice.compare.question')}
+      pose={shouldRetry ? 'puzzled' : restingPose}
+    />
+  );
+  const footer = onMark ? (
+    <ButtonRow>
+      <Button
+        label={t('practice.again')}
+        icon={arrowCounterclockwise}
+        variant="neutral"
+        onPress={() => onMark('again')}
+      />
+      <Button
+        label={t('practice.checked')}
+        icon={checkmark}
+        variant="success"
+        onPress={() => onMark('checked')}
+      />
+    </ButtonRow>
+  ) : (
+    <Button label={t('common.back')} icon={chevronLeft} variant="neutral" onPress={onBack} />
+  );
+
+  return (
+    <PracticeFrame {...frame} footer={footer}>
+      <PracticeSteps step={comparison.hasHeardRecording ? 'check' : 'compare'} />
+      {shouldRetry && hintMessage}
+      <PlaybackErrorBanner source={audio.modelPlayer} />
+      {comparison.isPurged && <Banner icon={speakerOff} message={t('practice.recordingPurged')} />}
+      <Card style={[styles.textCard, cardStyle]}>
+        <ReadingText
+          sentences={unit.sentences}
+          highlight={comparison.highlight}
+          maxHeight={height * 0.18}
+          isCompact
+          onWordPress={(_token, wordIndex) => comparison.compareWord(wordIndex)}
+          onWordLongPress={(token) => {
+            comparison.stop();
+            onSpell(token);
+          }}
+        />
+        {options.isTranslationShown && unit.translation && (
+          <Text color="textSecondary" align="center" numberOfLines={2}>
+            {unit.translation}
+          </Text>
+        )}
+        {clip.timings.length > 1 && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('practice.compare.tapWord')}
+          </Text>
+        )}
+      </Card>
+      <Card style={cardStyle}>
+        <TrackRow
+          track="model"
+          name={t('practice.compare.teacher')}
+          image={VOICE_IMAGES[options.voice]}
+          peaks={clip.peaks}
+          durationMs={clip.durationMs}
+          source={comparison.players.model}
+          onToggle={() => comparison.toggle('model')}
+          onSeek={(positionMs) => comparison.playFrom('model', positionMs)}
+        />
+        <View style={styles.divider} />
+        <TrackRow
+          track="recording"
+          name={t('practice.compare.me')}
+          image={panda}
+          peaks={recordingPeaks}
+          durationMs={segment.durationMs}
+          source={comparison.players.recording}
+          onToggle={() => comparison.toggle('recording')}
+          onSeek={(positionMs) => comparison.playFrom('recording', positionMs)}
+        />
+        <ButtonRow>
+          <Button
+            label={t('practice.compare.hearBoth')}
+            icon={arrowSwap}
+            variant="neutral"
+            isCompact
+            onPress={comparison.compareAll}
+          />
+          <Button
+            label={t('practice.compare.recordAgain')}
+            icon={mic}
+            variant={shouldRetry ? 'primary' : 'neutral'}
+            isCompact
+            onPress={onRecord}
+          />
+        </ButtonRow>
+      </Card>
+      {!shouldRetry && hintMessage}
+    </PracticeFrame>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  textCard: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
+  compactCard: { padding: spacing.md, gap: spacing.xs },
+  divider: { height: 1, backgroundColor: colors.control },
+}));

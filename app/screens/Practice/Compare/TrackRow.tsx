@@ -1,0 +1,70 @@
+import pause from '@iconify-icons/fluent/pause-24-filled';
+import play from '@iconify-icons/fluent/play-24-filled';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Waveform } from '@/components/Waveform';
+import { Icon, IconButton, type IconSource, spacing, Text, useTheme } from '@/design-system';
+import type { Track } from '@/domain/comparison';
+import type { PlaybackSource } from '@/domain/playback';
+import { formatSeconds } from '@/domain/recording';
+import { usePlaybackStatus } from '@/hooks/useAudioPlayer';
+
+interface TrackRowProps {
+  track: Track;
+  name: string;
+  image: IconSource;
+  peaks: readonly number[];
+  durationMs: number;
+  source: PlaybackSource;
+  onToggle: () => void;
+  onSeek: (positionMs: number) => void;
+}
+
+export function TrackRow({
+  track,
+  name,
+  image,
+  onToggle,
+  ...waveformProps
+}: TrackRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isPlaying = usePlaybackStatus(waveformProps.source, (status) => status.isPlaying);
+  const isModel = track === 'model';
+
+  return (
+    <View style={styles.track}>
+      <View style={styles.header}>
+        <Icon source={image} size={22} />
+        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.2}>
+          {t('practice.seconds', { seconds: formatSeconds(waveformProps.durationMs) })}
+        </Text>
+      </View>
+      <View style={styles.controls}>
+        <IconButton
+          icon={isPlaying ? pause : play}
+          label={t(`practice.compare.${isPlaying ? 'pause' : 'play'}.${track}`)}
+          variant={isModel ? 'primary' : 'recording'}
+          onPress={onToggle}
+        />
+        <Waveform
+          {...waveformProps}
+          label={t(`practice.compare.waveform.${track}`)}
+          color={isModel ? colors.accentText : colors.recordingAccent}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { gap: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

@@ -1,0 +1,68 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FollowingScrollView } from '@/components/FollowingScrollView';
+import { HighlightedText, type ReadingSize } from '@/components/HighlightedText';
+import { spacing, Text } from '@/design-system';
+import { countTokens, groupIntoTurns, type UnitSentence } from '@/domain/practiceUnits';
+
+import { useIsShortScreen } from './useIsShortScreen';
+
+interface ReadingTextProps extends Pick<
+  ComponentProps<typeof HighlightedText>,
+  'highlight' | 'isMasked' | 'onWordLongPress' | 'onWordPress'
+> {
+  sentences: readonly UnitSentence[];
+  /** Longer text scrolls, and follows the highlighted line. */
+  maxHeight: number;
+  /** Uses the next smaller type size. */
+  isCompact?: boolean;
+}
+
+function getReadingSize(tokenCount: number, isCompact: boolean): ReadingSize {
+  if (tokenCount === 1) return isCompact ? 'sentence' : 'word';
+  if (tokenCount > 14) return 'paragraph';
+  return tokenCount > (isCompact ? 4 : 9) ? 'subtitle' : 'sentence';
+}
+
+/** The text of a unit, sized to its length. A dialogue is set turn by turn under speaker names. */
+export function ReadingText({
+  sentences,
+  maxHeight,
+  isCompact = false,
+  ...textProps
+}: ReadingTextProps): ReactNode {
+  const isShortScreen = useIsShortScreen();
+  const turns = groupIntoTurns(sentences);
+  const isDialogue = turns.length > 1;
+  const size = isDialogue
+    ? 'paragraph'
+    : getReadingSize(countTokens(sentences), isCompact || isShortScreen);
+
+  return (
+    <FollowingScrollView style={[styles.scroll, { maxHeight }]} contentStyle={styles.turns}>
+      {turns.map(({ speaker, tokens, firstWordIndex }) => (
+        <View key={firstWordIndex}>
+          {isDialogue && speaker && (
+            <Text variant="caption" color="textSecondary" style={styles.speaker}>
+              {speaker.name}
+            </Text>
+          )}
+          <HighlightedText
+            tokens={tokens}
+            firstWordIndex={firstWordIndex}
+            size={size}
+            align={size === 'paragraph' ? 'left' : 'center'}
+            {...textProps}
+          />
+        </View>
+      ))}
+    </FollowingScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0, marginHorizontal: -spacing.xs },
+  turns: { gap: spacing.sm },
+  speaker: { paddingLeft: 3 },
+});

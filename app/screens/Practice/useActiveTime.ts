@@ -1,0 +1,39 @@
+import { useEffect, useEffectEvent } from 'react';
+
+/** A longer gap between two events means that the child was away, and is not counted. */
+const MAX_GAP_MS = 20_000;
+const REPORT_INTERVAL_MS = 30_000;
+
+interface EventSource {
+  subscribe(listener: () => void): () => void;
+}
+
+/** Reports the time during which `source`s, players or a recorder's levels, keep emitting events. */
+export function useActiveTime(
+  onActiveTime: (durationMs: number) => void,
+  sources: readonly EventSource[],
+): void {
+  const report = useEffectEvent(onActiveTime);
+
+  useEffect(() => {
+    let lastEventAt = Date.now();
+    let unreportedMs = 0;
+
+    function flush() {
+      if (unreportedMs > 0) report(unreportedMs);
+      unreportedMs = 0;
+    }
+    function handleEvent() {
+      const gapMs = Date.now() - lastEventAt;
+      lastEventAt += gapMs;
+      if (gapMs > 0 && gapMs <= MAX_GAP_MS) unreportedMs += gapMs;
+      if (unreportedMs >= REPORT_INTERVAL_MS) flush();
+    }
+
+    const unsubscribers = sources.map((source) => source.subscribe(handleEvent));
+    return () => {
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      flush();
+    };
+  }, [sources]);
+}

@@ -1,0 +1,114 @@
+import { useMemo, useState } from 'react';
+
+import {
+  getDefaultMode,
+  getUnits,
+  PRACTICE_MODES,
+  type PracticeMode,
+} from '@/domain/practiceUnits';
+import type { MarkResult } from '@/domain/progress/records';
+
+import type { PracticeItem, PracticeSessionProps } from './types';
+
+interface Position {
+  itemIndex: number;
+  mode: PracticeMode;
+  unitIndex: number;
+  /** False until the child has moved from where the session opened. */
+  hasMoved: boolean;
+}
+
+/** Moves through a session's cards and each card's units, and applies the child's marks. */
+export function usePracticeCursor<Item extends PracticeItem>({
+  items,
+  initialIndex = 0,
+  stage,
+  onMark,
+  onIndexChange,
+}: PracticeSessionProps<Item>) {
+  function getItemStart(itemIndex: number, hasMoved: boolean): Position {
+    const item = items[itemIndex];
+    const mode = item ? getDefaultMode(item.card, item.stage ?? stage) : 'sentence';
+    return { itemIndex, mode, unitIndex: 0, hasMoved };
+  }
+
+  const [position, setPosition] = useState(() => getItemStart(Math.max(initialIndex, 0), false));
+  const [checkedUnitIds, setCheckedUnitIds] = useState<string[]>([]);
+  const [checkedCardIds, setCheckedCardIds] = useState<string[]>([]);
+  const { itemIndex, mode } = position;
+  const item = items[itemIndex];
+  const { card, cardSet } = item ?? {};
+
+  const unitsByMode = useMemo(() => {
+    const getModeUnits = (name: PracticeMode) =>
+      card && cardSet ? getUnits(card, cardSet, name) : [];
+    return {
+      word: getModeUnits('word'),
+      sentence: getModeUnits('sentence'),
+      paragraph: getModeUnits('paragraph'),
+    };
+  }, [card, cardSet]);
+  const units = unitsByMode[mode];
+  const unitIndex = Math.min(position.unitIndex, units.length - 1);
+  const unit = units[unitIndex];
+
+  function moveToItem(index: number) {
+    setPosition(getItemStart(index, true));
+    if (index < items.length) onIndexChange?.(index);
+  }
+
+  function moveBy(offset: 1 | -1) {
+    if (units[unitIndex + offset])
+      setPosition({ ...position, unitIndex: unitIndex + offset, hasMoved: true });
+    else moveToItem(itemIndex + offset);
+  }
+
+  function setMode(nextMode: PracticeMode) {
+    setPosition({ ...position, mode: nextMode, unitIndex: 0 });
+  }
+
+  function mark(result: MarkResult) {
+    if (!item || !unit) return;
+    if (unit.isTemporary) {
+      if (result === 'again') return;
+      // After its last word the child reads the card itself.
+      return unitIndex < units.length - 1 ? moveBy(1) : moveToItem(itemIndex);
+    }
+    if (result === 'again') {
+      setCheckedUnitIds(checkedUnitIds.filter((id) => id !== unit.id));
+      return onMark(item, 'again');
+    }
+
+    const checkedIds = [...checkedUnitIds, unit.id];
+    const uncheckedIndexes = [...units.keys()].filter(
+      (index) => !checkedIds.includes(units[index]!.id),
+    );
+    const nextIndex = uncheckedIndexes.find((index) => index > unitIndex) ?? uncheckedIndexes[0];
+    if (nextIndex !== undefined) {
+      setCheckedUnitIds(checkedIds);
+      return setPosition({ ...position, unitIndex: nextIndex, hasMoved: true });
+    }
+    setCheckedUnitIds([]);
+    setCheckedCardIds([...new Set([...checkedCardIds, item.card.id])]);
+    onMark(item, 'checked');
+    moveToItem(itemIndex + 1);
+  }
+
+  return {
+    ...position,
+    item,
+    unit,
+    unitIndex,
+    unitCount: units.length,
+    availableModes: PRACTICE_MODES.filter((name) => unitsByMode[name].length > 0),
+    checkedCount: checkedCardIds.length,
+    hasPrevious: itemIndex > 0 || unitIndex > 0,
+    hasNext: itemIndex < items.length - 1 || unitIndex < units.length - 1,
+    moveBy,
+    moveToItem,
+    setMode,
+    mark,
+  };
+}
+
+export type PracticeCursor = ReturnType<typeof usePracticeCursor>;
