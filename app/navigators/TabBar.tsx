@@ -19,6 +19,7 @@ import {
   useBottomInset,
   useTheme,
 } from '@/design-system';
+import { useReviewSchedule } from '@/hooks/useProgress';
 
 const tabIcons = {
   Preview: bookOpen,
@@ -35,7 +36,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const bottom = useBottomInset();
-  const dueCardCount = 0;
+  const dueCardCount = useReviewSchedule().dueEntries.length;
 
   return (
     <View role="tablist" style={[styles.bar, { bottom }]}>

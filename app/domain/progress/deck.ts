@@ -4,6 +4,11 @@ export interface DeckRef {
   id: string;
 }
 
+export interface CardRef {
+  deck: DeckRef;
+  cardId: string;
+}
+
 export interface CardOutline {
   id: string;
   kind: 'word' | 'sentence' | 'paragraph' | 'grammar';

@@ -59,3 +59,13 @@ export function getDueEntries([firstDay]: ReviewDay[]): ReviewEntry[] {
 export function estimateReviewMinutes(cardCount: number): number {
   return Math.ceil((cardCount * SECONDS_PER_CARD) / 60);
 }
+
+export function groupByDeck(entries: ReviewEntry[]): Map<DeckOutline, ReviewEntry[]> {
+  const entriesByOutline = new Map<DeckOutline, ReviewEntry[]>();
+  for (const entry of entries) {
+    const deckEntries = entriesByOutline.get(entry.outline);
+    if (deckEntries) deckEntries.push(entry);
+    else entriesByOutline.set(entry.outline, [entry]);
+  }
+  return entriesByOutline;
+}

@@ -9,7 +9,7 @@ import {
 } from './records';
 import { createReviewItem, scheduleReview } from './reviewSchedule';
 
-export const REQUIRED_PASS_COUNT = 2;
+const REQUIRED_PASS_COUNT = 2;
 
 type RuleCard = Pick<CardOutline, 'id' | 'kind' | 'isKeySentence'>;
 
@@ -26,11 +26,6 @@ export function getConsolidateCards<Card extends RuleCard>(cards: Card[]): Card[
     (card) => card.kind === 'word' || card.kind === 'grammar' || card.isKeySentence,
   );
   return keyCards.length > 0 ? keyCards : cards;
-}
-
-/** Returns the cards that `stage` requires. */
-export function getStageCards<Card extends RuleCard>(stage: LessonStage, cards: Card[]): Card[] {
-  return stage === 'consolidate' ? getConsolidateCards(cards) : cards;
 }
 
 /** Returns the cards that keep the deck from leaving `stage`. */

@@ -1,0 +1,79 @@
+import arrowClockwise from '@iconify-icons/fluent/arrow-clockwise-24-filled';
+import deleteIcon from '@iconify-icons/fluent/delete-24-filled';
+import dismiss from '@iconify-icons/fluent/dismiss-24-filled';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MediaImage } from '@/components/MediaImage';
+import { IconButton, ListRow, sizes, Tile } from '@/design-system';
+import { formatByteSize } from '@/domain/byteSize';
+import { useSubscriptionGate } from '@/hooks/useSubscriptionGate';
+import { useServices } from '@/services';
+import { cancelDownloads, removeDownloads, startDownloads } from '@/stores/downloads/actions';
+import type { Download, DownloadDescription, DownloadTask } from '@/stores/downloads/store';
+
+function Thumbnail({ kind, imageUrl }: Pick<DownloadDescription, 'kind' | 'imageUrl'>): ReactNode {
+  const size = kind === 'story' ? sizes.touchTarget : 36;
+  return (
+    <Tile>{imageUrl ? <MediaImage url={imageUrl} size={size} contentFit="cover" /> : null}</Tile>
+  );
+}
+
+export function DownloadRow({ download }: { download: Download }): ReactNode {
+  const { t } = useTranslation();
+  const { fileStore } = useServices();
+  const { key, kind, title, imageUrl, sizeBytes } = download;
+  return (
+    <ListRow
+      title={title}
+      subtitle={formatByteSize(sizeBytes)}
+      leading={<Thumbnail kind={kind} imageUrl={imageUrl} />}
+      trailing={
+        <IconButton
+          icon={deleteIcon}
+          label={t('offline.deleteNamed', { title })}
+          onPress={() => void removeDownloads(fileStore, [key])}
+        />
+      }
+    />
+  );
+}
+
+export function DownloadTaskRow({
+  task: { source, fraction, failure },
+}: {
+  task: DownloadTask;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { fileStore } = useServices();
+  const { runWithAccess } = useSubscriptionGate();
+  const { key, kind, title, imageUrl } = source;
+  const progressMessage =
+    fraction === 0
+      ? t('offline.preparing')
+      : t('offline.percent', { percent: Math.floor(fraction * 100) });
+  return (
+    <ListRow
+      title={title}
+      subtitle={failure ? t(`offline.failure.${failure}`) : progressMessage}
+      leading={failure ? null : <Thumbnail kind={kind} imageUrl={imageUrl} />}
+      trailing={
+        <>
+          {failure && (
+            <IconButton
+              icon={arrowClockwise}
+              label={t('offline.retryNamed', { title })}
+              variant="primary"
+              onPress={() => runWithAccess(() => void startDownloads(fileStore, [source]))}
+            />
+          )}
+          <IconButton
+            icon={dismiss}
+            label={t('offline.cancelNamed', { title })}
+            onPress={() => void cancelDownloads(fileStore, [key])}
+          />
+        </>
+      }
+    />
+  );
+}
