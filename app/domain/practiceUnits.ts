@@ -103,3 +103,8 @@ export function groupIntoTurns(sentences: readonly UnitSentence[]): SpeakerTurn[
   });
   return turns;
 }
+
+/** True if something other than the English text can remind the child what to say. */
+export function hasPrompt(unit: PracticeUnit): boolean {
+  return Boolean(unit.imageUrl ?? unit.translation);
+}

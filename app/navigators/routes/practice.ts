@@ -1,1 +1,3 @@
-export const practiceScreens = {};
+import { LessonActivityScreen } from '@/screens/Practice/LessonActivityScreen';
+
+export const practiceScreens = { LessonActivity: LessonActivityScreen };

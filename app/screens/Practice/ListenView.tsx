@@ -1,5 +1,3 @@
-import eye from '@iconify-icons/fluent/eye-24-filled';
-import eyeOff from '@iconify-icons/fluent/eye-off-24-filled';
 import lightbulb from '@iconify-icons/fluent/lightbulb-24-filled';
 import mic from '@iconify-icons/fluent/mic-24-filled';
 import pause from '@iconify-icons/fluent/pause-24-filled';
@@ -11,8 +9,8 @@ import type { Clip, Token } from '@/api/generated';
 import { MascotMessage } from '@/components/MascotMessage';
 import { MicrophoneBanner } from '@/components/MicrophoneBanner';
 import { Banner } from '@/design-system';
-import type { PracticeUnit } from '@/domain/practiceUnits';
-import { getNextVisibility, limitVisibility } from '@/domain/textVisibility';
+import { hasPrompt, type PracticeUnit } from '@/domain/practiceUnits';
+import { limitVisibility } from '@/domain/textVisibility';
 import { usePlaybackStatus } from '@/hooks/useAudioPlayer';
 import { useWordHighlight } from '@/hooks/useWordHighlight';
 
@@ -26,6 +24,7 @@ import { UnitContent } from './UnitContent';
 import type { PracticeAudio } from './usePracticeAudio';
 import type { PracticeCursor } from './usePracticeCursor';
 import type { PracticeOptions } from './usePracticeOptions';
+import { VisibilityButton } from './VisibilityButton';
 
 interface ListenViewProps {
   frame: PracticeFrameProps;
@@ -64,9 +63,7 @@ export function ListenView({
   const isLocked = recorder.state !== 'idle';
   const explanation = unit.isTemporary ? null : cursor.item?.card.explanation;
 
-  const hasPrompt = Boolean(unit.imageUrl ?? unit.translation);
-  const visibility = limitVisibility(options.visibility, hasPrompt);
-  const nextVisibility = getNextVisibility(visibility, hasPrompt);
+  const visibility = limitVisibility(options.visibility, hasPrompt(unit));
 
   function getInstruction() {
     if (isRecording) return 'recording';
@@ -84,11 +81,7 @@ export function ListenView({
         isDisabled={isLocked}
         onPress={onTogglePlayback}
       />
-      <ToolbarButton
-        label={t(`practice.visibility.${nextVisibility}`)}
-        icon={nextVisibility === 'full' ? eye : eyeOff}
-        onPress={() => options.setVisibility(nextVisibility)}
-      />
+      <VisibilityButton options={options} hasPrompt={hasPrompt(unit)} />
       <ToolbarMainButton
         label={t('practice.myTurn')}
         icon={mic}

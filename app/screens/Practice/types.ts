@@ -25,3 +25,13 @@ export interface PracticeSessionProps<Item extends PracticeItem = PracticeItem> 
   /** Called when the child leaves after the last card. Defaults to `onClose`. */
   onFinish?: () => void;
 }
+
+/** The props of an activity that covers a whole lesson or image set, whose audio is ready. */
+export interface ActivityProps {
+  title: string;
+  cardSet: CardSet;
+  stage: LessonStage;
+  onMark: (card: Card, result: MarkResult) => void;
+  onActiveTime: (durationMs: number) => void;
+  onClose: () => void;
+}

@@ -4,19 +4,20 @@ import checkmark from '@iconify-icons/fluent/checkmark-24-filled';
 import chevronLeft from '@iconify-icons/fluent/chevron-left-24-filled';
 import mic from '@iconify-icons/fluent/mic-24-filled';
 import speakerOff from '@iconify-icons/fluent/speaker-off-24-filled';
-import panda from '@iconify-icons/fluent-emoji-flat/panda';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Clip, Token } from '@/api/generated';
+import { ChildAvatar } from '@/components/ChildAvatar';
 import { MascotMessage } from '@/components/MascotMessage';
-import { Banner, Button, Card, createStylesHook, spacing, Text } from '@/design-system';
+import { Banner, Button, Card, createStylesHook, Icon, spacing, Text } from '@/design-system';
 import { chooseHint, type Hint } from '@/domain/hints';
 import type { PracticeUnit } from '@/domain/practiceUnits';
 import type { MarkResult } from '@/domain/progress/records';
 import type { RecordingSegment } from '@/domain/recording';
 import { convertLevelsToPeaks } from '@/domain/waveform';
+import { useActiveChild } from '@/hooks/useActiveChild';
 
 import { ButtonRow } from '../ButtonRow';
 import { PlaybackErrorBanner } from '../PlaybackErrorBanner';
@@ -30,6 +31,7 @@ import type { PracticeOptions } from '../usePracticeOptions';
 import { TrackRow } from './TrackRow';
 import { useComparison } from './useComparison';
 
+const AVATAR_SIZE = 24;
 /** Hints about a recording that is hardly worth comparing. They are shown above everything else. */
 const RETRY_HINTS: Hint[] = ['nothingHeard', 'tooShort', 'tooQuiet'];
 const PRAISE_HINTS: Hint[] = ['smooth', 'clear', 'fasterThanLastTry'];
@@ -65,6 +67,7 @@ export function CompareView({
 }: CompareViewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const child = useActiveChild();
   const { height } = useWindowDimensions();
   const cardStyle = useIsShortScreen() && styles.compactCard;
   const comparison = useComparison({
@@ -138,7 +141,7 @@ export function CompareView({
         <TrackRow
           track="model"
           name={t('practice.compare.teacher')}
-          image={VOICE_IMAGES[options.voice]}
+          avatar={<Icon source={VOICE_IMAGES[options.voice]} size={AVATAR_SIZE} />}
           peaks={clip.peaks}
           durationMs={clip.durationMs}
           source={comparison.players.model}
@@ -148,8 +151,8 @@ export function CompareView({
         <View style={styles.divider} />
         <TrackRow
           track="recording"
-          name={t('practice.compare.me')}
-          image={panda}
+          name={child?.nickname ?? t('practice.compare.me')}
+          avatar={child && <ChildAvatar avatar={child.avatar} size={AVATAR_SIZE} />}
           peaks={recordingPeaks}
           durationMs={segment.durationMs}
           source={comparison.players.recording}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Waveform } from '@/components/Waveform';
-import { Icon, IconButton, type IconSource, spacing, Text, useTheme } from '@/design-system';
+import { IconButton, spacing, Text, useTheme } from '@/design-system';
 import type { Track } from '@/domain/comparison';
 import type { PlaybackSource } from '@/domain/playback';
 import { formatSeconds } from '@/domain/recording';
@@ -14,7 +14,7 @@ import { usePlaybackStatus } from '@/hooks/useAudioPlayer';
 interface TrackRowProps {
   track: Track;
   name: string;
-  image: IconSource;
+  avatar: ReactNode;
   peaks: readonly number[];
   durationMs: number;
   source: PlaybackSource;
@@ -25,7 +25,7 @@ interface TrackRowProps {
 export function TrackRow({
   track,
   name,
-  image,
+  avatar,
   onToggle,
   ...waveformProps
 }: TrackRowProps): ReactNode {
@@ -37,7 +37,7 @@ export function TrackRow({
   return (
     <View style={styles.track}>
       <View style={styles.header}>
-        <Icon source={image} size={22} />
+        {avatar}
         <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
           {name}
         </Text>

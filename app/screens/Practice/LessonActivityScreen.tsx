@@ -1,0 +1,77 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorState } from '@/components/QueryState';
+import { radii, sizes, Skeleton, spacing } from '@/design-system';
+import type { DeckRef } from '@/domain/progress/deck';
+import { useDeck } from '@/hooks/useDeck';
+import { useDeckProgress, useProgressActions } from '@/hooks/useProgress';
+
+import { Dictation } from './Dictation/Dictation';
+import { HandsFree } from './HandsFree/HandsFree';
+import { ListenToAll } from './ListenToAll/ListenToAll';
+import { MediaState } from './MediaState';
+import { PracticeFrame } from './PracticeFrame';
+import { RolePlay } from './RolePlay/RolePlay';
+
+const ACTIVITIES = {
+  listenToAll: ListenToAll,
+  handsFree: HandsFree,
+  rolePlay: RolePlay,
+  dictation: Dictation,
+};
+
+type ActivityName = keyof typeof ACTIVITIES;
+
+/** Loads a deck, and runs one activity on it once its audio is ready. */
+export function LessonActivityScreen({
+  route: { params },
+}: StaticScreenProps<{ deck: DeckRef; activity: ActivityName }>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { deck, error, refetch } = useDeck(params.deck);
+  const { stage } = useDeckProgress(params.deck).lesson;
+  const { markCard, addPracticeTime } = useProgressActions();
+  const close = () => navigation.goBack();
+
+  if (deck?.cardSet.mediaStatus === 'ready') {
+    const Activity = ACTIVITIES[params.activity];
+    return (
+      <Activity
+        title={deck.title}
+        cardSet={deck.cardSet}
+        stage={stage}
+        onMark={(card, result) =>
+          markCard(params.deck, card.id, result, { isFromMemory: stage === 'consolidate' })
+        }
+        onActiveTime={addPracticeTime}
+        onClose={close}
+      />
+    );
+  }
+
+  function renderState() {
+    if (deck)
+      return <MediaState status={deck.cardSet.mediaStatus} onRetry={() => void refetch()} />;
+    if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
+    return (
+      <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+        <Skeleton height={200} style={styles.skeletonCard} />
+        <Skeleton height={sizes.touchTarget} />
+        <Skeleton height={sizes.listRow} radius={radii.full} />
+      </View>
+    );
+  }
+  return (
+    <PracticeFrame title={t(`practice.activities.${params.activity}`)} onClose={close}>
+      {renderState()}
+    </PracticeFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { flexGrow: 1, gap: spacing.lg },
+  skeletonCard: { flexGrow: 1 },
+});
