@@ -86,6 +86,7 @@ def test_contractions_and_abbreviations(text: str, expected: str) -> None:
     [
         ("[A] is for apple.", "ey"),
         ("I got an [A] in maths.", "ey"),
+        ("Part [A] Let's talk", "ey"),
         ("[A] cat is here.", "ah"),
         ("It's [a] ___.", "ah"),
         ("[A-P-E]", "ey p iy iy"),

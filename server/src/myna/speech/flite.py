@@ -49,6 +49,7 @@ class FliteWord:
     """The spelling, from which Flite tells function words from content words."""
     phones: Phones
     punctuation: str = ""
+    duration_stretch: float = 1
 
 
 class _Wave(ctypes.Structure):
@@ -75,6 +76,7 @@ _SIGNATURES = {
     "relation_head": (c_void_p, [c_void_p]),
     "item_next": (c_void_p, [c_void_p]),
     "item_set_string": (None, [c_void_p, c_char_p, c_char_p]),
+    "item_set_float": (None, [c_void_p, c_char_p, c_float]),
     "item_set_int": (None, [c_void_p, c_char_p, c_int]),
     "item_feat_float": (c_float, [c_void_p, c_char_p]),
     "ffeature_int": (c_int, [c_void_p, c_char_p]),
@@ -140,6 +142,7 @@ def _create_utterance(flite: ctypes.CDLL, words: Sequence[FliteWord]) -> int:
         # Flite skips a token whose phones string equals the previous one's; the padding prevents that.
         # It must lead: Flite reads a trailing space as one more phone.
         flite.item_set_string(item, b"phones", (" " * (index % 2) + " ".join(word.phones)).encode("ascii"))
+        flite.item_set_float(item, b"local_duration_stretch", word.duration_stretch)
         # A missing feature reads as 0, which therefore identifies pauses.
         flite.item_set_int(item, _WORD_INDEX_KEY, index + 1)
     return utterance

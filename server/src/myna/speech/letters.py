@@ -9,6 +9,7 @@ from myna.speech.word_lists import parse_words
 # Initialisms that are also words or names in CMUdict.
 _INITIALISMS = parse_words("AI CD DIY DVD ID IT LA PC PE PRC TV UFO UK UN US USA VIP WC")
 _BEFORE_LETTER = parse_words("an the letter capital vitamin")
+_LABELS = parse_words("part class grade group team plan row section picture")
 _AFTER_LETTER = parse_words("is and or for to in as comes says sounds has")
 _DOTTED = re.compile(r"(?:[A-Za-z]\.)+[A-Za-z]\.?")
 _MAX_INITIALISM_LENGTH = 5
@@ -48,7 +49,7 @@ def _is_article(context: TokenContext) -> bool:
     if token.word not in ("a", "A"):
         # Part of a longer token: "rock-a-bye" against "A-P-P-L-E" and "5A".
         return bool(re.search(r"[A-Za-z]{2}-a-|^[Aa]-[a-z]{2}", token.word or ""))
-    if context.previous_word in _BEFORE_LETTER:
+    if context.previous_word in _BEFORE_LETTER or (context.previous_word in _LABELS and token.word == "A"):
         return False
     following = context.tokens[context.index + 1 : context.index + 2]
     if token.punctuation.startswith(("..", "_")) or (

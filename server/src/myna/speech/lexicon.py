@@ -19,6 +19,7 @@ LETTER_NAMES = {letter: parse_phones(phones) for letter, phones in _LETTER_PHONE
 
 # Words that CMUdict lacks, or for which its closest variant is not the one that a child means.
 _CORRECTIONS = {
+    "aeroplane": "eh1 r ax0 p l ey0 n",
     "baa": "b aa1",
     "bow-wow": "b aw1 w aw1",
     "bowed": "b aw1 d",
@@ -36,6 +37,7 @@ _CORRECTIONS = {
     "mouth": "m aw1 th",
     "mrs": "m ih1 s ih0 z",
     "ms": "m ih1 z",
+    "oink": "oy1 ng k",
     "pe": "p iy1 iy1",
     "perfect": "p er1 f ih0 k t",
     "polish": "p aa1 l ih0 sh",
@@ -59,7 +61,6 @@ _BRITISH_SPELLINGS = [
         (r"ence(?=s?$)", "ense"),
         (r"ll(?=ed|ing|er|or|ous)", "l"),
         (r"mme(?=s?$)", "m"),
-        (r"^aero", "air"),
         (r"^pyj", "paj"),
         (r"^plough", "plow"),
         (r"^mould", "mold"),
@@ -89,6 +90,7 @@ _SUFFIXES = {
     "let": "l ax0 t",
     "ly": "l iy0",
     "er": "er0",
+    "ie": "iy0",
     "y": "iy0",
 }
 _PREFIXES = {"un": "ax0 n", "re": "r iy0", "dis": "d ih0 s", "mis": "m ih0 s", "non": "n aa0 n"}

@@ -39,7 +39,7 @@ _SYLLABLES = {
 # A syllable without an initial starts a word or follows an apostrophe, as in Chang'e.
 _VOWEL_SYLLABLES = {final: _FINALS[final] for final in ("a", "e", "ai", "ao", "ou", "an", "en", "er")}
 
-_DISTINCTIVE_SPELLING = re.compile(r"zh|^x[iu]|x(?:ia|iu|ue)|q(?:i|u$)|iao|iang|iong|uang|eng|uo|iu$|.zi$")
+_DISTINCTIVE_SPELLING = re.compile(r"zh|^x[iu]|x(?:ia|iu|ue)|q(?:i|u$)|iao|ian[g']|iong|uang|eng|uo|iu$|.zi$")
 # A lower-case word such as "hete" is more likely a typo than pinyin, unless it has one of these.
 _LOANWORD_SPELLING = re.compile(r"ao|yuan|(?:ou|hu|fu|ang)$")
 _DOUBLED_SYLLABLE = re.compile(r"(\w+(?:ng|n|ei|ao|ui|ai))\1|lele")

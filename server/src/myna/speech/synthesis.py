@@ -20,16 +20,19 @@ from myna.speech.timings import (
     create_word_timings,
     join_speeches,
 )
-from myna.speech.transcription import Transcription, transcribe_sentences
+from myna.speech.transcription import SpokenWord, Transcription, transcribe_sentences
 
-RENDERER_VERSION = 2
+RENDERER_VERSION = 3
 """Part of every render key. Increment it when a change alters the audio or timings of the same text."""
 
+# The female voice loses intelligibility when slowed; see benchmarks/word_error_rate.py.
 VOICE_SETTINGS: dict[str, VoiceSettings] = {
-    "female": VoiceSettings("slt", duration_stretch=1.1, pitch_mean_hz=172, pitch_deviation_hz=27),
+    "female": VoiceSettings("slt", duration_stretch=1.0, pitch_mean_hz=195, pitch_deviation_hz=27),
     "male": VoiceSettings("rms", duration_stretch=1.15, pitch_mean_hz=98, pitch_deviation_hz=24),
 }
 
+# Flite gives "a" as little as 30 ms, which is too short to hear or to highlight.
+_ARTICLE_STRETCH = 1.8
 _PAUSE_MARKS = frozenset(",;:.!?—–-_。、")
 _UNPAUSED_ABBREVIATIONS = frozenset({"mr", "mrs", "ms", "dr", "st", "mt", "prof", "no", "p"})
 
@@ -65,7 +68,7 @@ def synthesize_sentence(sentence: Sequence[Transcription], settings: VoiceSettin
 def _create_flite_words(sentence: Sequence[Transcription]) -> list[FliteWord]:
     words: list[FliteWord] = []
     for transcription in sentence:
-        words += [FliteWord(word.spelling, word.phones) for word in transcription.words]
+        words += [_create_flite_word(word) for word in transcription.words]
         if words and _has_pause_after(transcription):
             words[-1] = replace(words[-1], punctuation=",")
     if len(words) == 1:
@@ -74,6 +77,11 @@ def _create_flite_words(sentence: Sequence[Transcription]) -> list[FliteWord]:
     if words:
         words[-1] = replace(words[-1], punctuation=".")
     return words
+
+
+def _create_flite_word(word: SpokenWord) -> FliteWord:
+    stretch = _ARTICLE_STRETCH if word.phones == ("ax0",) else 1
+    return FliteWord(word.spelling, word.phones, duration_stretch=stretch)
 
 
 def _has_pause_after(transcription: Transcription) -> bool:

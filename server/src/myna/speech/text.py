@@ -3,6 +3,7 @@
 import re
 import unicodedata
 from dataclasses import dataclass
+from functools import lru_cache
 
 _OVERRIDE = re.compile(r"\{([^{}]*)\}")
 _CHUNK = re.compile(r"(?:\{[^{}]*\}|\S)+")
@@ -92,6 +93,7 @@ def _is_sentence_end(chunks: list[str], index: int) -> bool:
     return not (is_quoted_exclamation and _REPORTING_CLAUSE.match(" ".join(chunks[index + 1 : index + 20])))
 
 
+@lru_cache(maxsize=50_000)
 def _parse_token(chunk: str) -> Token:
     override_match = _OVERRIDE.search(chunk)
     override = override_match[1].strip() if override_match else None

@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from myna.speech.context import TITLES, TokenContext, is_past_marker
+from myna.speech.dictionary import is_in_dictionary
 from myna.speech.flite import predict_phones
 from myna.speech.heteronyms import choose_heteronym
 from myna.speech.letters import get_spelled_letters
@@ -212,6 +213,8 @@ def _is_pinyin_name(word: str, context: TokenContext, pronunciations: Pronunciat
         is_listed = find_listed_phones(candidate.lower(), pronunciations) is not None
         return is_pinyin(candidate, is_listed=is_listed)
 
+    if word.islower() and is_in_dictionary(word):
+        return False
     if not is_ambiguous_name(word):
         return is_pinyin_word(word)
     previous = context.get_word(-1)
