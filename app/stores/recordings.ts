@@ -92,11 +92,20 @@ export function markRecording(targetId: string, id: string, result: MarkResult):
   );
 }
 
-/** Deletes the audio files of every recording stored under an account's or a child's prefix. */
+/** Returns the id of each target that the current child has recorded. */
+export async function listRecordedTargetIds(): Promise<string[]> {
+  const prefix = keyPrefix;
+  if (prefix === null) return [];
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+}
+
+/** Deletes every recording, with its files, stored under an account's or a child's key prefix. */
 export async function deleteRecordingFiles(ownerKeyPrefix: string, files: RecordingFiles) {
-  for (const key of await AsyncStorage.getAllKeys()) {
-    if (key.startsWith(ownerKeyPrefix) && key.includes(`/${KEY_SEGMENT}`)) {
-      deleteFiles((await readStoredValue(key, format)) ?? [], files);
-    }
-  }
+  const keys = (await AsyncStorage.getAllKeys()).filter(
+    (key) => key.startsWith(ownerKeyPrefix) && key.includes(`/${KEY_SEGMENT}`),
+  );
+  for (const key of keys) deleteFiles((await readStoredValue(key, format)) ?? [], files);
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  if (keyPrefix?.startsWith(ownerKeyPrefix)) useRecordingsStore.setState({}, true);
 }

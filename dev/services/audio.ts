@@ -41,16 +41,18 @@ const browserNativeAudio: NativeAudio = {
 
 /** Keeps blob URLs, which a page reload invalidates as if the system had purged the files. */
 function createBrowserRecordingFiles(): RecordingFiles {
-  const blobUrls = new Set<string>();
+  const sizesByUrl = new Map<string, number>();
   return {
     async save(uri) {
-      blobUrls.add(uri);
+      const blob = await (await fetch(uri)).blob();
+      sizesByUrl.set(uri, blob.size);
       return uri;
     },
-    getUri: (fileName) => (blobUrls.has(fileName) ? fileName : null),
+    getUri: (fileName) => (sizesByUrl.has(fileName) ? fileName : null),
     delete(fileName) {
-      if (blobUrls.delete(fileName)) URL.revokeObjectURL(fileName);
+      if (sizesByUrl.delete(fileName)) URL.revokeObjectURL(fileName);
     },
+    getTotalSizeBytes: () => [...sizesByUrl.values()].reduce((total, size) => total + size, 0),
   };
 }
 

@@ -9,6 +9,7 @@ import type { RecordingFiles } from '@/services/audio/recorder';
 import { FakeNativePlayer } from './nativePlayer';
 import { FakeNativeRecorder } from './nativeRecorder';
 
+const FILE_SIZE_BYTES = 20_000;
 const SPEECH_DB = -20;
 const ROOM_NOISE_DB = -60;
 
@@ -112,6 +113,10 @@ export class FakeRecordingFiles implements RecordingFiles {
 
   delete(fileName: string) {
     this.fileNames.delete(fileName);
+  }
+
+  getTotalSizeBytes() {
+    return this.fileNames.size * FILE_SIZE_BYTES;
   }
 }
 

@@ -82,6 +82,10 @@ const deviceRecordingFiles: RecordingFiles = {
     const file = new File(getRecordingsDirectory(), fileName);
     if (file.exists) file.delete();
   },
+  getTotalSizeBytes() {
+    const directory = getRecordingsDirectory();
+    return directory.exists ? (directory.size ?? 0) : 0;
+  },
 };
 
 export function createDeviceAudioServices(): AudioServices {

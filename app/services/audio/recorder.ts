@@ -29,4 +29,6 @@ export interface RecordingFiles {
   /** Returns null if the system has purged the file. */
   getUri(fileName: string): string | null;
   delete(fileName: string): void;
+  /** Covers the recordings of every child on the device. */
+  getTotalSizeBytes(): number;
 }

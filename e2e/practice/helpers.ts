@@ -1,0 +1,54 @@
+import { expect } from '@playwright/test';
+
+/** Records the microphone's sentence on the open Practice screen, in either language. */
+export async function recordAttempt(page, { seconds = 1 } = {}) {
+  await page.getByRole('button', { name: /^(My turn|我来读)$/ }).click();
+  await expect(page.getByText(new RegExp(`^0:(0[${seconds}-9]|[1-5]\\d)$`))).toBeVisible();
+  await page.getByRole('button', { name: /^(Stop|停止)$/ }).click();
+  await expect(page.getByRole('slider', { name: /^(My waveform|我的波形)$/ })).toBeVisible();
+}
+
+/** Records the current word, sentence or paragraph, and marks it checked. */
+export async function checkUnit(page) {
+  await recordAttempt(page);
+  await page.getByRole('button', { name: /^(Checked|过关)$/ }).click();
+}
+
+/** Call before the page loads. Logs each start of audio and each highlight, for `readTrace`. */
+export async function traceAudio(page) {
+  await page.addInitScript(() => {
+    const trace = (window.audioTrace = { plays: [], highlights: [] });
+    let audio = null;
+
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      audio = this;
+      if (this.paused) {
+        trace.plays.push({
+          path: this.src.startsWith('blob:') ? 'recording' : new URL(this.src).pathname,
+          positionMs: this.currentTime * 1000,
+          rate: this.playbackRate,
+          preservesPitch: this.preservesPitch,
+        });
+      }
+      return play.call(this);
+    };
+
+    let lastElement = null;
+    new MutationObserver(() => {
+      const element = document.querySelector('[data-testid^="current-"]');
+      if (element && element !== lastElement) {
+        trace.highlights.push({ text: element.textContent, positionMs: audio?.currentTime * 1000 });
+      }
+      lastElement = element;
+    }).observe(document, { subtree: true, attributeFilter: ['data-testid'] });
+  });
+}
+
+export function readTrace(page) {
+  return page.evaluate(() => window.audioTrace);
+}
+
+export async function readPlayedPaths(page) {
+  return (await readTrace(page)).plays.map(({ path }) => (path.includes('/cue.') ? 'cue' : path));
+}

@@ -1,0 +1,103 @@
+import { callApi } from '../account/helpers';
+import { openCard, openLesson } from '../lessons/helpers';
+import { expect, test } from '../support/test';
+import { checkUnit, readPlayedPaths, readTrace, recordAttempt, traceAudio } from './helpers';
+
+const SENTENCE = 'Here is an apple for you.';
+
+/** Opens a card of the first lesson once its audio is ready, and returns the card's clip. */
+async function openPractice(page, text) {
+  await traceAudio(page);
+  const { token } = await openLesson(page);
+  await openCard(page, text);
+  await expect(page.getByRole('button', { name: 'My turn' })).toBeVisible();
+  const { cards, words } = await callApi(token, 'GET', '/cards?lessonId=myna-3a-1a');
+  return { token, words, clip: cards.find((card) => card.text === text).audio.female };
+}
+
+test('acceptance 5: at 0.75x the highlight moves word by word in time with the audio', async ({
+  page,
+}) => {
+  const { clip } = await openPractice(page, SENTENCE);
+  await expect(page.getByRole('radio', { name: 'Slow' })).toBeChecked();
+
+  await page.getByRole('button', { name: 'Listen', exact: true }).click();
+  await expect(page.getByText('Now you say it!')).toBeVisible();
+
+  const { plays, highlights } = await readTrace(page);
+  expect(plays).toEqual([{ path: clip.url, positionMs: 0, rate: 0.75, preservesPitch: true }]);
+  expect(highlights.map(({ text }) => text)).toEqual(SENTENCE.split(' '));
+  // The median, because a busy machine can delay any single word.
+  const errorsMs = highlights
+    .map(({ positionMs }, index) => Math.abs(positionMs - clip.timings[index].startMs))
+    .sort((a, b) => a - b);
+  expect(errorsMs[2]).toBeLessThan(200);
+});
+
+test("acceptance 6: tapping the midpoint of the child's waveform plays from there", async ({
+  page,
+}) => {
+  await openPractice(page, SENTENCE);
+  await recordAttempt(page, { seconds: 2 });
+  const durationMs =
+    1000 *
+    parseFloat(
+      await page
+        .getByText(/^\d+\.\d s$/)
+        .last()
+        .innerText(),
+    );
+
+  await page.getByRole('slider', { name: 'My waveform' }).click();
+
+  await expect.poll(() => readPlayedPaths(page)).toEqual(['recording']);
+  const { plays, highlights } = await readTrace(page);
+  // The microphone speaks for 2.2 s. A midpoint after that snaps back to the last word.
+  if (durationMs < 3600) expect(Math.abs(plays[0].positionMs - durationMs / 2)).toBeLessThan(350);
+  expect(SENTENCE.split(' ').slice(1)).toContain(highlights[0].text);
+});
+
+test('acceptance 12: a long press on "apple" plays the word, A-P-P-L-E and the word', async ({
+  page,
+}) => {
+  const { token, words } = await openPractice(page, SENTENCE);
+
+  await page.getByRole('button', { name: 'apple', exact: true }).click({ delay: 700 });
+
+  await expect(page.getByRole('dialog').getByText('苹果')).toBeVisible();
+  await expect.poll(() => readPlayedPaths(page)).toHaveLength(7);
+  // Headless Chromium has no system voice, so the server's clips name the letters.
+  const { letters } = await callApi(token, 'GET', '/media/letters');
+  const wordPath = words.find(({ text }) => text === 'apple').audio.female.url;
+  const letterPaths = [...'apple'].map((letter) => letters[letter].female.url);
+  expect(await readPlayedPaths(page)).toEqual([wordPath, ...letterPaths, wordPath]);
+  expect((await readTrace(page)).highlights.map(({ text }) => text)).toEqual([...'APPLE']);
+});
+
+test('recitation: the child hides the text, peeks, recites and checks the card', async ({
+  page,
+}) => {
+  await openPractice(page, SENTENCE);
+  const uploads = [];
+  page.on(
+    'request',
+    (request) => request.postDataBuffer()?.length > 4000 && uploads.push(request.url()),
+  );
+  const word = page.getByRole('button', { name: 'apple', exact: true });
+
+  await page.getByRole('button', { name: 'Hide words' }).click();
+  await expect(page.getByRole('button', { name: 'a…' })).toHaveCount(2);
+  await page.getByRole('button', { name: 'Hide all' }).click();
+  await expect(page.getByRole('button', { name: 'a…' })).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'Hold to peek' }).hover();
+  await page.mouse.down();
+  await expect(word).toBeVisible();
+  await page.mouse.up();
+  await expect(word).toBeHidden();
+
+  await checkUnit(page);
+  await expect(page.getByText('Card 8 of 10')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Show words' })).toBeVisible();
+  expect(uploads).toEqual([]);
+});

@@ -1,0 +1,133 @@
+import { openCard, openLesson } from '../lessons/helpers';
+import { checkUnit, recordAttempt } from '../practice/helpers';
+import { expect, test as baseTest } from '../support/screenshots';
+
+const test = baseTest.extend({
+  /** Presses the button whose label is the message with `key`. */
+  press: async ({ page, t }, provide) => {
+    await provide((key, values = {}) =>
+      page
+        .getByRole('button', { name: t(key, values), exact: true })
+        .last()
+        .click(),
+    );
+  },
+});
+
+test('practice', async ({ page, t, press, capture }) => {
+  await openLesson(page);
+  await openCard(page, 'Here is an apple for you.');
+  await press('practice.listen');
+  await expect(page.getByTestId('current-word')).toBeVisible();
+  await capture('practice-listen');
+
+  await page.getByRole('button', { name: 'apple', exact: true }).click();
+  await expect(page.getByTestId('current-letter')).toBeVisible();
+  await capture('practice-spell');
+  await press('common.close');
+
+  await press('practice.visibility.firstLetters');
+  await capture('practice-first-letters');
+  await press('practice.visibility.hidden');
+  await capture('practice-hidden');
+  await press('practice.visibility.full');
+
+  await press('practice.myTurn');
+  await expect(page.getByText(/^0:(?!00)\d\d$/)).toBeVisible();
+  await capture('practice-recording');
+  await press('practice.stop');
+  await page
+    .getByRole('slider')
+    .last()
+    .click({ position: { x: 50, y: 20 } });
+  await capture('practice-compare');
+  await press('practice.again');
+  await press('practice.history.open', { count: 1 });
+  await capture('practice-history');
+  await press('common.close');
+
+  await page.getByRole('radio', { name: t('practice.mode.paragraph') }).click();
+  await capture('practice-paragraph');
+  await recordAttempt(page);
+  await capture('practice-paragraph-compare');
+  await press('practice.again');
+  await page.getByRole('radio', { name: t('practice.mode.word') }).click();
+  await capture('practice-word');
+
+  await press('common.close');
+  await page.getByRole('button', { name: /^I'm Mia\./ }).click();
+  await capture('practice-grammar');
+  await checkUnit(page);
+  await capture('practice-completion');
+});
+
+test('practice without audio or a microphone', async ({ page, t, context, capture }) => {
+  let mediaStatus = 'pending';
+  await page.route('**/cards?*', async (route) => {
+    const response = await route.fetch();
+    const cardSet = await response.json();
+    if (mediaStatus === 'ready') return route.fulfill({ response });
+    const cards = cardSet.cards.map((card) => ({ ...card, audio: null, mediaStatus }));
+    return route.fulfill({ response, json: { ...cardSet, cards, mediaStatus } });
+  });
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await openLesson(page);
+  await page.getByRole('button', { name: /^apple/ }).click();
+  await expect(page.getByText(t('practice.media.preparing'))).toBeVisible();
+  await capture('practice-preparing');
+
+  await context.setOffline(true);
+  await expect(page.getByText(t('common.offline')).last()).toBeVisible();
+  await capture('practice-offline');
+
+  mediaStatus = 'ready';
+  await context.setOffline(false);
+  await expect(page.getByText(t('practice.microphone.title'))).toBeVisible();
+  await capture('practice-microphone-denied');
+});
+
+test('practice activities', async ({ page, t, press, capture }) => {
+  await openLesson(page);
+  await page
+    .getByRole('button', { name: t('practice.activities.dictation') })
+    .scrollIntoViewIfNeeded();
+  await capture('activities');
+
+  await press('practice.activities.listenToAll');
+  await expect(page.getByTestId('current-word')).toBeVisible();
+  await capture('activities-listen-to-all');
+  await press('common.close');
+
+  await press('practice.activities.dictation');
+  await capture('activities-dictation-intro');
+  await press('practice.start');
+  await expect(page.getByText(t('practice.dictation.write'))).toBeVisible();
+  await capture('activities-dictation');
+  await expect(async () => {
+    await page.getByRole('button', { name: t('practice.next') }).click({ timeout: 1000 });
+    await expect(page.getByText(t('practice.dictation.answers'))).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  await page
+    .getByRole('radio', { name: t('practice.dictation.wrong') })
+    .nth(1)
+    .click();
+  await capture('activities-dictation-answers');
+  await press('common.done');
+
+  await press('practice.activities.rolePlay');
+  await capture('activities-role-picker');
+  await press('practice.rolePlay.playAs', { name: 'Mia' });
+  await expect(page.getByText(/^0:(?!00)\d\d$/)).toBeVisible();
+  await capture('activities-role-play');
+  await press('common.close');
+
+  await press('practice.activities.handsFree');
+  await capture('activities-hands-free-intro');
+  await press('practice.start');
+  await expect(page.getByText(t('practice.cardCount', { number: 2, total: 10 }))).toBeVisible();
+  await capture('activities-hands-free');
+  await press('common.close');
+  await press('practice.handsFree.markAll');
+  await capture('activities-hands-free-marking');
+});
