@@ -1,4 +1,4 @@
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +6,7 @@ import { usePublisherTextbooks } from '@/api/catalog';
 import type { Textbook } from '@/api/generated';
 import { QueryState } from '@/components/QueryState';
 import { ChipGroup, EmptyState, Page, Skeleton } from '@/design-system';
+import { useActiveChild } from '@/hooks/useActiveChild';
 
 import { TextbookRow } from './TextbookRow';
 
@@ -33,9 +34,10 @@ export function PublisherTextbooksScreen({
 function TextbooksByGrade({ textbooks }: { textbooks: Textbook[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const child = useActiveChild();
   const grades = [...new Set(textbooks.map((textbook) => textbook.grade))].sort();
   const [selectedGrade, setSelectedGrade] = useState(
-    null as number | null,
+    grades.find((grade) => grade === child?.grade) ?? null,
   );
 
   if (textbooks.length === 0) return <EmptyState title={t('browse.noTextbooks')} />;
@@ -56,7 +58,7 @@ function TextbooksByGrade({ textbooks }: { textbooks: Textbook[] }): ReactNode {
           <TextbookRow
             key={textbook.id}
             textbook={textbook}
-            onPress={() => navigation.dispatch(StackActions.push('Textbook', { textbookId: textbook.id }))}
+            onPress={() => navigation.navigate('Textbook', { textbookId: textbook.id })}
           />
         ))}
     </>
