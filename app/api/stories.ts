@@ -1,0 +1,92 @@
+import { keepPreviousData, useInfiniteQuery, useQueries, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { formatLocalDate } from '@/domain/progress/calendar';
+
+import {
+  getDailyPick,
+  getStory,
+  listBooks,
+  listStories,
+  type ListStoriesData,
+  type Story,
+  type StoryLevel,
+  type StoryPage,
+  type StorySummary,
+} from './generated';
+
+const LIST_PAGE_SIZE = 40;
+const MAX_PAGE_SIZE = 100;
+
+export interface StoryFilter {
+  bookId?: string;
+  level?: StoryLevel;
+  search?: string;
+}
+
+async function fetchStoryPage(query: ListStoriesData['query']): Promise<StoryPage> {
+  return (await listStories({ query, throwOnError: true })).data;
+}
+
+export async function fetchStory(storyId: string, signal?: AbortSignal): Promise<Story> {
+  return (await getStory({ path: { storyId }, signal, throwOnError: true })).data;
+}
+
+export async function fetchBookStories(bookId: string): Promise<StorySummary[]> {
+  const stories: StorySummary[] = [];
+  let cursor: string | null | undefined;
+  do {
+    const page = await fetchStoryPage({ bookId, cursor, limit: MAX_PAGE_SIZE });
+    stories.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor !== null);
+  return stories;
+}
+
+export function useStoryBooks() {
+  return useQuery({
+    queryKey: ['storyBooks'],
+    queryFn: async () => (await listBooks({ throwOnError: true })).data,
+  });
+}
+
+/** The pages of a story list, flattened. A new filter keeps the old rows until its own arrive. */
+export function useStoryList(filter: StoryFilter) {
+  return useInfiniteQuery({
+    queryKey: ['storyList', filter],
+    queryFn: ({ pageParam }) =>
+      fetchStoryPage({ ...filter, cursor: pageParam, limit: LIST_PAGE_SIZE }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+    placeholderData: keepPreviousData,
+    ...(filter.search ? { persister: undefined } : {}),
+  });
+}
+
+/** Returns the stories of `storyIds` that are known so far and still in the library. */
+export function useStorySummaries(storyIds: string[]): StorySummary[] {
+  const queries = useQueries({
+    queries: storyIds.map((storyId) => ({
+      queryKey: ['storySummary', storyId],
+      queryFn: () => fetchStoryPage({ ids: [storyId] }),
+    })),
+  });
+  return queries.flatMap((query) => query.data?.items ?? []);
+}
+
+/** The key has no date, so that the previous pick remains available offline. */
+export function useDailyPick(childId: string, grade: number, todayStart: number) {
+  const date = formatLocalDate(todayStart);
+  const query = useQuery({
+    queryKey: ['dailyPick', childId, grade],
+    queryFn: async () =>
+      (await getDailyPick({ query: { childId, date }, throwOnError: true })).data,
+  });
+  const { data, refetch } = query;
+  const isOutdated = data !== undefined && data.date !== date;
+  useEffect(() => {
+    if (isOutdated) void refetch();
+  }, [isOutdated, date, refetch]);
+  return query;
+}

@@ -1,0 +1,173 @@
+import chevronDown from '@iconify-icons/fluent/chevron-down-24-filled';
+import next from '@iconify-icons/fluent/next-24-filled';
+import pause from '@iconify-icons/fluent/pause-24-filled';
+import play from '@iconify-icons/fluent/play-24-filled';
+import previous from '@iconify-icons/fluent/previous-24-filled';
+import textBulletList from '@iconify-icons/fluent/text-bullet-list-ltr-24-filled';
+import timerIcon from '@iconify-icons/fluent/timer-24-filled';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SystemBars } from 'react-native-edge-to-edge';
+
+import {
+  Icon,
+  IconButton,
+  Page,
+  ProgressBar,
+  SegmentedControl,
+  spacing,
+  Text,
+  ThemeProvider,
+  useTheme,
+} from '@/design-system';
+import { SLEEP_TIMER_MINUTES } from '@/domain/stories/sleepTimer';
+import { usePlaybackStatus } from '@/hooks/useAudioPlayer';
+import type { BedtimeSession } from '@/stores/bedtime/session';
+import { useBedtimeStore } from '@/stores/bedtime/store';
+
+import { NightScene } from './NightScene';
+import { PlaylistSheet } from './PlaylistSheet';
+import { useBedtimeStatus } from './useBedtimeStatus';
+
+const SHORT_SCREEN_HEIGHT = 640;
+
+export function BedtimeScreen(): ReactNode {
+  const session = useBedtimeStore((state) => state.session);
+  const isFocused = useIsFocused();
+  return (
+    <ThemeProvider scheme="dark">
+      {isFocused && <SystemBars style="light" />}
+      {session && <BedtimePlayer session={session} />}
+    </ThemeProvider>
+  );
+}
+
+function BedtimePlayer({ session }: { session: BedtimeSession }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const status = useBedtimeStatus(session);
+  const [isPlaylistOpen, setIsPlaylistOpen] = useState(false);
+  const upNextMessage = status.nextStory
+    ? t('stories.bedtime.upNext', { title: status.nextStory.title })
+    : t('stories.bedtime.lastStory');
+  const timerOptions = [
+    { value: null, label: t('stories.bedtime.timerOff') },
+    ...SLEEP_TIMER_MINUTES.map((value) => ({
+      value,
+      label: t('stories.minutes', { minutes: value }),
+    })),
+  ];
+
+  return (
+    <Page>
+      <View style={[styles.content, { gap: isShortScreen ? spacing.sm : spacing.xl }]}>
+        <View style={styles.topBar}>
+          <IconButton
+            icon={chevronDown}
+            label={t('stories.bedtime.minimize')}
+            onPress={navigation.goBack}
+          />
+          <Text variant="heading" role="heading">
+            {t('stories.bedtime.title')}
+          </Text>
+          <IconButton
+            icon={textBulletList}
+            label={t('stories.bedtime.playlist')}
+            onPress={() => setIsPlaylistOpen(true)}
+          />
+        </View>
+        <NightScene />
+        <View style={styles.group}>
+          <Text variant={isShortScreen ? 'heading' : 'section'} align="center" numberOfLines={2}>
+            {status.story.title}
+          </Text>
+          <Text aria-live="polite" color="textSecondary" variant="secondary" align="center">
+            {status.problemMessage ?? upNextMessage}
+          </Text>
+          <StoryProgress session={session} isPreparing={status.isPreparing} />
+        </View>
+        <View style={styles.controls}>
+          <IconButton
+            icon={previous}
+            label={t('stories.bedtime.previous')}
+            isDisabled={!status.previousStory}
+            onPress={() => session.skipStories(-1)}
+          />
+          <IconButton
+            icon={status.isPlaying ? pause : play}
+            label={t(status.isPlaying ? 'stories.player.pause' : 'stories.player.play')}
+            variant="recording"
+            size={isShortScreen ? 64 : 80}
+            isDisabled={status.isPreparing}
+            onPress={() => session.togglePlayback()}
+          />
+          <IconButton
+            icon={next}
+            label={t('stories.bedtime.next')}
+            isDisabled={!status.nextStory}
+            onPress={() => session.skipStories(1)}
+          />
+        </View>
+        <View style={styles.timer}>
+          <View style={styles.timerMessage}>
+            <Icon source={timerIcon} size={18} color={colors.textSecondary} />
+            <Text variant="secondary" color="textSecondary">
+              {status.timerMessage}
+            </Text>
+          </View>
+          <SegmentedControl<number | null>
+            label={t('stories.bedtime.timer')}
+            options={timerOptions}
+            value={status.timer?.minuteCount ?? null}
+            onChange={(minuteCount) => session.setTimer(minuteCount)}
+          />
+        </View>
+      </View>
+      <PlaylistSheet
+        session={session}
+        isOpen={isPlaylistOpen}
+        onClose={() => setIsPlaylistOpen(false)}
+      />
+    </Page>
+  );
+}
+
+function StoryProgress(props: { session: BedtimeSession; isPreparing: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const percent = usePlaybackStatus(props.session.player, ({ positionMs, durationMs }) =>
+    durationMs > 0 ? Math.round((positionMs / durationMs) * 100) : 0,
+  );
+  return (
+    <ProgressBar
+      label={t('stories.player.position')}
+      value={props.isPreparing ? 0 : percent}
+      total={100}
+      color="recordingAccent"
+      style={styles.progress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, marginVertical: -spacing.sm },
+  topBar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  group: { gap: spacing.xs },
+  progress: { marginTop: spacing.sm },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxl,
+  },
+  timer: { gap: spacing.sm },
+  timerMessage: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+});

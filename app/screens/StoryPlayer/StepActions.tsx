@@ -1,0 +1,103 @@
+import bookOpen from '@iconify-icons/fluent/book-open-24-filled';
+import chat from '@iconify-icons/fluent/chat-24-filled';
+import checkmark from '@iconify-icons/fluent/checkmark-24-filled';
+import library from '@iconify-icons/fluent/library-24-filled';
+import mic from '@iconify-icons/fluent/mic-24-filled';
+import play from '@iconify-icons/fluent/play-24-filled';
+import star from '@iconify-icons/fluent/star-24-filled';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Story } from '@/api/generated';
+import { Button, spacing } from '@/design-system';
+import { getStoryStep, STORY_STEPS } from '@/domain/stories/steps';
+import type { VideoPlayer } from '@/services/video';
+
+const STEP_ICONS = {
+  watch: play,
+  readAlong: mic,
+  follow: play,
+  fluency: bookOpen,
+  retell: chat,
+  recite: star,
+};
+
+interface StepActionsProps {
+  story: Story;
+  player: VideoPlayer;
+  stepNumber: number;
+  isPlayable: boolean;
+  onShowSubtitles: () => void;
+  onAdvance: () => void;
+}
+
+/** The step's own action and "Next step", which takes over the accent once the action is done. */
+export function StepActions({
+  story,
+  player,
+  stepNumber,
+  isPlayable,
+  onShowSubtitles,
+  onAdvance,
+}: StepActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [completedStepNumber, setCompletedStepNumber] = useState<number | null>(null);
+  const step = getStoryStep(stepNumber);
+  const isVideoStep = step === 'watch' || step === 'follow';
+  const isCompleted = completedStepNumber === stepNumber;
+  const isLastStep = stepNumber === STORY_STEPS.length;
+
+  useEffect(() => {
+    if (!isVideoStep) return;
+    return player.subscribe(({ didFinish }) => {
+      if (didFinish) setCompletedStepNumber(stepNumber);
+    });
+  }, [player, isVideoStep, stepNumber]);
+
+  function startStep(): void {
+    if (isVideoStep) {
+      if (step === 'follow') player.setRate(1);
+      onShowSubtitles();
+      player.seekTo(0);
+      player.play();
+      return;
+    }
+    setCompletedStepNumber(stepNumber);
+    if (step === 'retell' || step === 'recite') {
+      navigation.navigate('StoryRecording', { storyId: story.id, step });
+    } else {
+      const unit = step === 'readAlong' ? 'sentence' : 'scene';
+      navigation.navigate('StoryPractice', { storyId: story.id, unit });
+    }
+  }
+
+  const openBook = () => navigation.dispatch(StackActions.popTo('StoryBook', { bookId: story.bookId }));
+
+  return (
+    <View style={styles.row}>
+      <Button
+        label={t(`stories.steps.${step}.action`)}
+        icon={STEP_ICONS[step]}
+        variant={isCompleted ? 'neutral' : 'primary'}
+        isDisabled={isVideoStep && !isPlayable}
+        onPress={startStep}
+        style={styles.button}
+      />
+      <Button
+        label={t(isLastStep ? 'stories.steps.moreStories' : 'stories.steps.next')}
+        icon={isLastStep ? library : checkmark}
+        variant={isCompleted ? 'primary' : 'neutral'}
+        onPress={isLastStep ? openBook : onAdvance}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,35 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+
+import { createStoryCardSet } from '@/domain/stories/media';
+import { useProgressActions } from '@/hooks/useProgress';
+import { useStory } from '@/hooks/useStory';
+
+import { PracticeSession } from '../Practice/PracticeSession';
+import { StoryPlaceholder } from './StoryPlaceholder';
+
+type StoryPracticeProps = StaticScreenProps<{ storyId: string; unit: 'sentence' | 'scene' }>;
+
+/** Steps 2 and 4: the story in Practice, sentence by sentence or scene by scene. */
+export function StoryPracticeScreen({ route }: StoryPracticeProps): ReactNode {
+  const { storyId, unit } = route.params;
+  const navigation = useNavigation();
+  const { countMark, addPracticeTime } = useProgressActions();
+  const { story, error, retry } = useStory(storyId);
+  const items = useMemo(() => {
+    const cardSet = story && createStoryCardSet(story, unit);
+    return cardSet?.cards.map((card) => ({ card, cardSet })) ?? [];
+  }, [story, unit]);
+
+  if (!story) return <StoryPlaceholder error={error} onRetry={retry} />;
+  return (
+    <PracticeSession
+      title={story.title}
+      items={items}
+      onMark={countMark}
+      onActiveTime={addPracticeTime}
+      onRetryMedia={retry}
+      onClose={navigation.goBack}
+    />
+  );
+}

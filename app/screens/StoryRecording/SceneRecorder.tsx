@@ -1,0 +1,152 @@
+import arrowCounterclockwise from '@iconify-icons/fluent/arrow-counterclockwise-24-filled';
+import arrowRight from '@iconify-icons/fluent/arrow-right-24-filled';
+import checkmark from '@iconify-icons/fluent/checkmark-24-filled';
+import mic from '@iconify-icons/fluent/mic-24-filled';
+import play from '@iconify-icons/fluent/play-24-filled';
+import stop from '@iconify-icons/fluent/stop-24-filled';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Story } from '@/api/generated';
+import { LevelMeter } from '@/components/LevelMeter';
+import { MascotMessage } from '@/components/MascotMessage';
+import { MicrophoneBanner } from '@/components/MicrophoneBanner';
+import { Button, ConfirmSheet, spacing } from '@/design-system';
+import type { RecordingSegment } from '@/domain/recording';
+import type { RecordedStep } from '@/domain/stories/steps';
+
+import { RecitationHint } from './RecitationHint';
+import { SceneFrame } from './SceneFrame';
+import { SceneStrip } from './SceneStrip';
+import { useSceneSegments } from './useSceneSegments';
+
+const RECORD_BUTTON_HEIGHT = 76;
+const POSES = { listening: 'listening', nothingHeard: 'puzzled', recorded: 'cheer' } as const;
+
+interface SceneRecorderProps {
+  story: Story;
+  step: RecordedStep;
+  onFinish: (segments: RecordingSegment[]) => void;
+  onOpenLastRecording?: () => void;
+}
+
+export function SceneRecorder({
+  story,
+  step,
+  onFinish,
+  onOpenLastRecording,
+}: SceneRecorderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { recorder, segments, wasSilent, recordScene, keepSegments } = useSceneSegments();
+  const [sceneIndex, setSceneIndex] = useState(0);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isRecording = recorder.state !== 'idle';
+  const isSceneRecorded = segments.length > sceneIndex;
+  const isLastScene = sceneIndex === story.scenes.length - 1;
+  const record = () => void recordScene(sceneIndex);
+
+  usePreventRemove(segments.length > 0, ({ data }) => setBlockedAction(data.action));
+
+  function renderMessage(): ReactNode {
+    if (recorder.isDenied) return <MicrophoneBanner />;
+    if (!isRecording && !wasSilent && !isSceneRecorded) {
+      return (
+        <MascotMessage
+          title={t(`stories.recording.${step}.prompt`)}
+          message={t(`stories.recording.${step}.promptHelp`)}
+        />
+      );
+    }
+    const outcome = wasSilent ? 'nothingHeard' : 'recorded';
+    const phase = isRecording ? 'listening' : outcome;
+    return (
+      <MascotMessage
+        pose={POSES[phase]}
+        title={t(`stories.recording.${phase}`)}
+        message={t(`stories.recording.${phase}Help`)}
+        canSpeak={!isRecording}
+      />
+    );
+  }
+
+  function renderControls(): ReactNode {
+    if (isRecording) {
+      return (
+        <>
+          <LevelMeter levels={recorder.levels} />
+          <Button
+            label={t('stories.recording.stop')}
+            icon={stop}
+            variant="recording"
+            onPress={recorder.stop}
+            style={styles.stopButton}
+          />
+        </>
+      );
+    }
+    if (!isSceneRecorded) {
+      return (
+        <Button label={t('stories.recording.start')} icon={mic} onPress={record} style={styles.button} />
+      );
+    }
+    return (
+      <>
+        <Button
+          label={t('stories.recording.recordAgain')}
+          icon={arrowCounterclockwise}
+          variant="neutral"
+          onPress={record}
+          style={styles.button}
+        />
+        <Button
+          label={t(isLastScene ? 'stories.recording.finish' : 'stories.recording.nextScene')}
+          icon={isLastScene ? checkmark : arrowRight}
+          onPress={() => (isLastScene ? onFinish(keepSegments()) : setSceneIndex(sceneIndex + 1))}
+          style={styles.button}
+        />
+      </>
+    );
+  }
+
+  return (
+    <SceneFrame
+      story={story}
+      step={step}
+      sceneIndex={sceneIndex}
+      footer={<View style={styles.controls}>{renderControls()}</View>}
+    >
+      {renderMessage()}
+      {step === 'recite' && (
+        <RecitationHint key={sceneIndex} sentences={story.scenes[sceneIndex]?.sentences ?? []} />
+      )}
+      <SceneStrip scenes={story.scenes} currentIndex={sceneIndex} recordedCount={segments.length} />
+      {onOpenLastRecording && segments.length === 0 && !isRecording && (
+        <Button
+          label={t('stories.recording.lastRecording')}
+          icon={play}
+          variant="text"
+          isCompact
+          onPress={onOpenLastRecording}
+        />
+      )}
+      <ConfirmSheet
+        isOpen={blockedAction !== null}
+        title={t('stories.recording.discardTitle')}
+        message={t('stories.recording.discardMessage')}
+        confirmLabel={t('stories.recording.discard')}
+        isDestructive
+        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
+    </SceneFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1, minHeight: RECORD_BUTTON_HEIGHT, paddingHorizontal: spacing.md },
+  stopButton: { minWidth: '42%', minHeight: RECORD_BUTTON_HEIGHT, marginLeft: spacing.sm },
+});

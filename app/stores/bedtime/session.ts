@@ -1,0 +1,190 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Narration, Story, StorySummary } from '@/api/generated';
+import { fetchBookStories } from '@/api/stories';
+import type { PlaybackStatus } from '@/domain/playback';
+import {
+  getSleepVolume,
+  hasExpired,
+  startSleepTimer,
+  type SleepTimer,
+} from '@/domain/stories/sleepTimer';
+import type { AudioPlayer } from '@/services/audio/audioPlayer';
+import type { FileStore } from '@/services/files';
+
+import { useSettingsStore } from '../settings';
+import { loadStory, readDownloadedStories } from '../stories';
+
+const PREFETCH_COUNT = 2;
+const PREFETCH_INTERVAL_MS = 4000;
+const RENDER_POLL_INTERVAL_MS = 600;
+
+export interface BedtimeState {
+  story: StorySummary;
+  /** The stories of the book, including `story`. */
+  playlist: StorySummary[];
+  isPreparing: boolean;
+  /** Why `story` could not be loaded. */
+  error: unknown;
+  timer: SleepTimer | null;
+}
+
+export interface BedtimeDependencies {
+  player: AudioPlayer;
+  fileStore: FileStore;
+  resolveMediaUri: (relativeUrl: string) => string;
+}
+
+/** Returns the story `offset` positions after the current one. */
+export function getAdjacentStory(state: BedtimeState, offset: number): StorySummary | undefined {
+  return state.playlist[state.playlist.findIndex(({ id }) => id === state.story.id) + offset];
+}
+
+function getNarration(story: Story | undefined): Narration | null {
+  return story?.narrations[useSettingsStore.getState().voice] ?? null;
+}
+
+/**
+ * Plays a book's narration, story after story. The sleep timer and the prefetch run on the player's
+ * status events, because React effects and JS timers stop while an Android screen is locked.
+ */
+export class BedtimeSession {
+  readonly player: AudioPlayer;
+  readonly store;
+  private readonly loadedStories = new Map<string, Story>();
+  private readonly unsubscribe: () => void;
+  /** Changes with each selected story, which ends the wait for the previous one. */
+  private selectionCount = 0;
+  private lastPrefetchTime = 0;
+  private wasPlaying = false;
+  private volume = 1;
+
+  constructor(
+    private readonly dependencies: BedtimeDependencies,
+    story: StorySummary,
+    positionMs: number,
+  ) {
+    this.player = dependencies.player;
+    this.store = createStore<BedtimeState>(() => ({
+      story,
+      playlist: [story],
+      isPreparing: true,
+      error: null,
+      timer: null,
+    }));
+    this.unsubscribe = this.player.subscribe((status) => this.handleStatus(status));
+    this.playStory(story, positionMs);
+    void this.loadPlaylist(story);
+  }
+
+  playStory(story: StorySummary, positionMs = 0): void {
+    this.selectionCount += 1;
+    this.player.pause();
+    this.store.setState({ story, isPreparing: true, error: null });
+    this.player.setLockScreenMetadata({
+      title: story.title,
+      artist: story.bookTitle,
+      artworkUrl: this.dependencies.resolveMediaUri(story.thumbnailUrl),
+    });
+    void this.playWhenRendered(story.id, positionMs, this.selectionCount);
+  }
+
+  skipStories(offset: number): void {
+    const story = getAdjacentStory(this.store.getState(), offset);
+    if (story) this.playStory(story);
+  }
+
+  /** Plays or pauses. After a failure it loads the story again. */
+  togglePlayback(): void {
+    const { story, isPreparing, error } = this.store.getState();
+    if (isPreparing) return;
+    if (error !== null) this.playStory(story);
+    else if (this.player.getStatus().isPlaying) this.player.pause();
+    else this.player.play();
+  }
+
+  setTimer(minuteCount: number | null): void {
+    const timer = minuteCount === null ? null : startSleepTimer(minuteCount, Date.now());
+    this.store.setState({ timer });
+    this.applyVolume(1);
+  }
+
+  release(): void {
+    this.selectionCount += 1;
+    this.unsubscribe();
+    this.player.release();
+  }
+
+  private async loadPlaylist(story: StorySummary): Promise<void> {
+    const playlist = await fetchBookStories(story.bookId).catch(() =>
+      readDownloadedStories(this.dependencies.fileStore, story.bookId),
+    );
+    if (playlist.some(({ id }) => id === story.id)) this.store.setState({ playlist });
+    this.lastPrefetchTime = 0;
+  }
+
+  private async refreshStory(storyId: string): Promise<Story> {
+    const { fileStore } = this.dependencies;
+    const story = await loadStory(fileStore, storyId, this.loadedStories.get(storyId));
+    this.loadedStories.set(storyId, story);
+    return story;
+  }
+
+  private async playWhenRendered(storyId: string, positionMs: number, selection: number) {
+    const isSelected = () => selection === this.selectionCount;
+    try {
+      let narration = getNarration(this.loadedStories.get(storyId));
+      while (!narration) {
+        const story = await this.refreshStory(storyId);
+        narration = getNarration(story);
+        if (!narration && story.mediaStatus !== 'pending') {
+          throw new Error(`Narration of storyId=${storyId} is ${story.mediaStatus}`);
+        }
+        if (!narration) await new Promise((resolve) => setTimeout(resolve, RENDER_POLL_INTERVAL_MS));
+        if (!isSelected()) return;
+      }
+      this.player.load(this.dependencies.resolveMediaUri(narration.audioUrl));
+      if (this.player.getStatus().positionMs !== positionMs) this.player.seekTo(positionMs);
+      this.store.setState({ isPreparing: false });
+      this.player.play();
+    } catch (error) {
+      this.loadedStories.delete(storyId);
+      if (isSelected()) this.store.setState({ isPreparing: false, error });
+    }
+  }
+
+  private handleStatus(status: PlaybackStatus): void {
+    const now = Date.now();
+    const hasStarted = status.isPlaying && !this.wasPlaying;
+    this.wasPlaying = status.isPlaying;
+    const { timer } = this.store.getState();
+
+    if (timer && hasExpired(timer, now)) {
+      // Pressing play after the deadline, also on the lock screen, runs the same timer again.
+      if (hasStarted) this.setTimer(timer.minuteCount);
+      else this.player.pause();
+    } else if (status.didFinish) {
+      this.skipStories(1);
+    } else if (status.isPlaying) {
+      this.applyVolume(getSleepVolume(timer, now));
+      this.prefetchStories(now);
+    }
+  }
+
+  private applyVolume(volume: number): void {
+    if (volume !== this.volume) this.player.setVolume(volume);
+    this.volume = volume;
+  }
+
+  private prefetchStories(now: number): void {
+    if (now - this.lastPrefetchTime < PREFETCH_INTERVAL_MS) return;
+    this.lastPrefetchTime = now;
+    for (let offset = 1; offset <= PREFETCH_COUNT; offset += 1) {
+      const story = getAdjacentStory(this.store.getState(), offset);
+      if (story && !getNarration(this.loadedStories.get(story.id))) {
+        // A failed prefetch is repeated on a later status event.
+        this.refreshStory(story.id).catch(() => undefined);
+      }
+    }
+  }
+}
