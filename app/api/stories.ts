@@ -1,4 +1,10 @@
-import { keepPreviousData, useInfiniteQuery, useQueries, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  skipToken,
+  useInfiniteQuery,
+  useQueries,
+  useQuery,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { formatLocalDate } from '@/domain/progress/calendar';
@@ -8,6 +14,8 @@ import {
   getStory,
   listBooks,
   listStories,
+  type Child,
+  type DailyPick,
   type ListStoriesData,
   type Story,
   type StoryLevel,
@@ -26,6 +34,10 @@ export interface StoryFilter {
 
 async function fetchStoryPage(query: ListStoriesData['query']): Promise<StoryPage> {
   return (await listStories({ query, throwOnError: true })).data;
+}
+
+async function fetchDailyPick(childId: string, date: string): Promise<DailyPick> {
+  return (await getDailyPick({ query: { childId, date }, throwOnError: true })).data;
 }
 
 export async function fetchStory(storyId: string, signal?: AbortSignal): Promise<Story> {
@@ -76,12 +88,11 @@ export function useStorySummaries(storyIds: string[]): StorySummary[] {
 }
 
 /** The key has no date, so that the previous pick remains available offline. */
-export function useDailyPick(childId: string, grade: number, todayStart: number) {
+export function useDailyPick(child: Child | undefined, todayStart: number) {
   const date = formatLocalDate(todayStart);
   const query = useQuery({
-    queryKey: ['dailyPick', childId, grade],
-    queryFn: async () =>
-      (await getDailyPick({ query: { childId, date }, throwOnError: true })).data,
+    queryKey: ['dailyPick', child?.id, child?.grade],
+    queryFn: child ? () => fetchDailyPick(child.id, date) : skipToken,
   });
   const { data, refetch } = query;
   const isOutdated = data !== undefined && data.date !== date;

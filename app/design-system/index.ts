@@ -24,7 +24,7 @@ export { showToast, ToastHost } from './components/Toast';
 export { Touchable } from './components/Touchable';
 export { FloatingBarHeightContext, useBottomInset, useBottomPadding } from './insets';
 export { ControlLabelsContext } from './labels';
-export type { MascotPose } from './mascot';
+export { drawMascot, type MascotPose } from './mascot';
 export { fontAssets } from './primitives/fonts';
 export { durations, radii, sizes, spacing } from './primitives/scale';
 export { typography, type TextVariant } from './primitives/typography';

@@ -13,6 +13,13 @@ function subscribeToClock(notify: () => void): () => void {
   };
 }
 
+/** Returns `select(now)`, and re-renders when it changes, checking once a minute. */
+export function useClockValue<Value extends number | string>(
+  select: (now: number) => Value,
+): Value {
+  return useSyncExternalStore(subscribeToClock, () => select(Date.now()));
+}
+
 /** Returns the start of the local day, and re-renders when the day changes. */
 export function useTodayStart(): number {
   return useSyncExternalStore(subscribeToClock, () => getDayStart(Date.now()));

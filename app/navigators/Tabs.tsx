@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { FloatingBarHeightContext, sizes } from '@/design-system';
+import { MiniPlayerLayout } from '@/screens/Bedtime/MiniPlayer';
 
 import { accountTabs } from './routes/account';
 import { imageSetTabs } from './routes/imageSets';
@@ -11,8 +11,6 @@ import { TabBar } from './TabBar';
 export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   tabBar: (props) => <TabBar {...props} />,
-  layout: ({ children }) => (
-    <FloatingBarHeightContext value={sizes.tabBar}>{children}</FloatingBarHeightContext>
-  ),
+  layout: ({ children }) => <MiniPlayerLayout>{children}</MiniPlayerLayout>,
   screens: { ...lessonTabs, ...storyTabs, ...imageSetTabs, ...accountTabs },
 });

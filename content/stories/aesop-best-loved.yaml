@@ -80,7 +80,7 @@ stories:
       She finds a tall pitcher. | 她找到了一个高高的水罐。
       There is a little water in it. | 罐子里有一点儿水。
       But her beak is too short. | 可是她的嘴太短了。
-      @ garden rock crow idea pitcher
+      @ garden stones crow idea pitcher
       Then she sees some small stones. | 这时，她看见了一些小石子。
       She drops them in, one by one. | 她把石子一颗一颗地放进去。
       Up, up, up comes the water. | 水一点一点地升了上来。

@@ -35,15 +35,15 @@ stories:
       A frog has a home in a well. | 一只青蛙住在井里。
       He can see a small, round sky. | 他能看见一片又小又圆的天。
       He thinks it is the whole world. | 他以为这就是整个世界。
-      @ garden frog well tortoise
+      @ garden frog well turtle
       One day, a sea turtle comes by. | 一天，一只海龟路过这里。
       "Come into my great home!" says the frog. | 青蛙说：“到我的大房子里来吧！”
       But the turtle cannot get in. | 可是海龟进不去。
-      @ beach tortoise
+      @ beach turtle
       "My home is the sea," she says. | 她说：“我的家是大海。”
       "It is very wide and very deep." | “大海又宽又深。”
       "You cannot see the end of it." | “一眼望不到边。”
-      @ garden frog surprise well tortoise
+      @ garden frog surprise well turtle
       The frog opens his eyes wide. | 青蛙睁大了眼睛。
       The world is so big! | 原来世界这么大呀！
   - id: pulling-up-seedlings
@@ -150,7 +150,7 @@ stories:
       The boy led the elephant onto a big boat. | 曹冲把大象牵到一条大船上。
       The boat sank a little lower in the river. | 船往水里沉下去了一些。
       He drew a line where the water touched its side. | 他沿着水面，在船舷上画了一条线。
-      @ river chinese-soldier rock boat chinese-boy
+      @ river chinese-soldier stones boat chinese-boy
       Next, the men took the elephant off and put stones in. | 接着，大家把大象牵上岸，往船上装石头。
       They stopped when the water reached the line. | 等水面到了那条线，他们就停了下来。
       "Now weigh the stones and add them up," said the boy. | 曹冲说：“现在称一称石头，再加起来就行了。”

@@ -2,7 +2,7 @@ id: grimm-best-loved
 title: Favourite Fairy Tales
 translation: 格林童话精选
 collection: grimm
-cover: {color: purple, sprites: [princess, frog]}
+cover: {color: purple, sprites: [princess, frog-prince]}
 stories:
   - id: sweet-porridge
     title: The Magic Porridge Pot
@@ -95,7 +95,7 @@ stories:
     level: medium
     source: KHM 1
     scenes: |
-      @ garden princess tears well
+      @ garden princess tears golden-ball well
       A princess was playing with her golden ball. | 一位公主正在玩她的金球。
       It rolled into a deep well, and she began to cry. | 金球滚进了深深的井里，她哭了起来。
       @ garden princess well frog

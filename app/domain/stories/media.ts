@@ -38,15 +38,13 @@ export function listStoryMediaUrls(story: Story): string[] {
 
 /** Returns the story as Practice cards: one per sentence, or one per scene. */
 export function createStoryCardSet(story: Story, unit: 'sentence' | 'scene'): CardSet {
-  const passages = story.scenes.map(
-    ({ sentences, audio }, sceneIndex): Passage => ({
-      id: `${story.id}.scene-${sceneIndex + 1}`,
-      text: sentences.map(({ text }) => text).join(' '),
-      translation: sentences.map(({ translation }) => translation).join(''),
-      sentences,
-      audio,
-    }),
-  );
+  const passages = story.scenes.map(({ sentences, audio }, sceneIndex): Passage => ({
+    id: `${story.id}.scene-${sceneIndex + 1}`,
+    text: sentences.map(({ text }) => text).join(' '),
+    translation: sentences.map(({ translation }) => translation).join(''),
+    sentences,
+    audio,
+  }));
   const commonFields = {
     lessonId: null,
     imageSetId: null,

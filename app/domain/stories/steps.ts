@@ -3,6 +3,9 @@ export const STORY_STEPS = ['watch', 'readAlong', 'follow', 'fluency', 'retell',
 
 export type StoryStep = (typeof STORY_STEPS)[number];
 
+/** The steps that the child records scene by scene. */
+export type RecordedStep = Extract<StoryStep, 'retell' | 'recite'>;
+
 export function getStoryStep(stepNumber: number): StoryStep {
   return STORY_STEPS[stepNumber - 1] ?? 'watch';
 }

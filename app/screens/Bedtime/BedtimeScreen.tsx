@@ -8,7 +8,7 @@ import timerIcon from '@iconify-icons/fluent/timer-24-filled';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SystemBars } from 'react-native-edge-to-edge';
 
 import {
@@ -27,11 +27,10 @@ import { usePlaybackStatus } from '@/hooks/useAudioPlayer';
 import type { BedtimeSession } from '@/stores/bedtime/session';
 import { useBedtimeStore } from '@/stores/bedtime/store';
 
+import { useIsShortScreen } from '../Practice/useIsShortScreen';
 import { NightScene } from './NightScene';
 import { PlaylistSheet } from './PlaylistSheet';
 import { useBedtimeStatus } from './useBedtimeStatus';
-
-const SHORT_SCREEN_HEIGHT = 640;
 
 export function BedtimeScreen(): ReactNode {
   const session = useBedtimeStore((state) => state.session);
@@ -48,7 +47,7 @@ function BedtimePlayer({ session }: { session: BedtimeSession }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const status = useBedtimeStatus(session);
   const [isPlaylistOpen, setIsPlaylistOpen] = useState(false);
   const upNextMessage = status.nextStory

@@ -12,6 +12,7 @@ import { useActiveChild } from '@/hooks/useActiveChild';
 import { useProgressRestore } from '@/hooks/useProgressSync';
 import { useProgressStore } from '@/stores/progress/store';
 
+import { TodayStoryTile } from '../Stories/TodayStoryTile';
 import { Greeting } from './Greeting';
 import { NextStep } from './NextStep';
 import { ReviewTile } from './ReviewTile';
@@ -66,6 +67,7 @@ export function HomeScreen(): ReactNode {
       {renderHero()}
       <View style={styles.tiles}>
         <ReviewTile />
+        <TodayStoryTile />
       </View>
       {contents.data && !isTextbookRetired && <TextbookCard {...contents.data} />}
       <StageCelebration />

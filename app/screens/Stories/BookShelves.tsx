@@ -24,7 +24,9 @@ export function BookShelves({ books, level }: BookShelvesProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const localizeTitle = useLocalizedTitle();
-  const firstBooks = books.filter((book, index) => book.collection !== books[index - 1]?.collection);
+  const firstBooks = books.filter(
+    (book, index) => book.collection !== books[index - 1]?.collection,
+  );
 
   return firstBooks.map(({ collection, collectionTitle, collectionTranslation }) => {
     const title = localizeTitle(collectionTitle, collectionTranslation);

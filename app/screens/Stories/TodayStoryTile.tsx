@@ -1,42 +1,30 @@
+import openBook from '@iconify-icons/fluent-emoji-flat/open-book';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Card, Skeleton, spacing, Text } from '@/design-system';
+import { HomeTile } from '@/components/HomeTile';
 
-import { StoryThumbnail } from './StoryThumbnail';
+import { useLocalizedTitle } from './useLocalizedTitle';
 import { useOpenStory } from './useOpenStory';
 import { useTodaysPick } from './useTodaysPick';
 
-/** Home's link to the story of the day. It renders nothing if there is no pick. */
+/** Home's link to the story of the day. Without a pick it leads to the Stories tab. */
 export function TodayStoryTile(): ReactNode {
   const { t } = useTranslation();
-  const { story, isLoading } = useTodaysPick();
+  const navigation = useNavigation();
+  const localizeTitle = useLocalizedTitle();
   const openStory = useOpenStory();
-  if (!story) return isLoading ? <Skeleton height={96} /> : null;
+  const { story } = useTodaysPick();
   return (
-    <Card
-      label={`${t('stories.todaysStory')}: ${story.title}`}
-      onPress={() => openStory(story.id)}
-      style={styles.tile}
-    >
-      <StoryThumbnail url={story.thumbnailUrl} width={108} />
-      <View style={styles.text}>
-        <Text variant="overline" color="textSecondary">
-          {t('stories.todaysStory')}
-        </Text>
-        <Text variant="row" numberOfLines={2}>
-          {story.title}
-        </Text>
-        <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-          {story.translation}
-        </Text>
-      </View>
-    </Card>
+    <HomeTile
+      tint="green"
+      emoji={openBook}
+      title={t('stories.todaysStory')}
+      subtitle={story ? localizeTitle(story.title, story.translation) : t('stories.chooseStory')}
+      onPress={() =>
+        story ? openStory(story.id) : navigation.navigate('Tabs', { screen: 'Stories' })
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  text: { flex: 1 },
-});

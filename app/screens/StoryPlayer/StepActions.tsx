@@ -74,7 +74,8 @@ export function StepActions({
     }
   }
 
-  const openBook = () => navigation.dispatch(StackActions.popTo('StoryBook', { bookId: story.bookId }));
+  const openBook = () =>
+    navigation.dispatch(StackActions.popTo('StoryBook', { bookId: story.bookId }));
 
   return (
     <View style={styles.row}>

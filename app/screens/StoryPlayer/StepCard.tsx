@@ -50,7 +50,9 @@ export function StepCard({ stepNumber, reachedStepNumber, onSelect }: StepCardPr
               onPress={() => onSelect(number)}
               style={({ pressed }) => [styles.target, pressed && styles.pressed]}
             >
-              {index > 0 && <View style={[styles.connector, { backgroundColor: connectorColor }]} />}
+              {index > 0 && (
+                <View style={[styles.connector, { backgroundColor: connectorColor }]} />
+              )}
               <View style={[styles.marker, { backgroundColor: fill }]}>
                 {number < reachedStepNumber && number !== stepNumber ? (
                   <Icon source={checkmark} size={20} color={content} />

@@ -103,7 +103,11 @@ export function StoryPlayer({ story }: { story: Story }): ReactNode {
       <PlayerControls
         player={player}
         narration={narration}
-        subtitles={{ isOn: areSubtitlesShown, isDisabled: isTextLocked, onChange: setIsSubtitlesOn }}
+        subtitles={{
+          isOn: areSubtitlesShown,
+          isDisabled: isTextLocked,
+          onChange: setIsSubtitlesOn,
+        }}
         translation={{
           isOn: isTranslationShown && areSubtitlesShown,
           isDisabled: !areSubtitlesShown,

@@ -16,7 +16,12 @@ interface StoryStageProps {
   isPreparing: boolean;
 }
 
-export function StoryStage({ player, videoUrl, imageUrl, isPreparing }: StoryStageProps): ReactNode {
+export function StoryStage({
+  player,
+  videoUrl,
+  imageUrl,
+  isPreparing,
+}: StoryStageProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();

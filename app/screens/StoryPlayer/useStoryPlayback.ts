@@ -66,7 +66,8 @@ export function useStoryPlayback(
     } else {
       player.load(uri, mapToSameWord(previous.timings, narration.timings, status.positionMs));
     }
-    if (previous === null ? shouldAutoplay && isFocusedRef.current : status.isPlaying) player.play();
+    if (previous === null ? shouldAutoplay && isFocusedRef.current : status.isPlaying)
+      player.play();
   });
 
   useEffect(() => {
@@ -91,7 +92,8 @@ function useSavedPosition(storyId: string, player: VideoPlayer): void {
     let savedMs: number | null = null;
     let wasPlaying = false;
     return player.subscribe(({ isPlaying, positionMs, didFinish }) => {
-      const isDue = isPlaying && (savedMs === null || Math.abs(positionMs - savedMs) >= SAVE_INTERVAL_MS);
+      const isDue =
+        isPlaying && (savedMs === null || Math.abs(positionMs - savedMs) >= SAVE_INTERVAL_MS);
       if (isDue || didFinish || (wasPlaying && !isPlaying)) {
         savedMs = positionMs;
         setStoryPosition(storyId, didFinish ? 0 : positionMs);

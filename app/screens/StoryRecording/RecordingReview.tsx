@@ -106,7 +106,11 @@ export function RecordingReview({
         title={t('stories.recording.result')}
         message={t('stories.recording.resultHelp')}
       />
-      <SceneStrip scenes={story.scenes} currentIndex={playingIndex} recordedCount={segments.length} />
+      <SceneStrip
+        scenes={story.scenes}
+        currentIndex={playingIndex}
+        recordedCount={segments.length}
+      />
     </SceneFrame>
   );
 }

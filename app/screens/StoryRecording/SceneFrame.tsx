@@ -32,7 +32,9 @@ export function SceneFrame({
       title={t(`stories.steps.${step}.title`)}
       subtitle={sceneLabel}
       onClose={navigation.goBack}
-      header={<SegmentedProgress value={progress.number} total={progress.total} label={sceneLabel} />}
+      header={
+        <SegmentedProgress value={progress.number} total={progress.total} label={sceneLabel} />
+      }
       footer={footer}
     >
       <MediaImage

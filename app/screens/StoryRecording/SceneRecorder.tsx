@@ -3,26 +3,23 @@ import arrowRight from '@iconify-icons/fluent/arrow-right-24-filled';
 import checkmark from '@iconify-icons/fluent/checkmark-24-filled';
 import mic from '@iconify-icons/fluent/mic-24-filled';
 import play from '@iconify-icons/fluent/play-24-filled';
-import stop from '@iconify-icons/fluent/stop-24-filled';
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { Story } from '@/api/generated';
-import { LevelMeter } from '@/components/LevelMeter';
 import { MascotMessage } from '@/components/MascotMessage';
 import { MicrophoneBanner } from '@/components/MicrophoneBanner';
-import { Button, ConfirmSheet, spacing } from '@/design-system';
+import { ConfirmSheet } from '@/design-system';
 import type { RecordingSegment } from '@/domain/recording';
 import type { RecordedStep } from '@/domain/stories/steps';
 
+import { RecorderToolbar, Toolbar, ToolbarButton, ToolbarMainButton } from '../Practice/Toolbar';
 import { RecitationHint } from './RecitationHint';
 import { SceneFrame } from './SceneFrame';
 import { SceneStrip } from './SceneStrip';
 import { useSceneSegments } from './useSceneSegments';
 
-const RECORD_BUTTON_HEIGHT = 76;
 const POSES = { listening: 'listening', nothingHeard: 'puzzled', recorded: 'cheer' } as const;
 
 interface SceneRecorderProps {
@@ -72,66 +69,44 @@ export function SceneRecorder({
     );
   }
 
-  function renderControls(): ReactNode {
-    if (isRecording) {
-      return (
-        <>
-          <LevelMeter levels={recorder.levels} />
-          <Button
-            label={t('stories.recording.stop')}
-            icon={stop}
-            variant="recording"
-            onPress={recorder.stop}
-            style={styles.stopButton}
-          />
-        </>
-      );
-    }
+  function renderToolbar(): ReactNode {
+    if (isRecording) return <RecorderToolbar recorder={recorder} />;
     if (!isSceneRecorded) {
       return (
-        <Button label={t('stories.recording.start')} icon={mic} onPress={record} style={styles.button} />
+        <Toolbar>
+          <ToolbarButton
+            label={t('stories.recording.lastRecording')}
+            icon={play}
+            isDisabled={!onOpenLastRecording || segments.length > 0}
+            onPress={() => onOpenLastRecording?.()}
+          />
+          <ToolbarMainButton label={t('practice.myTurn')} icon={mic} onPress={record} />
+        </Toolbar>
       );
     }
     return (
-      <>
-        <Button
+      <Toolbar>
+        <ToolbarButton
           label={t('stories.recording.recordAgain')}
           icon={arrowCounterclockwise}
-          variant="neutral"
           onPress={record}
-          style={styles.button}
         />
-        <Button
+        <ToolbarMainButton
           label={t(isLastScene ? 'stories.recording.finish' : 'stories.recording.nextScene')}
           icon={isLastScene ? checkmark : arrowRight}
           onPress={() => (isLastScene ? onFinish(keepSegments()) : setSceneIndex(sceneIndex + 1))}
-          style={styles.button}
         />
-      </>
+      </Toolbar>
     );
   }
 
   return (
-    <SceneFrame
-      story={story}
-      step={step}
-      sceneIndex={sceneIndex}
-      footer={<View style={styles.controls}>{renderControls()}</View>}
-    >
+    <SceneFrame story={story} step={step} sceneIndex={sceneIndex} footer={renderToolbar()}>
       {renderMessage()}
       {step === 'recite' && (
         <RecitationHint key={sceneIndex} sentences={story.scenes[sceneIndex]?.sentences ?? []} />
       )}
       <SceneStrip scenes={story.scenes} currentIndex={sceneIndex} recordedCount={segments.length} />
-      {onOpenLastRecording && segments.length === 0 && !isRecording && (
-        <Button
-          label={t('stories.recording.lastRecording')}
-          icon={play}
-          variant="text"
-          isCompact
-          onPress={onOpenLastRecording}
-        />
-      )}
       <ConfirmSheet
         isOpen={blockedAction !== null}
         title={t('stories.recording.discardTitle')}
@@ -144,9 +119,3 @@ export function SceneRecorder({
     </SceneFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1, minHeight: RECORD_BUTTON_HEIGHT, paddingHorizontal: spacing.md },
-  stopButton: { minWidth: '42%', minHeight: RECORD_BUTTON_HEIGHT, marginLeft: spacing.sm },
-});

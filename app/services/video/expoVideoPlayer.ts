@@ -42,6 +42,8 @@ export class ExpoVideoPlayer<Player extends NativeVideoPlayer> implements VideoP
 
   getStatus = () => this.status;
 
+  getUri = () => this.uri;
+
   subscribe = (listener: (status: PlaybackStatus) => void) => {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);

@@ -10,6 +10,8 @@ export interface VideoPlayer extends PlaybackSource {
   readonly View: ComponentType;
   /** Pauses and loads `uri` at `positionMs`. */
   load(uri: string, positionMs: number): void;
+  /** Returns the source of the latest `load`. */
+  getUri(): string | null;
   /** Stops all other audio, then plays. After the end it restarts, and after an error it reloads. */
   play(): void;
   pause(): void;

@@ -140,7 +140,8 @@ export class BedtimeSession {
         if (!narration && story.mediaStatus !== 'pending') {
           throw new Error(`Narration of storyId=${storyId} is ${story.mediaStatus}`);
         }
-        if (!narration) await new Promise((resolve) => setTimeout(resolve, RENDER_POLL_INTERVAL_MS));
+        if (!narration)
+          await new Promise((resolve) => setTimeout(resolve, RENDER_POLL_INTERVAL_MS));
         if (!isSelected()) return;
       }
       this.player.load(this.dependencies.resolveMediaUri(narration.audioUrl));

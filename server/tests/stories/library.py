@@ -5,13 +5,12 @@ import random
 from pathlib import Path
 
 import yaml
+from typer.testing import CliRunner
 
+from myna.content.cli import app as content_app
 from myna.content.context import ContentContext
 from myna.content.emoji import EmojiSet
-from myna.content.loading import load_content
 from myna.content.validation import read_content
-from myna.database import open_session
-from myna.media.storage import get_storage
 
 Entry = dict[str, object]
 
@@ -58,6 +57,7 @@ class StoryLibrary:
     def __init__(self, directory: Path) -> None:
         self.directory = directory
         self.write_file("emoji/icons.json", json.dumps({"width": 32, "height": 32, "icons": {}}))
+        self.write_file("font.ttf", "")
         self.write_file("publishers.yaml", "[]")
         self.write_file("glossary/words.yaml", "cat: 猫")
         self.write_file(
@@ -89,16 +89,12 @@ class StoryLibrary:
         self.write_file(f"stories/{book_id}.yaml", yaml.safe_dump(book | overrides, allow_unicode=True))
 
     def list_errors(self) -> list[str]:
-        context = self._create_context()
+        context = ContentContext(self.directory, EmojiSet(self.directory / "emoji"))
         read_content(context)
         return [str(problem) for problem in context.errors]
 
     def load(self) -> None:
-        context = self._create_context()
-        content = read_content(context)
-        assert context.errors == []
-        with open_session() as session:
-            load_content(session, get_storage(), context, content)
-
-    def _create_context(self) -> ContentContext:
-        return ContentContext(self.directory, EmojiSet(self.directory / "emoji"))
+        emoji_option = f"--emoji-directory={self.directory / 'emoji'}"
+        font_option = f"--font-file={self.directory / 'font.ttf'}"
+        result = CliRunner().invoke(content_app, ["load", str(self.directory), emoji_option, font_option])
+        assert result.exit_code == 0, result.output

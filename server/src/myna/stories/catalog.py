@@ -33,7 +33,7 @@ class StoryNotFoundError(NotFoundError):
 
 
 def list_books(session: Session) -> list[StoryBook]:
-    query = select(StoryBookRecord).where(StoryBookRecord.retired_at.is_(None))
+    query = select(*StoryBookRecord.__table__.columns).where(StoryBookRecord.retired_at.is_(None))
     return [
         StoryBook(
             id=book.id,
@@ -48,7 +48,7 @@ def list_books(session: Session) -> list[StoryBook]:
                 short=book.short_story_count, medium=book.medium_story_count, long=book.long_story_count
             ),
         )
-        for book in session.scalars(query.order_by(StoryBookRecord.sort_order))
+        for book in session.execute(query.order_by(StoryBookRecord.sort_order))
     ]
 
 

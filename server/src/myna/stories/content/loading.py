@@ -8,7 +8,6 @@ from sqlalchemy import delete, insert, select
 from myna.content.load_context import LoadContext
 from myna.content.tables import Row
 from myna.library.glossary import find_definitions
-from myna.library.pronunciations import select_pronunciations
 from myna.library.sentences import list_words
 from myna.speech.synthesis import RENDERER_VERSION
 from myna.stories.content.artwork import Artwork
@@ -102,7 +101,7 @@ def _create_inputs(
     return StoryInputs(
         scenes=scenes,
         definitions=find_definitions(list_words(texts), context.glossary),
-        pronunciations=select_pronunciations(texts, context.pronunciations),
+        pronunciations=context.select_pronunciations(texts),
         recordings=story.media.recordings,
         editor_video_url=context.storage.get_url(video_name) if video_name else None,
         speech_version=RENDERER_VERSION,
