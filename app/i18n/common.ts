@@ -41,7 +41,7 @@ export const common = defineMessages({
     done: '完成',
     continue: '继续',
     openSettings: '打开设置',
-    grade: '{{grade}} 年级',
+    grade: '{{grade, chineseDigit}}年级',
     offline: '网络未连接，请稍后再试',
     offlineHelp: '请检查网络。已下载的课文和故事仍可使用。',
     error: '出了点问题',

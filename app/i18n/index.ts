@@ -23,3 +23,7 @@ void i18n.use(initReactI18next).init({
   // Messages are rendered as text. Values that users type must not be escaped or expanded.
   interpolation: { escapeValue: false, skipOnVariables: true },
 });
+
+i18n.services.formatter?.add('chineseDigit', (digit: number) =>
+  '〇一二三四五六七八九'.charAt(digit),
+);

@@ -1,6 +1,6 @@
-import { createInstance } from 'i18next';
 import path from 'node:path';
 
+import { i18n } from '../../app/i18n';
 import { resources } from '../../app/i18n/resources';
 import { REPOSITORY_ROOT } from '../../dev/stack/environment';
 import { findLayoutProblems, scaleText } from './pageInspection';
@@ -38,9 +38,7 @@ function findUntranslatedLines(text, language) {
  */
 export const test = baseTest.extend({
   t: async ({ locale }, provide) => {
-    const i18n = createInstance();
-    await i18n.init({ resources, lng: locale.slice(0, 2), interpolation: { escapeValue: false } });
-    await provide(i18n.t);
+    await provide(i18n.getFixedT(locale.slice(0, 2)));
   },
   capture: async ({ page, locale }, provide, { project }) => {
     await provide(async (name) => {

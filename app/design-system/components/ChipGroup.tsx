@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
 import { radii, sizes, spacing } from '../primitives/scale';
 import { useNeutralColors } from '../surface';
@@ -24,8 +24,17 @@ export function ChipGroup<Value>({
 }: ChipGroupProps<Value>): ReactNode {
   const { colors } = useTheme();
   const { fill } = useNeutralColors();
+  const scrollView = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const overflow = layout.x + layout.width + sizes.touchTarget - windowWidth;
+    if (overflow > 0) scrollView.current?.scrollTo({ x: overflow, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -41,6 +50,7 @@ export function ChipGroup<Value>({
             key={option.label}
             role="radio"
             aria-checked={isSelected}
+            onLayout={isSelected ? revealChip : undefined}
             onPress={() => onChange(option.value)}
             style={[styles.chip, { backgroundColor: isSelected ? colors.textPrimary : fill }]}
           >
