@@ -5,7 +5,10 @@ import shutil
 import uuid
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import datetime
 from pathlib import Path
+
+import aiofiles
 
 from myna.hashing import compute_keyed_hash
 from myna.settings import get_settings
@@ -54,9 +57,19 @@ class MediaStorage:
         with self.create_file(name) as path:
             path.write_bytes(data)
 
+    async def write_file_async(self, name: str, data: bytes) -> None:
+        with self.create_file(name) as path:
+            async with aiofiles.open(path, "wb") as file:
+                await file.write(data)
+
     def copy_file(self, source_path: Path, name: str) -> None:
         with self.create_file(name) as path:
             shutil.copyfile(source_path, path)
+
+    def list_directories(self, name: str, modified_before: datetime) -> list[str]:
+        """Return the base names of the directories in `name` that last changed before `modified_before`."""
+        paths = self.get_path(name).glob("*/")
+        return [path.name for path in paths if path.stat().st_mtime < modified_before.timestamp()]
 
     def delete_directory(self, name: str) -> None:
         if (path := self.get_path(name)).is_dir():

@@ -73,6 +73,10 @@ def is_pinyin(word: str, *, is_listed: bool) -> bool:
     return bool(syllables and (is_plausible or _DISTINCTIVE_SPELLING.search(lower)))
 
 
+def is_pinyin_syllable(word: str) -> bool:
+    return word in _SYLLABLES or word in _VOWEL_SYLLABLES
+
+
 def is_ambiguous_name(word: str) -> bool:
     return word.istitle() and word.lower() in _AMBIGUOUS_NAMES
 

@@ -1,0 +1,76 @@
+"""Joins the fragments that the detector makes of one printed line. Lengths are multiples of line height."""
+
+from collections import Counter
+
+from myna.image_sets.recognition.entries import NAME, parse_entry
+from myna.image_sets.recognition.language import list_words
+from myna.image_sets.recognition.lines import Line, join_lines, measure_drop, measure_overlap
+
+MAX_ROW_DROP = 0.5
+MAX_HEIGHT_RATIO = 1.7
+MAX_WORD_GAP = 0.7
+MAX_JUSTIFIED_GAP = 2.5
+MAX_LABEL_GAP = 5
+MAX_TRANSLATION_GAP = 20
+MAX_NEIGHBOUR_DROP = 2
+MAX_HEADWORD_LENGTH = 4
+
+
+def join_rows(fragments: list[Line]) -> list[Line]:
+    rows: list[Line] = []
+    text_counts = Counter(fragment.text for fragment in fragments)
+    for fragment in sorted(fragments, key=lambda line: line.left):
+        neighbours = [row for row in rows if _is_on_same_row(row, fragment)]
+        row = max(neighbours, key=lambda line: line.right, default=None)
+        if row is None:
+            rows.append(fragment)
+        elif text_counts[row.text] > 1 and _is_label_without_colon(row, fragment):
+            rows[rows.index(row)] = join_lines(row, fragment, ": ")
+        elif _is_continuation(row, fragment, fragments):
+            rows[rows.index(row)] = join_lines(row, fragment)
+        else:
+            rows.append(fragment)
+    return rows
+
+
+def _is_on_same_row(left: Line, right: Line) -> bool:
+    small, large = sorted((left.height, right.height))
+    is_level = abs(measure_drop(left, right)) < MAX_ROW_DROP * small
+    return is_level and large < MAX_HEIGHT_RATIO * small and measure_overlap(left, right) < large
+
+
+def _measure_gap(left: Line, right: Line) -> float:
+    return -measure_overlap(left, right) / max(left.height, right.height)
+
+
+def _is_label_without_colon(left: Line, right: Line) -> bool:
+    is_speech = right.text[0].isupper() and any(mark in right.text for mark in ".!?,")
+    is_near = MAX_WORD_GAP < _measure_gap(left, right) < MAX_LABEL_GAP
+    return bool(NAME.fullmatch(left.text)) and is_speech and is_near
+
+
+def _is_continuation(left: Line, right: Line, fragments: list[Line]) -> bool:
+    gap = _measure_gap(left, right)
+    left_entry, right_entry = parse_entry(left), parse_entry(right)
+    if not left_entry.english:
+        return left_entry.has_marker and not left_entry.chinese and gap < MAX_LABEL_GAP
+    if not right_entry.english and not right_entry.has_marker:
+        # A transcription, a translation or a page reference.
+        return gap < (MAX_WORD_GAP if left_entry.chinese else MAX_TRANSLATION_GAP)
+    if left_entry.chinese or right_entry.has_marker:
+        return False
+    is_prose = any(
+        len(list_words(line.text)) > MAX_HEADWORD_LENGTH for line in _list_spanning(left, right, fragments)
+    )
+    return gap < MAX_WORD_GAP or (gap < MAX_JUSTIFIED_GAP and is_prose)
+
+
+def _list_spanning(left: Line, right: Line, fragments: list[Line]) -> list[Line]:
+    """Return the adjacent lines that cover the gap between `left` and `right`, which a gutter has none of."""
+    return [
+        line
+        for line in fragments
+        if line.left < left.right
+        and line.right > right.left
+        and abs(measure_drop(line, right)) < MAX_NEIGHBOUR_DROP * right.height
+    ]

@@ -1,0 +1,144 @@
+"""The text steps, on lines laid out in a monospaced grid instead of recognized."""
+
+import re
+
+import pytest
+
+from myna.image_sets.recognition.cards import RecognizedPage, build_cards
+from myna.image_sets.recognition.lines import Line, PageLines
+
+CHARACTER_WIDTH = 20
+LINE_HEIGHT = 50
+
+
+def read_grid(grid: str, confidence: float = 1) -> RecognizedPage:
+    """Two or more spaces separate the fragments of a row."""
+    lines = [
+        Line(
+            text=match[0],
+            points=tuple((column * CHARACTER_WIDTH, row * LINE_HEIGHT) for column in match.span()),
+            height=LINE_HEIGHT,
+            confidence=confidence,
+            min_confidence=confidence,
+        )
+        for row, text in enumerate(grid.splitlines())
+        for match in re.finditer(r"\S+(?: \S+)*", text)
+    ]
+    return build_cards(PageLines(lines, width=1500, height=2000, rotation=0))
+
+
+def read_texts(grid: str) -> list[str]:
+    return [card.text for card in read_grid(grid).cards]
+
+
+@pytest.mark.parametrize(
+    ("line", "text", "translation"),
+    [
+        ("ruler /'ru:lə(r)/ n. 尺子 p.12", "ruler", "尺子"),
+        ("*orange /'ɒrindʒ橙子;橙色 (23)", "orange", "橙子；橙色"),
+        ("pen [pen] 钢笔", "pen", "钢笔"),
+        ("eleven /ɪ'levn/+—", "eleven", "十一"),
+        ("get up          起床          p. 4", "get up", "起床"),
+        ("3. I'm Amy. 我是Amy。", "I'm Amy.", "我是Amy。"),
+        ("① How old are you ?(你几岁了?)", "How old are you?", "你几岁了？"),
+        ("例：I like apples.", "I like apples.", None),
+        ("Is he/she/it here?", "Is he/she/it here?", None),
+        ("LoNG ago,there was a king.", "Long ago, there was a king.", None),
+        ("I get up at 7:30.", "I get up at 7:30.", None),
+        ("Let's play!", "Let's play!", None),
+    ],
+)
+def test_line_is_separated_into_text_and_translation(line: str, text: str, translation: str | None) -> None:
+    assert [(card.text, card.translation) for card in read_grid(line).cards] == [(text, translation)]
+
+
+def test_chinese_below_a_sentence_is_its_translation() -> None:
+    cards = read_grid("Hello! I like cats.\n你好！我喜欢猫。").cards
+
+    assert [(card.text, card.translation) for card in cards] == [
+        ("Hello!", "你好！"),
+        ("I like cats.", "我喜欢猫。"),
+    ]
+
+
+def test_headings_instructions_and_page_numbers_are_not_cards() -> None:
+    page = read_grid(
+        "Unit 2 My family\nListen and say. 听一听，说一说。\nThis is my father.\n两人一组朗读。\n\n\n14"
+    )
+
+    assert page.title == "Unit 2 My family"
+    assert [(card.text, card.translation) for card in page.cards] == [("This is my father.", None)]
+
+
+def test_heading_is_not_joined_to_the_text_below() -> None:
+    assert read_texts("My day\nI get up at six every day.") == ["I get up at six every day."]
+
+
+@pytest.mark.parametrize("separator", [": ", ":    ", "     "], ids=["colon", "aligned", "no colon"])
+def test_label_becomes_the_speaker(separator: str) -> None:
+    turns = [("Amy", "Look!"), ("Tom", "What is it?"), ("Amy", "A bird."), ("Tom", "Great!")]
+
+    cards = read_grid("\n".join(separator.join(turn) for turn in turns)).cards
+
+    assert [(card.speaker, card.text) for card in cards] == turns
+
+
+def test_line_end_hyphen_is_kept_only_in_a_compound() -> None:
+    assert read_texts("My grand-\nmother has twenty-\nfive sheep.") == [
+        "My grandmother has twenty-five sheep."
+    ]
+
+
+def test_wrapped_prose_is_one_paragraph_card() -> None:
+    [card] = read_grid("I have a cat. It is black and\nwhite. It likes to sleep on my\nbed all day.").cards
+
+    assert card.kind == "paragraph"
+
+
+def test_unpunctuated_words_are_separate_word_cards() -> None:
+    cards = read_grid("Monday\napple\nice cream\nplay football").cards
+
+    assert [(card.kind, card.text) for card in cards] == [
+        ("word", text) for text in ("Monday", "apple", "ice cream", "play football")
+    ]
+
+
+def test_word_list_is_read_by_column() -> None:
+    grid = "cat 猫        red 红\n\ndog 狗        blue 蓝\n\npig 猪        green 绿"
+
+    assert read_texts(grid) == ["cat", "dog", "pig", "red", "blue", "green"]
+
+
+def test_captions_are_read_by_row() -> None:
+    assert read_texts("apple      pear\n\n\n\nlemon      peach") == ["apple", "pear", "lemon", "peach"]
+
+
+def test_sentence_continues_in_the_next_column() -> None:
+    grid = (
+        "Last Sunday we all      Beijing by train and\n"
+        "got up early and we     saw the Great Wall.\n"
+        "went from here to"
+    )
+
+    assert read_texts(grid) == [
+        "Last Sunday we all got up early and we went from here to Beijing by train and saw the Great Wall."
+    ]
+
+
+def test_pinyin_line_on_an_english_page_is_dropped() -> None:
+    assert read_texts("Good morning, teacher!\nlǎo shī zǎo\nThank you, children.") == [
+        "Good morning, teacher!",
+        "Thank you, children.",
+    ]
+
+
+def test_page_in_another_language_has_no_cards() -> None:
+    assert read_texts("Bonjour, je suis une petite fille.\nNous allons ensemble chez notre voisine.") == []
+
+
+@pytest.mark.parametrize(
+    ("text", "confidence", "is_uncertain"),
+    [("I like cats.", 0.99, False), ("I like cats.", 0.8, True), ("I like my brothr.", 0.93, True)],
+)
+def test_low_confidence_marks_a_card(text: str, confidence: float, is_uncertain: bool) -> None:
+    assert read_grid(text, confidence).cards[0].is_uncertain is is_uncertain
