@@ -7,16 +7,18 @@ import { ListRow } from '@/design-system';
 
 interface ChildRowProps {
   child: Child;
+  isActive?: boolean;
   trailing?: ReactNode;
   onPress: () => void;
 }
 
-export function ChildRow({ child, ...rowProps }: ChildRowProps): ReactNode {
+export function ChildRow({ child, isActive = false, ...rowProps }: ChildRowProps): ReactNode {
   const { t } = useTranslation();
+  const grade = t('common.grade', { grade: child.grade });
   return (
     <ListRow
       title={child.nickname}
-      subtitle={t('common.grade', { grade: child.grade })}
+      subtitle={isActive ? `${grade} · ${t('account.child.active')}` : grade}
       leading={<ChildAvatar avatar={child.avatar} />}
       {...rowProps}
     />
