@@ -121,3 +121,33 @@ export async function startTrial(page) {
 export async function openMeTab(page) {
   await page.getByRole('tab', { name: /^(Me|我的)$/ }).click();
 }
+
+export async function openAccountPage(page) {
+  await openMeTab(page);
+  await page.getByRole('button', { name: /^(Settings|设置)/ }).click();
+  await page.getByRole('button', { name: /^(Account|账号)/ }).click();
+  await passParentCheck(page);
+}
+
+/** Gives the page Chromium's virtual platform authenticator, which always verifies the user. */
+export async function addVirtualAuthenticator(page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('WebAuthn.enable');
+  await session.send('WebAuthn.addVirtualAuthenticator', {
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
+  });
+}
+
+/** Selects how the fake store ends its next requests. */
+export async function setBillingOutcome(page, outcome) {
+  await page.evaluate(
+    (url) => history.replaceState(null, '', url),
+    `${getAppUrl()}&billing=${outcome}`,
+  );
+}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import type { CardOutline } from '@/domain/progress/deck';
@@ -40,10 +41,14 @@ async function findRecordingPairs(files: RecordingFiles): Promise<RecordingPair[
 /** The recent cards with at least two recordings, longest time between them first. */
 export function useRecordingPairs() {
   const { recordingFiles } = useServices();
+  const isFocused = useIsFocused();
   return useQuery({
     queryKey: ['recordingPairs'],
     queryFn: () => findRecordingPairs(recordingFiles),
     persister: undefined,
+    // Read again on returning from Practice.
+    enabled: isFocused,
+    staleTime: 0,
     gcTime: 0,
   });
 }
