@@ -2,6 +2,8 @@ import type { Card, CardSet, Sentence, Token, VoiceClips, Word } from '@/api/gen
 
 import type { LessonStage } from './progress/records';
 
+const MAX_SHORT_TEXT_TOKEN_COUNT = 14;
+
 export const PRACTICE_MODES = ['word', 'sentence', 'paragraph'] as const;
 export type PracticeMode = (typeof PRACTICE_MODES)[number];
 
@@ -88,7 +90,14 @@ export function countTokens(sentences: readonly UnitSentence[]): number {
   return sentences.reduce((count, { tokens }) => count + tokens.length, 0);
 }
 
-export interface SpeakerTurn extends UnitSentence {
+/** True for a dialogue or a text of several lines, which is set as a left-aligned paragraph. */
+export function isLongText(sentences: readonly UnitSentence[]): boolean {
+  return (
+    countTokens(sentences) > MAX_SHORT_TEXT_TOKEN_COUNT || groupIntoTurns(sentences).length > 1
+  );
+}
+
+interface SpeakerTurn extends UnitSentence {
   firstWordIndex: number;
 }
 

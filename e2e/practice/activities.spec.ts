@@ -1,12 +1,13 @@
 import { callApi } from '../account/helpers';
 import { openLesson } from '../lessons/helpers';
 import { expect, test } from '../support/test';
-import { readPlayedPaths, traceAudio } from './helpers';
+import { readPlayedPaths, traceAudio, warmUpMicrophone } from './helpers';
 
 /** Opens an activity of the first lesson, and returns a function that gives a card's clip path. */
 async function openActivity(page, name) {
   await traceAudio(page);
   const { token } = await openLesson(page);
+  await warmUpMicrophone(page);
   await page.getByRole('button', { name }).click();
   await page.getByRole('radio', { name: 'Normal' }).click();
   const { cards } = await callApi(token, 'GET', '/cards?lessonId=myna-3a-1a');

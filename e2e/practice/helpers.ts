@@ -1,5 +1,19 @@
 import { expect } from '@playwright/test';
 
+/**
+ * Chromium starts the microphone's WAV when the stream opens. The first stream and the first audio
+ * context are slow to set up, and on a busy machine the recorder would miss the speech.
+ */
+export function warmUpMicrophone(page) {
+  return page.evaluate(async () => {
+    const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
+    await navigator.mediaDevices.enumerateDevices();
+    await new AudioContext().resume();
+    new MediaRecorder(stream).start();
+    stream.getTracks().forEach((track) => track.stop());
+  });
+}
+
 /** Records the microphone's sentence on the open Practice screen, in either language. */
 export async function recordAttempt(page, { seconds = 1 } = {}) {
   await page.getByRole('button', { name: /^(My turn|我来读)$/ }).click();

@@ -1,5 +1,5 @@
 import { openCard, openLesson } from '../lessons/helpers';
-import { checkUnit, recordAttempt } from '../practice/helpers';
+import { checkUnit, recordAttempt, warmUpMicrophone } from '../practice/helpers';
 import { expect, test as baseTest } from '../support/screenshots';
 
 const test = baseTest.extend({
@@ -16,6 +16,7 @@ const test = baseTest.extend({
 
 test('practice', async ({ page, t, press, capture }) => {
   await openLesson(page);
+  await warmUpMicrophone(page);
   await openCard(page, 'Here is an apple for you.');
   await press('practice.listen');
   await expect(page.getByTestId('current-word')).toBeVisible();
@@ -92,6 +93,7 @@ test('practice activities', async ({ page, t, press, capture }) => {
   await page
     .getByRole('button', { name: t('practice.activities.dictation') })
     .scrollIntoViewIfNeeded();
+  await warmUpMicrophone(page);
   await capture('activities');
 
   await press('practice.activities.listenToAll');

@@ -20,7 +20,6 @@ import { PracticeFrame, type PracticeFrameProps } from './PracticeFrame';
 import { PracticeSteps } from './PracticeSteps';
 import { ReadingCard } from './ReadingCard';
 import { RecorderToolbar, Toolbar, ToolbarButton, ToolbarMainButton } from './Toolbar';
-import { UnitContent } from './UnitContent';
 import type { PracticeAudio } from './usePracticeAudio';
 import type { PracticeCursor } from './usePracticeCursor';
 import type { PracticeOptions } from './usePracticeOptions';
@@ -102,14 +101,14 @@ export function ListenView({
         <PracticeSteps step={instruction === 'listen' ? 'listen' : 'speak'} />
       )}
       <PlaybackErrorBanner source={modelPlayer} />
-      <ReadingCard unit={unit} cursor={cursor} isLocked={isLocked}>
-        <UnitContent
-          unit={unit}
-          highlight={highlight}
-          visibility={visibility}
-          onWordPress={isLocked ? undefined : onSpell}
-        />
-      </ReadingCard>
+      <ReadingCard
+        unit={unit}
+        cursor={cursor}
+        highlight={highlight}
+        visibility={visibility}
+        isLocked={isLocked}
+        onSpell={onSpell}
+      />
       {explanation && visibility === 'full' ? (
         <Banner icon={lightbulb} tint="blue" message={explanation} />
       ) : null}

@@ -1,35 +1,63 @@
 import chevronLeft from '@iconify-icons/fluent/chevron-left-24-filled';
 import chevronRight from '@iconify-icons/fluent/chevron-right-24-filled';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Badge, Card, IconButton, SegmentedControl, spacing } from '@/design-system';
-import { countTokens, PRACTICE_MODES, type PracticeUnit } from '@/domain/practiceUnits';
+import type { Token } from '@/api/generated';
+import { Card, IconButton, SegmentedControl, spacing, Text } from '@/design-system';
+import { PRACTICE_MODES, type PracticeUnit } from '@/domain/practiceUnits';
+import type { TextVisibility } from '@/domain/textVisibility';
+import type { WordHighlight } from '@/hooks/useWordHighlight';
 
-import { UnitImage } from './UnitImage';
+import { UnitContent } from './UnitContent';
 import { useIsShortScreen } from './useIsShortScreen';
 import type { PracticeCursor } from './usePracticeCursor';
 
 interface ReadingCardProps {
   unit: PracticeUnit;
   cursor: PracticeCursor;
-  /** Disables the mode selector and the navigation, as during a recording. */
+  highlight: WordHighlight;
+  visibility: TextVisibility;
+  /** Disables the mode selector, the navigation and Spell, as during a recording. */
   isLocked: boolean;
+  onSpell: (token: Token) => void;
 }
 
-/** The mode selector, the image between the previous and next buttons, and the text as children. */
+/** The mode selector, the unit, and the buttons that move to the previous and the next unit. */
 export function ReadingCard({
-  unit,
   cursor,
   isLocked,
-  children,
-}: PropsWithChildren<ReadingCardProps>): ReactNode {
+  onSpell,
+  ...contentProps
+}: ReadingCardProps): ReactNode {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const isShortScreen = useIsShortScreen();
   const { mode, unitIndex, unitCount } = cursor;
-  const imageRatio = countTokens(unit.sentences) > 5 || isShortScreen ? 0.09 : 0.13;
+
+  const navigation = {
+    previous: (
+      <IconButton
+        icon={chevronLeft}
+        label={t('practice.previous')}
+        isDisabled={isLocked || !cursor.hasPrevious}
+        onPress={() => cursor.moveBy(-1)}
+      />
+    ),
+    caption: unitCount > 1 && (
+      <Text variant="label" color="textSecondary">
+        {t(`practice.unitCount.${mode}`, { number: unitIndex + 1, total: unitCount })}
+      </Text>
+    ),
+    next: (
+      <IconButton
+        icon={chevronRight}
+        label={t('practice.next')}
+        isDisabled={isLocked || !cursor.hasNext}
+        onPress={() => cursor.moveBy(1)}
+      />
+    ),
+  };
 
   return (
     <Card style={[styles.card, isShortScreen && styles.compactCard]}>
@@ -43,46 +71,16 @@ export function ReadingCard({
         value={mode}
         onChange={(value) => value !== mode && cursor.setMode(value)}
       />
-      <View style={styles.body}>
-        <View style={styles.navigation}>
-          <IconButton
-            icon={chevronLeft}
-            label={t('practice.previous')}
-            variant="text"
-            isDisabled={isLocked || !cursor.hasPrevious}
-            onPress={() => cursor.moveBy(-1)}
-          />
-          <View style={styles.image}>
-            <UnitImage unit={unit} size={height * imageRatio} />
-            {unitCount > 1 && (
-              <View>
-                <Badge
-                  label={t(`practice.unitCount.${mode}`, {
-                    number: unitIndex + 1,
-                    total: unitCount,
-                  })}
-                />
-              </View>
-            )}
-          </View>
-          <IconButton
-            icon={chevronRight}
-            label={t('practice.next')}
-            variant="text"
-            isDisabled={isLocked || !cursor.hasNext}
-            onPress={() => cursor.moveBy(1)}
-          />
-        </View>
-        {children}
-      </View>
+      <UnitContent
+        {...contentProps}
+        navigation={navigation}
+        onWordPress={isLocked ? undefined : onSpell}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
-  compactCard: { padding: spacing.md, gap: spacing.sm },
-  body: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
-  navigation: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.sm },
-  image: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  card: { flexGrow: 1, gap: spacing.sm },
+  compactCard: { padding: spacing.md, gap: spacing.xs },
 });

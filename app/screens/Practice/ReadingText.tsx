@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FollowingScrollView } from '@/components/FollowingScrollView';
 import { HighlightedText, type ReadingSize } from '@/components/HighlightedText';
 import { spacing, Text } from '@/design-system';
-import { countTokens, groupIntoTurns, type UnitSentence } from '@/domain/practiceUnits';
+import { countTokens, groupIntoTurns, isLongText, type UnitSentence } from '@/domain/practiceUnits';
 
 import { useIsShortScreen } from './useIsShortScreen';
 
@@ -21,7 +21,6 @@ interface ReadingTextProps extends Pick<
 
 function getReadingSize(tokenCount: number, isCompact: boolean): ReadingSize {
   if (tokenCount === 1) return isCompact ? 'sentence' : 'word';
-  if (tokenCount > 14) return 'paragraph';
   return tokenCount > (isCompact ? 4 : 9) ? 'subtitle' : 'sentence';
 }
 
@@ -35,7 +34,7 @@ export function ReadingText({
   const isShortScreen = useIsShortScreen();
   const turns = groupIntoTurns(sentences);
   const isDialogue = turns.length > 1;
-  const size = isDialogue
+  const size = isLongText(sentences)
     ? 'paragraph'
     : getReadingSize(countTokens(sentences), isCompact || isShortScreen);
 

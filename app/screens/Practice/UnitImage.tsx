@@ -10,6 +10,7 @@ export function UnitImage({ unit, size }: { unit: PracticeUnit; size: number }):
   const [turn, ...otherTurns] = groupIntoTurns(unit.sentences);
   const speaker = otherTurns.length === 0 ? turn?.speaker : null;
   const imageUrl = unit.imageUrl ?? speaker?.imageUrl;
+  if (!imageUrl && !speaker) return null;
 
   return (
     <View style={styles.container}>

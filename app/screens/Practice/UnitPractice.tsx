@@ -1,9 +1,9 @@
-import translate from '@iconify-icons/fluent/translate-24-filled';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CardSet, Clip, Token, Word } from '@/api/generated';
+import { chineseIcon } from '@/components/chineseIcon';
 import { SpellSheet } from '@/components/SpellSheet';
 import { IconButton, spacing } from '@/design-system';
 import { findWord, type PracticeUnit } from '@/domain/practiceUnits';
@@ -83,7 +83,7 @@ export function UnitPractice({
       />
       {unit.translation && (
         <IconButton
-          icon={translate}
+          icon={chineseIcon}
           label={t(isTranslationShown ? 'practice.hideTranslation' : 'practice.showTranslation')}
           onPress={() => updateSettings({ isTranslationShown: !isTranslationShown })}
         />

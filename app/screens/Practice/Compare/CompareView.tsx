@@ -13,7 +13,7 @@ import { ChildAvatar } from '@/components/ChildAvatar';
 import { MascotMessage } from '@/components/MascotMessage';
 import { Banner, Button, Card, createStylesHook, Icon, spacing, Text } from '@/design-system';
 import { chooseHint, type Hint } from '@/domain/hints';
-import type { PracticeUnit } from '@/domain/practiceUnits';
+import { isLongText, type PracticeUnit } from '@/domain/practiceUnits';
 import type { MarkResult } from '@/domain/progress/records';
 import type { RecordingSegment } from '@/domain/recording';
 import { convertLevelsToPeaks } from '@/domain/waveform';
@@ -126,7 +126,7 @@ export function CompareView({
             onSpell(token);
           }}
         />
-        {options.isTranslationShown && unit.translation && (
+        {options.isTranslationShown && unit.translation && !isLongText(unit.sentences) && (
           <Text color="textSecondary" align="center" numberOfLines={2}>
             {unit.translation}
           </Text>
