@@ -5,6 +5,7 @@ import { useLetterClipsFetcher } from '@/api/letters';
 import { getLetterUtterance, splitSpelling } from '@/domain/spelling';
 import { useServices } from '@/services';
 import { playClip } from '@/services/audio/playClip';
+import { keepLetterClips } from '@/stores/letterDownload';
 import { useSettingsStore } from '@/stores/settings';
 
 import { useAbortableTask, waitFor } from './useAbortableTask';
@@ -21,7 +22,7 @@ export type SpellingPosition = 'word' | number | null;
 
 /** Plays `word`, its letter names and the word again, for as long as `isActive` is true. */
 export function useSpelling(word: Word, isActive: boolean) {
-  const { systemSpeech } = useServices();
+  const { fileStore, systemSpeech } = useServices();
   const player = useAudioPlayer();
   const task = useAbortableTask();
   const resolveMediaUri = useMediaResolver();
@@ -33,6 +34,7 @@ export function useSpelling(word: Word, isActive: boolean) {
   async function waitForLetterClips(signal: AbortSignal): Promise<LetterClips['letters']> {
     for (let count = 0; count < MAX_LETTER_POLL_COUNT && !signal.aborted; count += 1) {
       const clips = await fetchLetterClips().catch(() => null);
+      if (clips?.mediaStatus === 'ready') keepLetterClips(fileStore, clips);
       if (clips?.mediaStatus !== 'pending') return clips?.letters ?? {};
       await waitFor(LETTER_POLL_INTERVAL_MS, signal);
     }

@@ -92,6 +92,7 @@ export const practice = defineMessages({
     },
     spell: {
       again: 'Spell it again',
+      letterNames: 'Letter names',
       soundMissing: 'Some sounds need a connection. Say the letters yourself!',
     },
     activities: {
@@ -247,6 +248,7 @@ export const practice = defineMessages({
     },
     spell: {
       again: '再拼一遍',
+      letterNames: '字母读音',
       soundMissing: '有些声音需要联网。试着自己读出字母吧！',
     },
     activities: {

@@ -6,7 +6,7 @@ import { createPersistedStore } from '../persistedStore';
 const descriptionSchema = z.object({
   /** Unique across kinds, such as `lesson:myna-3a-1a`. */
   key: z.string(),
-  kind: z.enum(['lesson', 'story', 'imageSet']),
+  kind: z.enum(['lesson', 'story', 'imageSet', 'letters']),
   title: z.string(),
   imageUrl: z.string().nullable(),
   /** The textbook of a lesson, or the child who owns an image set. */
