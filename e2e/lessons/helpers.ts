@@ -1,13 +1,16 @@
 import { expect } from '@playwright/test';
 
 import { callApi, openSignedIn } from '../account/helpers';
+import { getApiUrl } from '../support/environment';
 
 export const TEXTBOOK_ID = 'myna-3a';
 export const FIRST_LESSON_ID = 'myna-3a-1a';
 
 /** Opens the next lesson from Home, in either language. */
 export async function openNextLesson(page) {
-  await page.getByRole('button', { name: /^(Start reading|Keep reading|开始跟读|继续跟读)$/ }).click();
+  await page
+    .getByRole('button', { name: /^(Start reading|Keep reading|开始跟读|继续跟读)$/ })
+    .click();
 }
 
 /** Opens the child's textbook from Home, in either language. */
@@ -36,7 +39,8 @@ export async function fetchCards({ token }, lessonId = FIRST_LESSON_ID) {
 /** Sends `records` to the server, as another device of the family does, and returns all records. */
 export async function syncRecords({ token, childId }, records = []) {
   const operations = records.map((record) => ({ id: crypto.randomUUID(), record }));
-  return (await callApi(token, 'POST', '/progress/sync', { childId, cursor: 0, operations })).records;
+  return (await callApi(token, 'POST', '/progress/sync', { childId, cursor: 0, operations }))
+    .records;
 }
 
 export function createCheck({ id, lessonId }, stage = 'preview') {
@@ -65,4 +69,31 @@ export function createReviewItem({ id, lessonId }, { dayOffset = 0, ...fields } 
     reviewedAt: null,
     ...fields,
   };
+}
+
+/** The records of a lesson in `stage` whose `cards` are all checked and scheduled for review. */
+export function createStudiedLesson(cards, stage = 'review', reviewFields = {}) {
+  return [
+    ...cards.map((card) => createCheck(card)),
+    ...cards.map((card) => createReviewItem(card, reviewFields)),
+    createLessonProgress(cards[0].lessonId, stage),
+  ];
+}
+
+/** Restarts the app without a network. The web bundle still loads, as an installed app does. */
+export async function restartOffline(page) {
+  await page.route(`${getApiUrl()}/**`, (route) => route.abort('internetdisconnected'));
+  await page.addInitScript(() => {
+    Object.defineProperty(navigator, 'onLine', { value: false, configurable: true });
+  });
+  await page.reload();
+}
+
+export async function reconnect(page) {
+  await page.unroute(`${getApiUrl()}/**`);
+  await page.evaluate(() => {
+    delete navigator.onLine;
+    navigator.connection.dispatchEvent(new Event('change'));
+    window.dispatchEvent(new Event('online'));
+  });
 }

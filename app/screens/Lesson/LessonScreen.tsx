@@ -25,6 +25,7 @@ import { useDeck } from '@/hooks/useDeck';
 import { useDeckProgress } from '@/hooks/useProgress';
 import { useStartReview } from '@/hooks/useStartReview';
 import { useSubscriptionGate } from '@/hooks/useSubscriptionGate';
+import { LessonActivities } from '@/screens/Practice/LessonActivities';
 import type { Deck } from '@/stores/decks';
 import { createLessonSource } from '@/stores/lessonDownloads';
 import { markDeckOpened } from '@/stores/progress/actions';
@@ -100,6 +101,7 @@ function LessonPage({ deck }: { deck: Deck }): ReactNode {
         </Text>
       </View>
       <LessonCards deck={deck} onCardPress={(card) => startPractice(card.id)} />
+      <LessonActivities deck={deck} />
       <StageCelebration />
     </LessonFrame>
   );
