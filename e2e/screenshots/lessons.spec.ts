@@ -1,0 +1,149 @@
+import { createFamily, openAsFamily, openSignedIn } from '../account/helpers';
+import {
+  createCheck,
+  createLessonProgress,
+  createReviewItem,
+  createStudiedLesson,
+  fetchCards,
+  getDayStart,
+  openNextLesson,
+  openTextbook,
+  restartOffline,
+  syncRecords,
+  TEXTBOOK_ID,
+} from '../lessons/helpers';
+import { getApiUrl } from '../support/environment';
+import { expect, test } from '../support/screenshots';
+
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function openWithProgress(page, createRecords) {
+  const family = await createFamily({ textbookId: TEXTBOOK_ID });
+  await syncRecords(
+    family,
+    await createRecords((id) => fetchCards(family, `${TEXTBOOK_ID}-${id}`)),
+  );
+  await openAsFamily(page, family);
+}
+
+/** A child who has mastered one lesson, is reviewing the next and is halfway through the third. */
+async function createTypicalProgress(fetchLessonCards) {
+  const [first, second, third] = await Promise.all(['1a', '1b', '2a'].map(fetchLessonCards));
+  const sessions = [0, 1, 2, 3, 4].map((daysAgo) => ({
+    type: 'practiceSession',
+    id: crypto.randomUUID(),
+    localDate: getDayStart(-daysAgo).toLocaleDateString('en-CA', { timeZone: 'Asia/Shanghai' }),
+    durationMs: 480_000,
+    markCount: 9,
+  }));
+  const dueCards = [first[0], first[6], second[2], second[5], first[3], second[1]];
+  return [
+    ...createStudiedLesson(first, 'mastered', { dayOffset: 4, passCount: 2 }),
+    ...createStudiedLesson(second, 'review', { dayOffset: 1 }),
+    ...dueCards.map((card, index) => createReviewItem(card, { lapses: index === 0 ? 1 : 0 })),
+    ...[0, 1, 2, 4, 6].map((index) => createCheck(third[index])),
+    createLessonProgress(third[0].lessonId, 'preview', getDayStart(1)),
+    ...sessions,
+  ];
+}
+
+test('a typical day', async ({ page, t, capture }) => {
+  await openWithProgress(page, createTypicalProgress);
+  await expect(getButton(page, t('lessons.home.keepReading'))).toBeVisible();
+  await capture('home');
+
+  await page.getByRole('tab', { name: t('common.tabs.Review') }).click();
+  await capture('review');
+  await page.getByRole('radio', { name: t('review.all') }).click();
+  await capture('review-all');
+
+  await page.getByRole('tab', { name: t('common.tabs.Preview') }).click();
+  await openNextLesson(page);
+  await expect(getButton(page, t('offline.status.downloaded'))).toBeVisible();
+  await capture('lesson');
+  await page
+    .getByRole('heading', { name: t('practice.activities.title') })
+    .scrollIntoViewIfNeeded();
+  await capture('lesson-end');
+  await getButton(page, t('offline.status.downloaded')).click();
+  await capture('lesson-downloaded');
+  await getButton(page, t('common.done')).click();
+
+  await getButton(page, t('common.back')).click();
+  await openTextbook(page);
+  await capture('textbook');
+  await getButton(page, t('lessons.textbook.changeUnit')).click();
+  await capture('textbook-unit');
+});
+
+test('the first day', async ({ page, t, capture }) => {
+  await openSignedIn(page, { nickname: '欧阳乐乐小朋友' });
+  await expect(getButton(page, t('lessons.home.chooseTextbook'))).toBeVisible();
+  await capture('home-empty');
+  await page.getByRole('tab', { name: t('common.tabs.Review') }).click();
+  await expect(page.getByText(t('review.emptyTitle'))).toBeVisible();
+  await capture('review-empty');
+});
+
+test('a stage change', async ({ page, t, capture }) => {
+  await openWithProgress(page, async (fetchLessonCards) =>
+    createStudiedLesson(await fetchLessonCards('1a'), 'review', { dayOffset: 4, passCount: 2 }),
+  );
+  await getButton(page, t('lessons.celebration.dismiss')).hover();
+  await capture('celebration');
+  await getButton(page, t('lessons.celebration.dismiss')).click();
+
+  await page.getByRole('tab', { name: t('common.tabs.Review') }).click();
+  await capture('review-done');
+  await page.getByRole('tab', { name: t('common.tabs.Preview') }).click();
+  await openTextbook(page);
+  await page.getByRole('button', { name: /^Hello!/ }).click();
+  await expect(getButton(page, t('lessons.lesson.reciteNow'))).toBeVisible();
+  await capture('lesson-consolidate');
+});
+
+test('the end of a textbook', async ({ page, t, capture }) => {
+  await openWithProgress(page, async (fetchLessonCards) =>
+    createStudiedLesson(await fetchLessonCards('6b'), 'review', { dayOffset: 1 }),
+  );
+  await expect(getButton(page, t('lessons.home.nextVolume'))).toBeVisible();
+  await capture('home-finished');
+  await getButton(page, t('lessons.home.nextVolume')).click();
+  await expect(getButton(page, t('lessons.textbook.use'))).toBeVisible();
+  await capture('textbook-new');
+});
+
+test('slow, failing and missing connections', async ({ page, t, capture }) => {
+  const contentUrl = new RegExp(`^${getApiUrl()}/(lessons|cards|progress)`);
+  const holdRequests = () => page.route(contentUrl, () => {});
+  await holdRequests();
+  await openSignedIn(page, { textbookId: TEXTBOOK_ID });
+  await expect(page.getByText('Lele')).toBeVisible();
+  await capture('home-loading');
+  await page.getByRole('tab', { name: t('common.tabs.Review') }).click();
+  await capture('review-loading');
+
+  await page.route(contentUrl, (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await expect(page.getByText(t('common.error'))).toBeVisible();
+  await capture('home-error');
+
+  await page.unrouteAll();
+  await getButton(page, t('common.retry')).click();
+  await openTextbook(page);
+  await holdRequests();
+  await page.getByRole('button', { name: /^Hello!/ }).click();
+  await capture('lesson-loading');
+
+  await restartOffline(page);
+  await openNextLesson(page);
+  await expect(page.getByText(t('common.offline'))).toBeVisible();
+  await capture('lesson-offline');
+  await getButton(page, t('common.back')).click();
+  await openTextbook(page);
+  await getButton(page, t('offline.status.none')).click();
+  await getButton(page, t('offline.status.failed')).click();
+  await capture('textbook-download-failed');
+});
