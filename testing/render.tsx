@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 
 import { AppProviders } from '@/providers/AppProviders';
+import { useDownloadsStore, useDownloadTasksStore } from '@/stores/downloads/store';
 import { useSessionStore } from '@/stores/session';
 import { useSettingsStore } from '@/stores/settings';
 import { loadStorageScope } from '@/stores/storageScope';
@@ -53,4 +54,8 @@ export function renderScreen(element, options = undefined) {
 }
 
 // Device stores outlive a scope, so they are reset by hand.
-beforeEach(() => useSettingsStore.setState(useSettingsStore.getInitialState(), true));
+beforeEach(() => {
+  useSettingsStore.setState(useSettingsStore.getInitialState(), true);
+  useDownloadsStore.setState({}, true);
+  useDownloadTasksStore.setState({}, true);
+});
