@@ -25,7 +25,12 @@ export function useTodayStart(): number {
   return useSyncExternalStore(subscribeToClock, () => getDayStart(Date.now()));
 }
 
-/** Returns the local hour from 0 to 23, and re-renders when it changes. */
-export function useLocalHour(): number {
-  return useSyncExternalStore(subscribeToClock, () => new Date().getHours());
+function getDayPeriod(): 'morning' | 'afternoon' | 'evening' {
+  const hour = new Date().getHours();
+  if (hour >= 5 && hour < 12) return 'morning';
+  return hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
+}
+
+export function useDayPeriod(): ReturnType<typeof getDayPeriod> {
+  return useSyncExternalStore(subscribeToClock, getDayPeriod);
 }

@@ -61,7 +61,7 @@ test('acceptance 7: checking every card shows the review badge and makes the car
   await expect(page.getByRole('button', { name: /^Hello!/ })).toContainText('Review');
 
   await clickButton(page, 'Back');
-  await page.getByRole('tab', { name: 'Review' }).click();
+  await page.getByRole('tab', { name: 'Review', exact: true }).click();
   await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Unit 1 · Hello!' })).toHaveCount(cards.length);
 });
@@ -73,7 +73,7 @@ test('acceptance 8: a Review card marked again is due the next day with one more
   const cards = await fetchCards(family);
   await syncRecords(family, createStudiedLesson(cards, 'review', { intervalDays: 7, lapses: 2 }));
   await openAsFamily(page, family);
-  await page.getByRole('tab', { name: 'Review' }).click();
+  await page.getByRole('tab', { name: 'Review', exact: true }).click();
   await clickButton(page, 'Start review');
 
   await recordAttempt(page);

@@ -54,12 +54,12 @@ test('a typical day', async ({ page, t, capture }) => {
   await expect(getButton(page, t('lessons.home.keepReading'))).toBeVisible();
   await capture('home');
 
-  await page.getByRole('tab', { name: t('common.tabs.Review') }).click();
+  await page.getByRole('tab', { name: t('common.tabs.Review'), exact: true }).click();
   await capture('review');
   await page.getByRole('radio', { name: t('review.all') }).click();
   await capture('review-all');
 
-  await page.getByRole('tab', { name: t('common.tabs.Preview') }).click();
+  await page.getByRole('tab', { name: t('common.tabs.Preview'), exact: true }).click();
   await openNextLesson(page);
   await expect(getButton(page, t('offline.status.downloaded'))).toBeVisible();
   await capture('lesson');
@@ -82,7 +82,7 @@ test('the first day', async ({ page, t, capture }) => {
   await openSignedIn(page, { nickname: '欧阳乐乐小朋友' });
   await expect(getButton(page, t('lessons.home.chooseTextbook'))).toBeVisible();
   await capture('home-empty');
-  await page.getByRole('tab', { name: t('common.tabs.Review') }).click();
+  await page.getByRole('tab', { name: t('common.tabs.Review'), exact: true }).click();
   await expect(page.getByText(t('review.emptyTitle'))).toBeVisible();
   await capture('review-empty');
 });
@@ -95,9 +95,9 @@ test('a stage change', async ({ page, t, capture }) => {
   await capture('celebration');
   await getButton(page, t('lessons.celebration.dismiss')).click();
 
-  await page.getByRole('tab', { name: t('common.tabs.Review') }).click();
+  await page.getByRole('tab', { name: t('common.tabs.Review'), exact: true }).click();
   await capture('review-done');
-  await page.getByRole('tab', { name: t('common.tabs.Preview') }).click();
+  await page.getByRole('tab', { name: t('common.tabs.Preview'), exact: true }).click();
   await openTextbook(page);
   await page.getByRole('button', { name: /^Hello!/ }).click();
   await expect(getButton(page, t('lessons.lesson.reciteNow'))).toBeVisible();
@@ -122,7 +122,7 @@ test('slow, failing and missing connections', async ({ page, t, capture }) => {
   await openSignedIn(page, { textbookId: TEXTBOOK_ID });
   await expect(page.getByText('Lele')).toBeVisible();
   await capture('home-loading');
-  await page.getByRole('tab', { name: t('common.tabs.Review') }).click();
+  await page.getByRole('tab', { name: t('common.tabs.Review'), exact: true }).click();
   await capture('review-loading');
 
   await page.route(contentUrl, (route) => route.fulfill({ status: 500 }));

@@ -42,7 +42,13 @@ export const test = baseTest.extend({
   },
   capture: async ({ page, locale }, provide, { project }) => {
     await provide(async (name) => {
-      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+      await page.waitForFunction(() =>
+        [...document.images].every((image) => {
+          // A lazy image outside the viewport would never finish.
+          image.loading = 'eager';
+          return image.complete;
+        }),
+      );
       await page.evaluate(scaleText, project.metadata.textScale);
       // Transitions run in JavaScript, where Playwright cannot finish them.
       await page.waitForTimeout(450);

@@ -1,4 +1,4 @@
-import cloudCheckmark from '@iconify-icons/fluent/cloud-checkmark-24-filled';
+import arrowCircleDown from '@iconify-icons/fluent/arrow-circle-down-24-filled';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -54,7 +54,7 @@ export function DownloadsScreen(): ReactNode {
           groups={groups}
           header={
             <Banner
-              icon={cloudCheckmark}
+              icon={arrowCircleDown}
               tint="blue"
               title={t('offline.usage', { size: formatByteSize(sizeBytes) })}
               message={t('offline.usageHelp')}

@@ -4,20 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook, Icon, radii, spacing, Text } from '@/design-system';
-import { useLocalHour } from '@/hooks/useClock';
+import { useDayPeriod } from '@/hooks/useClock';
 import { useStreakDays } from '@/hooks/useProgress';
 
 const MAX_LARGE_NAME_LENGTH = 5;
 
-function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
-  if (hour >= 5 && hour < 12) return 'morning';
-  return hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
-}
-
 export function Greeting({ name = '' }: { name?: string }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const dayPeriod = getDayPeriod(useLocalHour());
+  const dayPeriod = useDayPeriod();
   const count = useStreakDays();
 
   return (

@@ -4,11 +4,9 @@ import { SvgXml } from 'react-native-svg';
 
 import { MediaImage } from '@/components/MediaImage';
 import { Card, Mascot, spacing, Text, useTheme, type MascotPose } from '@/design-system';
+import { useDayPeriod } from '@/hooks/useClock';
 
 import { CLASSROOM_HEIGHT, CLASSROOM_WIDTH, DESK_IMAGE_FRAME, drawClassroom } from './classroom';
-
-/** Keeps the card's button above the tab bar on short screens. */
-const MAX_SCENE_HEIGHT_RATIO = 0.21;
 
 interface HeroCardProps {
   overline?: string;
@@ -27,25 +25,23 @@ export function HeroCard({
   children,
 }: PropsWithChildren<HeroCardProps>): ReactNode {
   const { scheme } = useTheme();
-  const window = useWindowDimensions();
-  const xml = useMemo(() => drawClassroom(scheme), [scheme]);
-  const sceneWidth = window.width - 2 * spacing.lg;
+  const isEvening = useDayPeriod() === 'evening';
+  const xml = useMemo(() => drawClassroom(scheme, isEvening), [scheme, isEvening]);
+  const sceneWidth = useWindowDimensions().width - 2 * spacing.lg;
   const scale = sceneWidth / CLASSROOM_WIDTH;
   const sceneHeight = CLASSROOM_HEIGHT * scale;
   const { x, y, size } = DESK_IMAGE_FRAME;
 
   return (
     <Card isFlush>
-      <View style={[styles.viewport, { maxHeight: window.height * MAX_SCENE_HEIGHT_RATIO }]}>
-        <View aria-hidden>
-          <SvgXml xml={xml} width={sceneWidth} height={sceneHeight} />
-          <View style={[styles.deskImage, { left: x * scale, top: y * scale }]}>
-            {imageUrl ? (
-              <MediaImage url={imageUrl} size={size * scale} />
-            ) : (
-              <Mascot pose={pose} size={size * scale} />
-            )}
-          </View>
+      <View aria-hidden>
+        <SvgXml xml={xml} width={sceneWidth} height={sceneHeight} />
+        <View style={[styles.deskImage, { left: x * scale, top: y * scale }]}>
+          {imageUrl ? (
+            <MediaImage url={imageUrl} size={size * scale} />
+          ) : (
+            <Mascot pose={pose} size={size * scale} />
+          )}
         </View>
       </View>
       <View style={styles.body}>
@@ -66,7 +62,6 @@ export function HeroCard({
 }
 
 const styles = StyleSheet.create({
-  viewport: { justifyContent: 'flex-end', overflow: 'hidden' },
   deskImage: { position: 'absolute' },
   body: { gap: spacing.md, padding: spacing.lg },
   titles: { gap: spacing.xs },

@@ -30,7 +30,7 @@ function FinishedTextbookCard({ title, nextTextbookId }: Textbook): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <HeroCard title={t('lessons.home.finishedTitle', { title })} pose="cheer">
+    <HeroCard overline={title} title={t('lessons.home.finishedTitle')} pose="cheer">
       <Text color="textSecondary">{t('lessons.home.finishedMessage')}</Text>
       {nextTextbookId === null ? (
         <ChooseTextbookButton />

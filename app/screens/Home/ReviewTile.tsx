@@ -5,9 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HomeTile } from '@/components/HomeTile';
+import { Skeleton } from '@/design-system';
 import { estimateReviewMinutes } from '@/domain/progress/reviewList';
 import { useDueDayFormatter } from '@/hooks/useDueDayFormatter';
 import { useReviewSchedule } from '@/hooks/useProgress';
+import { useProgressRestore } from '@/hooks/useProgressSync';
 import { useStartReview } from '@/hooks/useStartReview';
 
 export function ReviewTile(): ReactNode {
@@ -16,8 +18,10 @@ export function ReviewTile(): ReactNode {
   const formatDueDay = useDueDayFormatter();
   const startReview = useStartReview();
   const { days, dueEntries } = useReviewSchedule();
+  const { isRestored, error } = useProgressRestore();
   const [nextDay] = days;
 
+  if (!nextDay && !isRestored && !error) return <Skeleton height={124} style={{ flex: 1 }} />;
   if (dueEntries.length > 0) {
     return (
       <HomeTile

@@ -25,7 +25,11 @@ export function TextbookCard({
       onPress={() => navigation.navigate('Textbook', { textbookId: textbook.id })}
       style={styles.card}
     >
-      <MediaImage url={textbook.coverUrl} contentFit="cover" style={styles.cover} />
+      <MediaImage
+        url={textbook.coverUrl}
+        contentFit="cover"
+        style={[styles.cover, { backgroundColor: colors.control }]}
+      />
       <View style={styles.text}>
         <Text variant="overline" color="textSecondary">
           {t('lessons.home.myTextbook')}

@@ -13,14 +13,16 @@ export const DESK_IMAGE_FRAME = { x: 146, y: 88, size: 68 };
 const EMOJI_SIZE = 32;
 
 const palettes = {
-  light: { wall: '#FFE3A6', panel: '#FFD582', floor: '#E9A865', frame: '#FFFFFF', sky: '#A9DBFB' },
-  dark: { wall: '#4A3C66', panel: '#41345B', floor: '#6B4A36', frame: '#8B7DB0', sky: '#1B1F4B' },
+  light: { wall: '#FFE3A6', panel: '#FFD582', floor: '#E9A865', frame: '#FFFFFF' },
+  dark: { wall: '#4A3C66', panel: '#41345B', floor: '#6B4A36', frame: '#8B7DB0' },
 };
 
 const windowViews = {
-  light: `<circle cx="62" cy="38" r="10" fill="#FFC83D"/>
+  day: `<rect x="19" y="23" width="58" height="60" rx="4" fill="#A9DBFB"/>
+    <circle cx="62" cy="38" r="10" fill="#FFC83D"/>
     <path d="M25 70a7 7 0 0 1 1-14 10 10 0 0 1 19-2 8 8 0 0 1 3 16z" fill="#fff"/>`,
-  dark: `<path d="M66 28a11 11 0 1 0 6 17 9 9 0 0 1-6-17z" fill="#FFE7A3"/>
+  night: `<rect x="19" y="23" width="58" height="60" rx="4" fill="#1B1F4B"/>
+    <path d="M66 28a11 11 0 1 0 6 17 9 9 0 0 1-6-17z" fill="#FFE7A3"/>
     <g fill="#fff"><circle cx="28" cy="34" r="1.4"/><circle cx="38" cy="44" r="1"/>
     <circle cx="30" cy="68" r="1.2"/><circle cx="64" cy="70" r="1.4"/></g>`,
 };
@@ -44,16 +46,15 @@ function drawHands(centerX: number): string {
   </g>`;
 }
 
-/** Returns the SVG of Home's classroom: by day in the light scheme, at night in the dark one. */
-export function drawClassroom(scheme: keyof typeof palettes): string {
-  const { wall, panel, floor, frame, sky } = palettes[scheme];
+/** Returns the SVG of Home's classroom. Its window shows the time of day. */
+export function drawClassroom(scheme: keyof typeof palettes, isEvening: boolean): string {
+  const { wall, panel, floor, frame } = palettes[scheme];
   return `<svg viewBox="0 0 ${CLASSROOM_WIDTH} ${CLASSROOM_HEIGHT}">
     <rect width="360" height="176" fill="${wall}"/>
     <rect y="116" width="360" height="60" fill="${panel}"/>
     <rect y="162" width="360" height="14" fill="${floor}"/>
     <rect x="14" y="18" width="68" height="70" rx="8" fill="${frame}"/>
-    <rect x="19" y="23" width="58" height="60" rx="4" fill="${sky}"/>
-    ${windowViews[scheme]}
+    ${windowViews[isEvening ? 'night' : 'day']}
     <path d="M48 22v62M18 53h60" stroke="${frame}" stroke-width="3.5"/>
     <rect x="98" y="12" width="164" height="82" rx="8" fill="#C98B4B"/>
     <rect x="103" y="17" width="154" height="72" rx="4" fill="#2F7D62"/>

@@ -4,16 +4,21 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Textbook } from '@/api/generated';
 import { MediaImage } from '@/components/MediaImage';
-import { Badge, ListSkeleton, radii, Skeleton, spacing, Text } from '@/design-system';
+import { Badge, ListSkeleton, radii, Skeleton, spacing, Text, useTheme } from '@/design-system';
 
 const COVER_SIZE = { width: 102, height: 136 };
 
 /** The cover and edition, by which a parent confirms that this is the child's book. */
 export function TextbookSummary({ textbook }: { textbook: Textbook }): ReactNode {
   const { t } = useTranslation();
+  const backgroundColor = useTheme().colors.control;
   return (
     <View style={styles.row}>
-      <MediaImage url={textbook.coverUrl} contentFit="cover" style={styles.cover} />
+      <MediaImage
+        url={textbook.coverUrl}
+        contentFit="cover"
+        style={[styles.cover, { backgroundColor }]}
+      />
       <View style={styles.details}>
         <Text variant="section" role="heading">
           {textbook.title}

@@ -158,3 +158,12 @@ export function removeMatchingDownloads(
     descriptions.filter(predicate).map(({ key }) => key),
   );
 }
+
+/** Restarts the downloads that stopped because the device was offline. */
+export function resumeOfflineDownloads(fileStore: FileStore): Promise<DownloadResult> {
+  // An image set is saved only by the call that awaits its download.
+  const sources = Object.values(useDownloadTasksStore.getState())
+    .filter(({ failure, source }) => failure === 'offline' && source.kind !== 'imageSet')
+    .map((task) => task.source);
+  return startDownloads(fileStore, sources);
+}

@@ -1,4 +1,5 @@
-import { screen, within } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen, within } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { DiskFullError } from '@/services/files';
@@ -82,4 +83,18 @@ test('a full disk stops the download with a clear message', async () => {
   await pressButton('Download');
 
   expect(await screen.findByText(/This phone is out of space/)).toBeOnTheScreen();
+});
+
+test('a download that stopped offline resumes on reconnect', async () => {
+  await renderTextbook();
+  await screen.findByText('Hello!');
+  apiServer.use(http.get(`${API_URL}/cards`, () => HttpResponse.error()));
+  act(() => onlineManager.setOnline(false));
+  await pressButton('Download');
+  await screen.findByRole('button', { name: 'Download stopped' });
+
+  apiServer.resetHandlers();
+  act(() => onlineManager.setOnline(true));
+
+  expect(await screen.findByRole('button', { name: 'Downloaded' })).toBeOnTheScreen();
 });
