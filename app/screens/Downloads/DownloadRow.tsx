@@ -1,13 +1,16 @@
 import arrowClockwise from '@iconify-icons/fluent/arrow-clockwise-24-filled';
 import deleteIcon from '@iconify-icons/fluent/delete-24-filled';
 import dismiss from '@iconify-icons/fluent/dismiss-24-filled';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { MediaImage } from '@/components/MediaImage';
-import { IconButton, ListRow, sizes, Tile } from '@/design-system';
+import { IconButton, ListRow, sizes, spacing, Tile } from '@/design-system';
 import { formatByteSize } from '@/domain/byteSize';
 import { useSubscriptionGate } from '@/hooks/useSubscriptionGate';
+import { useOpenStory } from '@/screens/Stories/useOpenStory';
 import { useServices } from '@/services';
 import { cancelDownloads, removeDownloads, startDownloads } from '@/stores/downloads/actions';
 import type { Download, DownloadDescription, DownloadTask } from '@/stores/downloads/store';
@@ -21,21 +24,30 @@ function Thumbnail({ kind, imageUrl }: Pick<DownloadDescription, 'kind' | 'image
 
 export function DownloadRow({ download }: { download: Download }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openStory = useOpenStory();
   const { fileStore } = useServices();
   const { key, kind, title, imageUrl, sizeBytes } = download;
+  const id = key.slice(`${kind}:`.length);
   return (
-    <ListRow
-      title={title}
-      subtitle={formatByteSize(sizeBytes)}
-      leading={<Thumbnail kind={kind} imageUrl={imageUrl} />}
-      trailing={
-        <IconButton
-          icon={deleteIcon}
-          label={t('offline.deleteNamed', { title })}
-          onPress={() => void removeDownloads(fileStore, [key])}
+    <View style={styles.row}>
+      <View style={styles.content}>
+        <ListRow
+          title={title}
+          subtitle={formatByteSize(sizeBytes)}
+          leading={<Thumbnail kind={kind} imageUrl={imageUrl} />}
+          trailing={false}
+          onPress={() =>
+            kind === 'story' ? openStory(id) : navigation.navigate('Lesson', { deck: { kind, id } })
+          }
         />
-      }
-    />
+      </View>
+      <IconButton
+        icon={deleteIcon}
+        label={t('offline.deleteNamed', { title })}
+        onPress={() => void removeDownloads(fileStore, [key])}
+      />
+    </View>
   );
 }
 
@@ -77,3 +89,8 @@ export function DownloadTaskRow({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
+  content: { flex: 1 },
+});

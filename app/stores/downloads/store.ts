@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { createPersistedStore } from '../persistedStore';
 
 const descriptionSchema = z.object({
-  /** Unique across kinds, such as `lesson:myna-3a-1a`. */
+  /** `<kind>:<id>`, such as `lesson:myna-3a-1a`. */
   key: z.string(),
   kind: z.enum(['lesson', 'story', 'imageSet', 'letters']),
   title: z.string(),
