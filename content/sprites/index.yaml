@@ -72,6 +72,7 @@ chinese-immortal: {height: 1.07, facing: right}
 chinese-fairy: {height: 1.14, facing: right}
 monkey-king: {height: 0.98, facing: right}
 pigsy: {height: 1.05, facing: right}
+sandy: {height: 1.05, facing: right}
 indian-man: {height: 1.06, facing: right}
 indian-woman: {height: 0.98, facing: right}
 indian-boy: {height: 0.84, facing: right}
@@ -230,6 +231,8 @@ big-fish: {height: 0.55, facing: right, anchor: water}
 little-fish: {height: 0.17, facing: right, anchor: water}
 ant: {height: 0.24, facing: right}
 grasshopper: {height: 0.29, facing: right}
+cicada: {height: 0.24, facing: right}
+mantis: {height: 0.38, facing: right}
 gingerbread-man: {height: 0.48, facing: right}
 pancake: {height: 0.36, facing: right}
 winged-dragon: {height: 1.2, facing: right}
