@@ -99,7 +99,9 @@ def _continues(paragraph: Paragraph, block: Block, index: int) -> bool:
         return entry.english[0].islower() or _is_same_paragraph(paragraph, entry, block)
     if entry.chinese and _is_headword(entry.english):
         return False
-    has_sentence_end = any(re.search(r"[.!?]", later.english) for later in block.entries[index:])
+    has_sentence_end = any(
+        re.search(r"[.!?]", item.english) for item in paragraph.entries + block.entries[index:]
+    )
     if _is_headword(paragraph.text) and (paragraph.text[0].islower() or not has_sentence_end):
         return False
     if entry.english[0].islower():

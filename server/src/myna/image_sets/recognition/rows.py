@@ -13,6 +13,7 @@ MAX_JUSTIFIED_GAP = 2.5
 MAX_LABEL_GAP = 5
 MAX_TRANSLATION_GAP = 20
 MAX_NEIGHBOUR_DROP = 2
+MAX_CAPTION_DROP = 1.3
 MAX_HEADWORD_LENGTH = 4
 
 
@@ -56,13 +57,22 @@ def _is_continuation(left: Line, right: Line, fragments: list[Line]) -> bool:
         return left_entry.has_marker and not left_entry.chinese and gap < MAX_LABEL_GAP
     if not right_entry.english and not right_entry.has_marker:
         # A transcription, a translation or a page reference.
-        return gap < (MAX_WORD_GAP if left_entry.chinese else MAX_TRANSLATION_GAP)
+        is_taken = left_entry.chinese or any(_is_caption_of(right, line) for line in fragments)
+        return gap < (MAX_WORD_GAP if is_taken else MAX_TRANSLATION_GAP)
     if left_entry.chinese or right_entry.has_marker:
         return False
     is_prose = any(
         len(list_words(line.text)) > MAX_HEADWORD_LENGTH for line in _list_spanning(left, right, fragments)
     )
     return gap < MAX_WORD_GAP or (gap < MAX_JUSTIFIED_GAP and is_prose)
+
+
+def _is_caption_of(translation: Line, line: Line) -> bool:
+    drop = (
+        measure_drop(line, translation) / translation.height if measure_overlap(line, translation) > 0 else 0
+    )
+    is_aligned = translation.left < (line.left + line.right) / 2
+    return is_aligned and MAX_ROW_DROP < drop < MAX_CAPTION_DROP and bool(parse_entry(line).english)
 
 
 def _list_spanning(left: Line, right: Line, fragments: list[Line]) -> list[Line]:
