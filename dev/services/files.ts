@@ -5,12 +5,11 @@ import {
   type StoredFile,
 } from '@/services/files';
 
-const DATABASE_NAME = 'myna-files';
 const OBJECT_STORE_NAME = 'files';
 
-function openDatabase(): Promise<IDBDatabase> {
+function openDatabase(databaseName: string): Promise<IDBDatabase> {
   return new Promise((resolve, reject) => {
-    const request = indexedDB.open(DATABASE_NAME);
+    const request = indexedDB.open(databaseName);
     request.onupgradeneeded = () => request.result.createObjectStore(OBJECT_STORE_NAME);
     request.onsuccess = () => resolve(request.result);
     request.onerror = () => reject(request.error);
@@ -18,14 +17,14 @@ function openDatabase(): Promise<IDBDatabase> {
 }
 
 /** Stores files in IndexedDB, so that they survive a reload, and serves them as object URLs. */
-function createBrowserFileStore(): FileStore {
+export function createBrowserFileStore(databaseName: string): FileStore {
   const entries = new Map<string, StoredFile & { file: File }>();
   let databasePromise: Promise<IDBDatabase> | undefined;
 
   async function runTransaction<Result>(
     createRequest: (objectStore: IDBObjectStore) => IDBRequest<Result>,
   ): Promise<Result> {
-    const database = await (databasePromise ??= openDatabase());
+    const database = await (databasePromise ??= openDatabase(databaseName));
     return new Promise((resolve, reject) => {
       const transaction = database.transaction(OBJECT_STORE_NAME, 'readwrite');
       const request = createRequest(transaction.objectStore(OBJECT_STORE_NAME));
@@ -71,5 +70,5 @@ function createBrowserFileStore(): FileStore {
 }
 
 export function createBrowserFileServices(): FileServices {
-  return { fileStore: createBrowserFileStore() };
+  return { fileStore: createBrowserFileStore('myna-files') };
 }

@@ -1,1 +1,9 @@
-export type PhotoServices = object;
+import type { PhotoPicker } from './photoPicker';
+import type { PhotoStore } from './photoStore';
+import type { PhotoUploader } from './photoUploader';
+
+export interface PhotoServices {
+  photoPicker: PhotoPicker;
+  photoStore: PhotoStore;
+  photoUploader: PhotoUploader;
+}

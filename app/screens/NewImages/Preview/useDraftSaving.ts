@@ -1,0 +1,56 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+import type { CreatedImageSet } from '@/api/generated';
+import { waitForCardSet } from '@/api/imageSets';
+import { getDeckKey, type DeckRef } from '@/domain/progress/deck';
+import { useSavedImageSets } from '@/hooks/useSavedImageSets';
+import { useServices } from '@/services';
+import { cancelDownloads } from '@/stores/downloads/actions';
+import { useDownloadTasksStore } from '@/stores/downloads/store';
+import { classifyFailure, clearDraft } from '@/stores/imageSets/generation';
+
+type SaveState =
+  'idle' | 'preparing' | 'downloading' | 'offline' | 'diskFull' | 'audioFailed' | 'error';
+
+/** Waits for the set's audio, stores everything on the device, and opens the set as a lesson. */
+export function useDraftSaving(credentials: CreatedImageSet) {
+  const navigation = useNavigation();
+  const { fileStore, photoStore } = useServices();
+  const { saveImageSet } = useSavedImageSets();
+  const [state, setState] = useState<SaveState>('idle');
+  const controller = useRef<AbortController | null>(null);
+  const deck: DeckRef = { kind: 'imageSet', id: credentials.id };
+  const fraction = useDownloadTasksStore((tasks) => tasks[getDeckKey(deck)]?.fraction ?? 0);
+
+  async function saveDraft(title: string, signal: AbortSignal): Promise<SaveState> {
+    const cardSet = await waitForCardSet(credentials, signal);
+    if (cardSet === null) return 'audioFailed';
+    setState('downloading');
+    const result = await saveImageSet({ ...credentials, title, cardSet });
+    if (result === 'offline' || result === 'diskFull') return result;
+    if (result !== 'downloaded') return 'error';
+    navigation.dispatch(StackActions.replace('Lesson', { deck }));
+    clearDraft(photoStore);
+    return 'idle';
+  }
+
+  async function startSaving(title: string): Promise<void> {
+    controller.current?.abort();
+    controller.current = new AbortController();
+    const { signal } = controller.current;
+    setState('preparing');
+    const nextState = await saveDraft(title, signal).catch((error) =>
+      classifyFailure(error) === 'offline' ? 'offline' : 'error',
+    );
+    if (!signal.aborted) setState(nextState);
+  }
+
+  function cancelSaving(): void {
+    controller.current?.abort();
+    void cancelDownloads(fileStore, [getDeckKey(deck)]);
+    setState('idle');
+  }
+
+  return { state, fraction, startSaving, cancelSaving };
+}
