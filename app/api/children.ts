@@ -20,7 +20,7 @@ export function useChildren() {
 function useChildrenUpdater() {
   const queryClient = useQueryClient();
   return (update: (children: Child[]) => Child[]) => {
-    queryClient.setQueryData<Child[]>(CHILDREN_KEY, (children = []) => update(children));
+    queryClient.setQueryData<Child[]>(CHILDREN_KEY, (children) => children && update(children));
     void queryClient.refetchQueries({ queryKey: CHILDREN_KEY });
   };
 }

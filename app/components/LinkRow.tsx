@@ -9,7 +9,12 @@ export function LinkRow({ links }: { links: { label: string; onPress: () => void
     <View style={styles.row}>
       {links.map(({ label, onPress }) => (
         <Touchable key={label} onPress={() => onPress()} style={styles.link}>
-          <Text variant="secondary" color="textSecondary" style={styles.label}>
+          <Text
+            variant="secondary"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.15}
+            style={styles.label}
+          >
             {label}
           </Text>
         </Touchable>

@@ -19,11 +19,11 @@ const sceneColors = {
     path: '#F6E2AE',
   },
   dark: {
-    sky: '#6F7FD0',
+    sky: '#8FB0E6',
     sun: '#FFF1C2',
-    cloud: '#A9B3EA',
-    farHill: '#4F9A80',
-    nearHill: '#3F8660',
+    cloud: '#D3E0F7',
+    farHill: '#74B596',
+    nearHill: '#589F6B',
     path: '#C4B184',
   },
 };
@@ -63,11 +63,13 @@ export function MeadowScene({
         <Path d="M40 200C120 164 240 166 360 156V180C280 182 230 188 196 200Z" fill={colors.path} />
         <Ellipse cx={182} cy={184} rx={46} ry={6} fill="#000000" opacity={0.1} />
       </Svg>
-      <Icon source={books} size={height * 0.27} />
-      <Mascot pose="cheer" size={height * 0.84} />
-      <View style={{ gap: height * 0.18 }}>
-        <Icon source={musicalNotes} size={height * 0.16} />
-        <Icon source={microphone} size={height * 0.27} />
+      <View style={styles.figures}>
+        <Icon source={books} size={height * 0.27} />
+        <Mascot pose="cheer" size={height * 0.84} />
+        <View style={{ gap: height * 0.18 }}>
+          <Icon source={musicalNotes} size={height * 0.16} />
+          <Icon source={microphone} size={height * 0.27} />
+        </View>
       </View>
       <View style={styles.corner}>{children}</View>
     </View>
@@ -75,13 +77,13 @@ export function MeadowScene({
 }
 
 const styles = StyleSheet.create({
-  scene: {
+  scene: { borderRadius: radii.panel, overflow: 'hidden' },
+  figures: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingBottom: spacing.sm,
-    borderRadius: radii.panel,
-    overflow: 'hidden',
   },
   corner: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 });

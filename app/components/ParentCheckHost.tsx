@@ -114,6 +114,8 @@ function MultiplicationForm({ onPass }: { onPass: () => void }): ReactNode {
         error={hasFailed ? t('account.parentCheck.wrong', { count: remainingCount }) : undefined}
         autoFocus
         inputMode="numeric"
+        enterKeyHint="done"
+        submitBehavior="submit"
         maxLength={MAX_ANSWER_LENGTH}
         onChangeText={(text) => setAnswer(extractDigits(text))}
         onSubmitEditing={checkAnswer}

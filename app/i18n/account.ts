@@ -11,7 +11,7 @@ export const account = defineMessages({
       email: 'Parent’s e-mail',
       sendCode: 'Send me a code',
       usePasskey: 'Sign in with a passkey',
-      consent: 'Your first sign-in creates an account. By signing in you accept these:',
+      consent: 'New here? Signing in creates your account and accepts our',
     },
     code: {
       title: 'Check your e-mail',

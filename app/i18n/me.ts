@@ -143,7 +143,7 @@ export const me = defineMessages({
       stories: '读过故事',
       streak: '连续天数',
       words: '学会单词',
-      activeDays: '4 周天数',
+      activeDays: '4 周打卡',
     },
     report: {
       title: '学习报告',

@@ -17,7 +17,7 @@ export const subscription = defineMessages({
       photos: 'Cards from your own photos',
     },
     paywall: {
-      title: 'Ten minutes of English, every day',
+      title: 'Ten minutes of English, every\u00a0day',
       plans: 'Plans',
       bestValue: 'Best value',
       startTrial: 'Start {{dayCount}}-day free trial',
@@ -117,7 +117,7 @@ export const subscription = defineMessages({
     },
     storeUnavailable: {
       title: '应用商店暂不可用',
-      message: '现在无法开通会员，您仍然可以浏览课本和故事。',
+      message: '暂时无法开通会员，课本和故事仍可浏览。',
     },
     waitingForStore: { title: '正在等待应用商店', message: '请按应用商店的提示操作。' },
     confirming: { title: '正在确认会员', message: '通常只需要几秒钟。' },

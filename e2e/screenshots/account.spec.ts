@@ -23,7 +23,7 @@ import {
   TEXTBOOK_ID,
 } from '../lessons/helpers';
 import { recordAttempt } from '../practice/helpers';
-import { getAppUrl } from '../support/environment';
+import { getApiUrl, getAppUrl } from '../support/environment';
 import { receiveSignInCode } from '../support/mailbox';
 import { expect, test } from '../support/screenshots';
 
@@ -232,4 +232,12 @@ test('settings and account', async ({ page, t, capture }) => {
   await page.getByRole('switch', { name: t('me.reminder.label') }).click();
   await scrollTo(page, t('me.settings.general'));
   await capture('settings-general');
+});
+
+test('passkey page', async ({ page, locale, capture }) => {
+  const { options } = await callApi(null, 'POST', '/auth/passkey/challenges');
+  const query = new URLSearchParams({ challenge: options.challenge, language: locale.slice(0, 2) });
+  await page.goto(`${getApiUrl()}/auth/passkey/page?${query}`);
+  await expect(page.getByRole('button')).toBeVisible();
+  await capture('passkey-page');
 });

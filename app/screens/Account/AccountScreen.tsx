@@ -21,10 +21,10 @@ import {
 import { grantsAccess } from '@/domain/subscription';
 import { useDeleteAccount } from '@/hooks/useDataDeletion';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { usePendingSyncCount } from '@/hooks/useProgress';
 import { useSignOut } from '@/hooks/useSignOut';
 
 import { PasskeyList } from './PasskeyList';
+import { useHasUnsyncedProgress } from './useHasUnsyncedProgress';
 
 export function AccountScreen(): ReactNode {
   const { t } = useTranslation();
@@ -55,7 +55,7 @@ export function AccountScreen(): ReactNode {
 
 function SignOutButton(): ReactNode {
   const { t } = useTranslation();
-  const hasUnsyncedProgress = usePendingSyncCount() > 0;
+  const hasUnsyncedProgress = useHasUnsyncedProgress();
   const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
   return (

@@ -15,6 +15,7 @@ import { ErrorText } from '@/components/ErrorText';
 import { Button, EmptyState, Page, SegmentedControl, TextField } from '@/design-system';
 import { feedbackSchema, MAX_FEEDBACK_LENGTH } from '@/domain/accountForms';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 
 import { APP_VERSION } from '../About/appVersion';
 
@@ -22,6 +23,7 @@ export function FeedbackScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [id] = useState(randomUUID);
   const submission = useMutation({ mutationFn: submitFeedback });
   const { control, handleSubmit } = useForm({
@@ -92,7 +94,7 @@ export function FeedbackScreen(): ReactNode {
         value={message.field.value}
         error={message.fieldState.error && messageError}
         multiline
-        style={styles.message}
+        style={isKeyboardVisible ? styles.compactMessage : styles.message}
         onChangeText={message.field.onChange}
       />
       <TextField
@@ -113,4 +115,7 @@ export function FeedbackScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ message: { minHeight: 160 } });
+const styles = StyleSheet.create({
+  message: { minHeight: 160 },
+  compactMessage: { maxHeight: 112 },
+});

@@ -6,13 +6,14 @@ import { Card, ProgressBar, spacing, Text } from '@/design-system';
 interface BreakdownProps {
   /** In order of progress; the last row is the goal. */
   rows: { label: string; description?: string; count: number }[];
-  emptyMessage: string;
+  /** Shown when every count is zero. */
+  empty: ReactNode;
 }
 
 /** How many items are at each stage, as bars. */
-export function Breakdown({ rows, emptyMessage }: BreakdownProps): ReactNode {
+export function Breakdown({ rows, empty }: BreakdownProps): ReactNode {
   const totalCount = rows.reduce((total, { count }) => total + count, 0);
-  if (totalCount === 0) return <EmptyCard message={emptyMessage} />;
+  if (totalCount === 0) return empty;
   return (
     <Card style={styles.card}>
       {rows.map(({ label, description, count }, index) => (
@@ -36,14 +37,6 @@ export function Breakdown({ rows, emptyMessage }: BreakdownProps): ReactNode {
           />
         </View>
       ))}
-    </Card>
-  );
-}
-
-export function EmptyCard({ message }: { message: string }): ReactNode {
-  return (
-    <Card>
-      <Text color="textSecondary">{message}</Text>
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import thumbsUp from '@iconify-icons/fluent-emoji-flat/thumbs-up-light';
 import play from '@iconify-icons/fluent/play-24-filled';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { Button, Card, ListRow, Tile } from '@/design-system';
 import type { ReviewEntry } from '@/domain/progress/reviewList';
 import { useStartReview } from '@/hooks/useStartReview';
 
-import { EmptyCard } from './Breakdown';
+import { EmptyCard } from './EmptyCard';
 
 const MAX_CARD_COUNT = 5;
 
@@ -16,7 +17,8 @@ export function LapsedCards({ entries }: { entries: ReviewEntry[] }): ReactNode 
   const { t } = useTranslation();
   const startReview = useStartReview();
   const shownEntries = entries.slice(0, MAX_CARD_COUNT);
-  if (entries.length === 0) return <EmptyCard message={t('me.report.lapsed.empty')} />;
+  if (entries.length === 0)
+    return <EmptyCard image={thumbsUp} message={t('me.report.lapsed.empty')} />;
   return (
     <>
       <Card isFlush>

@@ -1,3 +1,4 @@
+import headphone from '@iconify-icons/fluent-emoji-flat/headphone';
 import arrowSync from '@iconify-icons/fluent/arrow-sync-24-filled';
 import play from '@iconify-icons/fluent/play-24-filled';
 import stop from '@iconify-icons/fluent/stop-24-filled';
@@ -27,7 +28,7 @@ import { useDateLocale } from '@/hooks/useLanguage';
 import { useServices } from '@/services';
 import { playClip } from '@/services/audio/playClip';
 
-import { EmptyCard } from './Breakdown';
+import { EmptyCard } from './EmptyCard';
 import { useRecordingPairs } from './useRecordingPairs';
 
 const WAVEFORM_WIDTH = 100;
@@ -43,7 +44,7 @@ export function RecordingComparison(): ReactNode {
     <QueryState query={query} skeleton={<Skeleton height={220} />}>
       {(pairs) => {
         const pair = pairs[pairIndex % pairs.length];
-        if (!pair) return <EmptyCard message={t('me.report.recordings.empty')} />;
+        if (!pair) return <EmptyCard image={headphone} message={t('me.report.recordings.empty')} />;
         return (
           <Card>
             <Text variant="heading" align="center" numberOfLines={3}>

@@ -1,3 +1,5 @@
+import castle from '@iconify-icons/fluent-emoji-flat/castle';
+import openBook from '@iconify-icons/fluent-emoji-flat/open-book';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +10,7 @@ import { useActiveChild } from '@/hooks/useActiveChild';
 import { useProgressReport } from '@/hooks/useProgress';
 
 import { Breakdown } from './Breakdown';
+import { EmptyCard } from './EmptyCard';
 import { LapsedCards } from './LapsedCards';
 import { PracticeChart, WEEK_DAY_COUNT } from './PracticeChart';
 import { RecordingComparison } from './RecordingComparison';
@@ -48,7 +51,7 @@ export function ReportScreen(): ReactNode {
       </Section>
       <Section title={t('me.report.lessons.title')}>
         <Breakdown
-          emptyMessage={t('me.report.lessons.empty')}
+          empty={<EmptyCard image={openBook} message={t('me.report.lessons.empty')} />}
           rows={STARTED_STAGES.map((stage) => ({
             label: t(`lessons.stage.${stage}`),
             description: t(`me.report.lessons.${stage}`),
@@ -58,7 +61,7 @@ export function ReportScreen(): ReactNode {
       </Section>
       <Section title={t('me.report.stories.title')}>
         <Breakdown
-          emptyMessage={t('me.report.stories.empty')}
+          empty={<EmptyCard image={castle} message={t('me.report.stories.empty')} />}
           rows={STORY_STEPS.map((step, index) => ({
             label: t(`me.report.stories.${step}`),
             count: report.stories.filter((story) => story.step === index + 1).length,

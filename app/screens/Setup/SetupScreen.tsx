@@ -79,7 +79,7 @@ function Greeting({ title, subtitle }: { title: string; subtitle: string }): Rea
   return (
     <View style={styles.greeting}>
       <View style={styles.greetingText}>
-        <Text variant="pageTitle" role="heading">
+        <Text variant="pageTitle" maxFontSizeMultiplier={1.1} role="heading">
           {title}
         </Text>
         <Text color="textSecondary">{subtitle}</Text>

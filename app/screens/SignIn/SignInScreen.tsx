@@ -11,6 +11,7 @@ import { LinkRow } from '@/components/LinkRow';
 import { MeadowScene } from '@/components/MeadowScene';
 import { Button, Page, spacing, Text, TextField } from '@/design-system';
 import { signInSchema } from '@/domain/accountForms';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { usePasskeySignIn } from '@/hooks/usePasskeys';
 
 import { useCodeRequest } from './useEmailCode';
@@ -18,6 +19,7 @@ import { useCodeRequest } from './useEmailCode';
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const codeRequest = useCodeRequest();
   const passkey = usePasskeySignIn();
   const { control, handleSubmit } = useForm({
@@ -31,7 +33,7 @@ export function SignInScreen(): ReactNode {
 
   return (
     <Page>
-      <MeadowScene heightShare={0.28} />
+      {!isKeyboardVisible && <MeadowScene heightShare={0.28} />}
       <View style={styles.heading}>
         <Text variant="pageTitle" role="heading">
           {t('account.signIn.title')}

@@ -24,7 +24,7 @@ import { ProductOption } from './ProductOption';
 import { PurchaseNoticeBanner } from './PurchaseFeedback';
 import type { PurchaseNotice } from './useBilling';
 
-/** Below this window height the tiers come before the benefits, to be visible without scrolling. */
+/** Below this window height the benefits and links follow the tiers, which then need no scrolling. */
 const MIN_TALL_WINDOW_HEIGHT = 740;
 
 interface PaywallOfferProps {
@@ -77,15 +77,15 @@ export function PaywallOffer({
             ) : (
               <Skeleton height={sizes.button} />
             )}
-            {links}
+            {isTall && links}
           </View>
         </>
       }
     >
-      <MeadowScene heightShare={isTall ? 0.23 : 0.18}>
+      <MeadowScene heightShare={isTall ? 0.25 : 0.18}>
         <IconButton icon={dismiss} label={t('common.close')} onPress={onClose} />
       </MeadowScene>
-      <Text variant={isTall ? 'pageTitle' : 'section'} role="heading">
+      <Text variant={isTall ? 'pageTitle' : 'heading'} role="heading">
         {t('subscription.paywall.title')}
       </Text>
       {isTall && <Benefits />}
@@ -107,6 +107,7 @@ export function PaywallOffer({
         </View>
       )}
       {!isTall && <Benefits />}
+      {!isTall && links}
     </Page>
   );
 }

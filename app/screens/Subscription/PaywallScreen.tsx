@@ -1,3 +1,4 @@
+import arrowClockwise from '@iconify-icons/fluent/arrow-clockwise-24-filled';
 import { useIsFocused, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
@@ -66,7 +67,7 @@ export function PaywallScreen({ route }: PaywallProps): ReactNode {
           title={t(isOnline ? 'subscription.storeUnavailable.title' : 'common.offline')}
           message={t(isOnline ? 'subscription.storeUnavailable.message' : 'common.offlineHelp')}
         >
-          <Button label={t('common.retry')} onPress={products.refetch} />
+          <Button icon={arrowClockwise} label={t('common.retry')} onPress={products.refetch} />
         </EmptyState>
       </Page>
     );
