@@ -2,6 +2,8 @@ import path from 'node:path';
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 
+export const DEVELOPMENT_SECRET_KEY = 'development-only-6f1c9b04d7e2a85301bd44c7';
+
 export interface StackOptions {
   databaseUrl: string;
   redisUrl: string;
@@ -27,7 +29,7 @@ export function createServerEnvironment(options: StackOptions): NodeJS.ProcessEn
     MYNA_DATABASE_URL: options.databaseUrl,
     MYNA_REDIS_URL: options.redisUrl,
     MYNA_REDIS_PREFIX: options.redisPrefix,
-    MYNA_SECRET_KEY: 'development-only-6f1c9b04d7e2a85301bd44c7',
+    MYNA_SECRET_KEY: DEVELOPMENT_SECRET_KEY,
     MYNA_MEDIA_DIRECTORY: path.join(options.dataDirectory, 'media'),
     MYNA_SMTP_HOST: '127.0.0.1',
     MYNA_SMTP_PORT: String(options.mailboxPort),
