@@ -1,0 +1,155 @@
+import { createFamily, openAsFamily, openSignedIn } from '../account/helpers';
+import { syncRecords } from '../lessons/helpers';
+import {
+  openStoriesTab,
+  openStory,
+  recordPhrase,
+  SCENE_COUNT,
+  tapButton,
+  waitForHighlight,
+} from '../stories/helpers';
+import { expect, test } from '../support/screenshots';
+
+const STORY_URL = /\/stories\/fox-and-grapes$/;
+const CATALOG_URL = /\/(books|daily-pick|stories)(\?|$)/;
+
+async function openWithProgress(page, steps) {
+  const family = await createFamily();
+  const updatedAt = new Date().toISOString();
+  await syncRecords(
+    family,
+    Object.entries(steps).map(([storyId, step]) => ({
+      type: 'storyProgress',
+      storyId,
+      step,
+      lastPositionMs: 9000,
+      updatedAt,
+    })),
+  );
+  await openAsFamily(page, family);
+  await openStoriesTab(page);
+}
+
+function serveUnrenderedStory(page, status) {
+  return page.route(STORY_URL, async (route) => {
+    const response = await route.fetch();
+    const narrations = { female: null, male: null };
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), narrations, mediaStatus: status },
+    });
+  });
+}
+
+test('story lists', async ({ page, t, capture }) => {
+  await openWithProgress(page, { 'lion-and-mouse': 3 });
+  await expect(page.getByText(t('stories.continueReading'))).toBeVisible();
+  await expect(page.getByText(t('stories.todaysPick'))).toBeVisible();
+  await capture('stories-tab');
+
+  const book = page.getByRole('button', { name: /^(Best-Loved Fables|伊索寓言精选)/ });
+  await book.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await capture('stories-shelves');
+  await book.click();
+  await expect(page.getByRole('button', { name: /^The Hare and the Tortoise/ }).last()).toBeVisible();
+  await capture('stories-book');
+
+  await tapButton(page, t('common.back'));
+  await tapButton(page, t('stories.search.title'));
+  await page.getByRole('textbox').fill('狐');
+  await expect(page.getByRole('button', { name: /^The Fox Who Walked/ })).toBeVisible();
+  await capture('stories-search');
+  await page.getByRole('textbox').fill('zeppelin');
+  await expect(page.getByText(t('stories.search.empty'))).toBeVisible();
+  await capture('stories-search-empty');
+});
+
+test('story list states', async ({ page, t, capture }) => {
+  const heldRoutes = [];
+  await page.route(CATALOG_URL, (route) => heldRoutes.push(route));
+  await openSignedIn(page);
+  await openStoriesTab(page);
+  await capture('stories-tab-loading');
+
+  await page.route(CATALOG_URL, (route) => route.abort());
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await expect(page.getByRole('heading', { name: t('common.offline') })).toBeVisible();
+  await capture('stories-tab-offline');
+
+  await page.route(/\/books$/, (route) => route.fulfill({ json: [] }));
+  await tapButton(page, t('common.retry'));
+  await expect(page.getByText(t('stories.empty.library'))).toBeVisible();
+  await capture('stories-tab-empty');
+
+  await page.route(CATALOG_URL, (route) => route.fulfill({ status: 500, json: {} }));
+  await tapButton(page, t('stories.search.title'));
+  await expect(page.getByText(t('common.error'))).toBeVisible();
+  await capture('stories-search-error');
+});
+
+test('story player', async ({ page, t, capture }) => {
+  await openWithProgress(page, { 'fox-and-grapes': 3 });
+  await expect(page.getByText(t('stories.continueReading'))).toBeVisible();
+  await openStory(page);
+  await tapButton(page, t('stories.player.play'));
+  await waitForHighlight(page);
+  await capture('story-player');
+
+  await tapButton(page, t('stories.player.transcript'));
+  await capture('story-transcript');
+  await page.getByRole('dialog').getByRole('button', { name: t('common.close') }).click();
+  await capture('story-player-options');
+
+  await tapButton(page, t('stories.player.listenOnly'));
+  await page.getByRole('radio', { name: t('stories.minutes', { minutes: 30 }) }).click();
+  await expect(page.getByRole('button', { name: t('stories.player.pause') })).toBeVisible();
+  await capture('bedtime');
+  await tapButton(page, t('stories.bedtime.playlist'));
+  await capture('bedtime-playlist');
+  await page.getByRole('button', { name: /^The Crow and the Pitcher/ }).click();
+  await tapButton(page, t('stories.bedtime.minimize'));
+  await tapButton(page, t('common.back'));
+  await tapButton(page, t('common.back'));
+  await capture('bedtime-mini-player');
+});
+
+test('story player states', async ({ page, t, capture }) => {
+  await openSignedIn(page);
+  await openStoriesTab(page);
+  const heldRoute = new Promise((resolve) => page.route(STORY_URL, resolve));
+  await openStory(page);
+  await capture('story-player-loading');
+
+  await (await heldRoute).abort();
+  await expect(page.getByRole('heading', { name: t('common.offline') })).toBeVisible();
+  await capture('story-player-offline');
+
+  await serveUnrenderedStory(page, 'pending');
+  await tapButton(page, t('common.retry'));
+  await expect(page.getByText(t('stories.player.preparing'))).toBeVisible();
+  await capture('story-player-preparing');
+
+  await serveUnrenderedStory(page, 'failed');
+  await expect(page.getByText(t('stories.player.failed'))).toBeVisible();
+  await capture('story-player-failed');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('story recording', async ({ page, t, capture }) => {
+  await openWithProgress(page, { 'fox-and-grapes': 5 });
+  await expect(page.getByText(t('stories.continueReading'))).toBeVisible();
+  await openStory(page);
+  await expect(page.getByRole('button', { name: t('stories.player.play') })).toBeEnabled();
+  await capture('story-player-retell');
+
+  await tapButton(page, t('stories.steps.next'));
+  await tapButton(page, t('stories.steps.recite.action'));
+  await capture('story-recite');
+  await tapButton(page, t('stories.recording.showHint'));
+  for (let number = 1; number <= SCENE_COUNT; number += 1) {
+    await recordPhrase(page);
+    if (number === 1) await capture('story-recite-recorded');
+    await tapButton(page, t(`stories.recording.${number === SCENE_COUNT ? 'finish' : 'nextScene'}`));
+  }
+  await capture('story-recite-review');
+});
