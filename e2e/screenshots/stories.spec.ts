@@ -51,13 +51,16 @@ test('story lists', async ({ page, t, capture }) => {
   await book.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await capture('stories-shelves');
   await book.click();
-  await expect(page.getByRole('button', { name: /^The Hare and the Tortoise/ }).last()).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^The Hare and the Tortoise/ }).last(),
+  ).toBeVisible();
   await capture('stories-book');
 
   await tapButton(page, t('common.back'));
   await tapButton(page, t('stories.search.title'));
   await page.getByRole('textbox').fill('狐');
-  await expect(page.getByRole('button', { name: /^The Fox Who Walked/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^The Fox and the Grapes/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^The Hare and the Tortoise/ })).toBeHidden();
   await capture('stories-search');
   await page.getByRole('textbox').fill('zeppelin');
   await expect(page.getByText(t('stories.search.empty'))).toBeVisible();
@@ -97,7 +100,10 @@ test('story player', async ({ page, t, capture }) => {
 
   await tapButton(page, t('stories.player.transcript'));
   await capture('story-transcript');
-  await page.getByRole('dialog').getByRole('button', { name: t('common.close') }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common.close') })
+    .click();
   await capture('story-player-options');
 
   await tapButton(page, t('stories.player.listenOnly'));
@@ -149,7 +155,10 @@ test('story recording', async ({ page, t, capture }) => {
   for (let number = 1; number <= SCENE_COUNT; number += 1) {
     await recordPhrase(page);
     if (number === 1) await capture('story-recite-recorded');
-    await tapButton(page, t(`stories.recording.${number === SCENE_COUNT ? 'finish' : 'nextScene'}`));
+    await tapButton(
+      page,
+      t(`stories.recording.${number === SCENE_COUNT ? 'finish' : 'nextScene'}`),
+    );
   }
   await capture('story-recite-review');
 });

@@ -108,7 +108,9 @@ test('a downloaded story plays offline after a restart', async ({ page }) => {
   await expect(page.getByTestId('story-video')).toBeVisible();
 });
 
-test('without a subscription the shelves are open and a story opens the Paywall', async ({ page }) => {
+test('without a subscription the shelves are open and a story opens the Paywall', async ({
+  page,
+}) => {
   await openSignedIn(page, { subscription: 'none' });
   await openStoriesTab(page);
   await page.getByRole('button', { name: /^Best-Loved Fables/ }).click();

@@ -4,7 +4,6 @@ import next from '@iconify-icons/fluent/next-24-filled';
 import pause from '@iconify-icons/fluent/pause-24-filled';
 import play from '@iconify-icons/fluent/play-24-filled';
 import previous from '@iconify-icons/fluent/previous-24-filled';
-import translate from '@iconify-icons/fluent/translate-24-filled';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,6 +25,12 @@ import { usePlaybackStatus } from '@/hooks/useAudioPlayer';
 import type { VideoPlayer } from '@/services/video';
 
 const PLAY_BUTTON_SIZE = 68;
+/** The character 中. The icon set's translation icon shows a Japanese letter. */
+const CHINESE_ICON: IconSource = {
+  width: 24,
+  height: 24,
+  body: '<path d="M4.5 7.5h15v8h-15zM12 3v18" fill="none" stroke="currentColor" stroke-width="2.4" stroke-linecap="round" stroke-linejoin="round"/>',
+};
 
 interface ToggleState {
   isOn: boolean;
@@ -82,7 +87,7 @@ export function PlayerControls({
         isDisabled={!hasNextSentence}
         onPress={() => player.seekTo(getNextSentenceStart(spans, getPositionMs()) ?? 0)}
       />
-      <Toggle label={t('stories.player.translation')} icon={translate} {...translation} />
+      <Toggle label={t('stories.player.translation')} icon={CHINESE_ICON} {...translation} />
     </View>
   );
 }

@@ -95,6 +95,17 @@ def test_audio_does_not_wait_for_the_bulk_queue(
         assert len(narration.sentence_spans) == 3
 
 
+def test_narration_pauses_for_a_scene_change(
+    library: StoryLibrary, subscribed_client: TestClient, task_queue: TaskQueue
+) -> None:
+    load_story(library)
+
+    narration = render_story(subscribed_client, task_queue, INTERACTIVE_QUEUE).narrations.female
+
+    assert narration is not None
+    assert narration.sentence_spans[1].start_ms - narration.sentence_spans[0].end_ms == 1200
+
+
 def test_words_have_clips_and_meanings(
     library: StoryLibrary, subscribed_client: TestClient, task_queue: TaskQueue
 ) -> None:

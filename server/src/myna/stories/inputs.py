@@ -27,6 +27,7 @@ class SceneInputs(BaseModel, frozen=True):
 class NarrationInputs(BaseModel, frozen=True):
     voice: Voice
     sentences: list[str]
+    scene_sentence_counts: list[int]
     pronunciations: dict[str, str]
     recording: Recording | None
     speech_version: int
@@ -35,7 +36,6 @@ class NarrationInputs(BaseModel, frozen=True):
 class VideoInputs(BaseModel, frozen=True):
     narrations: list[NarrationInputs]
     image_ids: list[str]
-    scene_sentence_counts: list[int]
     video_version: int
 
 
@@ -56,6 +56,7 @@ class StoryInputs(BaseModel, frozen=True):
         return NarrationInputs(
             voice=voice,
             sentences=self.list_texts(),
+            scene_sentence_counts=[len(scene.sentences) for scene in self.scenes],
             pronunciations=self.pronunciations,
             recording=self.recordings.get(voice),
             speech_version=self.speech_version,
@@ -65,7 +66,6 @@ class StoryInputs(BaseModel, frozen=True):
         return VideoInputs(
             narrations=[self.select_narration_inputs("female"), self.select_narration_inputs("male")],
             image_ids=[scene.image_id for scene in self.scenes],
-            scene_sentence_counts=[len(scene.sentences) for scene in self.scenes],
             video_version=self.video_version,
         )
 

@@ -13,6 +13,7 @@ from myna.media.types import Voice
 from myna.speech.synthesis import synthesize_speech
 from myna.stories.images import get_image_url, render_scene_layers
 from myna.stories.inputs import ClipsResult, NarrationInputs, StoryInputs, VideoInputs, VideoResult
+from myna.stories.pacing import add_pauses
 from myna.stories.schemas import Narration, SentenceSpan, StoryScene
 from myna.stories.video.encoding import encode_video
 from myna.stories.video.timeline import create_timeline
@@ -59,7 +60,10 @@ def render_story_video(inputs: str, storage: MediaStorage) -> str:
     for narration_inputs in video.narrations:
         narration = _get_or_render_narration(narration_inputs, storage)
         scenes = create_timeline(
-            scene_layers, video.scene_sentence_counts, narration_inputs.sentences, narration.sentence_spans
+            scene_layers,
+            narration_inputs.scene_sentence_counts,
+            narration_inputs.sentences,
+            narration.sentence_spans,
         )
         name = _create_file_name("mp4")
         with storage.create_file(name) as path:
@@ -78,6 +82,7 @@ def _get_or_render_narration(inputs: NarrationInputs, storage: MediaStorage) -> 
         speech = load_recorded_speech(storage, inputs.recording)
     else:
         speech = synthesize_speech(inputs.sentences, inputs.voice, inputs.pronunciations)
+        speech = add_pauses(speech, inputs.scene_sentence_counts)
     audio_name = _create_file_name("m4a")
     with storage.create_file(audio_name) as path:
         encode_audio(speech.samples, path)

@@ -10,7 +10,7 @@ from myna.stories.schemas import SentenceSpan
 from myna.stories.video.animation import Emphasis, VideoScene
 
 # A scene starts to change in the pause before its first sentence.
-_SCENE_LEAD_MS = 300
+_SCENE_LEAD_MS = 900
 _WORD = re.compile(r"[a-z]+")
 
 
@@ -28,7 +28,9 @@ def create_timeline(
             for index in range(first_index, first_index + count)
             if (sprite_index := _find_subject(layers, sentences[index])) is not None
         ]
-        start_ms = max(0, spans[first_index].start_ms - _SCENE_LEAD_MS) if first_index else 0
+        start_ms = 0
+        if first_index > 0:
+            start_ms = max(spans[first_index - 1].end_ms, spans[first_index].start_ms - _SCENE_LEAD_MS)
         scenes.append(VideoScene(start_ms, layers, emphases))
     return scenes
 
