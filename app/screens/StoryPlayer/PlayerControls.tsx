@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Narration } from '@/api/generated';
+import { chineseIcon } from '@/components/chineseIcon';
 import {
   Icon,
   IconButton,
@@ -25,12 +26,6 @@ import { usePlaybackStatus } from '@/hooks/useAudioPlayer';
 import type { VideoPlayer } from '@/services/video';
 
 const PLAY_BUTTON_SIZE = 68;
-/** The character 中. The icon set's translation icon shows a Japanese letter. */
-const CHINESE_ICON: IconSource = {
-  width: 24,
-  height: 24,
-  body: '<path d="M4.5 7.5h15v8h-15zM12 3v18" fill="none" stroke="currentColor" stroke-width="2.4" stroke-linecap="round" stroke-linejoin="round"/>',
-};
 
 interface ToggleState {
   isOn: boolean;
@@ -87,7 +82,7 @@ export function PlayerControls({
         isDisabled={!hasNextSentence}
         onPress={() => player.seekTo(getNextSentenceStart(spans, getPositionMs()) ?? 0)}
       />
-      <Toggle label={t('stories.player.translation')} icon={CHINESE_ICON} {...translation} />
+      <Toggle label={t('stories.player.translation')} icon={chineseIcon} {...translation} />
     </View>
   );
 }

@@ -95,7 +95,8 @@ export function StoryPlayer({ story }: { story: Story }): ReactNode {
       <StoryStage
         player={player}
         videoUrl={narration?.videoUrl ?? null}
-        imageUrl={story.scenes[lines[lineIndex]?.sceneIndex ?? 0]?.imageUrl ?? story.imageUrl}
+        scenes={story.scenes}
+        sceneIndex={lines[lineIndex]?.sceneIndex ?? 0}
         isPreparing={narration === null}
       />
       <Subtitles {...textProps} message={getSubtitleMessage()} />

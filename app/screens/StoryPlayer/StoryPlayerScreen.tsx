@@ -14,7 +14,7 @@ import { StoryPlayer } from './StoryPlayer';
 export function StoryPlayerScreen({ route }: StaticScreenProps<{ storyId: string }>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { runWithAccess } = useSubscriptionGate();
+  const { openPaywall } = useSubscriptionGate();
   const voice = useSettingsStore((settings) => settings.voice);
   const { story, error, retry } = useStory(route.params.storyId);
 
@@ -28,7 +28,7 @@ export function StoryPlayerScreen({ route }: StaticScreenProps<{ storyId: string
     <Page title={story.title} onBack={navigation.goBack}>
       {story.mediaStatus === 'locked' ? (
         <EmptyState title={t('stories.player.locked')} message={t('stories.player.lockedHelp')}>
-          <Button label={t('stories.player.unlock')} onPress={() => runWithAccess(retry)} />
+          <Button label={t('stories.player.unlock')} onPress={() => openPaywall(retry)} />
         </EmptyState>
       ) : (
         <EmptyState

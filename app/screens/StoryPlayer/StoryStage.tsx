@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 
+import type { StoryScene } from '@/api/generated';
 import { MediaImage } from '@/components/MediaImage';
 import { createStylesHook, radii, spacing, Text, useTheme } from '@/design-system';
 import { usePlaybackStatus } from '@/hooks/useAudioPlayer';
@@ -11,15 +12,17 @@ import type { VideoPlayer } from '@/services/video';
 interface StoryStageProps {
   player: VideoPlayer;
   videoUrl: string | null;
-  /** The current scene, which covers the video until that has a frame to show. */
-  imageUrl: string;
+  scenes: StoryScene[];
+  /** This scene's image covers the video until that has a frame to show. */
+  sceneIndex: number;
   isPreparing: boolean;
 }
 
 export function StoryStage({
   player,
   videoUrl,
-  imageUrl,
+  scenes,
+  sceneIndex,
   isPreparing,
 }: StoryStageProps): ReactNode {
   const styles = useStyles();
@@ -32,13 +35,21 @@ export function StoryStage({
     ({ durationMs, positionMs, hasError }) =>
       player.getUri() === videoUri && durationMs > 0 && positionMs > 0 && !hasError,
   );
+  // The next scene is mounted early, so that its image has loaded when it is due.
+  const stillIndexes = [sceneIndex, sceneIndex + 1].filter((index) => index < scenes.length);
 
   return (
     <View testID={isVideoShown ? 'story-video' : 'story-still'} style={styles.stage}>
       <player.View />
-      {!isVideoShown && (
-        <MediaImage url={imageUrl} contentFit="cover" style={StyleSheet.absoluteFill} />
-      )}
+      {!isVideoShown &&
+        stillIndexes.map((index) => (
+          <MediaImage
+            key={index}
+            url={scenes[index]!.imageUrl}
+            contentFit="cover"
+            style={[StyleSheet.absoluteFill, index !== sceneIndex && styles.hidden]}
+          />
+        ))}
       <Pressable
         // A shortcut for the play button, which screen readers use instead.
         aria-hidden
@@ -66,6 +77,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  hidden: { opacity: 0 },
   notice: {
     position: 'absolute',
     top: spacing.md,

@@ -64,7 +64,7 @@ def test_background_crossfades_at_the_scene_start(video_path: Path) -> None:
 
 
 def test_new_sprite_fades_in() -> None:
-    animation = SceneAnimation(VideoScene(0, create_layers(GREEN, FOX), []), None)
+    animation = SceneAnimation(VideoScene(0, create_layers(GREEN, FOX), []), create_layers(GREEN))
 
     assert count_red_pixels(animation.draw_frame(400)) == 0
     assert count_red_pixels(animation.draw_frame(1000)) > 0
@@ -77,7 +77,7 @@ def test_sprite_that_stays_is_opaque_throughout_the_change() -> None:
 
 
 def test_emphasis_stretches_the_sprite_and_returns_it_to_rest() -> None:
-    animation = SceneAnimation(VideoScene(0, create_layers(GREEN, FOX), [Emphasis(2000, 0)]), None)
+    animation = SceneAnimation(VideoScene(0, create_layers(GREEN, FOX), [Emphasis(2000, 0)]), create_layers(GREEN))
 
     assert animation.draw_frame(2240) != animation.draw_frame(1900)
     assert animation.draw_frame(2600) == animation.draw_frame(1900)

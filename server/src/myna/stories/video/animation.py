@@ -50,17 +50,14 @@ class SceneAnimation:
     On a new background, the whole previous scene fades out. New sprites then enter in turn.
     """
 
-    def __init__(self, scene: VideoScene, previous: SceneLayers | None) -> None:
+    def __init__(self, scene: VideoScene, previous: SceneLayers) -> None:
         self._scene = scene
-        self._origins: dict[int, SpriteLayer] = {}
-        self._outgoing_image: Image.Image | None = None
-        if previous is not None:
-            if previous.background == scene.layers.background:
-                self._origins = _match_sprites(previous.sprites, scene.layers.sprites)
-            self._outgoing_image = previous.background.copy()
-            for layer in previous.sprites:
-                if not any(layer is origin for origin in self._origins.values()):
-                    _draw_layer(self._outgoing_image, layer, _get_rest_pose(layer))
+        is_same_background = previous.background == scene.layers.background
+        self._origins = _match_sprites(previous.sprites, scene.layers.sprites) if is_same_background else {}
+        self._outgoing_image = previous.background.copy()
+        for layer in previous.sprites:
+            if not any(layer is origin for origin in self._origins.values()):
+                _draw_layer(self._outgoing_image, layer, _get_rest_pose(layer))
         self._entering_indexes = [
             index for index in range(len(scene.layers.sprites)) if index not in self._origins
         ]
@@ -79,7 +76,7 @@ class SceneAnimation:
     def draw_frame(self, time_ms: float) -> Image.Image:
         elapsed_ms = time_ms - self._scene.start_ms
         background = self._scene.layers.background
-        if self._outgoing_image is not None and elapsed_ms < _CROSSFADE_MS:
+        if elapsed_ms < _CROSSFADE_MS:
             frame = Image.blend(self._outgoing_image, background, _ease_in_out(elapsed_ms / _CROSSFADE_MS))
         else:
             frame = background.copy()

@@ -58,7 +58,8 @@ def encode_video(scenes: Sequence[VideoScene], audio_path: Path, duration_ms: in
 def _generate_frames(scenes: Sequence[VideoScene], duration_ms: int) -> Iterator[av.VideoFrame]:
     boundaries = [_get_frame_index(scene.start_ms) for scene in scenes] + [_get_frame_index(duration_ms)]
     for scene_index, scene in enumerate(scenes):
-        animation = SceneAnimation(scene, scenes[scene_index - 1].layers if scene_index else None)
+        # The first scene follows itself, so the video opens on the same image as its poster.
+        animation = SceneAnimation(scene, scenes[max(scene_index - 1, 0)].layers)
         still_frame: av.VideoFrame | None = None
         was_moving = True
         for frame_index in range(boundaries[scene_index], boundaries[scene_index + 1]):
