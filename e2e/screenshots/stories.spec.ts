@@ -57,8 +57,12 @@ test('story lists', async ({ page, t, capture }) => {
   await capture('stories-book');
 
   await tapButton(page, t('common.back'));
+  await page.getByText(t('stories.seeAll'), { exact: true }).last().click();
+  await capture('stories-collection');
+
+  await tapButton(page, t('common.back'));
   await tapButton(page, t('stories.search.title'));
-  await page.getByRole('textbox').fill('狐');
+  await page.getByRole('textbox').fill('葡萄');
   await expect(page.getByRole('button', { name: /^The Fox and the Grapes/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /^The Hare and the Tortoise/ })).toBeHidden();
   await capture('stories-search');

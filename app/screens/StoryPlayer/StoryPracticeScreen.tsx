@@ -8,6 +8,9 @@ import { useStory } from '@/hooks/useStory';
 import { PracticeSession } from '../Practice/PracticeSession';
 import { StoryPlaceholder } from './StoryPlaceholder';
 
+/** Practice takes its defaults from a lesson stage: slow sentences, or whole scenes with text. */
+const PRACTICE_STAGES = { sentence: 'preview', scene: 'mastered' } as const;
+
 type StoryPracticeProps = StaticScreenProps<{ storyId: string; unit: 'sentence' | 'scene' }>;
 
 /** Steps 2 and 4: the story in Practice, sentence by sentence or scene by scene. */
@@ -26,6 +29,7 @@ export function StoryPracticeScreen({ route }: StoryPracticeProps): ReactNode {
     <PracticeSession
       title={story.title}
       items={items}
+      stage={PRACTICE_STAGES[unit]}
       onMark={countMark}
       onActiveTime={addPracticeTime}
       onRetryMedia={retry}

@@ -133,6 +133,12 @@ describe('steps', () => {
     );
   });
 
+  it('reads a whole scene at a time in step 4', async () => {
+    await renderApp({ routes, arrange: () => setStoryStep('fox', 4) });
+    await pressButton('Read aloud');
+    expect(await screen.findByRole('radio', { name: 'Paragraph' })).toBeChecked();
+  });
+
   it('forces the subtitles and the transcript off in step 5', async () => {
     await renderApp({ routes, arrange: () => setStoryStep('fox', 5) });
     expect(await screen.findByRole('switch', { name: 'Subtitles' })).toBeDisabled();
