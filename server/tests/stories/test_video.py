@@ -77,7 +77,9 @@ def test_sprite_that_stays_is_opaque_throughout_the_change() -> None:
 
 
 def test_emphasis_stretches_the_sprite_and_returns_it_to_rest() -> None:
-    animation = SceneAnimation(VideoScene(0, create_layers(GREEN, FOX), [Emphasis(2000, 0)]), create_layers(GREEN))
+    animation = SceneAnimation(
+        VideoScene(0, create_layers(GREEN, FOX), [Emphasis(2000, 0)]), create_layers(GREEN)
+    )
 
     assert animation.draw_frame(2240) != animation.draw_frame(1900)
     assert animation.draw_frame(2600) == animation.draw_frame(1900)
