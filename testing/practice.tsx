@@ -33,7 +33,7 @@ export async function finishOutputs(nativeAudio, count = 1) {
 /** Lists what has been audible: clip names such as `s1-female`, `recording-1`, `cue`, or speech. */
 export function listOutputs(nativeAudio) {
   return nativeAudio.outputs.map((source) =>
-    typeof source === 'string' ? source.replace(/^.*\/(.*)\.m4a$/, '$1') : 'cue',
+    typeof source === 'string' ? source.replace(/^.*[/_](.*)\.m4a$/, '$1') : 'cue',
   );
 }
 

@@ -34,6 +34,9 @@ function followPlayback(
   const clock = new PlaybackClock();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let publishedAtMs = -Infinity;
+  let reportedPositionMs = 0;
+  /** The highlight waits here, instead of stepping back, when the estimate has run ahead. */
+  let minPositionMs = 0;
 
   function publish(state: WordHighlightState) {
     const { wordIndex, firstUnreadIndex } = highlight.getState();
@@ -57,11 +60,13 @@ function followPlayback(
       return publish({ ...IDLE_STATE, wordIndex });
     }
 
-    let positionMs = clockMs + (isAdvancing(status) ? LEAD_MS * status.rate : 0);
+    const leadingPositionMs = clockMs + (isAdvancing(status) ? LEAD_MS * status.rate : 0);
+    let positionMs = Math.max(leadingPositionMs, minPositionMs);
     // After the JS thread was blocked, each word that was passed is still shown for one frame.
     const unreadTiming = timings[highlight.getState().firstUnreadIndex];
     const isCatchingUp = isContinuous && !!unreadTiming && positionMs >= unreadTiming.endMs;
     if (isCatchingUp) positionMs = unreadTiming.startMs;
+    minPositionMs = positionMs;
 
     const endedCount = countEndedWords(timings, positionMs);
     const wordIndex = findWordIndex(timings, positionMs);
@@ -70,12 +75,15 @@ function followPlayback(
     const nextTiming = timings[endedCount];
     if (!nextTiming || !isAdvancing(status)) return;
     const boundaryMs = wordIndex === NO_WORD ? nextTiming.startMs : nextTiming.endMs;
-    const delayMs = isCatchingUp ? FRAME_MS : (boundaryMs - positionMs) / status.rate;
+    const delayMs = isCatchingUp ? FRAME_MS : (boundaryMs - leadingPositionMs) / status.rate;
     timer = setTimeout(() => refresh(true), Math.ceil(delayMs));
   }
 
   function handleStatus() {
-    refresh(clock.update(source.getStatus(), performance.now()));
+    const status = source.getStatus();
+    if (!status.isPlaying || status.positionMs < reportedPositionMs) minPositionMs = 0;
+    reportedPositionMs = status.positionMs;
+    refresh(clock.update(status, performance.now()));
   }
 
   handleStatus();

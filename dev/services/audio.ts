@@ -6,6 +6,8 @@ import { deviceNativeAudio, RECORDING_OPTIONS } from '@/services/audio/device';
 import type { NativeAudio } from '@/services/audio/nativeAudio';
 import type { RecordingFiles } from '@/services/audio/recorder';
 
+import { BrowserAudioPlayer } from './browserAudioPlayer';
+
 /** The web build of expo-audio exports its recorder class under another name. */
 const { AudioRecorderWeb } = AudioModule as unknown as {
   AudioRecorderWeb: typeof AudioModule.AudioRecorder;
@@ -18,6 +20,7 @@ async function queryMicrophonePermission() {
 
 const browserNativeAudio: NativeAudio = {
   ...deviceNativeAudio,
+  createPlayer: ({ updateInterval }) => new BrowserAudioPlayer(updateInterval),
   // expo-audio's web implementation prompts instead of only reading the permission.
   getRecordingPermission: queryMicrophonePermission,
   async prepareRecorder() {

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { getApiUrl } from '../support/environment';
+
 /**
  * Chromium starts the microphone's WAV when the stream opens. The first stream and the first audio
  * context are slow to set up, and on a busy machine the recorder would miss the speech.
@@ -39,7 +41,7 @@ export async function traceAudio(page) {
       audio = this;
       if (this.paused) {
         trace.plays.push({
-          path: this.src.startsWith('blob:') ? 'recording' : new URL(this.src).pathname,
+          source: this.src,
           positionMs: this.currentTime * 1000,
           rate: this.playbackRate,
           preservesPitch: this.preservesPitch,
@@ -63,6 +65,24 @@ export function readTrace(page) {
   return page.evaluate(() => window.audioTrace);
 }
 
-export async function readPlayedPaths(page) {
-  return (await readTrace(page)).plays.map(({ path }) => (path.includes('/cue.') ? 'cue' : path));
+/**
+ * Names what has played: a key of `clipsByName`, 'cue' or 'recording'. Clips are matched by their
+ * content, because a downloaded clip plays from a blob URL.
+ */
+export function readPlayedNames(page, clipsByName = {}) {
+  const urls = Object.entries(clipsByName).map(([name, { url }]) => [name, getApiUrl() + url]);
+  return page.evaluate(async (namedUrls) => {
+    const read = async (url) => new Uint8Array(await (await fetch(url)).arrayBuffer()).join();
+    const entries = await Promise.all(
+      namedUrls.map(async ([name, url]) => [await read(url), name]),
+    );
+    const namesByContent = new Map(entries);
+    const getName = async ({ source }) =>
+      source.includes('/cue.') ? 'cue' : (namesByContent.get(await read(source)) ?? 'recording');
+    return Promise.all(window.audioTrace.plays.map(getName));
+  }, urls);
+}
+
+export async function countPlays(page) {
+  return (await readTrace(page)).plays.length;
 }

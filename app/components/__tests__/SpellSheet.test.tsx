@@ -2,6 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { useState } from 'react';
 
+import { useDownloadsStore } from '@/stores/downloads/store';
+
 import { apiServer } from '../../../testing/apiServer';
 import { API_URL } from '../../../testing/apiUrl';
 import { createVoiceClips } from '../../../testing/fixtures/practice';
@@ -100,6 +102,12 @@ describe('Spell', () => {
       'p-female',
       'word-female',
     ]);
+  });
+
+  it('keeps the letter clips on the phone once it has needed them', async () => {
+    serveLetters('ready');
+    await renderSpelling('up', []);
+    await waitFor(() => expect(useDownloadsStore.getState().letters).toBeDefined());
   });
 
   it("switches to the server's clips when the speech engine fails", async () => {

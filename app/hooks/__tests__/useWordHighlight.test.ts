@@ -67,6 +67,21 @@ describe('useWordHighlight', () => {
     expect(wordIndexes).toEqual([0, 1, 2, 3, 4]);
   });
 
+  it('does not step back when the player stalls', async () => {
+    const { playFor, native, highlight } = await renderHighlight(createTimings(10, 200));
+    await playFor(0);
+    await jest.advanceTimersByTimeAsync(450);
+    native.emit({ currentTime: 0.1, isBuffering: true });
+    expect(highlight.getState().wordIndex).toBe(2);
+  });
+
+  it('follows a backward seek during playback', async () => {
+    const { player, playFor, highlight } = await renderHighlight(createTimings(10, 200));
+    await playFor(1000);
+    player.seekTo(250);
+    expect(highlight.getState().wordIndex).toBe(1);
+  });
+
   it('follows a seek onto a word while paused', async () => {
     const { player, highlight } = await renderHighlight(createTimings(3, 200, 500));
     player.seekTo(750);
