@@ -26,7 +26,7 @@ export async function callApi(token, method, path, body = undefined) {
   return text ? JSON.parse(text) : null;
 }
 
-export async function grantSubscription(token, status = 'trial') {
+async function grantSubscription(token, status = 'trial') {
   const receipt = JSON.stringify({
     store: 'fake',
     transactionId: randomUUID(),

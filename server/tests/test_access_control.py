@@ -24,7 +24,14 @@ PUBLIC_OPERATION_IDS = {
     "check_liveness",
     "check_readiness",
 }
-GATED_OPERATION_IDS = {"request_render", "get_letter_clips"}
+GATED_OPERATION_IDS = {
+    "request_render",
+    "get_letter_clips",
+    "create_image_set",
+    "get_image_set",
+    "retry_image_set",
+    "replace_image_set_cards",
+}
 # The other arguments of each operation that takes a child's id in its query or body.
 CHILD_OPERATION_ARGUMENTS: dict[str, dict[str, Any]] = {
     "get_daily_pick": {"params": {"date": datetime.now(UTC).date().isoformat()}},

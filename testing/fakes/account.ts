@@ -1,6 +1,6 @@
 import { NO_STORE_SUBSCRIPTION } from '@/services/account/billing';
 
-export const TEST_PRODUCTS = [
+const TEST_PRODUCTS = [
   { id: 'myna.yearly', period: 'year', price: '¥168', monthlyPrice: '¥14', trialDayCount: 7 },
   { id: 'myna.monthly', period: 'month', price: '¥25', monthlyPrice: null, trialDayCount: 7 },
 ];

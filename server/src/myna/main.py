@@ -17,11 +17,11 @@ from myna.feedback.routes import router as feedback_router
 from myna.image_sets.routes import router as image_sets_router
 from myna.library.routes import router as library_router
 from myna.media.routes import router as media_router
-from myna.passkeys.browser_routes import router as passkey_browser_router
-from myna.passkeys.routes import router as passkeys_router
 from myna.operations.logs import configure_logging
 from myna.operations.request_logging import RequestLoggingMiddleware
 from myna.operations.routes import router as operations_router
+from myna.passkeys.browser_routes import router as passkey_browser_router
+from myna.passkeys.routes import router as passkeys_router
 from myna.progress.routes import router as progress_router
 from myna.settings import get_settings
 from myna.stories.routes import router as stories_router
