@@ -1,0 +1,83 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
+
+import { CameraDeniedError } from '@/services/photos/photoPicker';
+
+import { apiServer } from '../../../../testing/apiServer';
+import { createSubscriptionHandlers } from '../../../../testing/handlers/account';
+import { NEW_IMAGES_ROUTE } from '../../../../testing/imageSets';
+import { pressButton } from '../../../../testing/interactions';
+import { renderApp } from '../../../../testing/renderApp';
+
+async function choosePhotos(...uris) {
+  const services = await renderApp({ routes: [NEW_IMAGES_ROUTE] });
+  services.photoPicker.selectedUris = uris;
+  await pressButton('Choose photos');
+  await screen.findByText(/^[1-7] of 7$/);
+  return services;
+}
+
+test('the eighth photo is refused with a message', async () => {
+  await choosePhotos(...'abcdefgh');
+
+  expect(await screen.findByText('7 of 7')).toBeOnTheScreen();
+  expect(screen.getByText(/up to 7 photos/)).toBeOnTheScreen();
+});
+
+test('a photo that cannot be converted is reported, and the others are kept', async () => {
+  await choosePhotos('a', 'corrupt', 'b');
+
+  expect(await screen.findByText('2 of 7')).toBeOnTheScreen();
+  expect(screen.getByText(/could not be opened/)).toBeOnTheScreen();
+});
+
+test('a photo can be taken after others are chosen', async () => {
+  await choosePhotos('a');
+
+  await pressButton('Add a page');
+  await pressButton('Take a photo');
+
+  expect(await screen.findByText('2 of 7')).toBeOnTheScreen();
+});
+
+test('a denied camera offers the settings', async () => {
+  const { photoPicker } = await renderApp({ routes: [NEW_IMAGES_ROUTE] });
+  photoPicker.cameraError = new CameraDeniedError();
+
+  await pressButton('Take a photo');
+
+  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+test('photos are uploaded as reordered, without a removed one', async () => {
+  const { photoUploader } = await choosePhotos('a', 'b', 'c');
+
+  await pressButton('Remove page 1');
+  await pressButton('Page 2');
+  await pressButton('Earlier');
+  await pressButton('Done');
+  await pressButton('Generate');
+
+  await screen.findByText('Check your cards');
+  expect(photoUploader.uploads.map(({ uris }) => uris)).toEqual([['c', 'b']]);
+});
+
+test('offline, Generate says so and uploads nothing', async () => {
+  const { photoUploader } = await choosePhotos('a');
+  act(() => onlineManager.setOnline(false));
+
+  await pressButton('Generate');
+
+  expect(screen.getByText('Offline, try later')).toBeOnTheScreen();
+  expect(photoUploader.uploads).toEqual([]);
+});
+
+test('without a subscription, Generate opens the Paywall', async () => {
+  apiServer.use(...createSubscriptionHandlers('none'));
+  const { photoUploader } = await choosePhotos('a');
+
+  await pressButton('Generate');
+
+  expect(await screen.findByRole('button', { name: /Restore/ })).toBeOnTheScreen();
+  expect(photoUploader.uploads).toEqual([]);
+});
