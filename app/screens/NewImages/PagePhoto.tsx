@@ -13,6 +13,7 @@ import { PAGE_ASPECT_RATIO } from './Photos/LocalPhoto';
 
 const MAX_HEIGHT_RATIO = 0.28;
 const ZOOM_FACTOR = 2;
+const BORDER_WIDTH = 1;
 
 /** The uploaded photo, which the server has turned upright, in a frame that scrolls and zooms. */
 export function PagePhoto({ url, pageIndex }: { url: string; pageIndex: number }): ReactNode {
@@ -23,7 +24,7 @@ export function PagePhoto({ url, pageIndex }: { url: string; pageIndex: number }
   const [aspectRatio, setAspectRatio] = useState(PAGE_ASPECT_RATIO);
   const [isZoomed, setIsZoomed] = useState(false);
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
-  const frameWidth = window.width - 2 * spacing.lg;
+  const frameWidth = window.width - 2 * (spacing.lg + BORDER_WIDTH);
   const frameHeight = Math.min(window.height * MAX_HEIGHT_RATIO, frameWidth / aspectRatio);
 
   if (failedUrl === url) {
@@ -64,7 +65,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   frame: {
     minHeight: 72,
     overflow: 'hidden',
+    borderWidth: BORDER_WIDTH,
     borderRadius: radii.card,
+    borderColor: colors.control,
     backgroundColor: colors.surface,
   },
   missing: { alignItems: 'center', justifyContent: 'center' },

@@ -46,6 +46,8 @@ def read_texts(grid: str) -> list[str]:
         ("LoNG ago,there was a king.", "Long ago, there was a king.", None),
         ("I get up at 7:30.", "I get up at 7:30.", None),
         ("Let's play!", "Let's play!", None),
+        ("20 May is my birthday.", "20 May is my birthday.", None),
+        ("twelve 12", "twelve", None),
     ],
 )
 def test_line_is_separated_into_text_and_translation(line: str, text: str, translation: str | None) -> None:
@@ -101,6 +103,26 @@ def test_unpunctuated_words_are_separate_word_cards() -> None:
     assert [(card.kind, card.text) for card in cards] == [
         ("word", text) for text in ("Monday", "apple", "ice cream", "play football")
     ]
+
+
+def test_abbreviations_in_a_word_list_are_word_cards() -> None:
+    cards = read_grid("ruler 尺子\nTV 电视\nP.E. 体育\nMs. 女士").cards
+
+    assert [(card.kind, card.text) for card in cards] == [
+        ("word", text) for text in ("ruler", "TV", "P.E.", "Ms.")
+    ]
+
+
+def test_unpunctuated_chant_gives_a_sentence_card_per_line() -> None:
+    lines = ["Open your book", "Clap your hands and stamp your feet", "Show me your pen"]
+
+    assert [(card.kind, card.text) for card in read_grid("\n".join(lines)).cards] == [
+        ("sentence", line) for line in lines
+    ]
+
+
+def test_page_of_two_letter_words_is_english() -> None:
+    assert read_texts("go\nup\nit") == ["go", "up", "it"]
 
 
 def test_word_list_is_read_by_column() -> None:

@@ -46,7 +46,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
+    borderWidth: 1,
     borderRadius: radii.small + 4,
+    borderColor: colors.control,
     backgroundColor: colors.control,
   },
 }));

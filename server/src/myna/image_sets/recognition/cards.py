@@ -93,7 +93,9 @@ def _is_heading(paragraph: Paragraph, body_height: float, *, is_first: bool) -> 
         return True
     min_ratio = MIN_TITLE_HEIGHT_RATIO if is_first and word_count > 1 else MIN_HEADING_HEIGHT_RATIO
     is_large = paragraph.height > min_ratio * body_height
-    return is_large or (paragraph.is_above_sentence and not paragraph.entries[0].has_marker)
+    return is_large or (
+        paragraph.is_above_sentence and not (paragraph.entries[0].has_marker or paragraph.translations)
+    )
 
 
 def _choose_title(headings: list[Paragraph]) -> str | None:
@@ -106,6 +108,7 @@ def _choose_title(headings: list[Paragraph]) -> str | None:
 def _split_cards(paragraph: Paragraph) -> list[RecognizedCard]:
     speaker = paragraph.entries[0].speaker
     translation = "".join(part for part in paragraph.translations if not _CHINESE_INSTRUCTION.search(part))
+    translation = re.sub(r"^（([^（）]*)）$", r"\1", translation)
     texts = split_sentences(paragraph.text)
     is_prose = len(paragraph.entries) >= MIN_PROSE_LINE_COUNT and not speaker
     translations: list[str] = _CHINESE_SENTENCE.findall(translation)

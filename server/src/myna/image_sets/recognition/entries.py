@@ -13,9 +13,10 @@ _CHINESE_PUNCTUATION = str.maketrans(",;:?!()", "，；：？！（）")
 _NUMERALS = str.maketrans("+—", "十一")
 _MISREAD_NUMERAL = re.compile(r"(?<=[ /])[+—]{1,2}$")
 _CIRCLED_NUMBER = re.compile("[①-⑳❶-❿]")
+_MONTH = "(?:January|February|March|April|May|June|July|August|September|October|November|December)"
 _LIST_MARKER = re.compile(
     r"(?:[•·●○■□◆◇★☆△▲*✓√>—–-]+|\(\s*\w{0,2}\s*\)|\d{1,2}\s?[.)、](?!\d)|[A-Ha-h][.)](?= )"
-    r"|\d{1,2}(?= [A-Z\"])|\d{1,2}$)\s*"
+    rf"|\d{{1,2}}(?= [A-Z\"])(?! {_MONTH})|\d{{1,2}}$)\s*"
 )
 _NAME = r"(?:(?:Mrs?|Ms|Dr)\.? ?)?[A-Z][a-z]*(?: (?:& |and )?[A-Z][a-z]*){0,2}(?: ?\d)?"
 NAME = re.compile(_NAME)
@@ -29,7 +30,7 @@ _TRANSCRIPTION = re.compile(
 _PART_OF_SPEECH = re.compile(r"(?<![\w.'])(?:n|v|vt|vi|adj|adv|prep|pron|conj|num|int|interj)\.(?:\s*&)?\s*")
 _ENGLISH_AFTER_CHINESE = re.compile(r"[A-Z][A-Za-z']*(?:,? [A-Za-z']+){2,}[^\u3400-\u9fff]*[.!?]\"?$")
 _SMALL_CAPITALS = re.compile(r"\b[A-Z]+[a-z]+[A-Z]+[a-z]?\b")
-_SPACING_RULES = [
+_CLEANING_RULES = [
     (re.compile(pattern), replacement)
     for pattern, replacement in (
         (r"\s+(?=[,.;:!?])", ""),
@@ -39,6 +40,7 @@ _SPACING_RULES = [
         (r'(?<=[,.!?]) "$', '"'),
         (r"(?<=[A-Za-z])(?: '|' )(?=(?:s|t|m|d|ll|re|ve)\b)", "'"),
         (r"_+", "___"),
+        (r"^([a-z]+(?: [a-z]+)?) \d+ ?$", r"\1"),
         (r"\s+", " "),
     )
 ]
@@ -101,7 +103,7 @@ def _split_languages(text: str) -> tuple[str, str]:
 
 def _clean_english(text: str) -> str:
     text = text.replace("。", ".")
-    for pattern, replacement in _SPACING_RULES:
+    for pattern, replacement in _CLEANING_RULES:
         text = pattern.sub(replacement, text)
     text = _SMALL_CAPITALS.sub(lambda match: match[0].title() if is_known_word(match[0]) else match[0], text)
     return text.strip(" *|=(") if list_words(text) and not is_foreign_text(text) else ""
@@ -109,6 +111,4 @@ def _clean_english(text: str) -> str:
 
 def _clean_chinese(text: str) -> str:
     text = re.sub(r"\s+\d+$", "", text.strip())
-    if re.fullmatch(r"\([^()]*\)", text):
-        text = text[1:-1]
     return re.sub(r"\s+(?![A-Za-z])|(?<![A-Za-z])\s+", "", text).translate(_CHINESE_PUNCTUATION)

@@ -30,7 +30,9 @@ def is_known_word(word: str) -> bool:
 def is_english_page(text: str) -> bool:
     english_count, foreign_count = _count_evidence(text)
     if english_count == foreign_count == 0:
-        return any(len(word) >= _MIN_EVIDENCE_LENGTH and is_known_word(word) for word in list_words(text))
+        words = [word.lower() for word in list_words(text) if is_known_word(word)]
+        short_words = {word for word in words if len(word) > 1 and not is_pinyin_syllable(word)}
+        return len(short_words) > 1 or any(len(word) >= _MIN_EVIDENCE_LENGTH for word in words)
     # One unknown word is as likely to be misread as foreign.
     return english_count >= max(1, _MIN_PAGE_ENGLISH_SHARE * (english_count + foreign_count - 1))
 

@@ -6,6 +6,7 @@ from functools import reduce
 from itertools import pairwise
 from statistics import median
 
+from myna.image_sets.card_kinds import classify_text
 from myna.image_sets.recognition.entries import Entry
 from myna.image_sets.recognition.language import is_known_word, list_words
 from myna.image_sets.recognition.layout import Block
@@ -89,6 +90,8 @@ def _continues(paragraph: Paragraph, block: Block, index: int) -> bool:
     previous, entry = paragraph.entries[-1], block.entries[index]
     if entry.has_marker or entry.has_transcription or previous.has_transcription or paragraph.translations:
         return False
+    if entry.chinese and _is_headword(entry.english):
+        return False
     if ACTIVITY_HEADING.fullmatch(paragraph.text) or UNIT_HEADING.match(entry.english):
         return False
     if previous.english.endswith(("-", ",")) or _TITLE_ABBREVIATION.search(previous.english):
@@ -97,8 +100,6 @@ def _continues(paragraph: Paragraph, block: Block, index: int) -> bool:
         return False
     if SENTENCE_END.search(previous.english):
         return entry.english[0].islower() or _is_same_paragraph(paragraph, entry, block)
-    if entry.chinese and _is_headword(entry.english):
-        return False
     has_sentence_end = any(
         re.search(r"[.!?]", item.english) for item in paragraph.entries + block.entries[index:]
     )
@@ -138,7 +139,7 @@ def _is_verse(block: Block) -> bool:
 
 
 def _is_headword(text: str) -> bool:
-    return len(text.split()) <= MAX_HEADWORD_LENGTH and not re.search(r"[,.!?]", text)
+    return len(text.split()) <= MAX_HEADWORD_LENGTH and classify_text(text) == "word"
 
 
 def _continues_across_blocks(paragraph: Paragraph, following: Paragraph) -> bool:
