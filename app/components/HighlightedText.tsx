@@ -36,6 +36,8 @@ interface HighlightedTextProps {
   align?: 'left' | 'center';
   /** Shows only the first letter of each word. */
   isMasked?: boolean;
+  /** Short meanings by word id, shown under the words. */
+  glosses?: ReadonlyMap<string | null, string>;
   onWordPress?: WordHandler;
   /** Defaults to `onWordPress`. */
   onWordLongPress?: WordHandler;
@@ -47,6 +49,7 @@ export function HighlightedText({
   firstWordIndex = 0,
   size,
   align = 'center',
+  glosses,
   ...wordProps
 }: HighlightedTextProps): ReactNode {
   const styles = useStyles();
@@ -61,14 +64,25 @@ export function HighlightedText({
   return (
     <View style={[styles.text, align === 'center' ? styles.centered : styles.leading]}>
       {tokens.map((token, index) => (
-        <HighlightedWord
-          key={index}
-          token={token}
-          wordIndex={firstWordIndex + index}
-          fontSize={Math.round(fontSize * scale)}
-          lineHeight={Math.round(lineHeight * scale)}
-          {...wordProps}
-        />
+        <View key={index} style={styles.column}>
+          <HighlightedWord
+            token={token}
+            wordIndex={firstWordIndex + index}
+            fontSize={Math.round(fontSize * scale)}
+            lineHeight={Math.round(lineHeight * scale)}
+            {...wordProps}
+          />
+          {glosses && (
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              aria-hidden={wordProps.isMasked}
+              style={[styles.gloss, wordProps.isMasked && styles.invisible]}
+            >
+              {glosses.get(token.wordId)}
+            </Text>
+          )}
+        </View>
       ))}
     </View>
   );
@@ -136,7 +150,7 @@ const HighlightedWord = memo(function HighlightedWord({
       onLongPress={() => onWordLongPress?.(token, wordIndex)}
       style={({ pressed }) => [
         styles.word,
-        { paddingHorizontal: fontSize * 0.13, borderRadius: fontSize * 0.36 },
+        { paddingHorizontal: fontSize * 0.15, borderRadius: fontSize * 0.36 },
         pressed && styles.pressedWord,
         isCurrent && styles.currentWord,
       ]}
@@ -146,7 +160,7 @@ const HighlightedWord = memo(function HighlightedWord({
         <>
           {/* The invisible letters keep the width, so revealing the text moves nothing. */}
           <View aria-hidden>
-            <View style={styles.maskedLetters}>{renderText(mask.masked)}</View>
+            <View style={styles.invisible}>{renderText(mask.masked)}</View>
             <View style={[styles.blank, isCurrent && styles.currentBlank]} />
           </View>
           {renderText(mask.suffix)}
@@ -160,10 +174,12 @@ const useStyles = createStylesHook(({ colors }) => ({
   text: { flexDirection: 'row', flexWrap: 'wrap' },
   centered: { justifyContent: 'center' },
   leading: { justifyContent: 'flex-start' },
+  column: { alignItems: 'center' },
+  gloss: { paddingHorizontal: spacing.xs, marginBottom: spacing.xs },
   word: { flexDirection: 'row' },
   pressedWord: { backgroundColor: colors.control },
   currentWord: { backgroundColor: colors.accent },
-  maskedLetters: { opacity: 0 },
+  invisible: { opacity: 0 },
   blank: {
     position: 'absolute',
     left: 2,

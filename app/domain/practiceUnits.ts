@@ -1,5 +1,6 @@
 import type { Card, CardSet, Sentence, Token, VoiceClips, Word } from '@/api/generated';
 
+import { shortenMeaning } from './imageSets/cards';
 import type { LessonStage } from './progress/records';
 
 const MAX_SHORT_TEXT_TOKEN_COUNT = 14;
@@ -15,6 +16,8 @@ export interface PracticeUnit {
   id: string;
   sentences: UnitSentence[];
   translation: string | null;
+  /** Short meanings by word id, shown under the words of a photo card that has no translation. */
+  glosses?: ReadonlyMap<string | null, string>;
   imageUrl: string | null;
   audio: VoiceClips | null;
   /** True for one word of a longer card: its attempts are not kept and do not mark the card. */
@@ -70,7 +73,12 @@ function getParagraphUnits(card: Card, cardSet: CardSet): PracticeUnit[] {
 /** Returns the units that `mode` steps through. A mode with none is disabled. */
 export function getUnits(card: Card, cardSet: CardSet, mode: PracticeMode): PracticeUnit[] {
   if (mode === 'word') return getWordUnits(card, cardSet);
-  return mode === 'sentence' ? getSentenceUnits(card) : getParagraphUnits(card, cardSet);
+  const units = mode === 'sentence' ? getSentenceUnits(card) : getParagraphUnits(card, cardSet);
+  if (card.imageSetId === null) return units;
+  const glosses = new Map(
+    cardSet.words.map(({ id, meaning }) => [id, shortenMeaning(meaning ?? '')]),
+  );
+  return units.map((unit) => (unit.translation ? unit : { ...unit, glosses }));
 }
 
 /** A paragraph is previewed sentence by sentence, and recited whole afterwards. */

@@ -29,6 +29,12 @@ export function DownloadRow({ download }: { download: Download }): ReactNode {
   const { fileStore } = useServices();
   const { key, kind, title, imageUrl, sizeBytes } = download;
   const id = key.slice(`${kind}:`.length);
+
+  function open(): void {
+    if (kind === 'story') openStory(id);
+    else if (kind !== 'letters') navigation.navigate('Lesson', { deck: { kind, id } });
+  }
+
   return (
     <View style={styles.row}>
       <View style={styles.content}>
@@ -37,9 +43,7 @@ export function DownloadRow({ download }: { download: Download }): ReactNode {
           subtitle={formatByteSize(sizeBytes)}
           leading={<Thumbnail kind={kind} imageUrl={imageUrl} />}
           trailing={false}
-          onPress={() =>
-            kind === 'story' ? openStory(id) : navigation.navigate('Lesson', { deck: { kind, id } })
-          }
+          onPress={open}
         />
       </View>
       <IconButton

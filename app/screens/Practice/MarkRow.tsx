@@ -1,8 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Card } from '@/api/generated';
-import { spacing, Text } from '@/design-system';
+import { sizes, spacing, Text } from '@/design-system';
+
+/** The text is given room for this many letters before the marks may share its row. */
+const MAX_UNWRAPPED_LENGTH = 14;
+const LETTER_WIDTH = 11;
 
 /** A card in a list that the child marks: a play button, the text, and a `MarkToggle` as child. */
 export function MarkRow({
@@ -10,9 +14,11 @@ export function MarkRow({
   leading,
   children,
 }: PropsWithChildren<{ card: Card; leading: ReactNode }>): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const textWidth = Math.min(card.text.length, MAX_UNWRAPPED_LENGTH) * LETTER_WIDTH * fontScale;
   return (
     <View style={styles.row}>
-      <View style={styles.card}>
+      <View style={[styles.card, { flexBasis: sizes.touchTarget + spacing.sm + textWidth }]}>
         {leading}
         <View style={styles.text}>
           <Text variant={card.kind === 'word' ? 'heading' : 'row'} numberOfLines={3}>
@@ -42,7 +48,6 @@ const styles = StyleSheet.create({
   },
   card: {
     flexGrow: 1,
-    flexBasis: 148,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

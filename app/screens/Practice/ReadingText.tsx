@@ -10,7 +10,7 @@ import { useIsShortScreen } from './useIsShortScreen';
 
 interface ReadingTextProps extends Pick<
   ComponentProps<typeof HighlightedText>,
-  'highlight' | 'isMasked' | 'onWordLongPress' | 'onWordPress'
+  'glosses' | 'highlight' | 'isMasked' | 'onWordLongPress' | 'onWordPress'
 > {
   sentences: readonly UnitSentence[];
   /** Longer text scrolls, and follows the highlighted line. */

@@ -60,6 +60,7 @@ export function UnitContent({
             <ReadingText
               sentences={unit.sentences}
               highlight={highlight}
+              glosses={isTranslationShown ? unit.glosses : undefined}
               maxHeight={height * 0.28}
               isMasked={visibility !== 'full' && !isHeld}
               onWordPress={isCovered ? undefined : onWordPress}

@@ -5,11 +5,14 @@ import { MediaImage } from '@/components/MediaImage';
 import { Text } from '@/design-system';
 import { groupIntoTurns, type PracticeUnit } from '@/domain/practiceUnits';
 
+import { useIsShortScreen } from './useIsShortScreen';
+
 /** The unit's image, or else its one speaker. Renders nothing if it has neither. */
 export function UnitImage({ unit, size }: { unit: PracticeUnit; size: number }): ReactNode {
   const [turn, ...otherTurns] = groupIntoTurns(unit.sentences);
   const speaker = otherTurns.length === 0 ? turn?.speaker : null;
-  const imageUrl = unit.imageUrl ?? speaker?.imageUrl;
+  const isShortScreen = useIsShortScreen();
+  const imageUrl = unit.imageUrl ?? (isShortScreen ? null : speaker?.imageUrl);
   if (!imageUrl && !speaker) return null;
 
   return (

@@ -81,7 +81,7 @@ export function UnitPractice({
         isDisabled={recorder.state !== 'idle'}
         onSelect={attempts.open}
       />
-      {unit.translation && (
+      {(unit.translation ?? unit.glosses) && (
         <IconButton
           icon={chineseIcon}
           label={t(isTranslationShown ? 'practice.hideTranslation' : 'practice.showTranslation')}

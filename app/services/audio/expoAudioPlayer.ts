@@ -182,10 +182,13 @@ export class ExpoAudioPlayer implements AudioPlayer {
   }
 
   private resolveIsPlaying(event: NativePlayerStatus): boolean {
-    if (this.status.isPlaying) return event.playing || event.isBuffering || this.isStarting;
-    // Either the system resumed playback or the event predates pause(). The getter tells which;
-    // it is read only here because it blocks on Android's main thread.
-    return event.playing && this.player.playing;
+    const { isPlaying } = this.status;
+    if (isPlaying ? event.playing || event.isBuffering || this.isStarting : !event.playing) {
+      return isPlaying;
+    }
+    // Either the system paused or resumed playback, or the event predates the latest command.
+    // The getter tells which; it is read only here because it blocks on Android's main thread.
+    return this.player.playing;
   }
 
   private finish(durationMs: number) {

@@ -85,6 +85,11 @@ describe('listening', () => {
     expect(screen.queryByText(/The sound did not load/)).toBeNull();
   });
 
+  it('shows the meaning under each word of a photo card without a translation', async () => {
+    await renderPractice([{ ...CARDS.offer, imageSetId: 'set', translation: null }]);
+    expect(screen.getByText('苹果')).toBeVisible();
+  });
+
   it('hides the translation on request', async () => {
     await renderPractice([CARDS.apple]);
     await press('Hide Chinese');

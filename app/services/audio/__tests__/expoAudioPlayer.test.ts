@@ -121,6 +121,12 @@ describe('status', () => {
     expect(player.getStatus().isPlaying).toBe(false);
   });
 
+  it('discards a paused event that predates the start', async () => {
+    const { player, native } = await startPlayer();
+    native.emit({ playing: false });
+    expect(player.getStatus().isPlaying).toBe(true);
+  });
+
   it('follows a pause by the system, such as unplugged headphones', async () => {
     const { player, native } = await startPlayer();
     native.pause();
