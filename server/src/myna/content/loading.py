@@ -1,13 +1,16 @@
 """Copies valid content into MySQL and media storage."""
 
+from functools import partial
+
 from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from myna.content.context import ContentContext
 from myna.content.load_context import LoadContext
-from myna.content.tables import TableChanges
+from myna.content.tables import TableChanges, update_statistics
 from myna.content.textbook_loading import load_textbooks
 from myna.content.validation import Content
+from myna.database import run_after_commit
 from myna.library.glossary import Definition
 from myna.library.models import GlossaryRecord, PronunciationRecord
 from myna.media.images import has_font
@@ -35,6 +38,7 @@ def load_content(
     _load_words(context, content)
     load_textbooks(context, content.library)
     load_stories(context, content.story_content)
+    run_after_commit(session, partial(update_statistics, context.changes))
     return context.changes
 
 

@@ -5,11 +5,11 @@ import json
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import select, update
+from sqlalchemy import select, text, update
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
-from myna.database import get_current_time
+from myna.database import get_current_time, open_session
 from myna.library.models import ContentRecord
 
 Row = Mapping[str, object]
@@ -48,6 +48,13 @@ def sync_table(session: Session, model: type[ContentRecord], rows: Sequence[Row]
         updated_ids=[row_id for row_id in changed_rows if row_id in stored_hashes],
         retired_ids=retired_ids,
     )
+
+
+def update_statistics(changes: Sequence[TableChanges]) -> None:
+    """Refresh the optimizer's statistics after bulk inserts. Call it after the load has committed."""
+    if table_names := [table.table_name for table in changes if table.added_ids]:
+        with open_session() as session:
+            session.execute(text(f"ANALYZE TABLE {', '.join(table_names)}"))
 
 
 def _hash_row(row: Row) -> str:
