@@ -1,4 +1,4 @@
-import { createFamily, openAsFamily, openSignedIn } from '../account/helpers';
+import { createFamily, openAsFamily, openMeTab, openSignedIn } from '../account/helpers';
 import {
   createCheck,
   createLessonProgress,
@@ -26,6 +26,14 @@ async function openWithProgress(page, createRecords) {
     await createRecords((id) => fetchCards(family, `${TEXTBOOK_ID}-${id}`)),
   );
   await openAsFamily(page, family);
+}
+
+async function openDownloads(page, t) {
+  await openMeTab(page);
+  await page.getByRole('button', { name: new RegExp(`^${t('me.settings.title')}`) }).click();
+  await page
+    .getByRole('button', { name: new RegExp(`^${t('me.settings.storage.downloads')}`) })
+    .click();
 }
 
 /** A child who has mastered one lesson, is reviewing the next and is halfway through the third. */
@@ -85,6 +93,8 @@ test('the first day', async ({ page, t, capture }) => {
   await page.getByRole('tab', { name: t('common.tabs.Review'), exact: true }).click();
   await expect(page.getByText(t('review.emptyTitle'))).toBeVisible();
   await capture('review-empty');
+  await openDownloads(page, t);
+  await capture('downloads-empty');
 });
 
 test('a stage change', async ({ page, t, capture }) => {
@@ -102,6 +112,18 @@ test('a stage change', async ({ page, t, capture }) => {
   await page.getByRole('button', { name: /^Hello!/ }).click();
   await expect(getButton(page, t('lessons.lesson.reciteNow'))).toBeVisible();
   await capture('lesson-consolidate');
+
+  await expect(getButton(page, t('offline.status.downloaded'))).toBeVisible();
+  await getButton(page, t('common.back')).click();
+  await page.route(/\/cards\?lessonId=myna-3a-1b/, (route) => route.fulfill({ status: 500 }));
+  await page.route(/\/cards\?lessonId=myna-3a-2a/, () => {});
+  await getButton(page, t('offline.status.none')).click();
+  await getButton(page, t('offline.status.downloading')).click();
+  await capture('textbook-downloading');
+  await getButton(page, t('common.done')).click();
+  await getButton(page, t('common.back')).click();
+  await openDownloads(page, t);
+  await capture('downloads');
 });
 
 test('the end of a textbook', async ({ page, t, capture }) => {
