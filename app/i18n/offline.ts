@@ -52,7 +52,7 @@ export const offline = defineMessages({
     retryNamed: '重新下载 {{title}}',
     title: '下载管理',
     usage: '已占用 {{size}}',
-    usageHelp: '孩子打开过的课文会自动保存，没有网络也能复习。',
+    usageHelp: '打开过的课文会自动保存，没网也能复习。',
     inProgress: '下载中',
     lessons: '课文',
     stories: '故事',

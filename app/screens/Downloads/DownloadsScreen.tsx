@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupedList } from '@/components/GroupedList';
-import { Banner, ConfirmSheet, EmptyState, Page } from '@/design-system';
+import { Banner, Button, ConfirmSheet, EmptyState, Page } from '@/design-system';
 import { formatByteSize } from '@/domain/byteSize';
 import type { ListGroup } from '@/domain/listGroups';
 import { useDownloadStorage } from '@/hooks/useDownload';
@@ -46,7 +46,21 @@ export function DownloadsScreen(): ReactNode {
   const isEmpty = groups.every(({ items }) => items.length === 0);
 
   return (
-    <Page title={t('offline.title')} onBack={navigation.goBack} isScrollable={isEmpty}>
+    <Page
+      title={t('offline.title')}
+      onBack={navigation.goBack}
+      isScrollable={isEmpty}
+      actions={
+        !isEmpty && (
+          <Button
+            label={t('offline.deleteAll')}
+            variant="neutral"
+            isCompact
+            onPress={() => setIsConfirming(true)}
+          />
+        )
+      }
+    >
       {isEmpty ? (
         <EmptyState title={t('offline.emptyTitle')} message={t('offline.emptyMessage')} />
       ) : (
@@ -58,7 +72,6 @@ export function DownloadsScreen(): ReactNode {
               tint="blue"
               title={t('offline.usage', { size: formatByteSize(sizeBytes) })}
               message={t('offline.usageHelp')}
-              action={{ label: t('offline.deleteAll'), onPress: () => setIsConfirming(true) }}
             />
           }
           getItemKey={(item) => ('source' in item ? `task:${item.source.key}` : item.key)}

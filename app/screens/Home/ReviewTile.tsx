@@ -3,9 +3,10 @@ import glowingStar from '@iconify-icons/fluent-emoji-flat/glowing-star';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { HomeTile } from '@/components/HomeTile';
-import { Skeleton } from '@/design-system';
+import { Skeleton, spacing } from '@/design-system';
 import { estimateReviewMinutes } from '@/domain/progress/reviewList';
 import { useDueDayFormatter } from '@/hooks/useDueDayFormatter';
 import { useReviewSchedule } from '@/hooks/useProgress';
@@ -21,7 +22,7 @@ export function ReviewTile(): ReactNode {
   const { isRestored, error } = useProgressRestore();
   const [nextDay] = days;
 
-  if (!nextDay && !isRestored && !error) return <Skeleton height={124} style={{ flex: 1 }} />;
+  if (!nextDay && !isRestored && !error) return <Skeleton height={124} style={styles.skeleton} />;
   if (dueEntries.length > 0) {
     return (
       <HomeTile
@@ -47,3 +48,5 @@ export function ReviewTile(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ skeleton: { flex: 1, padding: spacing.lg } });

@@ -11,7 +11,7 @@ import { useSettingsStore } from '@/stores/settings';
 import { CheckMark } from './CheckMark';
 
 const MIN_TILE_WIDTH = 80;
-/** An upper estimate of one letter's width in a tile's label. */
+/** The typical width of a letter in a tile's label. A wider word stretches its tile. */
 const LETTER_WIDTH = 9;
 
 const KIND_SECTIONS = [
@@ -47,7 +47,7 @@ function WordGrid({ cards, isChecked, onCardPress }: CardListProps): ReactNode {
           key={card.id}
           isFlush
           onPress={() => onCardPress(card)}
-          style={[styles.tile, { width }]}
+          style={[styles.tile, card.text.includes(' ') ? { width } : { minWidth: width }]}
         >
           <CardThumbnail kind={card.kind} imageUrl={card.imageUrl} size={44} />
           <Text variant="row" align="center">
