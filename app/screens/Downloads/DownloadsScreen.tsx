@@ -30,7 +30,7 @@ export function DownloadsScreen(): ReactNode {
     {
       key: 'tasks',
       title: t('offline.inProgress'),
-      items: tasks.filter(({ source }) => source.kind !== 'imageSet'),
+      items: tasks.filter(({ source }) => source.kind === 'lesson' || source.kind === 'story'),
     },
     {
       key: 'lessons',
