@@ -57,10 +57,6 @@ test('story lists', async ({ page, t, capture }) => {
   await capture('stories-book');
 
   await tapButton(page, t('common.back'));
-  await page.getByText(t('stories.seeAll'), { exact: true }).last().click();
-  await capture('stories-collection');
-
-  await tapButton(page, t('common.back'));
   await tapButton(page, t('stories.search.title'));
   await page.getByRole('textbox').fill('葡萄');
   await expect(page.getByRole('button', { name: /^The Fox and the Grapes/ })).toBeVisible();
@@ -69,6 +65,18 @@ test('story lists', async ({ page, t, capture }) => {
   await page.getByRole('textbox').fill('zeppelin');
   await expect(page.getByText(t('stories.search.empty'))).toBeVisible();
   await capture('stories-search-empty');
+});
+
+test('story collection', async ({ page, t, capture }) => {
+  await page.route(/\/books$/, async (route) => {
+    const response = await route.fetch();
+    const books = (await response.json()).map((book) => ({ ...book, collection: 'fables' }));
+    await route.fulfill({ response, json: books });
+  });
+  await openSignedIn(page);
+  await openStoriesTab(page);
+  await page.getByText(t('stories.seeAll'), { exact: true }).last().click();
+  await capture('stories-collection');
 });
 
 test('story list states', async ({ page, t, capture }) => {
