@@ -43,7 +43,7 @@ export function TodaysPickCard({ story }: { story: StorySummary }): ReactNode {
           <Text variant="heading">{story.title}</Text>
           <View style={styles.details}>
             <LevelBadge level={story.level} />
-            <Text variant="secondary" color="textSecondary" numberOfLines={2} style={styles.text}>
+            <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.text}>
               {`${minutes} · ${detail}`}
             </Text>
           </View>

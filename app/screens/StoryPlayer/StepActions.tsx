@@ -29,7 +29,7 @@ interface StepActionsProps {
   player: VideoPlayer;
   stepNumber: number;
   isPlayable: boolean;
-  onShowSubtitles: () => void;
+  onStartVideo: () => void;
   onAdvance: () => void;
 }
 
@@ -39,7 +39,7 @@ export function StepActions({
   player,
   stepNumber,
   isPlayable,
-  onShowSubtitles,
+  onStartVideo,
   onAdvance,
 }: StepActionsProps): ReactNode {
   const { t } = useTranslation();
@@ -60,7 +60,7 @@ export function StepActions({
   function startStep(): void {
     if (isVideoStep) {
       if (step === 'follow') player.setRate(1);
-      onShowSubtitles();
+      onStartVideo();
       player.seekTo(0);
       player.play();
       return;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import type { Story, Token, Word } from '@/api/generated';
 import { DownloadButton } from '@/components/DownloadButton';
@@ -15,6 +16,7 @@ import { useWordHighlight } from '@/hooks/useWordHighlight';
 import { updateSettings, useSettingsStore } from '@/stores/settings';
 import { createStorySource } from '@/stores/stories';
 
+import { useIsShortScreen } from '../Practice/useIsShortScreen';
 import { PlayerControls } from './PlayerControls';
 import { PlayerOptions, SLOW_RATE } from './PlayerOptions';
 import { Scrubber } from './Scrubber';
@@ -28,6 +30,8 @@ import { useStoryPlayback } from './useStoryPlayback';
 export function StoryPlayer({ story }: { story: Story }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isShortScreen = useIsShortScreen();
+  const scrollRef = useRef<ScrollView>(null);
   const { voice, speed, isTranslationShown } = useSettingsStore();
   const { setStoryStep } = useProgressActions();
   const reachedStepNumber = useStoryProgress(story.id)?.step ?? 1;
@@ -60,6 +64,13 @@ export function StoryPlayer({ story }: { story: Story }): ReactNode {
     playHaptic('success');
     setStoryStep(story.id, stepNumber + 1);
     selectStep(stepNumber + 1);
+    // On a short screen the new step's instruction is below the fold.
+    scrollRef.current?.scrollToEnd();
+  }
+
+  function showVideoWithSubtitles(): void {
+    setIsSubtitlesOn(true);
+    scrollRef.current?.scrollTo({ y: 0 });
   }
 
   function spellWord(token: Token): void {
@@ -74,6 +85,7 @@ export function StoryPlayer({ story }: { story: Story }): ReactNode {
   }
 
   const textProps = { lines, lineIndex, highlight, isTranslationShown, onWordPress: spellWord };
+  const scrubber = <Scrubber player={player} durationMs={narration?.durationMs ?? 0} />;
   const spellSheet = <SpellSheet word={spelledWord} onClose={() => setSpelledWord(null)} />;
 
   return (
@@ -81,13 +93,14 @@ export function StoryPlayer({ story }: { story: Story }): ReactNode {
       title={story.title}
       onBack={navigation.goBack}
       actions={<DownloadButton source={createStorySource(story)} />}
+      scrollRef={scrollRef}
       footer={
         <StepActions
           story={story}
           player={player}
           stepNumber={stepNumber}
           isPlayable={narration !== null}
-          onShowSubtitles={() => setIsSubtitlesOn(true)}
+          onStartVideo={showVideoWithSubtitles}
           onAdvance={advanceStep}
         />
       }
@@ -100,7 +113,7 @@ export function StoryPlayer({ story }: { story: Story }): ReactNode {
         isPreparing={narration === null}
       />
       <Subtitles {...textProps} message={getSubtitleMessage()} />
-      <Scrubber player={player} durationMs={narration?.durationMs ?? 0} />
+      {!isShortScreen && scrubber}
       <PlayerControls
         player={player}
         narration={narration}
@@ -115,6 +128,7 @@ export function StoryPlayer({ story }: { story: Story }): ReactNode {
           onChange: (isOn) => updateSettings({ isTranslationShown: isOn }),
         }}
       />
+      {isShortScreen && scrubber}
       <StepCard
         stepNumber={stepNumber}
         reachedStepNumber={reachedStepNumber}

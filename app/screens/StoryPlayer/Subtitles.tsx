@@ -66,7 +66,7 @@ function Subtitle({ line, highlight, isTranslationShown, onWordPress }: Subtitle
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexGrow: 1, flexDirection: 'row' },
   layer: { width: '100%', justifyContent: 'center' },
   spacer: { marginRight: '-100%', opacity: 0, pointerEvents: 'none' },
 });

@@ -15,6 +15,7 @@ import type { RecordingSegment } from '@/domain/recording';
 import type { RecordedStep } from '@/domain/stories/steps';
 
 import { RecorderToolbar, Toolbar, ToolbarButton, ToolbarMainButton } from '../Practice/Toolbar';
+import { useIsShortScreen } from '../Practice/useIsShortScreen';
 import { RecitationHint } from './RecitationHint';
 import { SceneFrame } from './SceneFrame';
 import { SceneStrip } from './SceneStrip';
@@ -38,6 +39,7 @@ export function SceneRecorder({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { recorder, segments, wasSilent, recordScene, keepSegments } = useSceneSegments();
+  const isShortScreen = useIsShortScreen();
   const [sceneIndex, setSceneIndex] = useState(0);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isRecording = recorder.state !== 'idle';
@@ -100,12 +102,15 @@ export function SceneRecorder({
     );
   }
 
+  const hint = step === 'recite' && (
+    <RecitationHint key={sceneIndex} sentences={story.scenes[sceneIndex]?.sentences ?? []} />
+  );
+
   return (
     <SceneFrame story={story} step={step} sceneIndex={sceneIndex} footer={renderToolbar()}>
+      {isShortScreen && hint}
       {renderMessage()}
-      {step === 'recite' && (
-        <RecitationHint key={sceneIndex} sentences={story.scenes[sceneIndex]?.sentences ?? []} />
-      )}
+      {!isShortScreen && hint}
       <SceneStrip scenes={story.scenes} currentIndex={sceneIndex} recordedCount={segments.length} />
       <ConfirmSheet
         isOpen={blockedAction !== null}
