@@ -12,7 +12,7 @@ const STOP_TIMEOUT_MS = 5000;
 export class SetupError extends Error {}
 
 /** Returns the path of a program in the server's virtual environment. */
-export function findServerProgram(name: string): string {
+function findServerProgram(name: string): string {
   const programPath = path.join(REPOSITORY_ROOT, 'server/.venv/bin', name);
   if (!existsSync(programPath)) {
     throw new SetupError('The server is not installed. Run: poetry -P server install');
