@@ -179,7 +179,7 @@ export const imageSets = defineMessages({
       uploading: '正在上传照片…',
       reading: '正在识别书页…',
       progress: '进度',
-      leaveHint: '可以先离开这一页，八哥会继续做。',
+      leaveHint: '先离开也没关系，八哥会接着做。',
       waitingForNetwork: '正在等待网络连接…',
       upload: '上传照片',
       pageStatus: {

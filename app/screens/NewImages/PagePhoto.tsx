@@ -53,7 +53,7 @@ export function PagePhoto({ url, pageIndex }: { url: string; pageIndex: number }
         <IconButton
           icon={isZoomed ? zoomOut : zoomIn}
           label={t(isZoomed ? 'imageSets.preview.zoomOut' : 'imageSets.preview.zoomIn')}
-          variant="inverse"
+          variant="primary"
           onPress={() => setIsZoomed(!isZoomed)}
         />
       </View>

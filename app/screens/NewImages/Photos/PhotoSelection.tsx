@@ -75,6 +75,7 @@ export function PhotoSelection(): ReactNode {
           {t('imageSets.photos.count', { count: photos.length, max: MAX_PHOTO_COUNT })}
         </Text>
       </View>
+      {notice !== 'offline' && banner}
       <PhotoGrid
         photos={photos}
         pendingCount={pendingCount}
@@ -90,7 +91,7 @@ export function PhotoSelection(): ReactNode {
           {t('imageSets.photos.reorderHint')}
         </Text>
       )}
-      {banner}
+      {notice === 'offline' && banner}
       <Button
         label={t('imageSets.photos.generate')}
         icon={sparkle}

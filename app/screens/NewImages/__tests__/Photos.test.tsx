@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { CameraDeniedError } from '@/services/photos/photoPicker';
 
@@ -12,7 +12,7 @@ import { renderApp } from '../../../../testing/renderApp';
 async function choosePhotos(...uris) {
   const services = await renderApp({ routes: [NEW_IMAGES_ROUTE] });
   services.photoPicker.selectedUris = uris;
-  await pressButton('Choose photos');
+  await userEvent.press(await screen.findByRole('button', { name: 'Choose photos' }));
   await screen.findByText(/^[1-7] of 7$/);
   return services;
 }
@@ -44,7 +44,7 @@ test('a denied camera offers the settings', async () => {
   const { photoPicker } = await renderApp({ routes: [NEW_IMAGES_ROUTE] });
   photoPicker.cameraError = new CameraDeniedError();
 
-  await pressButton('Take a photo');
+  await userEvent.press(await screen.findByRole('button', { name: 'Take a photo' }));
 
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });
