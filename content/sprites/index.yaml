@@ -73,6 +73,11 @@ chinese-fairy: {height: 1.14, facing: right}
 monkey-king: {height: 0.98, facing: right}
 pigsy: {height: 1.05, facing: right}
 sandy: {height: 1.05, facing: right}
+buddha: {height: 1.4, facing: right}
+liu-bei: {height: 1.07, facing: right}
+guan-yu: {height: 1.14, facing: right}
+zhang-fei: {height: 1.11, facing: right}
+chinese-giant: {height: 1.5, facing: right}
 indian-man: {height: 1.06, facing: right}
 indian-woman: {height: 0.98, facing: right}
 indian-boy: {height: 0.84, facing: right}
@@ -232,12 +237,15 @@ little-fish: {height: 0.17, facing: right, anchor: water}
 ant: {height: 0.24, facing: right}
 grasshopper: {height: 0.29, facing: right}
 cicada: {height: 0.24, facing: right}
+centipede: {height: 0.2, facing: right}
+firefly: {height: 0.24, facing: right, anchor: air}
 mantis: {height: 0.38, facing: right}
 gingerbread-man: {height: 0.48, facing: right}
 pancake: {height: 0.36, facing: right}
 winged-dragon: {height: 1.2, facing: right}
 dragon: {height: 1, facing: right, anchor: air}
 dragon-king: {height: 1.05, facing: right}
+nian: {height: 1.15, facing: right}
 camel: {height: 1.18, facing: right}
 giraffe: {height: 1.48, facing: right}
 zebra: {height: 1, facing: right}
@@ -320,6 +328,7 @@ carpet: {height: 0.3, anchor: air, kind: prop}
 cage: {height: 0.55, kind: prop}
 rope: {height: 0.17, kind: prop}
 spear: {height: 0.9, kind: prop}
+golden-staff: {height: 1, kind: prop}
 sword: {height: 0.5, kind: prop}
 painting: {height: 0.62, kind: prop}
 zither: {height: 0.17, kind: prop}

@@ -229,14 +229,14 @@ stories:
       Che Yin loves to read. | 车胤很爱读书。
       But his family has no lamp oil. | 可是他家没有灯油。
       At night, he cannot see his book. | 到了晚上，他就看不见书了。
-      @ night-courtyard chinese-boy idea shining-star
+      @ night-courtyard chinese-boy idea firefly firefly
       One night, he sees little lights. | 一天夜里，他看见点点亮光。
       They fly up and down. | 亮光上上下下地飞。
       "Fireflies! Come and help me!" | “是萤火虫！快来帮帮我！”
-      @ night-courtyard chinese-boy sack sparkles
+      @ night-courtyard chinese-boy sack firefly
       He puts them in a white bag. | 他把萤火虫装进白袋子。
       Now the bag is a little lantern. | 袋子变成了一盏小灯笼。
-      @ night-courtyard chinese-boy book sparkles
+      @ night-courtyard chinese-boy book firefly
       He sits down and opens his book. | 他坐下来，翻开了书。
   - id: up-with-rooster
     title: Up with the Rooster
