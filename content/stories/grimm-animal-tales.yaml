@@ -85,6 +85,7 @@ stories:
     scenes: |
       @ cottage wheat flame beans
       A straw, a coal and a bean escaped from a kitchen. | 麦草、煤块和豆子从厨房里逃了出来。
+      "That old woman nearly cooked me!" said the bean. | 豆子说：“那个老太太差点儿把我煮了！”
       "Let's see the world together," said the bean. | 豆子说：“我们一起去闯世界吧。”
       @ river wheat flame beans
       Soon they came to a stream with no bridge. | 不久，他们来到一条没有桥的小溪边。
@@ -286,6 +287,7 @@ stories:
       The other took his cows to a dry, sandy hill. | 另一个把牛赶到干巴巴的沙土山上。
       They grew so thin that they could not stand. | 牛瘦得站都站不起来。
       "Up, up, up!" he called, but they just lay there. | 他喊：“起，起，起！”牛却只是躺着。
+      The two men went on calling all night long. | 两个人就这样喊了整整一夜。
       @ pond heron reeds bird
       At last, both men turned into birds. | 最后，两个人都变成了鸟。
       The bittern still calls, "Come, come!" from the reeds. | 麻鳽至今还在芦苇里叫：“回来，回来！”
@@ -298,6 +300,7 @@ stories:
     scenes: |
       @ night-village owl haystack
       One night, a big owl flew into a barn. | 一天夜里，一只大猫头鹰飞进了谷仓。
+      When the sun came up, she was afraid to leave. | 太阳出来后，她不敢飞出去了。
       @ farm young-man surprise owl
       In the morning, a servant saw two huge, round eyes. | 早上，仆人看见了两只又大又圆的眼睛。
       "A monster!" he screamed, and ran to his master. | “有怪物！”他尖叫着跑去找主人。
@@ -347,13 +350,14 @@ stories:
   - id: grimm-white-snake
     title: The Servant Who Understood Animals
     translation: 白蛇
-    level: medium
+    level: long
     source: KHM 17
     scenes: |
       @ palace-hall young-man plate white-snake
       Every day, a wise king ate from a secret dish. | 有位聪明的国王，每天都要吃一道神秘的菜。
       One day his servant lifted the lid and saw a white snake. | 一天，仆人揭开盖子，看见了一条白蛇。
       He tasted a little, and suddenly he could understand the animals! | 他尝了一点儿，忽然就能听懂动物的话了！
+      Even the sparrows at the window were telling each other the news. | 连窗外的麻雀在聊什么新鲜事，他都听得明明白白。
       @ pond young-man fish reeds
       He set out to see the world, and heard three fish crying in the reeds. | 他出门去见世面，听见三条鱼困在芦苇里哭。
       He put them back in the water. | 他把鱼放回了水里。
@@ -379,7 +383,7 @@ stories:
   - id: three-feathers
     title: The Three Feathers
     translation: 三片羽毛
-    level: medium
+    level: long
     source: KHM 63
     scenes: |
       @ palace king prince feather
@@ -390,6 +394,7 @@ stories:
       One flew east and one flew west. | 一片飞向东，一片飞向西。
       The youngest son's feather just fell to the ground, and his brothers laughed. | 小儿子的羽毛却直接落在地上，哥哥们哈哈大笑。
       But beside it he found a little door, with steps going down. | 可他在羽毛旁发现一扇小门，门里有台阶通往地下。
+      He went down and down, until he saw a light. | 他一直往下走，终于看见了亮光。
       @ cave prince toad carpet
       At the bottom sat a big, fat toad. | 台阶下面坐着一只又大又胖的蛤蟆。
       She listened kindly and gave him a wonderful carpet. | 她和气地听他说完，送给他一块精美的地毯。
