@@ -350,6 +350,7 @@ surprise: {height: 0.25, anchor: overhead, kind: prop}
 flag: {height: 0.72, kind: prop}
 ball: {height: 0.18, kind: prop}
 golden-ball: {height: 0.17, kind: prop}
+spinning-top: {height: 0.34, kind: prop}
 stones: {height: 0.12, kind: prop}
 rock: {height: 0.36, kind: prop}
 mountain: {height: 1.2, kind: prop}
