@@ -409,7 +409,7 @@ stories:
   - id: king-thrushbeard
     title: King Thrushbeard
     translation: 画眉嘴国王
-    level: medium
+    level: long
     source: KHM 52
     scenes: |
       @ palace-hall princess prince king
@@ -426,6 +426,7 @@ stories:
       "And whose tiny hut is that?" "Ours." | “那间小破屋又是谁的？”“我们的。”
       @ market princess jar pitcher knight
       She could not cook, and she could not spin. | 她不会做饭，也不会纺线。
+      Her soft fingers were soon sore from the work. | 她那娇嫩的手指很快就磨破了。
       She tried selling pots, but a rider came by and broke them all. | 她试着去卖陶罐，却被一个骑马的人全踩碎了。
       At last she found work in the palace kitchen, and took the leftovers home. | 最后她到王宫的厨房帮工，把剩菜带回家吃。
       @ palace-hall princess surprise prince stew
