@@ -189,7 +189,7 @@ stories:
     source: Fenian Cycle, Oisin in Tir na nOg
     scenes: |
       @ beach young-man white-horse princess
-      Young Osheen was hunting by the sea when a white horse came over the waves. | 年轻的奥辛正在海边打猎，一匹白马踏浪而来。
+      Young Oisin was hunting by the sea when a white horse came over the waves. | 年轻的奥辛正在海边打猎，一匹白马踏浪而来。
       On its back sat a lady with golden hair. | 马背上坐着一位金发女郎。
       "Come with me to the Land of Youth," she said. "Nobody grows old there." | 她说：“跟我去青春之乡吧，那里的人永远不会老。”
       He promised his father that he would soon be back. | 他答应父亲，很快就回来。

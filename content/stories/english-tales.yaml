@@ -234,7 +234,7 @@ stories:
   - id: pedlar-of-swaffham
     title: The Pedlar's Dream
     translation: 小贩的梦
-    level: medium
+    level: long
     source: Jacobs, The Pedlar of Swaffham
     scenes: |
       @ night-cottage traveller zzz dog bridge
@@ -256,6 +256,7 @@ stories:
       @ market traveller surprise merchant
       "Why, I dreamed of gold under an oak tree, behind a pedlar's house in Swaffham!" | “我还梦见斯沃弗姆一个小贩的屋后，橡树底下埋着金子呢！”
       "But do you think that I'm silly enough to go there?" | “可你以为我会傻到跑那儿去吗？”
+      "I don't even know where it is." | “我连那地方在哪儿都不知道。”
       "Go home, my friend." | “回家去吧，朋友。”
       "Thank you," said the pedlar. "I will." | 小贩说：“谢谢，我这就回去。”
       @ garden traveller tree pot-of-gold dog
@@ -558,7 +559,7 @@ stories:
   - id: robin-hood-golden-arrow
     title: Robin Hood and the Golden Arrow
     translation: 罗宾汉和金箭
-    level: medium
+    level: long
     source: Child Ballads, Robin Hood and the Golden Arrow
     scenes: |
       @ forest hunter bow judge anger
@@ -579,6 +580,7 @@ stories:
       One by one, the archers shot, and the target was moved farther away. | 弓箭手一个个上场，靶子越挪越远。
       The Sheriff's best man hit very near the middle. | 郡长手下最好的射手，射得离靶心只差一点儿。
       Then the beggar stepped up, and his arrow flew right into the centre. | 这时乞丐走上前，一箭正中靶心。
+      The whole crowd jumped up and cheered. | 全场的人都跳起来欢呼。
       @ market poor-man trophy judge
       "You shoot better than that coward Robin Hood!" said the Sheriff. | 郡长说：“你比那个胆小鬼罗宾汉射得还好！”
       "Just about the same, I think," said the beggar, and he took the prize. | “我看也就差不多吧。”乞丐说着，领走了奖品。
