@@ -168,7 +168,7 @@ stories:
   - id: straw-ox
     title: The Straw Ox
     translation: 稻草牛
-    level: medium
+    level: long
     source: ATU 159
     scenes: |
       @ farm russian-old-man russian-old-woman calf haystack
@@ -183,6 +183,7 @@ stories:
       "I am an ox, made of straw and covered with tar." | “我是一头牛，稻草做的身子，焦油涂的背。”
       "Give me some tar to mend my coat," said the bear, and he bit it. | “给我点儿焦油补补皮袄。”熊说着就咬了一口。
       His teeth stuck fast! | 他的牙被牢牢粘住了！
+      He pulled and pulled, but he could not get free. | 他拽呀拽，怎么也挣不脱。
       @ farm russian-old-man bear wolf fox
       The old man shut him in the cellar. | 老爷爷把他关进了地窖。
       Next day, they caught a wolf in the same way. | 第二天，他们用同样的办法捉到一只狼。
