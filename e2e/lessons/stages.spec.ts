@@ -53,8 +53,11 @@ test('acceptance 7: checking every card shows the review badge and makes the car
 }) => {
   const cards = await fetchCards(await openLesson(page));
   await clickButton(page, 'Start');
-  const sentenceCount = cards.flatMap((card) => card.sentences).length;
-  for (let index = 0; index < sentenceCount; index += 1) await checkUnit(page);
+  // A paragraph is previewed sentence by sentence.
+  const unitCount = cards.flatMap((card) =>
+    card.kind === 'paragraph' ? card.sentences : card,
+  ).length;
+  for (let index = 0; index < unitCount; index += 1) await checkUnit(page);
   await finishPractice(page, 'Every card is checked!');
 
   await clickButton(page, 'Back');
