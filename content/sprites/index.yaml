@@ -28,6 +28,7 @@ hunter: {height: 1.15, facing: right}
 woodcutter: {height: 0.98, facing: right}
 cook: {height: 1.16, facing: right}
 craftsman: {height: 0.96, facing: right}
+tailor: {height: 0.98, facing: right}
 thief: {height: 1.11, facing: right}
 poor-man: {height: 1.04, facing: right}
 traveller: {height: 1.05, facing: right}
@@ -35,6 +36,9 @@ piper: {height: 1.15, facing: right}
 judge: {height: 1.01, facing: right}
 giant: {height: 1.5, facing: right}
 troll: {height: 1.25, facing: right}
+loki: {height: 1, facing: right}
+thor: {height: 1.12, facing: right}
+beast: {height: 1.3, facing: right}
 oni: {height: 1.3, facing: right}
 witch: {height: 1.24, facing: right}
 wizard: {height: 1.24, facing: right}
@@ -48,6 +52,8 @@ mermaid: {height: 0.93, facing: right, anchor: water}
 genie: {height: 1.2, facing: right, anchor: air}
 thumbelina: {height: 0.32, facing: right}
 tom-thumb: {height: 0.32, facing: right}
+paper-dancer: {height: 0.54, facing: right}
+tin-soldier: {height: 0.62, facing: right}
 chinese-boy: {height: 0.87, facing: right}
 chinese-girl: {height: 0.82, facing: right}
 chinese-man: {height: 1.07, facing: right}
@@ -202,6 +208,9 @@ snake: {height: 0.48, facing: right}
 white-snake: {height: 0.48, facing: right}
 crow: {height: 0.4, facing: right}
 sparrow: {height: 0.27, facing: right}
+hoopoe: {height: 0.38, facing: right}
+cuckoo: {height: 0.32, facing: right}
+wren: {height: 0.23, facing: right}
 nightingale: {height: 0.28, facing: right}
 bird: {height: 0.28, facing: right}
 robin: {height: 0.27, facing: right}
@@ -215,6 +224,7 @@ vulture: {height: 0.56, facing: right}
 rooster: {height: 0.52, facing: right}
 hen: {height: 0.42, facing: right}
 white-hen: {height: 0.42, facing: right}
+half-chick: {height: 0.34, facing: right}
 eagle: {height: 0.6, facing: right, anchor: air}
 dove: {height: 0.36, facing: right, anchor: air}
 swallow: {height: 0.33, facing: right, anchor: air}
@@ -223,6 +233,7 @@ wild-goose: {height: 0.44, facing: right, anchor: air}
 crane: {height: 0.88, facing: right}
 stork: {height: 0.88, facing: right}
 heron: {height: 0.86, facing: right}
+bittern: {height: 0.66, facing: right}
 snipe: {height: 0.55, facing: right}
 duck: {height: 0.4, facing: right, anchor: surface}
 goose: {height: 0.55, facing: right, anchor: surface}
@@ -232,10 +243,12 @@ duckling: {height: 0.26, facing: right, anchor: surface}
 fish: {height: 0.28, facing: right, anchor: water}
 goldfish: {height: 0.28, facing: right, anchor: water}
 carp: {height: 0.36, facing: right, anchor: water}
+flatfish: {height: 0.34, facing: right, anchor: water}
 big-fish: {height: 0.55, facing: right, anchor: water}
 little-fish: {height: 0.17, facing: right, anchor: water}
 ant: {height: 0.24, facing: right}
 grasshopper: {height: 0.29, facing: right}
+flea: {height: 0.17, facing: right}
 cicada: {height: 0.24, facing: right}
 centipede: {height: 0.2, facing: right}
 firefly: {height: 0.24, facing: right, anchor: air}
@@ -243,6 +256,8 @@ mantis: {height: 0.38, facing: right}
 gingerbread-man: {height: 0.48, facing: right}
 pancake: {height: 0.36, facing: right}
 winged-dragon: {height: 1.2, facing: right}
+red-dragon: {height: 1.2, facing: right}
+white-dragon: {height: 1.2, facing: right}
 dragon: {height: 1, facing: right, anchor: air}
 dragon-king: {height: 1.05, facing: right}
 nian: {height: 1.15, facing: right}
@@ -351,6 +366,11 @@ flag: {height: 0.72, kind: prop}
 ball: {height: 0.18, kind: prop}
 golden-ball: {height: 0.17, kind: prop}
 spinning-top: {height: 0.34, kind: prop}
+snowdrop: {height: 0.42, kind: prop}
+mitten: {height: 0.42, kind: prop}
+hand-mill: {height: 0.28, kind: prop}
+rolling-pin: {height: 0.1, kind: prop}
+coal: {height: 0.2}
 stones: {height: 0.12, kind: prop}
 rock: {height: 0.36, kind: prop}
 mountain: {height: 1.2, kind: prop}

@@ -145,17 +145,17 @@ stories:
       "I can give you legs," said the witch, "but you must give me your voice." | 巫婆说：“我可以给你双腿，但你得把声音给我。”
       "And if he marries another, you will turn into sea foam." | “要是他娶了别人，你就会变成海上的泡沫。”
       "I will do it," she said. | 她说：“我愿意。”
-      @ palace girl prince
+      @ palace young-woman prince
       Every step hurt her, but she danced more lightly than anyone. | 她每走一步都很疼，跳起舞来却比谁都轻盈。
       The prince loved her like a sister. | 王子像爱妹妹一样爱她。
       She could not tell him who had saved his life. | 她却没法告诉他，是谁救了他的命。
-      @ palace-hall girl tears prince princess
+      @ palace-hall young-woman tears prince princess
       Then he met the girl from the beach, and he married her. | 后来，王子遇见了沙滩上的那位姑娘，和她结了婚。
-      @ sea girl mermaid mermaid
+      @ sea young-woman mermaid mermaid
       That night, her sisters rose from the sea with a magic knife. | 那天夜里，姐姐们带着一把魔刀浮出海面。
       "It is his life or yours," they cried. "Come home to us!" | 她们喊：“不是他死，就是你亡。回到我们身边来吧！”
       She looked at the sleeping prince and threw the knife into the waves. | 她看了看熟睡的王子，把刀扔进了浪花里。
-      @ sky girl sparkles fairy sun
+      @ sky young-woman sparkles fairy sun
       The sun rose, and she felt herself rising with it. | 太阳升起来了，她觉得自己也在往上升。
       "You have a loving heart," sang the daughters of the air. "Come with us." | 天空的女儿们唱道：“你有一颗善良的心，跟我们来吧。”
       And she flew away to bring cool winds and comfort to the world. | 她飞走了，去把清风和安慰带给人间。
@@ -198,29 +198,29 @@ stories:
     level: long
     source: Andersen, The Steadfast Tin Soldier
     scenes: |
-      @ cottage soldier fairy castle
+      @ cottage tin-soldier paper-dancer castle
       A boy got twenty-five tin soldiers for his birthday. | 一个男孩过生日，得到了二十五个锡兵。
       The last one had only one leg, because there had not been enough tin. | 最后一个只有一条腿，因为锡不够用了。
       But he stood just as straight as the others. | 可他站得和别的锡兵一样直。
-      @ cottage soldier heart fairy
+      @ cottage tin-soldier heart paper-dancer
       On the table was a paper dancer, with one leg high in the air. | 桌上有个纸做的舞女，一条腿抬得高高的。
       "She has one leg, like me," he thought, and he watched her all night. | 他想：“她也只有一条腿，跟我一样。”他看了她一整夜。
-      @ village soldier boat boy rain
+      @ village tin-soldier boat boy rain
       Next morning, he fell out of the window. | 第二天早上，他从窗口掉了下去。
       Two boys put him in a paper boat and sent him down the street. | 两个男孩把他放进纸船，让他顺着街边的水沟漂走。
       The boat rocked and turned, but he looked straight ahead. | 小船又摇又转，他却始终望着前方。
-      @ cave soldier boat rat anger
+      @ cave tin-soldier boat rat anger
       It shot into a dark drain. | 小船冲进了黑洞洞的下水道。
       "Stop!" shouted a rat. "Where is your pass?" | 一只老鼠大叫：“站住！你的通行证呢？”
       The soldier said nothing and sailed on. | 锡兵一声不吭，继续向前。
-      @ underwater soldier big-fish
+      @ underwater tin-soldier big-fish
       The paper broke, he sank, and a big fish swallowed him. | 纸船破了，他沉了下去，被一条大鱼吞进肚里。
       It was very dark, but he lay there as bravely as ever. | 里面漆黑一片，他还是那么坚定。
-      @ cottage soldier cook fairy
+      @ cottage tin-soldier cook paper-dancer
       Suddenly there was light, and someone cried, "The tin soldier!" | 忽然眼前一亮，有人叫道：“锡兵！”
       The fish had been caught and sold to the very same house. | 原来鱼被人捉住，正好卖到了原来那户人家。
       There was the dancer, still on one leg. | 舞女还在那儿，还是单腿站着。
-      @ cottage soldier fire fairy
+      @ cottage tin-soldier fire paper-dancer
       Then, for no reason, a child threw him into the stove. | 可是，一个孩子无缘无故把他扔进了火炉。
       The door opened, and the wind blew the dancer in beside him. | 门开了，一阵风把舞女也吹到了他身边。
       @ cottage maid heart fire
@@ -285,7 +285,7 @@ stories:
       @ chinese-room chinese-emperor bed golden-bird
       Five years later, the emperor lay very ill, all alone. | 五年后，皇帝得了重病，孤零零地躺着。
       Death was sitting beside his bed. | 死神就坐在他的床边。
-      "Sing, golden bird, sing!" he begged, but there was nobody to wind it up. | 他哀求道：“唱吧，金鸟，唱吧！”可是没有人给它上发条。
+      "Sing, golden bird, sing!" he begged, but there was nobody to wind{w ay1 n d} it up. | 他哀求道：“唱吧，金鸟，唱吧！”可是没有人给它上发条。
       @ night-courtyard nightingale music chinese-emperor
       Suddenly, a song came in through the window. | 忽然，窗外传来了歌声。
       The real nightingale sang until even Death listened and floated away. | 真夜莺唱啊唱，连死神都听得入了迷，飘走了。
@@ -497,30 +497,30 @@ stories:
     level: long
     source: Andersen, Clumsy Hans
     scenes: |
-      @ farm boy goat young-man prince
+      @ farm young-man goat man merchant
       A princess said that she would marry the man who could talk best. | 公主宣布，谁最会说话，她就嫁给谁。
       Two clever brothers got ready for a week. | 两个聪明的兄弟准备了整整一个星期。
       One learned the whole dictionary, and the other learned all the laws. | 一个背下了整本词典，一个背下了全部法律。
       Their father gave them fine horses, but he had none for Clumsy Hans. | 父亲给了他们两匹好马，却没有马给笨汉汉斯。
       "Then I'll ride my goat!" said Hans. | 汉斯说：“那我就骑我的山羊！”
-      @ road boy goat crow shoe
+      @ road young-man goat crow shoe
       "Look what I've found!" he shouted on the road, holding up an old crow. | 路上，他举着一只老乌鸦喊：“瞧我捡到了什么！”
       Next he found a broken wooden shoe. | 接着他捡到一只破木鞋。
       Then he filled his pockets with mud. | 然后他又装了满满两口袋泥巴。
       "Presents for the princess," he said, and his brothers laughed. | 他说：“这是给公主的礼物。”哥哥们笑坏了。
-      @ palace-hall young-man dizzy fire princess
+      @ palace-hall man dizzy princess
       At the palace, the stove was red hot, and writers noted down every word. | 王宫里炉子烧得通红，还有书记员记下每一句话。
       "It's very warm in here," said the first brother. | 大哥说：“这里真热。”
       "We are roasting chickens today," said the princess. | 公主说：“我们今天在烤鸡。”
       That was not in the dictionary, and he could only say, "Er." | 词典里可没有这句话，他只说得出一声：“呃。”
       The second brother did no better. | 二哥也好不到哪儿去。
-      @ palace-hall boy goat crow princess
+      @ palace-hall young-man goat crow princess
       Then Hans rode his goat right into the room. | 这时，汉斯骑着山羊径直闯了进来。
       "Roasting chickens? Good! Can I roast my crow, too?" | “烤鸡？太好了！能把我的乌鸦也烤了吗？”
       "Have you got a pan?" she asked. | 公主问：“你有锅吗？”
       "Here it is," said Hans, and he pulled out the shoe. | “这就是。”汉斯说着，掏出了木鞋。
       "And what about the sauce?" "In my pockets!" | “那酱汁呢？”“在我口袋里！”
-      @ palace-hall boy crown princess heart
+      @ palace-hall young-man crown princess heart
       "I like you," laughed the princess. "You always have an answer." | 公主笑道：“我喜欢你，你什么话都接得上。”
       So Clumsy Hans got a wife and a crown. | 就这样，笨汉汉斯得到了妻子和王冠。
   - id: five-peas
@@ -562,29 +562,29 @@ stories:
     level: long
     source: Andersen, The Shepherdess and the Chimney Sweep
     scenes: |
-      @ cottage girl boy old-man
+      @ cottage young-woman young-man old-man
       On a table stood a china shepherdess and a china chimney sweep. | 桌上站着一个瓷做的牧羊女和一个瓷做的扫烟囱的人。
       They had always stood side by side, and they loved each other. | 他们一直并肩站着，彼此相爱。
       Near them sat an old china man who could nod his head. | 旁边坐着一个会点头的瓷老头。
       He said that he was her grandfather. | 他说自己是牧羊女的祖父。
-      @ cottage girl tears old-man troll
+      @ cottage young-woman tears old-man troll
       An ugly wooden man on the cupboard asked to marry her, and Grandfather nodded. | 碗柜上一个难看的木头人来求婚，祖父点了点头。
       "I won't live in that dark cupboard!" she cried. | 她哭着说：“我不要住进那个黑柜子！”
       "Take me out into the wide world," she begged the sweep. | 她求扫烟囱的人：“带我到外面的大世界去吧。”
-      @ night-cottage girl boy ladder
+      @ night-cottage young-woman young-man ladder
       "Are you sure?" he asked. "My way goes up the chimney." | 他问：“你想好了吗？我的路可是在烟囱里。”
       "I am sure," she said. | 她说：“想好了。”
       It was a long, black climb, but a star shone at the top. | 烟囱又长又黑，好在顶上有颗星星照着。
-      @ night-sky girl tears boy star
+      @ night-sky young-woman tears young-man star
       At last they sat on the roof, with the whole town below them. | 他们终于坐在了屋顶上，整座城都在脚下。
       She had never thought that there could be so much of it. | 她从没想过世界会有这么大。
       "The world is too big!" she cried. "Please take me home." | 她哭了：“世界太大了！请带我回家吧。”
       So they climbed all the way down again. | 于是他们又一路爬了下去。
-      @ night-cottage girl surprise boy old-man
+      @ night-cottage young-woman surprise young-man old-man
       Grandfather was lying on the floor in three pieces. | 祖父躺在地上，摔成了三块。
       He had tried to follow them and had fallen off the table. | 他想去追他们，结果从桌上掉了下来。
       The family mended him and put a strong pin in his neck. | 这家人把他补好，还在脖子上钉了一颗结实的钉子。
-      @ cottage girl heart boy old-man
+      @ cottage young-woman heart young-man old-man
       "May I have her or not?" asked the wooden man. | 木头人问：“到底把不把她嫁给我？”
       But Grandfather could not nod any more, and he was too proud to say why. | 可祖父再也不能点头了，又不好意思说出原因。
       So the two stayed side by side, and they were thankful for that pin. | 他俩就这样一直站在一起，心里很感激那颗钉子。

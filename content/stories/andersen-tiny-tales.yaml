@@ -124,7 +124,7 @@ stories:
       @ garden snowman tears sun
       Then the weather changed, and he grew smaller and smaller. | 后来天气变了，他越来越小。
       One morning, he was gone. | 一天早上，他不见了。
-      @ garden dog broom flower
+      @ garden dog sticks flower
       In his place stood the stove's old poker. | 他站过的地方，立着一根旧拨火棍。
       The boys had built him around it. | 孩子们当初就是围着它堆的雪人。
       "Now I understand," said the dog. "That was his heart." | 狗说：“我明白了，那就是他的心呀。”
@@ -182,7 +182,7 @@ stories:
     level: medium
     source: Andersen, The Jumpers
     scenes: |
-      @ palace-hall beetle grasshopper frog king
+      @ palace-hall flea grasshopper frog king
       A flea, a grasshopper and a toy frog had a contest. | 跳蚤、蚱蜢和玩具跳蛙要比赛。
       "The highest jumper shall marry my daughter," said the king. | 国王说：“谁跳得最高，就把女儿嫁给谁。”
       The flea talked about his fine family. | 跳蚤夸耀自己出身高贵。
@@ -328,13 +328,13 @@ stories:
       A little flower is sleeping under the snow. | 一朵小花在雪底下睡觉。
       The sun knocks on her door. | 阳光来敲她的门。
       "Is it summer?" she asks. "I'm coming!" | 她问：“夏天到了吗？我来啦！”
-      @ snow flower wind
+      @ snow snowdrop wind
       "You are too early," says the wind. | 风说：“你来得太早了。”
       It is very cold, but she stands tall. | 天很冷，她却站得直直的。
-      @ snow flower girl heart
+      @ snow snowdrop girl heart
       "The first flower!" cries a girl. | 一个女孩叫道：“第一朵花！”
       She sends her to a friend. | 她把小花寄给了朋友。
-      @ cottage old-man book flower
+      @ cottage old-man book snowdrop
       He keeps her in a book of poems. | 朋友把她夹在一本诗集里。
       Years later, a reader finds her there. | 许多年后，一位读书人发现了她。
       "Brave little flower," he says. "Stay here." | 他说：“勇敢的小花，就留在这儿吧。”

@@ -151,12 +151,12 @@ stories:
       Then a boy called Merlin was brought to him. | 这时，一个叫梅林的男孩被带到他面前。
       "Dig here, and you'll find a pool," said the boy. | 男孩说：“从这儿往下挖，会挖到一个水潭。”
       "Two dragons live under it, and they shake the hill." | “潭底住着两条龙，是它们在摇这座山。”
-      @ cave winged-dragon fire winged-dragon anger
+      @ cave red-dragon anger fire white-dragon
       The men dug, and two dragons rose up, red and white. | 人们一挖，果然飞出两条龙，一红一白。
       They fought with fire until the sky shook. | 它们喷着火，打得天摇地动。
       At first the white one was stronger. | 起初白龙占了上风。
       But the red one would not give up, and it won. | 可红龙不肯认输，最后赢了。
-      @ mountain boy winged-dragon king
+      @ mountain boy red-dragon king
       "The red dragon is our people," said Merlin. | 梅林说：“红龙就是我们的人民。”
       You can still see it on the flag of Wales. | 今天，你还能在威尔士的旗帜上看到它。
   - id: brigids-cloak
@@ -231,7 +231,7 @@ stories:
       He sings the king a Christmas song. | 他给国王唱了一支圣诞歌。
       "What can we give him?" asks the king. | 国王问：“我们送他什么好呢？”
       "Little Wren for a wife," says the queen. | 王后说：“让小鹪鹩做他的新娘吧。”
-      @ garden robin heart sparrow
+      @ garden robin heart wren
       They all dance, and the birds fly home. | 大家跳起舞来，两只小鸟双双飞回了家。
   - id: bee-harp-and-mouse
     title: The Bee, the Harp and the Mouse
@@ -376,7 +376,7 @@ stories:
       "Three taps of that would cure Anne," said a fairy. | 一个仙子说：“用它点三下，安妮就能好。”
       Kate rolled nuts across the floor until the baby dropped it and crawled after them. | 凯特把坚果一颗颗滚过去，宝宝丢下魔杖，爬着去追。
       Back at the castle, tap, tap, tap, and Anne was herself again. | 回到城堡，一下，两下，三下，安妮恢复了原样。
-      @ cottage young-woman stew prince
+      @ palace-hall young-woman stew prince
       On the third night, she won a magic bird in the same way. | 第三天夜里，她用同样的办法得到了一只神鸟。
       She made it into soup, and after three spoonfuls the prince stood up, quite well. | 她把它炖成汤，王子喝了三勺就站了起来，病全好了。
       @ palace-hall young-woman prince chestnut maid

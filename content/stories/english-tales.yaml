@@ -115,7 +115,7 @@ stories:
       That night in the forest, they frightened some robbers and found forty gold coins. | 那天夜里，他们在森林里吓跑了一伙强盗，捡到四十个金币。
       "Go and buy a cow," said Mrs Vinegar. "I'll make butter to sell." | 醋太太说：“去买头奶牛吧，我来做黄油卖。”
       @ market man cow piper music
-      At the market, he gave all the money for a red cow. | 到了集市，他用全部的钱买了一头红奶牛。
+      At the market, he gave all the money for a fine cow. | 到了集市，他用全部的钱买了一头好奶牛。
       Then he saw people throwing coins to a man with bagpipes. | 接着，他看见人们纷纷给一个吹风笛的人扔钱。
       "If I had those, I'd be the happiest man alive!" he thought. | 他想：“要是有那风笛，我就是世上最快活的人了！”
       So he gave the cow for the pipes. | 他就用奶牛换了风笛。
@@ -237,7 +237,7 @@ stories:
     level: long
     source: Jacobs, The Pedlar of Swaffham
     scenes: |
-      @ night-cottage traveller zzz dog bridge
+      @ night-cottage traveller zzz dog bed
       In a small English town lived a poor pedlar, who sold things from door to door. | 英国的一个小镇上住着个穷小贩，靠走街串巷卖东西过活。
       One night, he heard a voice in a dream. | 一天夜里，他在梦中听见一个声音。
       "Go to London Bridge, and you will hear good news." | “到伦敦桥去，你会听到好消息。”
@@ -295,14 +295,14 @@ stories:
     level: short
     source: Merry Tales of Gotham, Of Hedging a Cuckoo
     scenes: |
-      @ meadow farmer man bird bush
+      @ meadow farmer man cuckoo bush
       The people of Gotham love spring. | 哥谭村的人喜欢春天。
       Spring always comes with the cuckoo. | 春天总是跟布谷鸟一起来。
       "Let's keep her here all year!" | “我们把她留上一整年吧！”
-      @ meadow farmer fence bird fence
+      @ meadow farmer fence cuckoo fence
       They build a fence around her bush. | 他们在她的树丛周围修起篱笆。
       "Now you must stay and sing," they say. | 他们说：“这下你得留下唱歌了。”
-      @ sky bird music
+      @ sky cuckoo music
       "Cuckoo!" says the bird, and she flies away. | “布谷！”鸟儿叫了一声，飞走了。
       @ meadow farmer question man fence
       The people look at their fence. | 大家望着篱笆。

@@ -48,7 +48,7 @@ stories:
       "Don't be sad," said the cat. "Just get me a bag and some boots." | 猫说：“别难过，给我一个口袋和一双靴子就行。”
       @ palace-hall puss-in-boots rabbit king
       He caught a fat rabbit and took it to the king. | 他捉了一只肥兔子，送给国王。
-      "A present from my master, the Lord of Carabas," he said with a bow. | 他鞠了一躬说：“这是我的主人卡拉巴斯侯爵的礼物。”
+      "A present from my master, the Lord of Carabas," he said with a bow{b aw1}. | 他鞠了一躬说：“这是我的主人卡拉巴斯侯爵的礼物。”
       Every week he brought something more. | 此后每个星期，他都送来点儿东西。
       @ river young-man puss-in-boots carriage king
       One day, he told his master to swim in the river, and he hid his clothes. | 一天，他让主人下河洗澡，把他的衣服藏了起来。
@@ -74,7 +74,7 @@ stories:
     level: long
     source: ATU 425C
     scenes: |
-      @ garden merchant rose troll anger
+      @ garden merchant rose beast anger
       A merchant, lost in a storm, found shelter in an empty castle. | 一个商人在风雪中迷了路，躲进一座空无一人的城堡。
       In the morning, he picked a rose for his daughter, Beauty. | 早上，他为女儿贝儿摘了一朵玫瑰。
       "I fed you, and you steal my roses!" roared a terrible Beast. | 一头可怕的野兽吼道：“我招待你，你却偷我的玫瑰！”
@@ -82,18 +82,18 @@ stories:
       @ road young-woman merchant tears horse
       "The rose was for me," said Beauty, "so I will go." | 贝儿说：“玫瑰是为我摘的，我去。”
       Her father could not stop her. | 父亲怎么也拦不住她。
-      @ palace-hall young-woman books troll
+      @ palace-hall young-woman books beast
       To her surprise, the Beast gave her a lovely room, full of books. | 没想到，野兽给了她一个漂亮的房间，里面摆满了书。
       Every evening they talked, and she began to look forward to it. | 他们每晚都聊天，她渐渐盼着这个时刻了。
       But every evening he asked, "Will you marry me?" and she said no. | 可他每晚都问：“你愿意嫁给我吗？”她总说不。
-      @ palace-hall young-woman tears mirror troll
+      @ palace-hall young-woman tears mirror beast
       One day, she saw in a magic mirror that her father was ill. | 一天，她从魔镜里看见父亲病了。
       "Go to him," said the Beast, "but please come back in a week." | 野兽说：“去看他吧，不过请在一个星期后回来。”
       "I cannot live without you." | “没有你，我活不下去。”
       @ night-cottage young-woman zzz merchant
       Her father soon got better, and her sisters begged her to stay longer. | 父亲很快好了起来，姐姐们又求她多住几天。
       On the tenth night, she dreamed that the Beast was lying in the garden. | 第十天夜里，她梦见野兽倒在花园里。
-      @ garden young-woman tears troll zzz
+      @ garden young-woman tears beast zzz
       She hurried back and found him among the roses, hardly breathing. | 她赶回去，在玫瑰丛中找到了奄奄一息的他。
       "Don't die!" she cried. "You have the kindest heart in the world, and I love you." | 她哭道：“别死！你有世上最善良的心，我爱你。”
       @ palace young-woman surprise prince sparkles
@@ -186,28 +186,28 @@ stories:
     level: long
     source: Lang, The Half-Chick
     scenes: |
-      @ farm chick hen
+      @ farm half-chick hen
       A hen in Spain had a very strange chick. | 西班牙有只母鸡，孵出一只很奇怪的小鸡。
       He had one eye, one wing and one leg, so she called him Half-Chick. | 他只有一只眼睛、一只翅膀和一条腿，妈妈叫他“半只鸡”。
       "This farm is too boring for me," he said. "I'm going to see the king." | 他说：“这个农场太没意思了，我要去见国王。”
       "Be kind to everyone you meet," called his mother, but he had hopped away. | 妈妈喊：“对谁都要和气呀！”可他已经跳远了。
-      @ river chick reeds
+      @ river half-chick reeds
       Soon he came to a stream that was full of weeds. | 不久，他来到一条被水草堵住的小溪边。
       "Please pull them out," said the water. "I can't move." | 溪水说：“请把它们拔掉吧，我流不动了。”
       "I have no time," said Half-Chick. "I'm going to see the king." | 半只鸡说：“没空，我要去见国王。”
-      @ forest chick fire tree wind
+      @ forest half-chick fire tree wind
       Next he passed a little fire that was going out. | 接着，他经过一堆快要熄灭的火。
       "Please give me a few sticks," it said, but he hopped on. | 火说：“请给我添几根柴吧。”他却跳走了。
       Then he heard the wind, caught in a tree, and he did not help him either. | 后来他听见风被缠在了树上，也没有帮忙。
-      @ palace chick surprise cook pot
+      @ palace half-chick surprise cook pot
       At the palace, the cook saw him from the window. | 到了王宫，厨师从窗口看见了他。
       "Just what I need for the king's soup!" he said, and dropped him in the pot. | “正好给国王做汤！”他说着就把小鸡丢进了锅里。
-      @ cottage chick tears pot fire
+      @ cottage half-chick tears pot fire
       "Water, don't wet me!" cried Half-Chick. | 半只鸡叫道：“水啊，别淹我！”
       "You had no time for me," said the water. | 水说：“你那时可没空理我。”
       "Fire, don't burn me!" | “火啊，别烧我！”
       "You had no time for me," said the fire. | 火说：“你那时可没空理我。”
-      @ village chick tower wind
+      @ village half-chick tower wind
       The cook did not like the look of him and threw him out. | 厨师嫌他样子难看，把他扔了出去。
       The wind caught him and set him on top of the tallest tower. | 风卷起他，把他放在了最高的塔顶上。
       He stands there still, on one leg, showing which way the wind blows. | 他至今还单腿站在那儿，给人们指示风向。
@@ -253,10 +253,10 @@ stories:
       @ market hunter little-boy hat soldier
       Long ago, a cruel governor called Gessler ruled the Swiss mountains. | 很久以前，残暴的总督盖斯勒统治着瑞士的山区。
       He put his hat on a pole in the market. | 他把自己的帽子挂在集市的一根杆子上。
-      Everyone who passed had to bow to it. | 每个路过的人都必须向它鞠躬。
+      Everyone who passed had to bow{b aw1} to it. | 每个路过的人都必须向它鞠躬。
       But William Tell, the hunter, walked straight by with his little son. | 猎人威廉·退尔却带着小儿子径直走了过去。
       @ market hunter judge anger soldier
-      "Why don't you bow?" asked Gessler. | 盖斯勒问：“你为什么不鞠躬？”
+      "Why don't you bow{b aw1}?" asked Gessler. | 盖斯勒问：“你为什么不鞠躬？”
       "It's only a hat," said Tell. | 退尔说：“那不过是顶帽子。”
       "I hear that you shoot well," said the governor, with a cold smile. | 总督冷笑着说：“听说你箭法很好。”
       "Shoot an apple off your son's head, and you may both go free." | “射中你儿子头上的苹果，就放你们俩走。”
@@ -359,7 +359,7 @@ stories:
     level: medium
     source: Italian legend, La Befana
     scenes: |
-      @ village old-woman broom star
+      @ snow old-woman broom star
       Old Befana swept her house from morning to night. | 贝法娜奶奶从早到晚都在扫屋子。
       One winter evening, three kings stopped at her door. | 一个冬天的傍晚，三位国王停在她家门前。
       @ night-village old-woman king arab-king camel

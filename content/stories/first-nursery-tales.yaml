@@ -152,19 +152,19 @@ stories:
     level: short
     source: Ukrainian folk tale, Rukavychka
     scenes: |
-      @ snow old-man gloves mouse
+      @ snow old-man mitten mouse
       Grandpa drops his mitten in the snow. | 老爷爷的手套掉在了雪地里。
       "What a warm house!" says a mouse. | 小老鼠说：“多暖和的房子呀！”
-      @ snow gloves frog rabbit fox
+      @ snow mitten frog rabbit fox
       A frog and a rabbit jump in. | 青蛙和兔子跳了进去。
       A fox gets in, too. | 狐狸也钻了进去。
-      @ snow gloves bear
+      @ snow mitten bear
       "I am cold," says a big bear. | 大熊说：“我好冷。”
       "Come in, but sit still!" | “进来吧，可别乱动！”
-      @ snow dog gloves rabbit surprise
+      @ snow dog mitten rabbit surprise
       Then Grandpa's dog comes. Woof, woof! | 这时，老爷爷的狗来了。汪汪！
       All the animals run away. | 动物们全都跑了。
-      @ snow old-man gloves dog
+      @ snow old-man mitten dog
       Grandpa has his mitten again. | 老爷爷找回了他的手套。
   - id: speckled-hen
     title: The Speckled Hen

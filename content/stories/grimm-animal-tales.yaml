@@ -55,7 +55,7 @@ stories:
       No mouse has trusted a cat since. | 从那以后，老鼠再也不相信猫了。
   - id: pack-of-ragamuffins
     title: The Naughty Guests
-    translation: 一群二流子
+    translation: 捣蛋的客人
     level: medium
     source: KHM 10
     scenes: |
@@ -83,11 +83,11 @@ stories:
     level: medium
     source: KHM 18
     scenes: |
-      @ cottage wheat flame beans
+      @ cottage wheat coal beans
       A straw, a coal and a bean escaped from a kitchen. | 麦草、煤块和豆子从厨房里逃了出来。
       "That old woman nearly cooked me!" said the bean. | 豆子说：“那个老太太差点儿把我煮了！”
       "Let's see the world together," said the bean. | 豆子说：“我们一起去闯世界吧。”
-      @ river wheat flame beans
+      @ river wheat coal beans
       Soon they came to a stream with no bridge. | 不久，他们来到一条没有桥的小溪边。
       "I'll lie across it," said the straw. "Walk over me." | 麦草说：“我横躺过去，你们从我身上走。”
       The hot coal marched out first. | 滚烫的煤块头一个走了上去。
@@ -95,7 +95,7 @@ stories:
       The straw burned in two, and both fell in. Hiss! | 麦草被烧成两截，他俩都掉进了水里。嘶！
       @ river beans surprise
       The bean laughed so hard that she burst. | 豆子笑得太厉害，把肚皮都笑破了。
-      @ river craftsman needle thread beans
+      @ river tailor needle thread beans
       Luckily, a kind tailor was resting nearby. | 幸好，一位好心的裁缝正在旁边休息。
       He sewed her up, but he only had black thread. | 他把豆子缝好了，可他只有黑线。
       That is why beans have a black line today. | 所以直到今天，豆子身上还有一道黑缝。
@@ -191,7 +191,7 @@ stories:
     level: medium
     source: KHM 102
     scenes: |
-      @ forest bear nest sparrow
+      @ forest bear nest wren
       A bear looked into the nest of the wren king. | 熊往鸟王鹪鹩的窝里看了看。
       "What a poor palace! What ugly children!" he said. | 他说：“多破的王宫！多丑的孩子！”
       The little wrens refused to eat until he said sorry. | 小鹪鹩们说，熊不道歉，他们就不吃饭。
@@ -204,7 +204,7 @@ stories:
       Next morning, a bee flew under the fox's tail. | 第二天早上，一只蜜蜂飞到狐狸的尾巴底下。
       She stung once, twice, three times! | 她蜇了一下，两下，三下！
       Down went the tail, and all the beasts ran away. | 尾巴垂了下来，野兽们全逃跑了。
-      @ forest bear tears nest sparrow
+      @ forest bear tears nest wren
       The bear had to come and say sorry. | 熊只好上门来道歉。
       Then the little wrens ate a very big dinner. | 小鹪鹩们这才美美地吃了一顿。
   - id: fox-and-old-horse
@@ -235,20 +235,20 @@ stories:
     level: medium
     source: KHM 171
     scenes: |
-      @ meadow sparrow eagle owl hen
+      @ meadow wren eagle owl hen
       The birds wanted a king. | 鸟儿们想选一个国王。
       "Let it be the one who flies highest," they said. | 他们说：“谁飞得最高，就让谁当。”
       @ sky eagle sun
       Up they all went, but the small birds soon grew tired. | 大家一齐飞上天，小鸟们很快就累了。
       The eagle flew on until he could go no higher. | 老鹰一直飞到再也飞不上去。
-      @ sky eagle surprise sparrow
+      @ sky eagle surprise wren
       Then a tiny wren popped out of his feathers. | 这时，一只小鹪鹩从他的羽毛里钻了出来。
       He flew a little higher and sang, "I am king!" | 他又飞高了一点儿，唱道：“我是国王！”
-      @ night-forest owl zzz hole sparrow
+      @ night-forest owl zzz hole wren
       "Cheat!" cried the birds, so he hid in a mouse hole. | 鸟儿们大叫：“骗子！”他赶紧躲进了老鼠洞。
       The owl watched it, first with one eye, then the other. | 猫头鹰守着洞口，两只眼睛轮流睁着。
       But soon she shut both, and the wren slipped away. | 可不久她把两只都闭上了，鹪鹩就溜走了。
-      @ garden sparrow music bush
+      @ garden wren music bush
       Now the owl only dares to come out at night. | 如今猫头鹰只敢在夜里出来。
       And the wren hides in hedges, singing, "I am king!" | 鹪鹩呢，躲在篱笆里唱：“我是国王！”
   - id: flatfish-mouth
@@ -257,17 +257,17 @@ stories:
     level: short
     source: KHM 172
     scenes: |
-      @ underwater fish big-fish little-fish
+      @ underwater flatfish big-fish little-fish
       The fish want a king. | 鱼儿们想选一个国王。
       "Let's choose the fastest swimmer," they say. | 他们说：“就选游得最快的吧。”
-      @ underwater little-fish big-fish fish
+      @ underwater little-fish big-fish flatfish
       They line up, and off they go! | 大家排好队，出发啦！
       The flatfish is far behind. | 比目鱼远远地落在后面。
       "The herring is first!" someone shouts. | 有谁喊道：“鲱鱼第一！”
-      @ underwater fish anger little-fish
+      @ underwater flatfish anger little-fish
       "The herring? That thin little thing?" | “鲱鱼？那个瘦巴巴的小东西？”
       The jealous flatfish pulls a face. | 比目鱼嫉妒得直撇嘴。
-      @ underwater fish surprise crab
+      @ underwater flatfish surprise crab
       And her mouth sticks that way! | 结果嘴巴正不回来了！
       It is still on one side today. | 直到今天，她的嘴还是歪的。
   - id: bittern-and-hoopoe
@@ -288,7 +288,7 @@ stories:
       They grew so thin that they could not stand. | 牛瘦得站都站不起来。
       "Up, up, up!" he called, but they just lay there. | 他喊：“起，起，起！”牛却只是躺着。
       The two men went on calling all night long. | 两个人就这样喊了整整一夜。
-      @ pond heron reeds bird
+      @ pond bittern reeds hoopoe
       At last, both men turned into birds. | 最后，两个人都变成了鸟。
       The bittern still calls, "Come, come!" from the reeds. | 麻鳽至今还在芦苇里叫：“回来，回来！”
       And the hoopoe still cries, "Up, up, up!" | 戴胜也还在叫：“起，起，起！”
@@ -419,30 +419,30 @@ stories:
     level: long
     source: KHM 106
     scenes: |
-      @ farm old-man boy young-man
+      @ farm old-man young-man man
       An old miller had three helpers and no children. | 老磨坊主没有孩子，只有三个学徒。
       "Whoever brings me the best horse shall have my mill," he said. | 他说：“谁带回最好的马，磨坊就归谁。”
       The older two did not want little Hans with them. | 两个大的不愿意带着小汉斯。
       They crept away while he was asleep. | 他们趁他睡着，偷偷溜走了。
-      @ forest boy cat
+      @ forest young-man cat
       Hans woke up alone and met a little cat. | 汉斯醒来，孤零零的，遇见了一只小花猫。
       "Work for me for seven years," she said, "and I will give you a horse." | 小猫说：“给我干七年活，我就送你一匹马。”
-      @ palace-hall boy white-cat cat violin
+      @ palace-hall young-man white-cat cat violin
       She took him to a castle full of cats. | 她把他带进一座住满了猫的城堡。
       At dinner, one played the violin and another blew the trumpet. | 吃饭时，一只猫拉小提琴，另一只吹喇叭。
-      @ meadow boy silver-axe cat house
+      @ meadow young-man silver-axe cat house
       Every day, Hans cut wood with a silver axe. | 汉斯每天用银斧头劈柴。
       He made the hay, and he built the cat a little house. | 他割草晒草，还给小猫盖了一座小房子。
       The seven years went by like seven months. | 七年过得就像七个月一样快。
       "Go home," said the cat. "I will bring your horse in three days." | 小猫说：“回家吧，三天后我把马送去。”
-      @ farm boy tears goose young-man
+      @ farm young-man tears goose man
       The others were back already, with one blind horse and one lame one. | 另外两个早就回来了，一个带着瞎马，一个带着瘸马。
       They laughed at his old clothes and made him sleep with the geese. | 他们笑话他的破衣服，让他去跟鹅一起睡。
       @ farm princess carriage white-horse old-man
       On the third morning, a shining coach stopped at the mill. | 第三天早上，一辆闪亮的马车停在磨坊前。
       Out stepped a princess, who had once been the little cat! | 车上走下一位公主，她就是那只小花猫！
       Behind her came the finest horse the miller had ever seen. | 她身后跟着一匹马，磨坊主从没见过这么好的马。
-      @ palace boy heart princess
+      @ palace young-man heart princess
       "Keep the horse and the mill," she said. "Hans is coming with me." | 她说：“马和磨坊你都留着吧，汉斯跟我走。”
       And the little house that he had built was now a palace. | 他盖的那座小房子，已经变成了一座宫殿。
   - id: three-languages

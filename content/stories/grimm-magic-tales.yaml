@@ -573,20 +573,20 @@ stories:
     level: medium
     source: KHM 182
     scenes: |
-      @ night-forest craftsman merchant elf elf
+      @ night-forest tailor merchant elf elf
       A tailor and a goldsmith heard music one night. | 一天夜里，裁缝和金匠听见了音乐声。
       Little people were dancing on a hill, so they joined in. | 一群小矮人正在山上跳舞，他们也加入了。
-      @ night-forest craftsman surprise merchant dwarf
+      @ night-forest tailor surprise merchant dwarf
       Suddenly an old dwarf shaved off all their hair! | 忽然，一个老矮人把他们的头发剃了个精光！
       Then he told them to fill their pockets with coal. | 接着，他让他们往口袋里装满煤块。
-      @ cottage craftsman merchant gold
+      @ cottage tailor merchant gold
       In the morning, their hair was back. | 第二天早上，头发又长了出来。
       And the coal had turned to gold! | 煤块全变成了金子！
       "This is enough for me," said the tailor. | 裁缝说：“这些够我用了。”
       @ night-forest merchant sack sack dwarf
       But the goldsmith went back with two big sacks. | 金匠却带着两个大口袋又去了。
       He lost his hair again and dragged home lots of coal. | 他又被剃了头，拖回来一大堆煤。
-      @ cottage merchant tears stones craftsman
+      @ cottage merchant tears stones tailor
       Next morning, it was still coal. | 第二天早上，煤还是煤。
       His old gold was coal, too, and his head stayed bare. | 原先的金子也变回了煤，头发也没再长出来。
       "Don't cry," said the tailor. "You can share mine." | 裁缝说：“别哭，我的分你一份。”

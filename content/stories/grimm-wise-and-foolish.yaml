@@ -10,31 +10,31 @@ stories:
     level: long
     source: KHM 20
     scenes: |
-      @ workshop craftsman bread fly fly
+      @ workshop tailor bread fly fly
       A little tailor hit the flies on his bread and got seven at once. | 小裁缝朝面包上的苍蝇一拍，一下打死了七只。
       He was so proud that he sewed some words on his belt. | 他得意极了，在腰带上绣了几个字。
       They said, "Seven at one blow!" | 上面写着：“一下打死七个！”
       Then he put some cheese and a bird in his pocket and set off. | 然后他把一块奶酪和一只小鸟装进口袋，出门去了。
-      @ mountain craftsman cheese giant rock
+      @ mountain tailor cheese giant rock
       A giant read{red} the belt and thought that it meant seven men. | 一个巨人看了腰带，以为他打死的是七个人。
       "Can you do this?" he asked, squeezing water from a stone. | “你行吗？”他说着，把石头捏出了水。
       The tailor squeezed his cheese until it dripped. | 小裁缝把奶酪捏得直滴水。
-      @ mountain craftsman bird giant surprise
+      @ mountain tailor bird giant surprise
       The giant threw a rock high into the sky. | 巨人把一块石头高高地扔上了天。
       "Yours came down again," said the tailor, and he threw his bird. | “你的还会掉下来。”小裁缝说着，把小鸟扔了出去。
       It never came down at all. | 它再也没有落下来。
-      @ palace-hall craftsman king
+      @ palace-hall tailor king
       The king heard about this great hero. | 国王听说了这位大英雄。
       "Get rid of the two giants in my forest," he said, "and have half my kingdom." | 他说：“除掉森林里的两个巨人，我就分你半个王国。”
-      @ forest craftsman giant anger giant
+      @ forest tailor giant anger giant
       The tailor found them asleep, climbed a tree and dropped stones on them. | 小裁缝见他们在睡觉，就爬上树，往他们身上扔石子。
       "Why did you hit me?" "I didn't! You hit me!" | “你干吗打我？”“我没打！是你打我！”
       They fought until they both fell flat. | 两个巨人打得双双倒在地上。
-      @ forest craftsman tree unicorn
+      @ forest tailor tree unicorn
       Next the king asked for a wild unicorn. | 国王又要他去捉一头独角兽。
       The tailor stood in front of a tree and jumped away at the last moment. | 小裁缝站在树前，等它冲到跟前才往旁边一跳。
       Its horn stuck fast in the wood. | 它的角牢牢地扎进了树干。
-      @ palace craftsman crown princess king
+      @ palace tailor crown princess king
       The king had to keep his promise. | 国王只好兑现诺言。
       And so the tailor became a king, all because of seven flies. | 就因为七只苍蝇，小裁缝当上了国王。
   - id: hans-in-luck
@@ -299,12 +299,12 @@ stories:
     level: long
     source: KHM 129
     scenes: |
-      @ road thief wizard hunter craftsman
+      @ road thief young-man hunter tailor
       Four brothers parted at a crossroads and went off to learn their trades. | 四兄弟在十字路口分手，各自去学本领。
       The first learned to take anything without being noticed. | 老大学会了神不知鬼不觉地取走任何东西。
       The second got a telescope that could see everywhere. | 老二得到一架哪儿都看得见的望远镜。
       The third became a hunter who never missed, and the fourth became a tailor. | 老三成了百发百中的猎人，老四成了裁缝。
-      @ palace king tears wizard telescope
+      @ palace king tears young-man telescope
       Soon after they came home, a dragon carried off the king's daughter. | 他们回家后不久，一条恶龙抓走了国王的女儿。
       The second brother looked through his telescope. | 老二举起望远镜一看。
       "She is on a rock in the sea," he said, "and the dragon is with her." | 他说：“她在海里的一块礁石上，龙就守在旁边。”
@@ -316,14 +316,14 @@ stories:
       But it woke up and came flying after the ship. | 可龙醒了过来，飞着来追他们的船。
       The hunter brought it down with one shot. | 猎人一枪就把它打了下来。
       It fell right on the ship and broke it to pieces! | 龙正好砸在船上，把船砸得粉碎！
-      @ sea craftsman needle ship princess
+      @ sea tailor needle ship princess
       The tailor took out his wonderful needle. | 裁缝拿出了他那根神奇的针。
       With a few big stitches, he sewed the ship together again. | 他几大针就把船重新缝好了。
-      @ palace-hall thief hunter craftsman king
+      @ palace-hall thief hunter tailor king
       At the palace, the brothers began to argue about who should marry her. | 回到王宫，四兄弟为了谁该娶公主争了起来。
       "I found her!" "I took her!" "I shot the dragon!" "I mended the ship!" | “是我找到的！”“是我带走的！”“是我打的龙！”“是我补的船！”
       "She needed all four of you," said the king, "so each shall have land instead." | 国王说：“少了谁都救不了她，那就每人分一块土地吧。”
-      @ village thief wizard hunter craftsman
+      @ village thief young-man hunter tailor
       "That is better than fighting," they agreed, and they went home to their father. | 他们都说：“这比吵架强。”便一起回到了父亲身边。
   - id: who-gets-the-house
     title: Who Gets the House?
@@ -337,7 +337,7 @@ stories:
       @ meadow young-man hare old-man
       When they came back, a hare ran past. | 他们学成回来时，正好跑过一只野兔。
       The barber shaved its whiskers while it ran! | 当理发师的儿子追着它，把它的胡子刮得干干净净！
-      @ road craftsman horse carriage
+      @ road man horse carriage
       Then a coach came racing by. | 接着，一辆马车飞驰而过。
       The blacksmith changed all four horseshoes without stopping it. | 当铁匠的儿子没让车停，就换好了四个马掌。
       @ village soldier sword rain old-man
@@ -345,7 +345,7 @@ stories:
       The third son swung his sword above his head. | 三儿子在头顶上舞起了剑。
       He was so fast that not one drop touched him. | 他舞得飞快，身上一滴雨也没淋到。
       "The house is yours!" cried the father. | 父亲叫道：“房子归你了！”
-      @ village young-man craftsman soldier house
+      @ village young-man man soldier house
       But the brothers loved each other too much to part. | 可三兄弟感情太好，舍不得分开。
       So all three lived in it, all their lives. | 于是他们在这座房子里一起住了一辈子。
   - id: three-lucky-sons
@@ -466,27 +466,27 @@ stories:
     level: long
     source: KHM 114
     scenes: |
-      @ palace-hall craftsman princess
+      @ palace-hall tailor princess
       A proud princess said that she would marry anyone who solved her riddle. | 一位骄傲的公主说，谁猜中她的谜语，她就嫁给谁。
       "I have two colours of hair on my head. What are they?" | “我头上有两种颜色的头发，是哪两种？”
       "Black and white," said one man. "Brown and red," said another. | 一个人说：“黑的和白的。”另一个说：“棕的和红的。”
       "Silver and gold," said a little tailor, and he was right. | 一个小裁缝说：“银的和金的。”他猜对了。
-      @ palace craftsman princess anger bear
+      @ palace tailor princess anger bear
       But the princess did not want a tailor. | 可公主不想嫁给裁缝。
       "First you must spend a night with my bear," she said. | 她说：“你得先跟我的熊过一夜。”
-      @ night-cottage craftsman chestnut bear
+      @ night-cottage tailor chestnut bear
       The bear came at him, but the tailor calmly began to eat nuts. | 熊朝他扑来，小裁缝却不慌不忙地吃起了坚果。
       "Give me some," said the bear. | 熊说：“给我几颗。”
       The tailor gave him little stones, and the bear could not crack one. | 小裁缝给他的是小石子，熊一颗也咬不开。
       "Such a big mouth, and such weak teeth!" said the tailor. | 小裁缝说：“嘴巴这么大，牙齿却这么没用！”
-      @ night-cottage craftsman violin bear music
+      @ night-cottage tailor violin bear music
       Then he took out his violin, and the bear could not help dancing. | 接着他拿出小提琴，熊忍不住跳起舞来。
       "Is it hard to play?" asked the bear. "Will you teach me?" | 熊问：“这个难拉吗？你能教我吗？”
       "Of course, but your nails are too long. Put your paws in here." | “当然，不过你的指甲太长了，把爪子放到这里来。”
-      @ night-cottage craftsman zzz bear anger
+      @ night-cottage tailor zzz bear anger
       He shut the bear's paws in a wooden clamp. | 他用木夹子夹住了熊的爪子。
       "Wait while I find my scissors," he said, and he went to sleep. | “等我去找剪刀。”他说完，就去睡觉了。
-      @ road craftsman princess carriage bear
+      @ road tailor princess carriage bear
       In the morning he was as fresh as a fish, so they drove to the wedding. | 早上他精神得很，公主只好和他坐车去举行婚礼。
       But someone let the bear out, and it ran after the coach. | 可有人把熊放了出来，熊追上了马车。
       The tailor stood on his head and stuck his legs out of the window. | 小裁缝来了个倒立，把两条腿伸出车窗。
@@ -540,22 +540,22 @@ stories:
     level: medium
     source: KHM 183
     scenes: |
-      @ mountain craftsman giant
+      @ mountain tailor giant
       A tailor who loved to boast met a giant. | 一个爱吹牛的裁缝遇见了巨人。
       "You can be my servant, little fly," said the giant. | 巨人说：“小苍蝇，你来给我当仆人吧。”
-      @ forest craftsman pitcher giant surprise
+      @ forest tailor pitcher giant surprise
       "Bring me a jug of water." | “给我打一罐水来。”
       "Why not the whole well?" said the tailor. | 裁缝说：“干吗不把整口井搬来？”
       The giant began to worry. | 巨人有点儿担心了。
       "Cut me some wood." | “给我砍点儿柴。”
       "Why not the whole forest, with one blow?" | “干吗不一斧头砍倒整片森林？”
-      @ cave craftsman zzz giant question
+      @ cave tailor zzz giant question
       "This man must be a wizard," thought the giant. | 巨人想：“这人准是个魔法师。”
       He lay awake all night, planning to get rid of him. | 他一夜没睡，盘算着怎么把他打发走。
-      @ pond craftsman tree giant
+      @ pond tailor tree giant
       "Can you bend that willow branch?" he asked next day. | 第二天他问：“你能把那根柳枝压弯吗？”
       The tailor sat on it, held his breath, and it bent. | 裁缝坐上去，憋住一口气，柳枝真的弯了。
       But then he had to breathe. | 可他总得喘气呀。
-      @ sky craftsman surprise bird
+      @ sky tailor surprise bird
       Up went the branch, and up went the tailor! | 柳枝弹了起来，裁缝也飞上了天！
       If he hasn't come down, he is flying still. | 要是还没掉下来，他现在一定还在飞呢。

@@ -14,11 +14,11 @@ stories:
       One Christmas Eve, a poor man asked his rich brother for some food. | 一个圣诞前夜，穷弟弟向富哥哥讨点儿吃的。
       "Take this ham and go to the trolls!" said the brother. | 哥哥说：“拿上这块火腿，见山怪去吧！”
       The poor man always did as he was told, so off he went. | 弟弟一向听话，就真的去了。
-      @ cave poor-man old-man troll mortar
+      @ cave poor-man old-man troll hand-mill
       "They love ham here," said an old man at the door. | 门口的一位老人说：“这里的家伙最爱火腿。”
       "Only sell it for the little mill behind the door." | “除了门后那盘小磨，给什么都别换。”
       He got the mill, and the old man taught him how to stop it. | 他换到了小磨，老人又教给他让磨停下的办法。
-      @ cottage poor-man mortar feast woman
+      @ cottage poor-man hand-mill feast woman
       At home, it made candles, meat, cakes and everything that they asked for. | 回到家，小磨磨出了蜡烛、肉和蛋糕，要什么有什么。
       His brother wanted it so much that he paid three hundred coins. | 哥哥眼红极了，花三百个金币把它买了去。
       But he did not wait to learn how to stop it. | 可他等不及学怎么让它停下。
@@ -26,14 +26,14 @@ stories:
       "Make fish and porridge!" he said. | 他说：“磨出鱼和粥来！”
       Soon the kitchen was full, and he was running down the road before a porridge river. | 厨房很快就满了，他在路上拼命跑，身后是一条粥河。
       He had to pay three hundred more to make his brother take it back. | 他只好再付三百个金币，求弟弟把磨收回去。
-      @ beach poor-man mortar fisherman ship
+      @ beach poor-man hand-mill fisherman ship
       Years later, a sea captain came to see the famous mill. | 几年后，一位船长来看这盘出了名的小磨。
       "Can it make salt?" he asked. "Then I need never sail far for it again." | 他问：“它能磨盐吗？那我就不用远航去运盐了。”
       He bought it and hurried off, and he did not ask how to stop it either. | 他买下小磨就匆匆走了，也没问怎么让它停下。
       @ sea fisherman surprise ship salt
       Out at sea, he said, "Make salt, and make it fast!" | 到了海上，他说：“磨盐吧，越快越好！”
       The salt piled higher and higher, until the ship sank and he swam for shore. | 盐越堆越高，船沉了，他只好游上岸。
-      @ underwater mortar salt fish
+      @ underwater hand-mill salt fish
       The mill is still turning at the bottom of the sea. | 那盘小磨至今还在海底转着。
       And that is why the sea is salty. | 所以，海水是咸的。
   - id: east-of-sun
@@ -143,26 +143,26 @@ stories:
       There was once a princess who always had to have the last word. | 从前有位公主，跟谁说话都非要占上风不可。
       The king was so tired of it that he made a promise. | 国王实在受不了，就许下一个诺言。
       Whoever could leave her with nothing to say would get half the kingdom. | 谁能说得她哑口无言，就能得到半个王国。
-      @ road young-man man boy shoe
+      @ road man merchant young-man shoe
       Three brothers set off to try. | 三兄弟动身去试一试。
       "I've found something!" cried Boots, the youngest, picking up an old plate. | 小弟布茨捡起一个破盘子，叫道：“我捡到东西了！”
       "Throw it away," said his brothers. | 哥哥们说：“快扔了。”
       But he kept it, and two curly horns, and the bottom of a worn-out shoe. | 他却留下了，后来又捡了两只弯羊角和一只磨破的鞋底。
-      @ palace-hall young-man dizzy princess
+      @ palace-hall man dizzy princess
       The eldest went in first and said, "It's warm in here." | 大哥先进去，说：“这里真暖和。”
       "It's warmer in the fire," said the princess, and he could think of no answer. | 公主说：“火里更暖和。”他就接不上话了。
       The same thing happened to the second. | 二哥也是一样。
-      @ palace-hall boy plate princess fire
+      @ palace-hall young-man plate princess fire
       "It's warmer in the fire," she told Boots. | 她对布茨也说：“火里更暖和。”
       "Good, then I can cook my lunch." | “太好了，那我可以热午饭了。”
       "The fat will run out." | “油会流出来的。”
       "I'll hold this under it," he said, and he pulled out the plate. | “我用这个接着。”他说着掏出了盘子。
-      @ palace-hall boy horn princess anger
+      @ palace-hall young-man horn princess anger
       "You twist everything I say!" she cried. | 她叫道：“你说话净绕弯子！”
       "I'm not twisted, but this is," said Boots, showing one horn. | 布茨拿出一只羊角：“我不弯，这个才弯。”
       "Well, I never saw anything like it!" | “哼，我从没见过这样的！”
       "Here's one just like it," he said, showing the other. | 他拿出另一只：“这儿就有一个一样的。”
-      @ palace-hall boy shoe princess surprise
+      @ palace-hall young-man shoe princess surprise
       "You are trying to wear me out!" | “你是想把我磨垮吧！”
       "You're not worn out, but this is," he said, and he held up the shoe. | 他举起鞋底：“你没磨垮，这个才磨垮了。”
       The princess opened her mouth, and nothing came out. | 公主张开嘴，却一个字也说不出来。
@@ -286,31 +286,31 @@ stories:
     level: long
     source: ATU 570
     scenes: |
-      @ meadow boy hare hare king
+      @ meadow young-man hare hare king
       A king needed someone to look after his hundred hares. | 国王要找人替他放一百只野兔。
       "Bring them all back every night, and you may marry my daughter," he said. | 他说：“每晚都一只不少地带回来，就可以娶我的女儿。”
       Many boys tried, but the hares ran off in a hundred directions. | 许多小伙子都试过，可野兔总是四散逃开。
-      @ forest boy old-woman stump flute
+      @ forest young-man old-woman stump flute
       On his way, Espen met an old woman with her nose stuck in a log. | 埃斯本去应征的路上，遇见一位鼻子夹在木头里的老婆婆。
       He set her free and shared his lunch, so she gave him a whistle. | 他救了她，还分给她午饭，她就送他一支哨子。
       "Blow one end, and things run away," she said. | 她说：“吹这一头，东西就跑开。”
       "Blow the other, and they come back, and so does the whistle." | “吹那一头，它们就回来，哨子丢了也会自己回来。”
-      @ meadow boy flute hare hare
+      @ meadow young-man flute hare hare
       That evening, the hares marched home in rows like soldiers. | 那天傍晚，野兔像士兵一样排着队回来了。
       The king counted them twice and was not pleased. | 国王数了两遍，很不高兴。
-      @ meadow boy flute princess queen
+      @ meadow young-man flute princess queen
       The princess bought the whistle for two hundred kisses, but it flew back. | 公主用两百个吻买下哨子，可它又飞了回去。
       The queen tried, too, with no more luck. | 王后也试了，同样没有用。
-      @ meadow boy king white-horse
+      @ meadow young-man king white-horse
       So the king came himself. | 国王只好亲自来。
       "You can have it if you kiss your old horse," said Espen. | 埃斯本说：“您亲一下您的老马，哨子就给您。”
       The king looked all around and did it, but the whistle still flew back. | 国王四下看看，真的亲了，可哨子还是飞了回去。
-      @ palace-hall boy barrel king anger
+      @ palace-hall young-man barrel king anger
       "One more task," said the angry king. "Fill this barrel with stories." | 国王气冲冲地说：“还有一件事：用故事把这只桶装满。”
       Espen told everyone about the princess, and then about the queen. | 埃斯本当众讲了公主的事，又讲了王后的事。
       "It's not full yet," said the king. | 国王说：“还没满。”
       "Then along came the king, with his old white horse, and he..." | “后来国王来了，牵着他的老白马，他……”
-      @ palace-hall boy princess king surprise
+      @ palace-hall young-man princess king surprise
       "Stop, stop!" shouted the king. "It's running over!" | 国王大喊：“停，停！都溢出来了！”
       And the wedding was held that very week. | 婚礼就在那个星期举行了。
   - id: seventh-father
@@ -411,30 +411,30 @@ stories:
     level: long
     source: Poetic Edda, Thrymskvida
     scenes: |
-      @ mountain knight anger hammer
+      @ mountain thor anger hammer
       Thor, the god of thunder, woke up one morning and reached for his hammer. | 一天早上，雷神托尔醒来，伸手去拿他的锤子。
       It was gone! | 锤子不见了！
       Without it, he could not keep the gods safe from the giants. | 没有它，他就没法保护众神不受巨人侵犯。
-      @ snow thief feather giant
+      @ snow loki feather giant
       Clever Loki borrowed a coat of feathers and flew to the land of the giants. | 机灵的洛基借来一件羽衣，飞到了巨人国。
       "Yes, I took it," laughed their king, "and I've hidden it eight miles down." | 巨人王笑道：“是我拿的，藏在地下八里深的地方。”
       "You can have it when lovely Freya comes to be my wife." | “让美丽的芙蕾雅来做我的妻子，我就还给你们。”
-      @ palace-hall knight goddess anger thief
+      @ palace-hall thor goddess anger loki
       Freya was so angry that her necklace broke. | 芙蕾雅气得连项链都绷断了。
       "Then Thor must be the bride," said one of the gods. | 一位神说：“那就让托尔去当新娘吧。”
       "Never!" roared Thor, but there was no other way. | 托尔大吼：“休想！”可是没有别的办法。
       They put him in a long dress and covered his beard with a veil. | 大家给他穿上长裙，用面纱遮住他的胡子。
       Loki went along as his maid. | 洛基扮成侍女跟着去了。
-      @ cave knight feast thief giant
+      @ cave thor feast loki giant
       At the wedding feast, the bride ate a whole ox and eight salmon. | 婚宴上，新娘吃下了一整头牛和八条鲑鱼。
       "I never saw a girl eat so much," said the giant. | 巨人说：“我从没见过这么能吃的姑娘。”
       "She was too excited to eat for eight days," said Loki. | 洛基说：“她太激动了，八天没吃东西。”
-      @ cave knight anger giant surprise
+      @ cave thor anger giant surprise
       The giant lifted the veil a little and jumped back. | 巨人把面纱掀开一点儿，吓得往后一跳。
       "Why are her eyes like fire?" | “她的眼睛怎么像火一样？”
       "She was too excited to sleep for eight nights," said Loki. | 洛基说：“她太激动了，八夜没合眼。”
       "How sweet!" said the giant. "Bring the hammer and lay it on her knees." | 巨人说：“真可爱！把锤子拿来，放在她膝上。”
-      @ mountain knight hammer lightning thief
+      @ mountain thor hammer lightning loki
       Thor's fingers closed around it, and off came the veil. | 托尔一把握住锤子，扯下了面纱。
       Thunder shook the hall, and the wedding was over. | 雷声震动了大厅，婚礼就此结束。
       All the way home, Loki tried very hard not to laugh. | 回家的路上，洛基拼命忍着才没笑出来。
@@ -447,16 +447,16 @@ stories:
       @ garden goddess golden-apple basket
       The gods of the North never grew old, because of Idun's apples. | 北方的众神永远不老，全靠伊登的苹果。
       She kept them in a box and gave them out each morning. | 她把苹果放在盒子里，每天早上分给大家。
-      @ mountain thief surprise eagle
+      @ mountain loki surprise eagle
       One day, a giant in the shape of an eagle carried off Loki. | 一天，一个变成老鹰的巨人抓走了洛基。
       He dragged him over rocks and trees. | 他拖着洛基掠过岩石和树梢。
       "Promise to bring me Idun," he said, "or I'll never let go!" | 他说：“答应把伊登带给我，不然我决不放手！”
       Loki promised. | 洛基答应了。
-      @ forest goddess thief eagle
+      @ forest goddess loki eagle
       "I've found some apples even better than yours," he told her. | 他对伊登说：“我发现了一些比你的还好的苹果。”
       "Bring your box, and we'll compare them." | “带上你的盒子，我们去比一比。”
       As soon as she was outside the wall, the eagle took her. | 她刚走出城墙，老鹰就把她抓走了。
-      @ palace-hall old-man old-woman thief
+      @ palace-hall old-man old-woman loki
       Soon the gods had grey hair and stiff knees. | 不久，众神的头发白了，腿脚也不灵了。
       "Who saw her last?" they asked, and everyone looked at Loki. | 他们问：“最后是谁见过她？”大家都望着洛基。
       "All right," he said. "I'll get her back." | 他说：“好吧，我去把她带回来。”
@@ -468,7 +468,7 @@ stories:
       But the eagle came after them, closer and closer. | 可老鹰追了上来，越来越近。
       The old gods piled wood along their wall and waited. | 衰老的众神在城墙上堆好木柴，等待着。
       The moment that Loki was over, they lit it, and the eagle's wings caught fire. | 洛基刚飞过去，他们就点起火，烧着了老鹰的翅膀。
-      @ garden goddess golden-apple knight young-woman
+      @ garden goddess golden-apple thor young-woman
       Idun opened her box, and everyone took a bite. | 伊登打开盒子，每位神都咬了一口。
       They were young again, and spring came back to the world. | 他们又年轻了，春天也回到了人间。
   - id: thor-and-giants
@@ -477,31 +477,31 @@ stories:
     level: long
     source: Prose Edda, Thor and Utgarda-Loki
     scenes: |
-      @ palace knight thief boy giant
+      @ palace thor loki boy giant
       Thor, Loki and their servant boy came to the castle of the giants. | 托尔、洛基和小仆人来到了巨人的城堡。
       "Is this little man the great Thor?" laughed the king. | 巨人王笑道：“这个小不点儿就是大名鼎鼎的托尔？”
       "Show us what you can do." | “让我们看看你们的本事吧。”
-      @ palace-hall thief meat giant boy
+      @ palace-hall loki meat giant boy
       Loki said that he could eat faster than anyone. | 洛基说，他吃东西比谁都快。
       He ate all his meat, but a giant ate the bones and the plate, too. | 他把肉吃光了，可一个巨人连骨头带盘子都吃了。
       The boy ran a race, and he lost before he was halfway. | 小仆人去赛跑，还没跑到一半就输了。
-      @ palace-hall knight horn giant
+      @ palace-hall thor horn giant
       "Bring me a drink," said Thor. | 托尔说：“拿喝的来。”
       He drank from the horn three times, but it was still nearly full. | 他捧着角杯猛喝了三口，里面却几乎还是满的。
-      @ palace-hall knight anger cat old-woman
+      @ palace-hall thor anger cat old-woman
       "Perhaps you can lift my cat," said the king. | 巨人王说：“也许你能举起我的猫吧。”
       Thor pushed with all his strength and raised just one paw. | 托尔使出全身力气，只抬起了它的一只爪子。
       Then he wrestled with an old woman, and she forced him onto one knee. | 他又跟一个老太婆摔跤，竟被压得单膝跪地。
-      @ mountain knight tears giant
+      @ mountain thor tears giant
       Next morning, the king walked out with them. | 第二天早上，巨人王送他们出城。
       "Now I'll tell you the truth," he said. "It was all magic." | 他说：“现在我说实话吧，那些都是魔法。”
       "Loki was eating against Fire, and the boy was racing against Thought." | “跟洛基比吃的是火，跟男孩赛跑的是念头。”
-      @ beach knight surprise giant wave
+      @ beach thor surprise giant wave
       "The end of that horn was in the sea, and you made the sea go down." | “角杯的另一头通着大海，你把海都喝浅了。”
       "The cat was the great snake that circles the world." | “那只猫是环绕世界的巨蛇。”
       "And the woman was Old Age, whom nobody can beat." | “那个老太婆是衰老，谁也赢不了她。”
       "You frightened us all, and I will never let you in again." | “你把我们都吓坏了，我再也不会让你进来了。”
-      @ meadow knight hammer question
+      @ meadow thor hammer question
       Thor raised his hammer, but the giant and the castle were gone. | 托尔举起锤子，巨人和城堡却都不见了。
       There was only a wide green field. | 眼前只有一片广阔的绿野。
   - id: sifs-golden-hair
@@ -510,13 +510,13 @@ stories:
     level: long
     source: Prose Edda, The Treasures of the Gods
     scenes: |
-      @ garden goddess zzz thief scissors
+      @ garden goddess zzz loki scissors
       Thor's wife, Sif, had hair as golden as a field of wheat. | 托尔的妻子西芙，有一头麦田般金黄的头发。
       One night, Loki cut it all off for a joke. | 一天夜里，洛基为了好玩，把它全剪了。
-      @ palace-hall knight anger thief surprise
+      @ palace-hall thor anger loki surprise
       Thor did not think that it was funny. | 托尔可不觉得好玩。
       "Put me down!" cried Loki. "I'll get her new hair from the dwarfs!" | 洛基大叫：“放我下来！我去找矮人给她做新头发！”
-      @ cave thief dwarf ship spear
+      @ cave loki dwarf ship spear
       The dwarfs spun hair from real gold. | 矮人用真金纺出了头发。
       They also made a spear that never missed, and a ship that folded into a pocket. | 他们还造了一支百发百中的长矛和一艘能折进口袋的船。
       Then Loki met two other dwarfs, Brok and his brother. | 后来洛基遇见另外两个矮人，布洛克和他的兄弟。
@@ -527,11 +527,11 @@ stories:
       He bit his neck, but out came a magic ring. | 他叮布洛克的脖子，炉里还是出来一枚魔戒。
       Then he bit his eyelid, and Brok stopped for just a moment. | 他又叮眼皮，布洛克停了那么一下。
       So the last thing, a hammer, had rather a short handle. | 所以最后那件东西，一把锤子，柄有点儿短。
-      @ palace-hall goddess sparkles knight hammer
+      @ palace-hall goddess sparkles thor hammer
       Sif put on the golden hair, and it began to grow like her own. | 西芙戴上金发，它就像真头发一样长在了头上。
       Thor threw the hammer, and it came back to his hand. | 托尔把锤子扔出去，它又飞回了他手里。
       "This is the best of all," said the gods. "Loki has lost." | 众神说：“这件最好，洛基输了。”
-      @ palace-hall thief dwarf anger knight
+      @ palace-hall loki dwarf anger thor
       "You may have my head," said Loki, "but you must not touch my neck." | 洛基说：“脑袋可以给你，可你不许碰我的脖子。”
       Brok could not see how to do that. | 布洛克可没法办到。
       So he tied Loki's mouth shut instead, and everyone enjoyed the quiet. | 他只好把洛基的嘴封上，大家总算清静了一阵。

@@ -121,13 +121,13 @@ stories:
       He came closer and asked again, and she still answered kindly. | 他走近些又问，她还是和气地回答。
       His cold heart softened. | 他冰冷的心软了下来。
       He gave her a fur coat and a box of jewels. | 他送给她一件皮大衣和一箱珠宝。
-      @ village russian-girl chest woman surprise
+      @ snow russian-girl chest woman surprise
       When she came home, the woman could not believe her eyes. | 姑娘回到家，女人简直不敢相信自己的眼睛。
       She sent her own daughter to the same tree. | 她把亲生女儿也送到了那棵树下。
       @ snow young-woman anger father-frost
       "Are you warm, my dear?" asked Father Frost. | 严寒老人问：“孩子，你暖和吗？”
       "Of course not, you silly old man! Where's my box?" | “当然不暖和，糟老头！我的箱子呢？”
-      @ village young-woman tears ice woman
+      @ snow young-woman tears ice woman
       She came home with a box of snow. | 她带回家的是一箱子雪。
       And there was ice on the end of her nose. | 鼻尖上还挂着一根冰溜子。
   - id: snow-maiden
@@ -165,7 +165,7 @@ stories:
       One day he was sent for water, and he caught a pike in his bucket. | 一天，家里让他去打水，他用水桶捞到一条狗鱼。
       "Let me go," said the fish, "and all your wishes will come true." | 狗鱼说：“放了我吧，你的愿望都会实现。”
       "Just say, 'By the pike's command!'" | “只要说一句‘照狗鱼的吩咐’就行。”
-      @ village russian-man bucket bucket russian-old-woman
+      @ snow russian-man bucket bucket russian-old-woman
       "By the pike's command, buckets, go home!" said Emelya. | 叶梅利亚说：“照狗鱼的吩咐，水桶，回家去！”
       The buckets walked up the hill by themselves. | 水桶就自己走上了山坡。
       After that, his axe cut the wood, and his sled ran without a horse. | 从此，斧头自己劈柴，雪橇不用马也能跑。
@@ -289,19 +289,19 @@ stories:
     level: long
     source: ATU 450
     scenes: |
-      @ road russian-girl little-boy sun
+      @ road young-woman little-boy sun
       Alyona and her little brother Ivan were walking a long way on a hot day. | 大热天里，阿廖娜带着弟弟伊万赶远路。
       "I'm so thirsty," said Ivan. "There's water in this cow's footprint." | 伊万说：“我好渴，这个牛蹄印里有水。”
       "Don't drink it, or you'll turn into a calf." | “别喝，喝了会变成小牛的。”
       Next they passed a horse's footprint, and she stopped him again. | 后来他们又经过一个马蹄印，姐姐又拦住了他。
-      @ meadow russian-girl tears little-goat
+      @ meadow young-woman tears little-goat
       But at a goat's footprint, he could not wait. | 可是见到羊蹄印时，他再也忍不住了。
       Alyona turned round, and a little goat was running after her. | 阿廖娜一回头，跟在身后的竟是一只小山羊。
       She sat down by a haystack and cried. | 她坐在草垛旁哭了起来。
-      @ village russian-girl little-goat merchant
+      @ village young-woman little-goat merchant
       A kind merchant stopped and heard her story. | 一位好心的商人停下来，听了她的遭遇。
       He married her, and the goat ate at their table. | 他娶了她，小山羊也和他们同桌吃饭。
-      @ river russian-girl witch little-goat surprise
+      @ river young-woman witch little-goat surprise
       But one day, a witch called Alyona down to the river. | 可是有一天，女巫把阿廖娜骗到了河边。
       She put a spell on her that held her under the water. | 她施了魔法，把阿廖娜困在水底。
       Then she took Alyona's shape and went to live in her house. | 然后她变成阿廖娜的样子，住进了她的家。
@@ -311,10 +311,10 @@ stories:
       There he called, "Sister, swim up! They are lighting the fire!" | 他在河边喊：“姐姐，快游上来！他们在生火了！”
       "Brother, I can't," came a voice. "The weeds are holding my feet." | 水里传来声音：“弟弟，我上不来，水草缠住了我的脚。”
       A servant heard them and ran to tell the merchant. | 一个仆人听见了，跑去告诉商人。
-      @ river russian-girl net merchant little-goat
+      @ river young-woman net merchant little-goat
       They threw in a silk net and pulled her out, alive and well. | 人们撒下丝网，把她平平安安地拉了上来。
       The witch fled for ever. | 女巫逃走了，再也没回来。
-      @ meadow russian-girl heart little-boy
+      @ meadow young-woman heart little-boy
       The goat was so happy that he turned head over heels three times. | 小山羊高兴得连翻了三个跟头。
       And when he stood up, he was a boy again. | 等他站起来，又变回了小男孩。
   - id: sadko
@@ -356,29 +356,29 @@ stories:
     level: long
     source: Afanasyev, The Feather of Finist the Falcon
     scenes: |
-      @ cottage russian-girl feather russian-old-man
+      @ cottage young-woman feather russian-old-man
       A father asked his three daughters what they wanted from the market. | 父亲问三个女儿，想要他从集市带回什么。
       Two asked for dresses, but Maria asked for a feather from Finist the Falcon. | 两个姐姐要裙子，玛丽亚却要雄鹰菲尼斯特的一根羽毛。
-      @ night-cottage russian-girl heart hawk prince
+      @ night-cottage young-woman heart hawk prince
       That night she waved it, and a falcon flew in and became a prince. | 夜里她一挥羽毛，一只雄鹰飞进来，变成了王子。
       He came every evening, and they talked until morning. | 他每晚都来，两人一直聊到天亮。
       But her jealous sisters put sharp needles around the window. | 嫉妒的姐姐们却在窗框上插满了尖针。
       @ night-village hawk tears needle
       The falcon hurt his wings, and Maria did not wake. | 雄鹰的翅膀被扎伤了，玛丽亚却没有醒来。
       "You must wear out three pairs of iron shoes to find me," he cried. | 他叫道：“你得走破三双铁鞋，才能找到我。”
-      @ forest russian-girl boot russian-old-woman
+      @ forest young-woman boot russian-old-woman
       So she had iron shoes made, and she began to walk. | 她就打了铁鞋，上了路。
       Each time a pair wore out, she met an old woman who gave her a present. | 每走破一双，她就遇见一位老婆婆，得到一件礼物。
       She got a silver plate, a golden spindle and a needle that sewed by itself. | 她得到了银盘子、金纺锤和一根自己会绣花的针。
-      @ palace russian-girl plate queen
+      @ palace young-woman plate queen
       At last she reached a palace, where a queen was keeping Finist. | 她终于来到一座宫殿，菲尼斯特被一位女王留在那里。
       "Sell me that plate," said the queen. | 女王说：“把那个盘子卖给我。”
       "You can have it if I may see him tonight." | “让我今晚见见他，盘子就给你。”
-      @ palace-hall russian-girl tears prince zzz
+      @ palace-hall young-woman tears prince zzz
       But the queen gave him a sleeping drink, and Maria called to him in vain. | 可女王给他喝了安眠药，玛丽亚怎么叫也叫不醒。
       She gave the spindle for a second night, and the needle for a third. | 她用纺锤换了第二夜，用针换了第三夜。
-      As the sun rose, one hot tear fell on his face. | 太阳升起时，一滴热泪落在了他的脸上。
-      @ palace russian-girl heart prince queen
+      As the sun rose, one hot tear{t ih1 r} fell on his face. | 太阳升起时，一滴热泪落在了他的脸上。
+      @ palace young-woman heart prince queen
       "Maria!" he said, opening his eyes. | 他睁开眼睛：“玛丽亚！”
       "Who truly loves me?" he asked the people. "She who sold me, or she who searched?" | 他问众人：“谁真心爱我？是卖我的人，还是找我的人？”
       Everyone knew the answer, and the two went home together. | 答案人人都明白，他俩便一起回家去了。

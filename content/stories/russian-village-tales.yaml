@@ -317,7 +317,7 @@ stories:
       He hid under a bush at once. | 他立刻躲到了灌木底下。
       She pulled his ear gently. "No more boasting!" | 她轻轻揪了揪他的耳朵：“不许再吹牛了！”
       "I promise," he said. | 他说：“我保证。”
-      @ village crow dog dog hare
+      @ snow crow dog dog hare
       A few days later, some dogs caught the crow. | 几天后，几条狗捉住了乌鸦。
       The hare saw it, and his heart beat fast. | 野兔看见了，心怦怦直跳。
       But he jumped onto a snowy hill where they could see him. | 可他还是跳上雪堆，故意让狗看见。
@@ -352,7 +352,7 @@ stories:
     level: medium
     source: ATU 170
     scenes: |
-      @ night-village fox sticks russian-man
+      @ night-village fox rolling-pin russian-man
       A fox found a rolling pin and knocked at a door. | 狐狸捡到一根擀面杖，去敲一户人家的门。
       "Please let me stay. I take up very little room." | “让我住一晚吧，我不占地方。”
       In the night, she burned the rolling pin. | 夜里，她把擀面杖烧了。
@@ -364,7 +364,7 @@ stories:
       At the third house, she ate the goose. | 到了第三家，她又把鹅吃了。
       "It's gone! Give me your little girl instead!" | “鹅不见了！把你的小女儿赔给我！”
       "Of course," said the man, and he handed her a sack. | “好啊。”主人说着，递给她一个口袋。
-      @ road fox sack music
+      @ road fox music sack
       "Sing to me, little girl," said the fox on the road. | 路上，狐狸说：“小姑娘，给我唱支歌吧。”
       "Grrr," said the sack. | 口袋里传出一声：“呜——”
       @ road dog anger fox surprise
@@ -381,13 +381,13 @@ stories:
       One acorn rolled under the floor and began to grow. | 一颗橡子滚到地板下，发了芽。
       They cut a hole in the floor, and then a hole in the roof. | 他们先在地板上开了个洞，后来又在屋顶上开了个洞。
       The tree grew until it touched the sky. | 橡树一直长到了天上。
-      @ sky russian-old-man rooster mortar
+      @ sky russian-old-man rooster hand-mill
       The old man climbed up and found a rooster and a little hand mill. | 老爷爷爬上去，发现了一只公鸡和一盘小磨。
       He brought them both down. | 他把它们都带了下来。
-      @ cottage russian-old-woman mortar pancakes pie
+      @ cottage russian-old-woman hand-mill pancakes pie
       The old woman turned the mill, and out came a pancake and a pie! | 老奶奶一转小磨，就出来一张煎饼和一个馅饼！
       Every turn brought another, and they were hungry no more. | 每转一圈就出来一份，他们再也不挨饿了。
-      @ village merchant mortar russian-old-woman tears
+      @ village merchant hand-mill russian-old-woman tears
       Then a rich man stopped for lunch and stole the mill. | 后来，一个富人来吃午饭，把小磨偷走了。
       "Don't cry," said the rooster. "I'll get it back." | 公鸡说：“别哭，我去把它要回来。”
       @ palace rooster well merchant anger
@@ -401,7 +401,7 @@ stories:
       @ palace-hall rooster feast merchant woman
       Then he flew into the middle of the man's party and shouted louder than ever. | 接着他飞到富人的宴席中间，喊得比先前更响。
       The guests ran off, and the man ran after them. | 客人们全跑了，富人连忙去追。
-      @ cottage rooster mortar russian-old-man russian-old-woman
+      @ cottage rooster hand-mill russian-old-man russian-old-woman
       The rooster picked up the mill and was home in time for pancakes. | 公鸡叼起小磨飞回家，正好赶上吃煎饼。
   - id: fish-in-forest
     title: Fish in the Forest
