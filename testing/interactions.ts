@@ -7,6 +7,6 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 /** Records the open Practice card and marks the recording. */
 export async function recordAndMark(mark: 'Checked' | 'Again'): Promise<void> {
   await pressButton('My turn');
-  await pressButton('Stop');
+  fireEvent.press(await screen.findByRole('button', { name: 'Stop', disabled: false }));
   await pressButton(mark);
 }

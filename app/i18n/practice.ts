@@ -77,7 +77,7 @@ export const practice = defineMessages({
       slowerThanModel: 'A bit slower than the teacher.',
       fasterThanModel: 'That was quicker than the teacher.',
       smooth: 'Smooth, no long pauses!',
-      clear: 'Nice and loud!',
+      clear: 'I heard you well!',
     },
     history: {
       open: 'My recordings ({{count}})',
@@ -160,7 +160,7 @@ export const practice = defineMessages({
     },
   },
   zh: {
-    cardCount: '第 {{number}} 张，共 {{total}} 张',
+    cardCount: '第 {{number}} / {{total}} 张',
     unitCount: {
       word: '单词 {{number}} / {{total}}',
       sentence: '句子 {{number}} / {{total}}',
@@ -223,7 +223,7 @@ export const practice = defineMessages({
       recordAgain: '重新录',
       tapWord: '点单词，只对比这个词。',
       question: '你读得像老师吗？',
-      tryAgain: '点“重新录”，再来一次吧。',
+      tryAgain: '点“重新录”再试试。',
     },
     hints: {
       nothingHeard: '我没有听到你的声音。',
@@ -234,12 +234,12 @@ export const practice = defineMessages({
       slowerThanModel: '比老师慢了一点。',
       fasterThanModel: '比老师读得还快。',
       smooth: '很连贯，没有长停顿！',
-      clear: '声音很响亮！',
+      clear: '我听得很清楚！',
     },
     history: {
       open: '我的录音（{{count}}）',
       title: '我的录音',
-      help: '保留最近五条，只存在这部手机上。',
+      help: '最近五条，只保存在本机。',
     },
     completion: {
       title: '真棒！',
@@ -272,7 +272,7 @@ export const practice = defineMessages({
       steps: {
         listen: '先听老师读',
         record: '听到“叮”就开始读',
-        playBack: '听听自己，再读下一个',
+        playBack: '听听自己的声音',
       },
       phases: { listen: '认真听…', record: '轮到你啦！', playBack: '这是你的声音' },
       paused: '已暂停。',

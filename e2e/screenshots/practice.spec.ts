@@ -40,7 +40,7 @@ test('practice', async ({ page, t, press, capture }) => {
   await page
     .getByRole('slider')
     .last()
-    .click({ position: { x: 50, y: 20 } });
+    .click({ position: { x: 24, y: 20 } });
   await capture('practice-compare');
   await press('practice.again');
   await press('practice.history.open', { count: 1 });

@@ -2,6 +2,7 @@ import stop from '@iconify-icons/fluent/stop-24-filled';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { LevelMeter } from '@/components/LevelMeter';
 import {
@@ -14,9 +15,12 @@ import {
   Touchable,
   useTheme,
 } from '@/design-system';
+import { LEVEL_FRAME_MS } from '@/domain/recording';
 import type { RecorderControls } from '@/hooks/useRecorder';
 
 const MAIN_BUTTON_HEIGHT = 76;
+/** Stop appears where Record was, so it waits out the second tap of a double tap. */
+const STOP_DELAY_MS = 400;
 
 interface ToolbarButtonProps {
   label: string;
@@ -93,6 +97,10 @@ export function ToolbarMainButton({
 export function RecorderToolbar({ recorder }: { recorder: RecorderControls }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const canStop = useStore(
+    recorder.levels,
+    ({ levelsDb }) => levelsDb.length * LEVEL_FRAME_MS >= STOP_DELAY_MS,
+  );
   return (
     <Toolbar>
       <View style={styles.meter}>
@@ -102,6 +110,7 @@ export function RecorderToolbar({ recorder }: { recorder: RecorderControls }): R
         label={t('practice.stop')}
         icon={stop}
         isRecording
+        isDisabled={!canStop}
         onPress={recorder.stop}
       />
     </Toolbar>

@@ -2,22 +2,27 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MediaImage } from '@/components/MediaImage';
-import { Text } from '@/design-system';
+import { spacing, Text, Tile } from '@/design-system';
 import { groupIntoTurns, type PracticeUnit } from '@/domain/practiceUnits';
 
 import { useIsShortScreen } from './useIsShortScreen';
 
 /** The unit's image, or else its one speaker. Renders nothing if it has neither. */
 export function UnitImage({ unit, size }: { unit: PracticeUnit; size: number }): ReactNode {
+  const isShortScreen = useIsShortScreen();
   const [turn, ...otherTurns] = groupIntoTurns(unit.sentences);
   const speaker = otherTurns.length === 0 ? turn?.speaker : null;
-  const isShortScreen = useIsShortScreen();
-  const imageUrl = unit.imageUrl ?? (isShortScreen ? null : speaker?.imageUrl);
-  if (!imageUrl && !speaker) return null;
+  if (!unit.imageUrl && !speaker) return null;
 
   return (
     <View style={styles.container}>
-      {imageUrl ? <MediaImage url={imageUrl} size={speaker ? size * 0.8 : size} /> : null}
+      {unit.imageUrl && <MediaImage url={unit.imageUrl} size={size} />}
+      {!unit.imageUrl && !isShortScreen && speaker?.imageUrl && (
+        // The tile keeps dark hair visible in the dark scheme.
+        <Tile tint="blue" size={size * 0.9}>
+          <MediaImage url={speaker.imageUrl} size={size * 0.7} />
+        </Tile>
+      )}
       {speaker && (
         <Text variant="label" color="textSecondary" numberOfLines={1}>
           {speaker.name}
@@ -27,4 +32,4 @@ export function UnitImage({ unit, size }: { unit: PracticeUnit; size: number }):
   );
 }
 
-const styles = StyleSheet.create({ container: { alignItems: 'center' } });
+const styles = StyleSheet.create({ container: { alignItems: 'center', gap: spacing.xs } });

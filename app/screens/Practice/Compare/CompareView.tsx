@@ -32,6 +32,8 @@ import { TrackRow } from './TrackRow';
 import { useComparison } from './useComparison';
 
 const AVATAR_SIZE = 24;
+/** From this height the text keeps its full size beside both waveforms. */
+const TALL_SCREEN_HEIGHT = 900;
 /** Hints about a recording that is hardly worth comparing. They are shown above everything else. */
 const RETRY_HINTS: Hint[] = ['nothingHeard', 'tooShort', 'tooQuiet'];
 const PRAISE_HINTS: Hint[] = ['smooth', 'clear', 'fasterThanLastTry'];
@@ -69,6 +71,7 @@ export function CompareView({
   const styles = useStyles();
   const child = useActiveChild();
   const { height } = useWindowDimensions();
+  const isTallScreen = height >= TALL_SCREEN_HEIGHT;
   const cardStyle = useIsShortScreen() && styles.compactCard;
   const comparison = useComparison({
     audio,
@@ -118,8 +121,8 @@ export function CompareView({
         <ReadingText
           sentences={unit.sentences}
           highlight={comparison.highlight}
-          maxHeight={height * 0.18}
-          isCompact
+          maxHeight={height * (isTallScreen ? 0.24 : 0.18)}
+          isCompact={!isTallScreen}
           onWordPress={(_token, wordIndex) => comparison.compareWord(wordIndex)}
           onWordLongPress={(token) => {
             comparison.stop();

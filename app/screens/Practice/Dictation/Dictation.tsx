@@ -89,16 +89,13 @@ export function Dictation({
     );
   }
   if (sequence.status === 'finished') {
-    const submit = (wrongCards: Card[]) => {
-      wrongCards.forEach((card) => onMark(card, 'again'));
-      onClose();
-    };
     return (
       <DictationAnswers
         title={title}
         cards={cards}
         onPlay={(card) => void playWord(card)}
-        onSubmit={submit}
+        onWrongAnswer={(card) => onMark(card, 'again')}
+        onClose={onClose}
       />
     );
   }

@@ -12,12 +12,15 @@ import type { MarkResult } from '@/domain/progress/records';
 import { MarkRow } from '../MarkRow';
 import { MarkToggle } from '../MarkToggle';
 import { PracticeFrame } from '../PracticeFrame';
+import { useSaveOnExit } from '../useSaveOnExit';
 
 interface DictationAnswersProps {
   title: string;
   cards: CardData[];
   onPlay: (card: CardData) => void;
-  onSubmit: (wrongCards: CardData[]) => void;
+  /** Called for each word that is marked wrong when the child leaves. */
+  onWrongAnswer: (card: CardData) => void;
+  onClose: () => void;
 }
 
 /** The answers with their Chinese. Each word counts as right until it is marked wrong. */
@@ -25,12 +28,18 @@ export function DictationAnswers({
   title,
   cards,
   onPlay,
-  onSubmit,
+  onWrongAnswer,
+  onClose,
 }: DictationAnswersProps): ReactNode {
   const { t } = useTranslation();
   const [marks, setMarks] = useState<Record<string, MarkResult | undefined>>({});
   const wrongCards = cards.filter(({ id }) => marks[id] === 'again');
-  const submit = () => onSubmit(wrongCards);
+  const saveMarks = useSaveOnExit(() => wrongCards.forEach((card) => onWrongAnswer(card)));
+
+  function submit() {
+    saveMarks();
+    onClose();
+  }
 
   return (
     <PracticeFrame

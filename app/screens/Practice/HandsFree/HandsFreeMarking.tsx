@@ -16,6 +16,7 @@ import { ButtonRow } from '../ButtonRow';
 import { MarkRow } from '../MarkRow';
 import { MarkToggle } from '../MarkToggle';
 import { PracticeFrame } from '../PracticeFrame';
+import { useSaveOnExit } from '../useSaveOnExit';
 
 /** Marks by card id. */
 export type Marks = Record<string, MarkResult | undefined>;
@@ -24,7 +25,8 @@ interface HandsFreeMarkingProps {
   title: string;
   cards: CardData[];
   playCard: (cardId: string, signal: AbortSignal) => Promise<void>;
-  onSubmit: (marks: Marks) => void;
+  onSave: (marks: Marks) => void;
+  onClose: () => void;
 }
 
 /** Lists the cards that were read hands-free, for the child to hear again and mark. */
@@ -32,7 +34,8 @@ export function HandsFreeMarking({
   title,
   cards,
   playCard,
-  onSubmit,
+  onSave,
+  onClose,
 }: HandsFreeMarkingProps): ReactNode {
   const { t } = useTranslation();
   const task = useAbortableTask();
@@ -40,6 +43,12 @@ export function HandsFreeMarking({
   const [playingId, setPlayingId] = useState<string | null>(null);
   const [isLeaving, setIsLeaving] = useState(false);
   const hasMarks = Object.keys(marks).length > 0;
+  const saveMarks = useSaveOnExit(() => onSave(marks));
+
+  function submit() {
+    saveMarks();
+    onClose();
+  }
 
   function togglePlayback(cardId: string) {
     setPlayingId(cardId === playingId ? null : cardId);
@@ -57,7 +66,7 @@ export function HandsFreeMarking({
     <PracticeFrame
       title={title}
       subtitle={t('practice.activities.handsFree')}
-      onClose={() => (hasMarks ? onSubmit(marks) : setIsLeaving(true))}
+      onClose={() => (hasMarks ? submit() : setIsLeaving(true))}
       footer={
         <ButtonRow>
           <Button
@@ -70,7 +79,7 @@ export function HandsFreeMarking({
             label={t('common.done')}
             icon={checkmark}
             isDisabled={!hasMarks}
-            onPress={() => onSubmit(marks)}
+            onPress={submit}
           />
         </ButtonRow>
       }
@@ -111,7 +120,7 @@ export function HandsFreeMarking({
         title={t('practice.handsFree.leaveTitle')}
         message={t('practice.handsFree.leaveMessage')}
         confirmLabel={t('practice.handsFree.leave')}
-        onConfirm={() => onSubmit({})}
+        onConfirm={submit}
         onClose={() => setIsLeaving(false)}
       />
     </PracticeFrame>

@@ -71,15 +71,15 @@ export function HandsFreeSession<Item extends PracticeItem>({
     }
   }
 
-  function submitMarks(marks: Marks) {
+  function saveMarks(marks: Marks) {
     for (const item of recordedItems) {
       const result = marks[item.card.id];
       if (!result) continue;
-      for (const { unit } of getSteps(item.card.id))
+      for (const { unit } of getSteps(item.card.id)) {
         void markRecording(unit.id, attempts[unit.id]!.recordingId, result);
+      }
       onMark(item, result);
     }
-    (recordedItems.at(-1) === items.at(-1) ? onFinish : onClose)();
   }
 
   const step = steps[sequence.index];
@@ -116,7 +116,13 @@ export function HandsFreeSession<Item extends PracticeItem>({
   if (sequence.status === 'finished') {
     const cards = recordedItems.map(({ card }) => card);
     return (
-      <HandsFreeMarking title={title} cards={cards} playCard={playCard} onSubmit={submitMarks} />
+      <HandsFreeMarking
+        title={title}
+        cards={cards}
+        playCard={playCard}
+        onSave={saveMarks}
+        onClose={recordedItems.at(-1) === items.at(-1) ? onFinish : onClose}
+      />
     );
   }
 

@@ -37,22 +37,24 @@ export function usePlaylist({
     const card = cards[nextPosition.index];
     if (!card?.audio) return;
     loadedRef.current = { position: nextPosition, voice };
-    setPosition(nextPosition);
     player.load(resolveMediaUri(card.audio[voice].url));
     if (player.getStatus().positionMs > 0) player.seekTo(0);
     player.setLockScreenMetadata({ title: card.text, artist: title });
   }
 
-  function playAt(nextPosition: PlaylistPosition) {
+  function moveTo(nextPosition: PlaylistPosition, shouldPlay: boolean) {
+    setPosition(nextPosition);
     load(nextPosition);
-    player.play();
+    if (shouldPlay) player.play();
   }
 
-  const start = useEffectEvent(() => playAt(START));
+  const start = useEffectEvent(() => {
+    load(START);
+    player.play();
+  });
   const advance = useEffectEvent(() => {
     const nextPosition = getNextPosition(loadedRef.current.position, cards.length, roundCount);
-    if (nextPosition) playAt(nextPosition);
-    else load(START);
+    moveTo(nextPosition ?? START, nextPosition !== null);
   });
   const applyVoice = useEffectEvent(() => {
     const loaded = loadedRef.current;
@@ -60,8 +62,9 @@ export function usePlaylist({
     if (!clips || loaded.voice === voice) return;
     const { positionMs, isPlaying } = player.getStatus();
     load(loaded.position);
-    if (positionMs > 0)
+    if (positionMs > 0) {
       player.seekTo(mapToSameWord(clips[loaded.voice].timings, clips[voice].timings, positionMs));
+    }
     if (isPlaying) player.play();
   });
 
@@ -72,5 +75,5 @@ export function usePlaylist({
     return player.subscribe(({ didFinish }) => didFinish && advance());
   }, [player]);
 
-  return { ...position, skipTo: (index: number) => playAt({ ...position, index }) };
+  return { ...position, skipTo: (index: number) => moveTo({ ...position, index }, true) };
 }

@@ -95,6 +95,15 @@ describe('dictation', () => {
     expect(nativeAudio.outputs).toHaveLength(1);
   });
 
+  it('keeps the marks when the child leaves by the back gesture', async () => {
+    const { onMark } = await startDictation();
+    await press('Next');
+    await press('Next');
+    pressMark('pen', 'Wrong');
+    screen.unmount();
+    expect(onMark.mock.calls).toEqual([[CARDS.pen, 'again']]);
+  });
+
   it('marks only a wrong word again', async () => {
     const { onMark } = await startDictation();
     await press('Next');

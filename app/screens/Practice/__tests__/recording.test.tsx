@@ -45,6 +45,14 @@ describe('recording', () => {
     expect(screen.getByRole('button', { name: 'Stop' })).toBeVisible();
   });
 
+  it('is not stopped by the second tap of a double tap', async () => {
+    const { nativeAudio } = await renderPractice([CARDS.apple]);
+    await press('My turn');
+    await advanceTime(200);
+    await press('Stop');
+    expect(nativeAudio.recorders[0].isRecording).toBe(true);
+  });
+
   it('counts down and stops by itself at 60 s', async () => {
     await renderPractice([CARDS.apple]);
     await press('My turn');
@@ -75,16 +83,17 @@ describe('recording', () => {
     const { nativeAudio } = await renderPractice([CARDS.apple]);
     await press('My turn');
     nativeAudio.recorders[0].shouldFailOnStop = true;
+    await advanceTime(500);
     await press('Stop');
     expect(screen.getByText(/That did not record/)).toBeOnTheScreen();
   });
 
   it('keeps the last five, and replays one of them', async () => {
     const { nativeAudio, recordingFiles } = await renderPractice([CARDS.apple]);
-    await recordAttempt(100);
-    for (let count = 2; count <= 6; count += 1) await recordAttempt(100 * count, 'Record again');
+    await recordAttempt(500);
+    for (let count = 2; count <= 6; count += 1) await recordAttempt(500 * count, 'Record again');
     await press('My recordings (5)');
-    fireEvent.press(screen.getByText('0.2 s'));
+    fireEvent.press(screen.getByText('1.0 s'));
     await advanceTime(300);
     await press('Play my recording');
     expect(recordingFiles.fileNames.has('recording-1.m4a')).toBe(false);
@@ -200,7 +209,7 @@ describe('marks', () => {
 
   it('Record again marks nothing', async () => {
     const { listMarks } = await openCompare();
-    await recordAttempt(100, 'Record again');
+    await recordAttempt(500, 'Record again');
     expect(listMarks()).toEqual([]);
   });
 
