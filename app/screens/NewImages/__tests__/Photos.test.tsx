@@ -66,7 +66,7 @@ test('offline, Generate says so and uploads nothing', async () => {
   const { photoUploader } = await choosePhotos('a');
   act(() => onlineManager.setOnline(false));
 
-  await pressButton('Generate');
+  await userEvent.press(screen.getByRole('button', { name: 'Generate' }));
 
   expect(screen.getByText('Offline, try later')).toBeOnTheScreen();
   expect(photoUploader.uploads).toEqual([]);
