@@ -7,7 +7,7 @@ import type { NativeVideo, NativeVideoPlayer } from '@/services/video/nativeVide
 type Listeners = { [Name in keyof VideoPlayerEvents]?: VideoPlayerEvents[Name] };
 
 /** An expo-video player whose position moves only when the test calls `advanceTo` or `finish`. */
-export class FakeNativeVideoPlayer implements NativeVideoPlayer {
+class FakeNativeVideoPlayer implements NativeVideoPlayer {
   audioMixingMode: NativeVideoPlayer['audioMixingMode'] = 'auto';
   currentTime = 0;
   duration = 10;

@@ -31,6 +31,14 @@ def test_books_are_listed_in_collection_order_with_level_counts(signed_in_client
     assert (animals["storyCount"], animals["levelCounts"]) == (2, {"short": 1, "medium": 1, "long": 0})
 
 
+def test_books_follow_a_reload(library: StoryLibrary, signed_in_client: TestClient) -> None:
+    signed_in_client.get("/books")
+    library.write_book(CROW, book_id="birds", title="Wings")
+    library.load()
+
+    assert signed_in_client.get("/books").json()[0]["title"] == "Wings"
+
+
 def test_cover_renders_on_first_request_without_a_token(
     client: TestClient, signed_in_client: TestClient
 ) -> None:

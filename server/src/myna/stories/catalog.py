@@ -3,10 +3,12 @@
 from collections.abc import Sequence
 from typing import Any
 
+from pydantic import TypeAdapter
 from sqlalchemy import Select, and_, select
 from sqlalchemy.orm import Session, aliased
 
 from myna.errors import NotFoundError
+from myna.library.models import ContentLoad
 from myna.stories.models import StoryBookRecord, StoryRecord, StorySearchTerm
 from myna.stories.schemas import LevelCounts, StoryBook, StoryPage, StorySummary
 from myna.stories.search import create_query_terms
@@ -26,13 +28,26 @@ _SUMMARY_COLUMNS = (
     StoryRecord.sort_key,
 )
 
+_books_json_cache: dict[str | None, bytes] = {}
+
 
 class StoryNotFoundError(NotFoundError):
     code = "story_not_found"
     message = "The library has no such story."
 
 
-def list_books(session: Session) -> list[StoryBook]:
+def get_books_json(session: Session) -> bytes:
+    """Return all books as JSON. The list is unpaged, so it is serialized once per content load."""
+    fingerprint = session.scalar(select(ContentLoad.fingerprint))
+    books_json = _books_json_cache.get(fingerprint)
+    if books_json is None:
+        books_json = TypeAdapter(list[StoryBook]).dump_json(_list_books(session), by_alias=True)
+        _books_json_cache.clear()
+        _books_json_cache[fingerprint] = books_json
+    return books_json
+
+
+def _list_books(session: Session) -> list[StoryBook]:
     query = select(*StoryBookRecord.__table__.columns).where(StoryBookRecord.retired_at.is_(None))
     return [
         StoryBook(

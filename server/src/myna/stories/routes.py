@@ -2,7 +2,7 @@ from datetime import date
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Query
+from fastapi import APIRouter, Depends, Path, Query, Response
 from fastapi.responses import FileResponse
 
 from myna.accounts.dependencies import CurrentAccount, require_account
@@ -31,10 +31,10 @@ library_router = APIRouter(
 )
 
 
-@library_router.get("/books")
-def list_books(session: DatabaseSession) -> list[StoryBook]:
+@library_router.get("/books", response_model=list[StoryBook])
+def list_books(session: DatabaseSession) -> Response:
     """List books in shelf order: the books of one collection are adjacent."""
-    return catalog.list_books(session)
+    return Response(catalog.get_books_json(session), media_type="application/json")
 
 
 @library_router.get("/stories")
