@@ -32,8 +32,8 @@ stories:
       @ meadow chinese-archer chinese-emperor wild-goose
       A wild goose flew slowly overhead. | 一只大雁慢慢地从头顶飞过。
       "I need no arrow," said Geng Lei. | 更羸说：“我不用箭就能射下它。”
-      @ meadow chinese-archer bow chinese-emperor surprise
-      He pulled his empty bow. | 他拉了一下空弓。
+      @ meadow chinese-archer chinese-emperor surprise
+      He pulled his empty bow{b ow1}. | 他拉了一下空弓。
       Twang, down fell the goose! | 嘣，大雁掉了下来！
       "How did you do that?" asked the king. | 魏王问：“你是怎么做到的？”
       @ meadow chinese-archer wild-goose tears chinese-emperor
@@ -231,7 +231,7 @@ stories:
       A dove met an owl with a bag. | 斑鸠遇见一只带着行李的猫头鹰。
       "Where are you going?" she asked. | 她问：“你要去哪儿？”
       "I am moving to the east." | “我要搬到东边去。”
-      @ night-village owl tears dove
+      @ night-courtyard owl tears dove
       "Why? This is a nice village." | “为什么？这个村子挺好呀。”
       "Everyone here hates my screaming at night." | “这里的人都讨厌我夜里尖叫。”
       "Will you scream in the east, too?" | “到了东边，你还叫吗？”
@@ -282,7 +282,7 @@ stories:
     level: short
     source: 辽东白豕
     scenes: |
-      @ farm chinese-farmer surprise little-pig
+      @ chinese-courtyard chinese-farmer surprise little-pig
       In Liaodong, all the pigs were black. | 辽东的猪都是黑的。
       Then one was born with a pale head. | 有一天，生下了一头白脑袋的小猪。
       "A wonder!" cried the farmer. | 农夫叫道：“真是宝贝！”
@@ -290,7 +290,7 @@ stories:
       @ road chinese-farmer little-pig
       He walked with it for many weeks. | 他带着小猪走了好多个星期。
       At last he stopped at a village. | 后来，他在一个村子歇脚。
-      @ village chinese-farmer surprise pig pig
+      @ rice-field chinese-farmer surprise pig pig
       Every pig there had a pale head! | 那里的猪全是白脑袋！
       The farmer's own face turned red. | 农夫自己的脸却红了。
       Very quietly, he took his pig home. | 他悄悄地带着小猪回家了。

@@ -103,15 +103,15 @@ stories:
     level: short
     source: 东施效颦
     scenes: |
-      @ village chinese-princess chinese-woman
+      @ rice-field chinese-princess chinese-woman
       Xi Shi was the village beauty. | 西施是村里最美的姑娘。
       One day, she had a pain. | 有一天，她心口疼。
       She held her chest and frowned. | 她捂着胸口，皱着眉头。
       People still said, "How lovely she is!" | 大家还是说：“她真美！”
-      @ village chinese-woman idea
+      @ rice-field chinese-woman idea
       "So that is the secret!" thought Dong Shi. | 东施想：“原来秘诀在这儿！”
       She went about frowning as hard as possible. | 她使劲皱着眉，在村里走来走去。
-      @ village chinese-woman anger chinese-boy surprise
+      @ rice-field chinese-woman anger chinese-boy surprise
       Children ran, and neighbours shut their doors. | 孩子们跑开了，邻居们关上了门。
       "What's wrong?" she asked. | 她问：“这是怎么了？”
       "We liked your own smile better!" | “我们更喜欢你自己的笑脸！”
@@ -149,7 +149,7 @@ stories:
       His friend asked him back. | 朋友又把他请了来。
       "Same seat, same cup. Is it there?" | “还是这个座位、这个杯子，蛇还在吗？”
       "Yes!" | “在！”
-      The friend took a bow off the wall. | 朋友取下了墙上的一张弓。
+      The friend took a bow{b ow1} off the wall. | 朋友取下了墙上的一张弓。
       @ chinese-room chinese-man heart tea chinese-official
       The snake was gone! | 蛇不见了！
       And so was the man's illness. | 客人的病也一下子好了。
@@ -159,17 +159,17 @@ stories:
     level: short
     source: 疑邻盗斧
     scenes: |
-      @ village chinese-farmer question chinese-boy
+      @ rice-field chinese-farmer question chinese-boy
       A farmer could not find his axe. | 一个农夫的斧头不见了。
       He looked at the boy next door. | 他看了看邻居家的孩子。
-      @ village chinese-farmer anger chinese-boy
+      @ rice-field chinese-farmer anger chinese-boy
       The boy walked like a thief. | 那孩子走路像小偷。
       He talked like a thief. | 说话像小偷。
       He even said hello like a thief! | 连打招呼都像小偷！
       @ mountain chinese-farmer surprise axe
       Next day, the farmer went up the hill. | 第二天，农夫上了山。
       There lay the axe, where he left it. | 斧头就在那儿，是他自己落下的。
-      @ village chinese-farmer axe chinese-boy
+      @ rice-field chinese-farmer axe chinese-boy
       On the way home, he met the boy. | 回家路上，他又遇见了那孩子。
       What a nice, honest face he had! | 那张脸多么可爱、多么老实啊！
   - id: long-pole-and-gate
@@ -252,17 +252,17 @@ stories:
     level: short
     source: 月攘一鸡
     scenes: |
-      @ farm chinese-man hen hen
+      @ chinese-courtyard chinese-man hen hen
       Every day, a man stole a neighbour's hen. | 有个人每天偷邻居一只鸡。
-      @ farm chinese-man hen chinese-scholar anger
+      @ chinese-courtyard chinese-man hen chinese-scholar anger
       "That is wrong," a friend told him. | 朋友对他说：“这是不对的。”
       "Good people don't do such things." | “好人不做这种事。”
       "You are right," said the man. | 那人说：“你说得对。”
-      @ farm chinese-man idea chinese-scholar
+      @ chinese-courtyard chinese-man idea chinese-scholar
       "From now on, only one a month." | “从今往后，我每月只偷一只。”
       "And next year, I'll stop!" | “到了明年，我就不偷了！”
       He felt very proud of himself. | 他觉得自己真了不起。
-      @ farm chinese-man question hen chinese-scholar
+      @ chinese-courtyard chinese-man question hen chinese-scholar
       His friend shook his head. | 朋友摇了摇头。
       "You know it's wrong. Why not stop today?" | “明知不对，为什么不今天就改？”
   - id: inside-out-coat
@@ -443,7 +443,7 @@ stories:
       @ meadow chinese-archer anger chinese-young-man anger
       "No, we'll roast it!" | “不，烤着吃！”
       "Boil!" "Roast!" "Boil!" | “煮！”“烤！”“煮！”
-      @ village chinese-archer chinese-young-man chinese-old-man
+      @ rice-field chinese-archer chinese-young-man chinese-old-man
       They went to ask an old man. | 他们去请一位老人评理。
       "Boil one half and roast the other." | “一半煮，一半烤。”
       What a good idea! | 真是个好主意！

@@ -102,7 +102,7 @@ stories:
     level: medium
     source: 卧薪尝胆
     scenes: |
-      @ farm chinese-man tears horse chinese-emperor
+      @ chinese-courtyard chinese-man tears horse chinese-emperor
       King Goujian of Yue lost a war with the King of Wu. | 越王勾践被吴王打败了。
       For three years, he had to look after his enemy's horses. | 他只得给仇人养了三年马。
       At last he was allowed to go home. | 最后，他终于被放回了国。
@@ -253,7 +253,7 @@ stories:
       @ night-courtyard chinese-man coat chinese-soldier zzz
       That night, something scratched and barked at the storeroom. | 那天夜里，库房外有东西又抓又叫。
       "Just a dog," yawned the guard, and the coat was gone. | 守卫打着哈欠说：“是条狗。”皮袍就这样不见了。
-      @ night-village chinese-official wall chinese-young-man music
+      @ night-courtyard chinese-official wall chinese-young-man music
       Set free, they raced to the border, with soldiers behind them. | 他们被放出来，直奔边关，后面追兵紧跟。
       But the gate never opened until the roosters crowed. | 可是关门要等鸡叫才开。
       The second guest took a breath and crowed. | 第二个门客吸了口气，学起鸡叫。
@@ -265,14 +265,14 @@ stories:
     level: medium
     source: 狡兔三窟
     scenes: |
-      @ village chinese-scholar fire chinese-farmer heart
+      @ rice-field chinese-scholar fire chinese-farmer heart
       Lord Mengchang sent Feng Xuan to collect debts in Xue. | 孟尝君派冯谖到薛地去收债。
       "Buy me something that I haven't got," he said. | 他说：“顺便买点儿我家缺的东西。”
       Feng saw how poor the people were, and burned the bills. | 冯谖见百姓很穷，就把借据全烧了。
       @ chinese-room chinese-scholar chinese-official anger
       "I have bought you their love," he reported. | 他回来说：“我给您买了人心。”
       The lord was not pleased. | 孟尝君很不高兴。
-      @ village chinese-official surprise chinese-farmer chinese-woman
+      @ rice-field chinese-official surprise chinese-farmer chinese-woman
       A year later, he lost his job and went to Xue. | 一年后，他丢了官，只好去薛地。
       Old and young came out for miles to welcome him. | 百姓扶老携幼，走出很远来迎接他。
       "Now I see what you bought!" he said. | 他说：“我今天才看见你买的东西！”
@@ -412,13 +412,13 @@ stories:
       @ river chinese-emperor sparkles chinese-man
       "Is any river longer than this one?" | “还有比这条更长的河吗？”
       "None, Your Majesty." | “没有了，大王。”
-      @ village chinese-emperor chinese-official horse
+      @ rice-field chinese-emperor chinese-official horse
       One day, a messenger arrived from the great Han empire. | 一天，汉朝的使者来了。
       He had ridden for months just to cross his own country. | 他光是走出自己的国家，就骑了几个月的马。
       The king showed him all of Yelang before dinner. | 国王没到吃晚饭，就带他把夜郎看完了。
       "Now tell me," he said proudly. | 国王得意地说：“你说说看。”
       "Which is bigger, your Han or my Yelang?" | “你们汉朝和我的夜郎，哪个大？”
-      @ village chinese-emperor chinese-official surprise
+      @ rice-field chinese-emperor chinese-official surprise
       The messenger nearly dropped his cup. | 使者差点儿把杯子掉在地上。
       Han had dozens of provinces, and Yelang would fit inside one. | 汉朝有几十个郡，一个郡就装得下夜郎。
   - id: six-foot-lane
@@ -430,10 +430,10 @@ stories:
       @ chinese-courtyard chinese-man anger wall chinese-merchant
       The Zhang family and the Wu family lived side by side. | 张家和吴家是邻居。
       The Wu family wanted a wall on the strip between them. | 吴家想在两家之间的空地上砌墙。
-      "That land is ours!" said the Zhangs. | 张家说：“那块地是我们的！”
+      "That land is ours!" said the Zhang family. | 张家说：“那块地是我们的！”
       They quarrelled for weeks. | 两家吵了好几个星期。
       @ chinese-room chinese-official letter brush
-      The Zhangs wrote to Zhang Ying, a great minister in Beijing. | 张家给在北京做大官的张英写了信。
+      The Zhang family wrote to Zhang Ying, a great minister in Beijing. | 张家给在北京做大官的张英写了信。
       "He will teach them a lesson," they said. | 他们说：“他会给吴家一点儿颜色看看。”
       @ chinese-courtyard chinese-man surprise letter chinese-woman
       His answer was a short poem. | 回信是一首短诗。
@@ -442,7 +442,7 @@ stories:
       "The Great Wall is still standing today." | “万里长城今犹在。”
       "But where is the emperor who built it?" | “不见当年秦始皇。”
       @ chinese-town chinese-man heart wall chinese-merchant
-      The Zhangs went red, and moved back three feet. | 张家人红了脸，往后让了三尺。
+      The Zhang family went red, and moved back three feet. | 张家人红了脸，往后让了三尺。
       The Wu family saw this, and moved back three feet too. | 吴家看见了，也往后让了三尺。
       You can still walk down the lane that they left. | 他们让出的那条巷子，今天还能走呢。
   - id: su-wu-and-his-sheep
@@ -522,7 +522,7 @@ stories:
     source: 烽火戏诸侯
     scenes: |
       @ chinese-palace chinese-emperor question chinese-princess
-      King You had a beautiful queen who never smiled. | 周幽王有个美丽的王后，却从来不笑。
+      King You{y ow1} had a beautiful queen who never smiled. | 周幽王有个美丽的王后，却从来不笑。
       He tried music, dancers and jokes, but nothing worked. | 音乐、舞蹈、笑话，他都试过了，全不管用。
       @ mountain chinese-emperor idea tower fire
       On the hills stood towers with great piles of wood. | 山上有一座座烽火台，堆满了柴草。
@@ -538,7 +538,7 @@ stories:
       Then one night, a real enemy came. | 后来的一天夜里，敌人真的来了。
       The fires burned on every hill. | 每座山头都燃起了烽火。
       The lords saw them, and went back to bed. | 诸侯们看了看，又回去睡觉了。
-      That was the end of King You and his city. | 幽王和他的都城就这样完了。
+      That was the end of King You{y ow1} and his city. | 幽王和他的都城就这样完了。
   - id: dinner-in-two-years
     title: Dinner in Two Years
     translation: 鸡黍之约

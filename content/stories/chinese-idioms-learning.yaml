@@ -10,7 +10,7 @@ stories:
     level: short
     source: 孟母三迁
     scenes: |
-      @ village chinese-woman chinese-boy
+      @ rice-field chinese-woman chinese-boy
       Little Mencius copied everything he saw. | 小孟子看见什么就学什么。
       His first home was near some graves. | 他的第一个家在墓地旁边。
       So he played at crying all day. | 他就整天学人家哭。
@@ -127,7 +127,7 @@ stories:
       "This is your pen," she said. | 她说：“这就是你的笔。”
       She smoothed the sand with her hand. | 她用手把沙子抹平。
       "And this paper will never run out." | “这张纸永远也用不完。”
-      @ beach chinese-woman chinese-boy heart reeds
+      @ river chinese-woman chinese-boy heart reeds
       He wrote, rubbed out, and wrote again. | 他写了又抹，抹了又写。
       One day, all China would read his words. | 后来，全中国都在读他的文章。
   - id: four-pieces-of-porridge
@@ -285,7 +285,7 @@ stories:
       Yet he asked questions wherever he went. | 可他走到哪儿，问到哪儿。
       He even learned from people far below him. | 地位很低的人，他也去请教。
       @ chinese-courtyard chinese-young-man question chinese-old-man
-      After his death, he was called the Learned. | 他去世后，得到了“文”的称号。
+      After his death, he was called the Learned{l er1 n ih0 d}. | 他去世后，得到了“文”的称号。
       "Why him?" a student asked Confucius. | 学生问孔子：“为什么是他？”
       "There was so much he didn't know!" | “他有那么多不懂的事！”
       @ chinese-courtyard chinese-young-man idea chinese-old-man
@@ -352,7 +352,7 @@ stories:
     source: 洛阳纸贵
     scenes: |
       @ chinese-town chinese-scholar chinese-official
-      Zuo Si wanted to write about three cities. | 左思想写一写三座都城。
+      Zuo Si{s ah1} wanted to write about three cities. | 左思想写一写三座都城。
       "Him? He is too slow!" people laughed. | 人们笑道：“就他？他太笨了！”
       @ chinese-courtyard chinese-scholar brush scroll
       He left brushes all over his house. | 他在家里到处都放上笔。
@@ -388,7 +388,7 @@ stories:
     level: short
     source: 伤仲永
     scenes: |
-      @ village chinese-boy brush chinese-farmer surprise
+      @ rice-field chinese-boy brush chinese-farmer surprise
       At five, Zhongyong cried for a brush. | 仲永五岁时，哭着要毛笔。
       At once he wrote a fine poem! | 他当场就写出一首好诗！
       @ chinese-town chinese-boy chinese-farmer coin chinese-merchant
@@ -431,7 +431,7 @@ stories:
       He walked back a hundred steps. | 他往后退了一百步。
       The leaf was shaking in the wind. | 叶子在风里抖动。
       Whoosh, his arrow went right through it! | 嗖，箭正好穿过了叶子！
-      @ meadow chinese-archer bow chinese-general surprise
+      @ meadow chinese-archer chinese-general surprise
       "Just luck!" said the general. | 将军说：“碰巧罢了！”
       So Yang did it three more times. | 于是养由基又连中了三片。
   - id: song-that-stayed-three-days

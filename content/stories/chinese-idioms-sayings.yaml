@@ -33,7 +33,7 @@ stories:
       Zengzi's son wanted to go to market. | 曾子的儿子想跟着去集市。
       "Stay home," said Mother. | 母亲说：“在家待着。”
       "Be good, and we'll have pork tonight." | “你乖乖的，晚上给你吃猪肉。”
-      @ farm chinese-scholar pig chinese-woman surprise
+      @ chinese-courtyard chinese-scholar pig chinese-woman surprise
       She came back to find Zengzi very busy. | 她回来时，曾子正忙个不停。
       He was catching their only pig! | 他在捉家里唯一的那头猪！
       "Stop! I was only joking!" | “别捉！我只是哄孩子的！”
@@ -65,13 +65,13 @@ stories:
     level: short
     source: 一诺千金
     scenes: |
-      @ village chinese-general chinese-farmer heart
+      @ rice-field chinese-general chinese-farmer heart
       Ji Bu never broke a promise. | 季布从不失信。
       "His word is better than gold," people said. | 人们说：“他的一句承诺胜过黄金。”
       @ chinese-palace chinese-emperor anger gold
       Then his side lost a war. | 后来，他那一方打了败仗。
       The new emperor offered gold to catch him. | 新皇帝悬赏千金捉拿他。
-      @ farm chinese-general haystack chinese-farmer
+      @ chinese-courtyard chinese-general haystack chinese-farmer
       But none of his friends wanted that gold. | 可朋友们谁也不要那金子。
       They hid him and spoke up for him. | 他们把他藏起来，还替他求情。
       @ chinese-palace chinese-general chinese-emperor
@@ -227,7 +227,7 @@ stories:
     source: 楚弓楚得
     scenes: |
       @ forest chinese-emperor bow chinese-soldier
-      The King of Chu lost his best bow. | 楚王丢了他最好的弓。
+      The King of Chu lost his best bow{b ow1}. | 楚王丢了他最好的弓。
       "We'll search the forest!" said his men. | 随从们说：“我们去林子里找！”
       @ forest chinese-emperor chinese-soldier surprise
       "Don't trouble," said the king. | 楚王说：“不用找了。”
@@ -244,7 +244,7 @@ stories:
     level: short
     source: 歧路亡羊
     scenes: |
-      @ farm chinese-farmer surprise sheep
+      @ chinese-courtyard chinese-farmer surprise sheep
       Yang Zhu's neighbour lost a sheep. | 杨朱的邻居丢了一只羊。
       He called everyone out to look. | 他把所有人都叫去找。
       "So many people for one sheep?" asked Yang. | 杨朱问：“找一只羊要这么多人？”

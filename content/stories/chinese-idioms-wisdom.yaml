@@ -23,7 +23,7 @@ stories:
       His son rode the new horse, fell, and broke his leg. | 他的儿子骑那匹新马，摔断了腿。
       "You were right. How terrible!" said the neighbours. | 邻居们说：“真让您说中了，太不幸了！”
       "Who knows?" said the old man again. | 老人还是说：“谁知道呢？”
-      @ village chinese-soldier chinese-young-man chinese-old-man heart
+      @ rice-field chinese-soldier chinese-young-man chinese-old-man heart
       Next year there was a war, and the young men went. | 第二年打起仗来，年轻人都上了战场。
       Many of them never came back. | 许多人再也没有回来。
       But the son, with his bad leg, stayed safe at home. | 老人的儿子因为腿瘸，平平安安地留在了家里。
@@ -80,7 +80,7 @@ stories:
     level: medium
     source: 纪昌学射
     scenes: |
-      @ meadow chinese-young-man bow chinese-archer
+      @ meadow chinese-young-man chinese-archer
       Ji Chang asked the great archer Fei Wei to teach him. | 纪昌请神箭手飞卫教他射箭。
       "First learn not to blink," said the master. | 师傅说：“先学会不眨眼。”
       @ chinese-room chinese-young-man loom chinese-woman
@@ -92,7 +92,7 @@ stories:
       He stared at it day after day. | 他天天盯着它看。
       Slowly it seemed to grow as big as a bean. | 慢慢地，它看起来有豆子那么大了。
       After three years, it looked as big as a wheel. | 三年后，它看起来像车轮一样大。
-      @ chinese-courtyard chinese-young-man bow chinese-archer heart
+      @ chinese-courtyard chinese-young-man chinese-archer heart
       At last he picked up a bow and shot. | 他终于拿起弓，射出一箭。
       The arrow hit the bug and did not break the hair. | 箭正中小虫，那根牛毛却没有断。
       His master jumped for joy. | 师傅高兴得跳了起来。
@@ -173,7 +173,7 @@ stories:
     source: 讳疾忌医
     scenes: |
       @ chinese-palace chinese-old-man chinese-emperor
-      The famous doctor Bian Que looked carefully at the duke. | 名医扁鹊仔细看了看蔡桓公。
+      The famous doctor Bian Que{ch w eh1} looked carefully at the duke. | 名医扁鹊仔细看了看蔡桓公。
       "You have a small illness in your skin," he said. | 他说：“您的皮肤里有点儿小病。”
       "Nonsense! Doctors love to cure people who are well." | “胡说！医生就爱给没病的人治病。”
       @ chinese-palace chinese-old-man herb chinese-emperor anger
@@ -183,7 +183,7 @@ stories:
       Ten days after that, it was in his stomach. | 又过了十天，病到了肠胃。
       "I am never ill!" shouted the duke. | 桓公嚷道：“我从来不生病！”
       @ road chinese-old-man sack chinese-soldier question
-      The next time, Bian Que took one look and ran. | 再下一次，扁鹊只看了一眼，转身就跑。
+      The next time, Bian Que{ch w eh1} took one look and ran. | 再下一次，扁鹊只看了一眼，转身就跑。
       "At first a warm cloth was enough," he told a guard. | 他对侍卫说：“起初，用热布敷一敷就能好。”
       "Later, needles or medicine could do it." | “后来，扎针、吃药也还能治。”
       "Now it's in his bones, and I can do nothing." | “现在病进了骨髓，我也没办法了。”
@@ -201,7 +201,7 @@ stories:
       "Your chimney is too straight, and the wood is too near." | “你家烟囱太直，柴又堆得太近。”
       "Bend the chimney and move the wood, or there'll be a fire." | “把烟囱改弯，把柴搬开，不然会着火的。”
       The owner did not like this, and did nothing. | 主人听了很不高兴，什么也没做。
-      @ night-village chinese-merchant surprise fire chinese-farmer
+      @ night-courtyard chinese-merchant surprise fire chinese-farmer
       A few days later, a spark fell on the wood. | 没过几天，一颗火星落在了柴堆上。
       The neighbours came running with buckets and put the fire out. | 邻居们提着水桶跑来，把火扑灭了。
       @ chinese-courtyard chinese-merchant feast chinese-farmer
@@ -247,7 +247,7 @@ stories:
       A king wanted a horse that could run a thousand miles. | 有位国君想要一匹千里马。
       He searched for three years and found none. | 他找了三年也没找到。
       "Let me try," said a servant, and set off with gold. | 一个侍从说：“让我去试试。”就带着金子出发了。
-      @ farm chinese-man gold bone chinese-farmer
+      @ chinese-courtyard chinese-man gold bone chinese-farmer
       He found just such a horse, but it had died. | 他找到一匹千里马，可是马已经死了。
       So he paid five hundred gold pieces for its bones. | 他就花五百金买下了马骨。
       @ chinese-palace chinese-emperor anger bone chinese-man
@@ -291,7 +291,7 @@ stories:
       @ river chinese-farmer bowl chinese-woman
       A family in Song washed silk in the river all winter. | 宋国有一家人，整个冬天都在河里漂洗丝絮。
       They had a secret cream that stopped their hands from cracking. | 他们有一种祖传的药膏，抹了手就不会冻裂。
-      @ village chinese-farmer gold chinese-merchant
+      @ rice-field chinese-farmer gold chinese-merchant
       A traveller offered a hundred gold pieces for the secret. | 一个过路人愿出一百金买这个药方。
       "That's more than we earn in years!" they said. | 他们说：“我们好多年也挣不了这么多！”
       So they sold it gladly. | 他们高高兴兴地卖了。
@@ -433,7 +433,7 @@ stories:
       @ chinese-room chinese-official surprise chinese-scholar sparkles
       Next day, Mr Xu himself came to call. | 第二天，徐公本人来了。
       Zou Ji looked at him, and then at the mirror. | 邹忌看看他，又照照镜子。
-      It was not even close. | 自己差得远呢。
+      It was not even close{k l ow1 s}. | 自己差得远呢。
       @ night-cottage chinese-official idea bed
       "My wife loves me, and my servant fears me," he thought. | 他想：“妻子爱我，仆人怕我。”
       "And the visitor wanted something." | “客人呢，是有事求我。”
@@ -499,13 +499,13 @@ stories:
       Two villages grew melons on either side of a border. | 边界两边的两个村子都种瓜。
       The people of Liang watered theirs, and the melons grew fat. | 梁国人勤浇水，瓜长得又大又好。
       The people of Chu were lazy, and theirs stayed small. | 楚国人很懒，瓜总也长不大。
-      @ night-village chinese-man anger watermelon
+      @ night-courtyard chinese-man anger watermelon
       One night, the jealous men of Chu pulled up Liang's plants. | 一天夜里，眼红的楚国人扯坏了梁国的瓜秧。
       @ field chinese-farmer anger chinese-official
       "Let's go and pull up theirs!" cried the farmers. | 梁国的农夫们喊：“咱们也去扯他们的！”
       "And then what will they do?" asked their chief, Song Jiu. | 县令宋就问：“那他们接下来又会怎么做呢？”
       "Go over tonight, by all means, but take buckets." | “今晚尽管去，不过要带上水桶。”
-      @ night-village chinese-farmer bucket seedling
+      @ night-courtyard chinese-farmer bucket seedling
       Night after night, they secretly watered their neighbours' melons. | 一夜又一夜，他们悄悄给邻居的瓜浇水。
       The men of Chu could not understand their good luck. | 楚国人不明白，自己的瓜怎么越长越好。
       At last they hid and watched, and their faces burned. | 他们躲起来一看，羞得满脸通红。

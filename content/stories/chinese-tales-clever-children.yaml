@@ -134,7 +134,7 @@ stories:
     level: short
     source: 子路负米
     scenes: |
-      @ village chinese-young-man greens chinese-old-woman
+      @ rice-field chinese-young-man greens chinese-old-woman
       Zilu's family was poor and ate wild plants. | 子路家很穷，常吃野菜。
       His old parents longed for rice. | 年迈的父母很想吃米饭。
       @ mountain chinese-young-man sack rain

@@ -10,15 +10,15 @@ stories:
     level: medium
     source: 年兽的传说
     scenes: |
-      @ night-village nian chinese-farmer surprise
+      @ night-courtyard nian chinese-farmer surprise
       Once there was a monster called Nian who lived under the sea. | 从前，海底住着一只叫“年”的怪兽。
       On the last night of each year, it came ashore to eat. | 每到除夕，它就上岸来找吃的。
       So everyone ran away to the mountains. | 人们只好都逃进山里。
-      @ village chinese-old-woman dumpling chinese-old-man
+      @ rice-field chinese-old-woman dumpling chinese-old-man
       One year, an old beggar came as they were leaving. | 有一年，大家正要逃走，来了一位讨饭的老人。
       Only one grandmother stopped to give him some dumplings. | 只有一位老婆婆停下来，给了他一些饺子。
       "Let me stay in your house, and I'll chase Nian away." | “让我在你家住一夜，我来把‘年’赶走。”
-      @ night-village nian surprise lantern chinese-old-man
+      @ night-courtyard nian surprise lantern chinese-old-man
       At midnight, the monster came stamping down the street. | 半夜，怪兽咚咚咚地走进了村子。
       It saw red paper on one door, and its eyes hurt. | 它看见一家门上贴着红纸，眼睛就疼起来。
       It saw bright candles, and it began to shake. | 它看见明亮的烛火，浑身直发抖。
@@ -33,7 +33,7 @@ stories:
     level: medium
     source: 压岁钱的传说
     scenes: |
-      @ night-village ghost house
+      @ night-courtyard ghost house
       A little spirit called Sui used to creep about at New Year. | 从前，有个叫“祟”的小妖，总在除夕夜出来。
       It touched sleeping children on the head and gave them fevers. | 它一摸熟睡的孩子的头，孩子就会发烧。
       So parents tried to keep their children awake all night. | 所以父母们整夜都不让孩子睡觉。
@@ -93,11 +93,11 @@ stories:
       "The god loves rice balls, so let Yuanxiao make some." | “火神爱吃汤圆，就让元宵来做。”
       "Then hang red lanterns everywhere and call everyone into the streets." | “再到处挂上红灯，让大家都上街。”
       "From heaven, it will look as if we're burning already." | “从天上看，就像城里已经着火了。”
-      @ night-village chinese-girl lantern lantern chinese-woman
+      @ night-courtyard chinese-girl lantern lantern chinese-woman
       On the fifteenth night, the whole city glowed. | 正月十五的晚上，全城一片通明。
       Yuanxiao walked out carrying a lantern with her name on it. | 元宵提着写有自己名字的灯笼走了出来。
       "Yuanxiao! Our Yuanxiao!" cried a voice in the crowd. | 人群里有人喊：“元宵！我们的元宵！”
-      @ night-village chinese-girl heart chinese-woman chinese-man
+      @ night-courtyard chinese-girl heart chinese-woman chinese-man
       She ran into her mother's arms at the very first Lantern Festival. | 她扑进了母亲怀里，这就是第一个元宵节。
   - id: dragon-boats-for-qu-yuan
     title: Dragon Boats for Qu Yuan
@@ -151,7 +151,7 @@ stories:
     level: medium
     source: 腊八粥的传说
     scenes: |
-      @ farm chinese-old-man sack chinese-young-man zzz
+      @ chinese-courtyard chinese-old-man sack chinese-young-man zzz
       An old farmer worked hard and filled his barn with grain. | 一位老农辛勤劳作，粮仓装得满满的。
       "Keep planting, and keep saving," he told his son. | 他嘱咐儿子：“要年年耕种，时时节省。”
       @ chinese-room chinese-young-man feast chinese-woman
@@ -224,7 +224,7 @@ stories:
       @ sky chinese-emperor speech rat ox
       The Jade Emperor wanted twelve animals to name the years. | 玉皇大帝要选十二种动物给年份命名。
       "The first twelve across the river shall win," he said. | 他说：“最先过河的十二个入选。”
-      @ village cat zzz rat
+      @ rice-field cat zzz rat
       "Wake me in the morning," said the cat to the rat. | 猫对老鼠说：“明早记得叫醒我。”
       But the rat crept off alone and rode on the ox's head. | 老鼠却独自溜走，骑到了牛头上。
       @ river rat ox tiger rabbit
@@ -237,7 +237,7 @@ stories:
       The goat, the monkey and the rooster shared a raft. | 羊、猴和鸡同乘一只木筏。
       @ river monkey rooster dog pig
       The dog had stopped for a bath, and the pig for lunch. | 狗在半路洗了个澡，猪在半路吃了顿饭。
-      @ village cat anger rat
+      @ rice-field cat anger rat
       When the cat woke up, it was all over. | 等猫醒来，比赛早结束了。
       Cats have been chasing rats ever since. | 从那以后，猫见了老鼠就追。
   - id: give-me-back-my-horns
@@ -246,11 +246,11 @@ stories:
     level: medium
     source: 公鸡借角
     scenes: |
-      @ farm rooster sparkles dragon
+      @ chinese-courtyard rooster sparkles dragon
       Long ago, the rooster had a fine pair of horns. | 很久以前，公鸡长着一对漂亮的角。
       The dragon had none, and he was going to visit heaven. | 龙没有角，而他正要上天做客。
       "Brother Rooster, may I borrow your horns?" he asked. | 他问：“鸡大哥，能把角借给我吗？”
-      @ farm rooster question centipede dragon
+      @ chinese-courtyard rooster question centipede dragon
       "How do I know you'll bring them back?" | “我怎么知道你会不会还？”
       A centipede crawled out from under a stone. | 一条蜈蚣从石头底下爬了出来。
       "I promise that he will," she said. | 她说：“我担保他一定还。”
@@ -260,7 +260,7 @@ stories:
       In heaven, everyone said how grand the dragon looked. | 到了天上，大家都夸龙真威风。
       He kept the horns one more day, and then one more. | 他多戴了一天，又多戴了一天。
       He is wearing them still. | 直到现在，他还戴着呢。
-      @ farm rooster anger sun
+      @ chinese-courtyard rooster anger sun
       The rooster grew so angry that his face turned red. | 公鸡气得脸都红了。
       He pecks at every centipede he sees. | 他一见蜈蚣就啄。
       And each morning he shouts at the sky, "Give me my horns!" | 每天早上，他都冲着天大叫：“龙哥哥，角还我！”
@@ -371,7 +371,7 @@ stories:
       The next day, he came home to a wonderful smell. | 第二天，他一回家就闻到一股香味。
       There was hot rice on the table, and the floor had been swept. | 桌上摆着热饭，地也扫过了。
       The same thing happened every day for ten days. | 一连十天，天天如此。
-      @ village chinese-young-man chinese-old-woman question
+      @ rice-field chinese-young-man chinese-old-woman question
       He went next door to thank his neighbour. | 他到隔壁去感谢邻居。
       "It wasn't me," she laughed. "I thought you had a secret wife!" | 邻居笑道：“不是我，我还以为你偷偷娶了媳妇呢！”
       @ chinese-room chinese-fairy water-jar chinese-young-man surprise
@@ -383,10 +383,10 @@ stories:
       "Heaven saw how hard you work, and sent me to help for ten years." | “上天见你这么勤劳，派我来帮你十年。”
       "But now that you have seen me, I cannot stay." | “可现在你看见了我，我就不能留下了。”
       He begged her, but she shook her head. | 他苦苦挽留，她还是摇了摇头。
-      @ village chinese-young-man chinese-fairy rain
+      @ rice-field chinese-young-man chinese-fairy rain
       "Keep your rice in my shell, and it will never be empty." | “用我的壳装米，米就永远吃不完。”
       A soft rain blew past, and she was gone. | 一阵细雨飘过，她不见了。
-      @ village chinese-young-man shell rice chinese-old-woman
+      @ rice-field chinese-young-man shell rice chinese-old-woman
       Xie Duan went on working hard, and he was never hungry again. | 谢端依旧勤劳，再也没有挨过饿。
       In time he had a family, and he built a little temple to thank her. | 后来他成了家，还修了一座小庙来感谢她。
   - id: mulan-joins-army
@@ -438,12 +438,12 @@ stories:
       For years, Hailibu was the best hunter in the land. | 此后好几年，海力布都是最出色的猎人。
       Then one morning, he heard the birds screaming to each other. | 一天早上，他听见鸟儿们在惊慌地叫。
       "Fly away! Tonight the mountain will burst, and a flood will cover everything!" | “快飞走！今晚大山要崩塌，洪水会淹没一切！”
-      @ village chinese-archer chinese-old-man question chinese-woman
+      @ rice-field chinese-archer chinese-old-man question chinese-woman
       He ran to the village and told everyone to leave at once. | 他跑回村里，叫大家马上搬走。
       "Leave our homes? On such a fine day? Why?" | “离开家？天气这么好，为什么？”
       "I can't tell you. Please, just believe me!" | “我不能说。求求你们，相信我！”
       But nobody moved, and the sun was going down. | 可是谁也不动，太阳眼看就要落山了。
-      @ village chinese-archer tears chinese-girl chinese-old-man
+      @ rice-field chinese-archer tears chinese-girl chinese-old-man
       Hailibu looked at the children playing in the grass. | 海力布看了看在草地上玩耍的孩子们。
       Then he told them about the snake, the stone and the birds. | 然后，他把小白蛇、宝石和鸟儿的话都说了出来。
       As he spoke, his feet turned grey, then his hands, and then he was still. | 说着说着，他的脚变成了石头，接着是手，最后一动也不动了。
@@ -463,7 +463,7 @@ stories:
       An old Zhuang woman once saw a picture of a beautiful village. | 一位壮族老妈妈看见一幅画，画着一个美丽的村庄。
       She loved it so much that she began to weave it in silk. | 她喜欢极了，就用丝线把它织成锦。
       She wove day and night for three years. | 她日日夜夜地织了三年。
-      @ village chinese-old-woman surprise carpet wind
+      @ rice-field chinese-old-woman surprise carpet wind
       On the day she finished, a great wind carried the brocade away to the east. | 织好的那一天，一阵大风把壮锦卷向了东方。
       "Find it for me, my sons," she said, and fell ill. | 她说：“孩子们，替我找回来吧。”说完就病倒了。
       @ mountain chinese-man gold chinese-old-man
@@ -478,7 +478,7 @@ stories:
       @ sky chinese-young-man carpet chinese-fairy
       On Sun Mountain, the fairies were busy copying his mother's work. | 太阳山上，仙女们正照着妈妈的壮锦织呢。
       One, in a red dress, loved it so much that she wove herself into it. | 一位红衣仙女太喜欢它了，把自己也绣了上去。
-      @ village chinese-young-man carpet chinese-old-woman heart
+      @ rice-field chinese-young-man carpet chinese-old-woman heart
       He raced home and spread the brocade out in the sun. | 他飞奔回家，把壮锦铺在阳光下。
       It grew wider and wider, until it covered all the land. | 壮锦越变越大，铺满了大地。
       @ garden chinese-old-woman chinese-young-man chinese-fairy lotus
@@ -501,7 +501,7 @@ stories:
       As Ye Xian wept, an old man came down from the sky. | 叶限正在哭，一位老人从天而降。
       "Find the bones and keep them safe," he said. | 他说：“把鱼骨找出来，好好收着。”
       "Your friend will still give you whatever you need." | “你需要什么，你的朋友还会给你。”
-      @ village chinese-woman sparkles dress shoe
+      @ rice-field chinese-woman sparkles dress shoe
       When the festival came, she was left at home to watch the fruit trees. | 过节那天，她被留在家里看果树。
       She whispered to the bones, and there lay a blue-green dress and golden shoes. | 她对鱼骨轻声一说，眼前就出现了翠绿的衣裙和一双金鞋。
       At the festival, everyone turned to look at her. | 到了节日的会场，人人都回头看她。
@@ -513,7 +513,7 @@ stories:
       It was as light as a feather and made no sound on stone. | 它轻得像羽毛，踩在石头上也没有声音。
       Every woman in his land tried it, but it fitted nobody. | 全国的女子都试过了，没有一个穿得上。
       He searched from house to house until he found the other one. | 他挨家挨户地找，终于找到了另一只。
-      @ village chinese-woman shoe chinese-emperor heart
+      @ rice-field chinese-woman shoe chinese-emperor heart
       Ye Xian put on both shoes, and they fitted perfectly. | 叶限穿上两只鞋，正好合脚。
       She sailed away to be queen, and she took her old friend's bones with her. | 她乘船去做了王后，还带上了老朋友的鱼骨。
   - id: walking-through-walls
@@ -565,12 +565,12 @@ stories:
       He came out into a wide, sunny valley. | 眼前是一片开阔明亮的山谷。
       There were neat houses, green fields and ponds with bamboo around them. | 那里有整齐的房屋、碧绿的田地，还有翠竹环绕的池塘。
       Dogs barked, hens clucked, and old and young all looked happy. | 狗在叫，鸡在啼，老人和孩子个个都很快乐。
-      @ village chinese-fisherman feast chinese-old-man chinese-woman
+      @ rice-field chinese-fisherman feast chinese-old-man chinese-woman
       The people were amazed to see him, and every family asked him to dinner. | 那里的人见了他十分惊奇，家家都请他去吃饭。
       "Our ancestors came here to escape a war," they said. | 他们说：“我们的祖先为了躲避战乱来到这里。”
       "Tell us, is the King of Qin still on the throne?" | “请问，现在还是秦朝吗？”
       "That was six hundred years ago!" said the fisherman. | 渔夫说：“那是六百年前的事啦！”
-      @ village chinese-fisherman chinese-old-man
+      @ rice-field chinese-fisherman chinese-old-man
       He told them of all the wars since then, and they sighed. | 他讲起此后的一场场战乱，大家都连连叹息。
       After a few happy days, he began to miss home and said goodbye. | 快快乐乐地住了几天，他想家了，便向大家告辞。
       "Please don't tell anyone about us," they said. | 他们说：“请不要对外面的人说起我们。”
@@ -586,7 +586,7 @@ stories:
     level: long
     source: 日月潭的传说
     scenes: |
-      @ village chinese-young-man chinese-woman sun
+      @ rice-field chinese-young-man chinese-woman sun
       Dajian and his wife Shuishe were working in their field in Taiwan. | 在台湾，大尖哥和妻子水社姐正在田里干活儿。
       Suddenly there was a crash, and the sun disappeared. | 突然一声巨响，太阳不见了。
       That night, the moon disappeared too. | 当天夜里，月亮也不见了。

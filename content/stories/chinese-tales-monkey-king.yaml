@@ -8,7 +8,7 @@ stories:
     title: The Stone Monkey
     translation: 石猴出世
     level: medium
-    source: 石猴出世
+    source: 石猴出世; Journey to the West, Chapter 1
     scenes: |
       @ mountain rock sparkles monkey
       On the Mountain of Flowers and Fruit stood a magic rock. | 花果山上有一块仙石。
@@ -31,7 +31,7 @@ stories:
     title: Monkey Finds a Teacher
     translation: 悟空拜师
     level: medium
-    source: 悟空拜师
+    source: 悟空拜师; Journey to the West, Chapter 2
     scenes: |
       @ sea monkey-king
       The Monkey King did not want to grow old. | 美猴王不想变老。
@@ -55,7 +55,7 @@ stories:
     title: The Golden Staff
     translation: 龙宫借宝
     level: long
-    source: 龙宫借宝
+    source: 龙宫借宝; Journey to the West, Chapter 3
     scenes: |
       @ cave monkey-king question sword monkey
       The Monkey King had learned great magic, but he had no weapon to match. | 美猴王学了一身本领，却没有一件称手的兵器。
@@ -87,7 +87,7 @@ stories:
     title: Keeper of Heaven's Horses
     translation: 官封弼马温
     level: medium
-    source: 官封弼马温
+    source: 官封弼马温; Journey to the West, Chapter 4
     scenes: |
       @ sky chinese-emperor chinese-immortal idea
       The Jade Emperor had heard many complaints about Monkey. | 玉皇大帝听到许多告孙悟空的状。
@@ -111,7 +111,7 @@ stories:
     title: Monkey and the Peach Party
     translation: 大闹蟠桃会
     level: long
-    source: 大闹蟠桃会
+    source: 大闹蟠桃会; Journey to the West, Chapter 5
     scenes: |
       @ garden monkey-king peach-tree chinese-old-man
       To keep Monkey out of trouble, the Jade Emperor let him guard the Peach Garden. | 为了不让孙悟空惹事，玉帝派他看管蟠桃园。
@@ -143,9 +143,9 @@ stories:
     title: The Buddha's Hand
     translation: 被压五行山
     level: long
-    source: 被压五行山
+    source: 被压五行山; Journey to the West, Chapter 7
     scenes: |
-      @ sky monkey-king anger golden-staff chinese-general
+      @ sky monkey-king anger chinese-general
       Nobody in heaven could beat the Monkey King. | 天上没有谁打得过美猴王。
       They even shut him in a magic stove, but he jumped out with fiery golden eyes. | 他们把他关进八卦炉，他却炼出一双火眼金睛跳了出来。
       At last the Jade Emperor sent for the Buddha. | 最后，玉帝请来了如来佛祖。
@@ -175,7 +175,7 @@ stories:
     title: The White Dragon Horse
     translation: 收服白龙马
     level: medium
-    source: 收服白龙马
+    source: 收服白龙马; Journey to the West, Chapter 15
     scenes: |
       @ river chinese-monk white-horse monkey-king
       Monk Tang was travelling west to fetch the holy books. | 唐僧要去西天取经。
@@ -184,7 +184,7 @@ stories:
       @ river chinese-monk surprise dragon monkey-king
       A dragon burst out and swallowed their horse in one gulp! | 一条龙蹿出来，一口吞掉了他们的马！
       "How can I walk so far?" wept the monk. | 唐僧哭道：“那么远的路，我怎么走啊？”
-      @ river monkey-king anger golden-staff dragon
+      @ river monkey-king anger dragon
       Monkey stirred the stream with his staff until it was mud. | 悟空用金箍棒把涧水搅成了泥汤。
       "Give back our horse, you eel!" | “你这条泥鳅，还我马来！”
       "I can't. I was hungry," said the dragon, and hid. | 龙说：“还不了，我饿了。”说完就躲了起来。
@@ -200,9 +200,9 @@ stories:
     title: Pigsy Joins the Journey
     translation: 高老庄收八戒
     level: long
-    source: 高老庄收八戒
+    source: 高老庄收八戒; Journey to the West, Chapter 18
     scenes: |
-      @ village chinese-monk monkey-king chinese-old-man tears
+      @ rice-field chinese-monk monkey-king chinese-old-man tears
       One evening, Monk Tang and Monkey asked for a bed at Gao Village. | 一天傍晚，唐僧和悟空到高老庄借宿。
       Old Mr Gao looked very unhappy. | 高太公一脸愁容。
       "Three years ago, a strong young man came to marry my daughter," he said. | 他说：“三年前，有个壮小伙来做了我的女婿。”
@@ -220,7 +220,7 @@ stories:
       "Ha! I'm not afraid of anyone." | “哈！我谁也不怕。”
       "He is called Sun Wukong." | “那人叫孙悟空。”
       "Goodbye," said the pig, reaching for his coat. | 猪妖抓起衣服说：“我走了。”
-      @ night-forest monkey-king golden-staff pigsy surprise
+      @ night-forest monkey-king pigsy surprise
       "Look who I am!" laughed Monkey, and wiped off the girl's face. | 悟空把脸一抹，笑道：“你看看我是谁！”
       They fought until morning, staff against rake. | 一个使棒，一个使耙，一直打到天亮。
       "Why are you here, anyway?" puffed the pig. | 猪妖喘着气问：“你到底来这儿干什么？”
@@ -233,7 +233,7 @@ stories:
     title: The River of Flowing Sand
     translation: 流沙河收沙僧
     level: medium
-    source: 流沙河收沙僧
+    source: 流沙河收沙僧; Journey to the West, Chapter 22
     scenes: |
       @ river chinese-monk monkey-king pigsy
       The travellers came to the wide River of Flowing Sand. | 师徒三人来到宽阔的流沙河边。
@@ -257,7 +257,7 @@ stories:
     title: The Ginseng Fruit
     translation: 偷吃人参果
     level: long
-    source: 偷吃人参果
+    source: 偷吃人参果; Journey to the West, Chapter 24
     scenes: |
       @ chinese-courtyard chinese-monk surprise peach chinese-boy
       The travellers stopped at a temple where a wonderful tree grew. | 师徒四人来到五庄观，观里有一棵宝树。
@@ -289,7 +289,7 @@ stories:
     title: The White Bone Spirit
     translation: 三打白骨精
     level: long
-    source: 三打白骨精
+    source: 三打白骨精; Journey to the West, Chapter 27
     scenes: |
       @ mountain chinese-monk pigsy monkey-king
       High in the wild mountains, Monk Tang was hungry, so Monkey went for peaches. | 走到荒山里，唐僧饿了，悟空就去摘桃子。
@@ -304,7 +304,7 @@ stories:
       "You have hurt a harmless girl!" cried the monk. | 唐僧喊道：“你打伤了好人！”
       Soon an old woman came along, calling for her daughter. | 不一会儿，来了一个老婆婆，喊着找女儿。
       Monkey knew her too, and struck again, and again she escaped. | 悟空又认了出来，又是一棒，妖精又逃了。
-      @ mountain monkey-king golden-staff chinese-old-man
+      @ mountain monkey-king chinese-old-man
       The third time, she came as an old man saying his prayers. | 第三次，她变成一个念着经的老公公。
       "If I strike, Master will never forgive me," thought Monkey. | 悟空想：“我要是打了，师父决不会原谅我。”
       "But if I don't, she will take him." | “可要是不打，她就会把师父抓走。”
@@ -320,7 +320,7 @@ stories:
     title: Monkey and the Magic Gourd
     translation: 智取紫金葫芦
     level: long
-    source: 智取紫金葫芦
+    source: 智取紫金葫芦; Journey to the West, Chapter 34
     scenes: |
       @ cave oni gourd oni
       Two monsters, Gold Horn and Silver Horn, had caught Monk Tang. | 金角和银角两个妖怪捉住了唐僧。
@@ -353,7 +353,7 @@ stories:
     title: The Fan and the Flaming Mountain
     translation: 三借芭蕉扇
     level: long
-    source: 三借芭蕉扇
+    source: 三借芭蕉扇; Journey to the West, Chapter 59
     scenes: |
       @ desert monkey-king pigsy volcano chinese-monk
       It was autumn, but the road grew hotter at every step. | 已经是秋天了，路上却越走越热。
@@ -375,7 +375,7 @@ stories:
       @ road monkey-king fan pigsy
       On the way back he met Pigsy, who offered to carry it. | 回去的路上，他遇见八戒，八戒说要替他扛。
       But this Pigsy was the real Bull King, and he could play tricks too! | 谁知这个八戒是真牛魔王变的，他也会骗人！
-      @ mountain monkey-king golden-staff ox anger
+      @ mountain monkey-king ox anger
       They fought as birds, as tigers and as giants, until heaven's soldiers came to help. | 他们变飞鸟、变猛虎、变巨人地斗，直到天兵赶来相助。
       At last the princess brought out the true fan. | 最后，公主终于捧出了真扇子。
       @ mountain monkey-king fan chinese-monk rain
@@ -385,7 +385,7 @@ stories:
     title: Two Monkey Kings
     translation: 真假美猴王
     level: long
-    source: 真假美猴王
+    source: 真假美猴王; Journey to the West, Chapter 58
     scenes: |
       @ road chinese-monk dizzy monkey-king sack
       Monk Tang had quarrelled with Monkey and sent him away again. | 唐僧又和悟空闹翻了，把他赶走了。
@@ -418,7 +418,7 @@ stories:
     title: The Old Turtle's Question
     translation: 通天河老鼋
     level: long
-    source: 通天河老鼋
+    source: 通天河老鼋; Journey to the West, Chapter 99
     scenes: |
       @ river chinese-monk monkey-king turtle
       On their way west, the travellers came to a river too wide to see across. | 西行路上，师徒四人遇到一条望不到对岸的大河。
@@ -443,5 +443,5 @@ stories:
       Splash went the monk, the horse and all the books! | 扑通，唐僧、白马和经书全掉进了水里！
       @ beach chinese-monk books rock monkey-king
       They spread the wet pages on a rock to dry. | 他们把湿透的经书摊在石头上晒。
-      One page stuck and tore, and the monk was close to tears. | 有一页粘在石头上撕破了，唐僧难过得快哭了。
+      One page stuck and tore, and the monk was close to tears{t ih1 r z}. | 有一页粘在石头上撕破了，唐僧难过得快哭了。
       "Even heaven and earth are not perfect," said Monkey. "Come, Master, let's go home." | 悟空说：“天地本来就不完全。师父，咱们回家吧。”

@@ -134,7 +134,7 @@ stories:
       @ desert chinese-farmer tears fire sun
       The rivers dried up, and the fields caught fire. | 江河干了，田地着了火。
       People hid in caves and could hardly breathe. | 人们躲进山洞，热得喘不过气。
-      @ mountain chinese-archer bow sun
+      @ mountain chinese-archer sun
       Hou Yi, the great archer, climbed the highest mountain. | 神箭手后羿登上了最高的山。
       "Go home!" he shouted, but the suns only laughed. | 他大喊：“回去！”太阳们却只是笑。
       So he pulled his red bow and let an arrow fly. | 他就拉开红色的大弓，射出一箭。
@@ -159,7 +159,7 @@ stories:
       "Water wants to go to the sea," said Yu. | 禹说：“水是要流向大海的。”
       "Let's stop fighting it and show it the way." | “我们别再堵它，给它开条路吧。”
       He led the people to dig channels and cut through mountains. | 他带领大家挖河道，凿大山。
-      @ village chinese-man house chinese-woman baby
+      @ rice-field chinese-man house chinese-woman baby
       Once he passed his own door and heard his new baby crying. | 有一次他路过家门，听见刚出生的孩子在哭。
       He longed to go in, but the water would not wait. | 他多想进去啊，可洪水不等人。
       The second time, his son waved from his mother's arms. | 第二次，儿子在妈妈怀里向他招手。
@@ -174,7 +174,7 @@ stories:
     level: medium
     source: 神农尝百草
     scenes: |
-      @ village chinese-old-man chinese-woman tears herb
+      @ rice-field chinese-old-man chinese-woman tears herb
       Long ago, nobody knew which plants were safe to eat. | 很久以前，没有人知道哪些植物能吃。
       When people fell ill, there was no medicine. | 人们生了病，也没有药。
       "Someone must find out," said their chief, Shennong. | 首领神农说：“总得有人去弄清楚。”
@@ -222,7 +222,7 @@ stories:
     level: medium
     source: 仓颉造字
     scenes: |
-      @ village chinese-old-man rope chinese-emperor
+      @ rice-field chinese-old-man rope chinese-emperor
       Cangjie kept count of everything for the Yellow Emperor. | 仓颉替黄帝记各种各样的事。
       He tied big knots for big things, small knots for small. | 大事打大结，小事打小结。
       Soon he had a room full of knotted ropes. | 不久，打结的绳子就堆满了屋子。
@@ -237,7 +237,7 @@ stories:
       Why not give everything its own mark? | 为什么不给每样东西都画个记号呢？
       He drew a circle with a dot for the sun. | 他画一个圆圈，中间加一点，就是“日”。
       He drew three peaks for a mountain, and ripples for water. | 画三个山尖就是“山”，画几道波纹就是“水”。
-      @ village chinese-old-man scroll wheat chinese-emperor
+      @ rice-field chinese-old-man scroll wheat chinese-emperor
       They say that grain fell from the sky that day. | 传说那一天，天上下起了谷子雨。
       You use his marks whenever you write Chinese. | 你每次写汉字，用的都是他的记号。
   - id: fuxis-fishing-net
@@ -399,7 +399,7 @@ stories:
       @ cave chinese-man surprise axe chinese-boy
       "Shouldn't you be going home?" asked one of the children. | 一个童子问：“你还不回家吗？”
       He reached for his axe, but the handle had rotted away. | 他去拿斧头，斧柄却已经烂光了。
-      @ village chinese-man question chinese-old-man
+      @ rice-field chinese-man question chinese-old-man
       Down in the village, all the faces were strange. | 回到村里，他一个人也不认识。
       "Do you know Wang Zhi's house?" he asked an old man. | 他问一位老人：“您知道王质家在哪儿吗？”
       "Wang Zhi? My grandfather told me about him." | “王质？我爷爷讲过他。”
@@ -480,7 +480,7 @@ stories:
     level: long
     source: 嫦娥奔月
     scenes: |
-      @ village chinese-archer chinese-princess heart
+      @ rice-field chinese-archer chinese-princess heart
       After Hou Yi shot down the nine suns, everyone called him a hero. | 后羿射下九个太阳以后，人人都称他为英雄。
       But what he liked best was a quiet evening with his wife, Chang'e. | 可他最喜欢的，是和妻子嫦娥安安静静地待在一起。
       @ mountain chinese-archer gourd chinese-fairy
@@ -516,10 +516,10 @@ stories:
       General Li's third son was born out of a glowing ball. | 李靖将军的三儿子是从一个发光的肉球里蹦出来的。
       He had a golden ring on his arm and a red ribbon round his waist. | 他手上套着金圈，腰间围着红绫。
       His name was Nezha, and he was afraid of nothing. | 他名叫哪吒，天不怕，地不怕。
-      @ beach chinese-boy ribbon wave
+      @ beach chinese-boy wave
       One hot day when he was seven, he washed his ribbon in the sea. | 七岁那年的一个大热天，他在海里洗他的红绫。
       Far below, the Dragon King's crystal palace began to shake. | 海底深处，龙王的水晶宫摇晃起来。
-      @ beach chinese-boy anger ring dragon
+      @ beach chinese-boy anger dragon
       The Dragon King's son rushed up, roaring. | 龙王的三太子咆哮着冲了上来。
       He was a bully who often carried off children from the shore. | 他横行霸道，常常抓走海边的孩子。
       "You won't take any more!" said Nezha, and struck him down with the ring. | 哪吒说：“你休想再抓！”用金圈把他打倒了。
@@ -553,7 +553,7 @@ stories:
       Han Zhongli lay on his big fan as if it were a bed. | 汉钟离躺在大扇子上，像躺在床上一样。
       Old Zhang unfolded a paper donkey and rode it backwards over the waves. | 张果老展开一头纸驴，倒骑着踏浪而行。
       @ sea chinese-fairy lotus sword flute
-      He Xiangu stood on a lotus flower, and Lu Dongbin on his sword. | 何仙姑站在荷花上，吕洞宾踩着宝剑。
+      He{hh ah1} Xiangu stood on a lotus flower, and Lu Dongbin on his sword. | 何仙姑站在荷花上，吕洞宾踩着宝剑。
       Han Xiangzi had his flute, and Uncle Cao had his jade boards. | 韩湘子有他的笛子，曹国舅有他的玉板。
       Last came young Lan Caihe, singing in a basket of flowers. | 最后是年轻的蓝采和，坐在花篮里唱着歌。
       @ underwater dragon basket chinese-young-man surprise
@@ -613,7 +613,7 @@ stories:
       @ pond chinese-young-man heart chinese-fairy
       There he met the Weaver Girl, who made the coloured clouds in heaven. | 他在那里遇见了在天上织彩云的织女。
       She was tired of her lonely loom, and she chose to stay with him. | 她厌倦了孤单的织布生活，愿意留下来和他在一起。
-      @ village chinese-young-man chinese-fairy chinese-boy chinese-girl
+      @ rice-field chinese-young-man chinese-fairy chinese-boy chinese-girl
       He worked the fields, she wove, and they had a boy and a girl. | 他耕田，她织布，他们有了一儿一女。
       Before the old ox died, it said, "Keep my hide. It will help you fly." | 老牛临死前说：“留下我的皮，它能帮你飞上天。”
       @ sky chinese-princess anger chinese-fairy tears

@@ -8,7 +8,7 @@ stories:
     title: Brothers of the Peach Garden
     translation: 桃园结义
     level: long
-    source: 桃园结义
+    source: 桃园结义; Romance of the Three Kingdoms, Chapter 1
     scenes: |
       @ chinese-town liu-bei scroll zhang-fei
       Near the end of the Han empire, there was fighting everywhere. | 东汉末年，天下大乱。
@@ -38,7 +38,7 @@ stories:
     title: One Arrow for Peace
     translation: 辕门射戟
     level: long
-    source: 辕门射戟
+    source: 辕门射戟; Romance of the Three Kingdoms, Chapter 16
     scenes: |
       @ field liu-bei tears chinese-soldier flag
       General Ji Ling was marching against Liu Bei with a huge army. | 纪灵将军率领大军来攻打刘备。
@@ -57,7 +57,7 @@ stories:
       He had it stood up at the camp gate, a hundred and fifty steps away. | 他叫人把戟立在一百五十步外的辕门口。
       "If I hit the little blade at its side, you both go home." | “我要是射中戟上的小枝，你们就各自收兵。”
       "If I miss, you may fight as much as you like." | “要是射不中，随你们去打。”
-      @ field liu-bei chinese-archer bow chinese-general
+      @ field liu-bei chinese-archer chinese-general
       Ji Ling could hardly see the blade, so he gladly agreed. | 纪灵几乎看不清那小枝，就痛快地答应了。
       Liu Bei held his breath. | 刘备屏住了呼吸。
       Lu Bu rolled up his sleeve and bent his bow like a full moon. | 吕布挽起袖子，把弓拉得像满月一样。
@@ -69,7 +69,7 @@ stories:
     title: Guan Yu's Long Ride
     translation: 千里走单骑
     level: long
-    source: 千里走单骑
+    source: 千里走单骑; Romance of the Three Kingdoms, Chapter 27
     scenes: |
       @ chinese-palace guan-yu chinese-official
       After a lost battle, Guan Yu was cut off from his brothers. | 一场败仗之后，关羽和兄弟们失散了。
@@ -100,7 +100,7 @@ stories:
     title: Three Visits to the Cottage
     translation: 三顾茅庐
     level: long
-    source: 三顾茅庐
+    source: 三顾茅庐; Romance of the Three Kingdoms, Chapter 37
     scenes: |
       @ road liu-bei guan-yu zhang-fei
       Liu Bei had brave brothers, but he kept losing because he had nobody to make plans. | 刘备有勇猛的兄弟，却没有人出谋划策，所以总打败仗。
@@ -132,7 +132,7 @@ stories:
     title: Zhang Fei at the Bridge
     translation: 张飞喝退曹军
     level: long
-    source: 张飞喝退曹军
+    source: 张飞喝退曹军; Romance of the Three Kingdoms, Chapter 42
     scenes: |
       @ road liu-bei chinese-old-woman chinese-girl zhang-fei
       Liu Bei was running from Cao Cao, and thousands of villagers had come with him. | 刘备在躲避曹操的追兵，成千上万的百姓跟着他。
@@ -162,7 +162,7 @@ stories:
     title: Borrowing Arrows with Straw Boats
     translation: 草船借箭
     level: long
-    source: 草船借箭
+    source: 草船借箭; Romance of the Three Kingdoms, Chapter 46
     scenes: |
       @ chinese-room chinese-general chinese-scholar
       General Zhou Yu was jealous of clever Zhuge Liang, and wanted to see him fail. | 周瑜妒忌诸葛亮的才干，想让他出丑。
@@ -179,7 +179,7 @@ stories:
       @ night-pond chinese-scholar tea chinese-official surprise
       "What if they come out?" cried Lu Su. | 鲁肃惊叫：“他们要是出来怎么办？”
       "In this fog? They won't dare. Have another cup." | “这么大的雾，他们不敢。再喝一杯吧。”
-      @ night-pond chinese-archer bow boat haystack
+      @ night-pond chinese-archer boat haystack
       "It's a trap! Stay on the bank and shoot!" ordered Cao Cao. | 曹操下令：“必有埋伏！不要出去，只管放箭！”
       Arrows fell like rain and stuck in the straw men. | 箭像雨点一样落下来，扎在草人身上。
       When one side was full, Zhuge Liang turned the boats round to fill the other. | 一边扎满了，诸葛亮就叫船掉过头，让另一边受箭。
@@ -194,7 +194,7 @@ stories:
     title: Waiting for the East Wind
     translation: 借东风
     level: long
-    source: 借东风
+    source: 借东风; Romance of the Three Kingdoms, Chapter 49
     scenes: |
       @ river chinese-official boat chain boat
       Cao Cao's great army was camped on the north bank of the Yangtze. | 曹操的大军驻扎在长江北岸。
@@ -226,14 +226,14 @@ stories:
     title: A Poem in Seven Steps
     translation: 七步成诗
     level: long
-    source: 七步成诗
+    source: 七步成诗; Romance of the Three Kingdoms, Chapter 79
     scenes: |
       @ garden chinese-boy chinese-boy chinese-official
-      Cao Pi and Cao Zhi were brothers, the sons of the great Cao Cao. | 曹丕和曹植是兄弟，都是曹操的儿子。
+      Cao Pi{p iy1} and Cao Zhi were brothers, the sons of the great Cao Cao. | 曹丕和曹植是兄弟，都是曹操的儿子。
       When they were small, they rode and studied together. | 小时候，他们一起骑马，一起读书。
       But the younger one wrote such wonderful poems that their father praised him most. | 可弟弟的诗写得太好了，父亲总是最夸他。
       @ chinese-palace chinese-emperor anger throne
-      After their father died, Cao Pi took the throne. | 父亲去世后，曹丕登上了王位。
+      After their father died, Cao Pi{p iy1} took the throne. | 父亲去世后，曹丕登上了王位。
       He had everything now, yet he could not stop feeling jealous. | 他什么都有了，却还是忍不住妒忌。
       "People love my brother more than me," he thought. "What if he wants my place?" | 他想：“大家喜欢弟弟胜过喜欢我，他要是想夺位怎么办？”
       @ chinese-palace chinese-emperor chinese-scholar chinese-soldier
@@ -251,14 +251,14 @@ stories:
       "We both grew from the very same root." | “本是同根生。”
       "Why are you so quick to hurt me?" | “相煎何太急？”
       @ chinese-palace chinese-emperor tears chinese-scholar
-      Cao Pi looked at his brother, and remembered two boys on their ponies. | 曹丕望着弟弟，想起了当年骑着小马的两个孩子。
+      Cao Pi{p iy1} looked at his brother, and remembered two boys on their ponies. | 曹丕望着弟弟，想起了当年骑着小马的两个孩子。
       His eyes filled with tears. | 他的眼里涌出了泪水。
       He waved the guards away and let Cao Zhi go. | 他挥手让卫兵退下，放曹植走了。
   - id: caught-seven-times
     title: Caught Seven Times
     translation: 七擒孟获
     level: long
-    source: 七擒孟获
+    source: 七擒孟获; Romance of the Three Kingdoms, Chapter 90
     scenes: |
       @ jungle chinese-scholar chinese-general anger
       Meng Huo, a brave chief in the south, rose up against the kingdom of Shu. | 南方勇猛的首领孟获起兵反抗蜀国。
@@ -285,13 +285,13 @@ stories:
       "You are free," he was told. "Go and get another army." | 有人对他说：“你可以走了，再去招兵来战吧。”
       But Meng Huo did not move. | 孟获却没有动。
       "Seven times! Nobody has ever done such a thing. I will never fight you again." | “七擒七纵，自古没有过。我再也不反了。”
-      @ village chinese-general heart chinese-scholar
+      @ rice-field chinese-general heart chinese-scholar
       Zhuge Liang gave him back all his land, and the south was at peace. | 诸葛亮把土地全还给了他，南方从此安定了。
   - id: empty-city
     title: The Empty City
     translation: 空城计
     level: long
-    source: 空城计
+    source: 空城计; Romance of the Three Kingdoms, Chapter 95
     scenes: |
       @ chinese-town chinese-scholar chinese-soldier surprise
       Zhuge Liang was in a small town, and nearly all his soldiers were away. | 诸葛亮驻在一座小城里，士兵几乎都派出去了。
