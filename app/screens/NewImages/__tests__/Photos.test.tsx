@@ -14,8 +14,6 @@ async function choosePhotos(...uris) {
   services.photoPicker.selectedUris = uris;
   await userEvent.press(await screen.findByRole('button', { name: 'Choose photos' }));
   await screen.findByText(/^[1-7] of 7$/);
-  // react-query delivers the thumbnails' URIs on the next macrotask.
-  await act(() => new Promise((resolve) => setTimeout(resolve)));
   return services;
 }
 
