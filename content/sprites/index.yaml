@@ -181,6 +181,7 @@ unicorn: {height: 1.18, facing: right}
 pegasus: {height: 1.1, facing: right}
 wooden-horse: {height: 1.35, facing: right}
 donkey: {height: 0.95, facing: right}
+mule: {height: 1, facing: right}
 cow: {height: 0.88, facing: right}
 ox: {height: 0.95, facing: right}
 calf: {height: 0.6, facing: right}
@@ -208,6 +209,7 @@ snake: {height: 0.48, facing: right}
 white-snake: {height: 0.48, facing: right}
 crow: {height: 0.4, facing: right}
 sparrow: {height: 0.27, facing: right}
+lark: {height: 0.33, facing: right}
 hoopoe: {height: 0.38, facing: right}
 cuckoo: {height: 0.32, facing: right}
 wren: {height: 0.23, facing: right}
@@ -268,6 +270,7 @@ hippo: {height: 0.75, facing: right}
 owl: {height: 0.42}
 swan: {height: 0.6, facing: right, anchor: surface}
 bee: {height: 0.2, facing: right, anchor: air}
+wasp: {height: 0.24, facing: right, anchor: air}
 squirrel: {height: 0.36, facing: right}
 hedgehog: {height: 0.27, facing: right}
 crab: {height: 0.26}
@@ -291,6 +294,8 @@ boat: {height: 0.4, facing: right, anchor: surface, kind: prop}
 ship: {height: 1.15, facing: right, anchor: surface, kind: prop}
 net: {height: 0.5, kind: prop}
 spinning-wheel: {height: 0.62, kind: prop}
+mask: {height: 0.42, kind: prop}
+iron-file: {height: 0.3, kind: prop}
 loom: {height: 0.7, kind: prop}
 pitcher: {height: 0.42, facing: left, kind: prop}
 water-jar: {height: 0.58, kind: prop}

@@ -47,7 +47,7 @@ stories:
     level: medium
     source: Perry 325
     scenes: |
-      @ field sparrow nest chick wheat
+      @ field lark nest chick wheat
       A lark had her nest in a field of wheat. | 云雀把窝安在麦田里。
       The wheat was turning gold, and her chicks were still small. | 麦子渐渐黄了，可她的孩子们还小。
       "Listen to the farmer while I am out," she told them. | 她嘱咐孩子们：“我不在的时候，留心听农夫说什么。”
@@ -56,13 +56,13 @@ stories:
       "He has asked his neighbours to cut the wheat!" | “他请邻居来割麦子了！”
       "Then there is no hurry," said their mother. | 妈妈说：“那就不用急。”
       And no neighbours came. | 邻居果然没有来。
-      @ field sparrow chick chick wheat
+      @ field lark chick chick wheat
       Next day, the chicks cried, "Now he has asked his cousins!" | 第二天，小鸟们叫道：“他又去请亲戚了！”
       "Eat your supper," said their mother. | 妈妈说：“安心吃晚饭吧。”
       No cousins came either. | 亲戚也没有来。
       @ field chick wheat farmer anger
       On the third day, the farmer said, "I'll cut it myself." | 第三天，农夫说：“我自己来割。”
-      @ meadow sparrow chick chick
+      @ meadow lark chick chick
       "Now we must go," said the lark. | 云雀说：“这回我们得走了。”
       "When a man does his own work, it gets done." | “一个人打算自己动手，事情就真要办了。”
       By sunrise, the nest was empty. | 太阳升起时，鸟窝已经空了。
@@ -158,7 +158,7 @@ stories:
       He wanted two homes, and now had none. | 他想要两个家，结果一个也没有了。
   - id: crow-who-was-too-big
     title: The Crow Who Was Too Big
-    translation: 寒鸦和大乌鸦
+    translation: 自大的乌鸦
     level: short
     source: Perry 123
     scenes: |

@@ -158,16 +158,16 @@ stories:
     level: short
     source: Perry 315
     scenes: |
-      @ farm donkey sparkles haystack
+      @ farm mule sparkles haystack
       A young mule had lots to eat. | 一头小骡子吃得饱饱的。
       He felt wonderful and kicked up his heels. | 他浑身是劲，撒起欢来。
       "My mother was a racehorse!" he shouted. | 他喊：“我妈妈是赛马！”
       "And I am just like her!" | “我跟她一模一样！”
-      @ field donkey horse finish-flag
+      @ field mule horse finish-flag
       So his master put him in a race. | 主人就让他去参加比赛。
       He ran well for ten steps. | 头十步，他跑得挺好。
       Then all the horses flew past him. | 接着，所有的马都从他身边飞奔而过。
-      @ field donkey dizzy
+      @ field mule dizzy
       He stopped, puffing, in the dust. | 他在尘土里停下来，呼呼直喘。
       "I forgot," he said. "Father was a donkey." | 他说：“我忘了，我爸爸是头驴。”
   - id: horse-and-brush

@@ -235,7 +235,7 @@ stories:
       "How are you today?" | “你今天好吗？”
   - id: fly-on-ox
     title: The Fly on the Ox
-    translation: 牛角上的小飞虫
+    translation: 牛背上的小飞虫
     level: short
     source: Perry 137
     scenes: |

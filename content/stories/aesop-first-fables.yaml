@@ -378,19 +378,19 @@ stories:
       And two cold goats are in the water. | 水里倒多了两只冷得发抖的山羊。
   - id: swan-fish-and-crab
     title: The Swan, the Fish and the Crab
-    translation: 天鹅、梭鱼和螃蟹
+    translation: 天鹅、鱼和螃蟹
     level: short
     source: Krylov, Swan, Pike and Crayfish
     scenes: |
       @ river swan fish crab cart
-      Swan, Fish and Crab have a cart. | 天鹅、梭鱼和螃蟹有一辆小车。
+      Swan, Fish and Crab have a cart. | 天鹅、鱼和螃蟹有一辆小车。
       It is not very big. | 车不算大。
       "Let's pull it together," they say. | 他们说：“我们一起拉吧。”
       "One, two, three, go!" | “一、二、三，拉！”
       @ sky swan
       Swan pulls up, to the sky. | 天鹅往天上拉。
       @ river fish cart crab
-      Fish pulls down, to the water. | 梭鱼往水里拉。
+      Fish pulls down, to the water. | 鱼往水里拉。
       Crab pulls back, to the grass. | 螃蟹往后面的草地上拉。
       They pull all morning and all afternoon. | 他们从上午一直拉到下午。
       @ river cart

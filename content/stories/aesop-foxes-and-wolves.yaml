@@ -67,15 +67,15 @@ stories:
     level: short
     source: Perry 27
     scenes: |
-      @ workshop fox chest
+      @ workshop fox mask chest
       A fox crept into an actor's house. | 一只狐狸溜进了演员的家。
       She looked through all his things. | 她把他的东西翻了个遍。
-      @ workshop fox surprise robe crown
+      @ workshop fox surprise mask
       Suddenly she saw a face! | 突然，她看见一张脸！
       It had fine eyes and a golden beard. | 那张脸有漂亮的眼睛和金色的胡子。
       "Good evening, sir," she said. | 她说：“晚上好，先生。”
       The face said nothing. | 那张脸一声不吭。
-      @ workshop fox question chest
+      @ workshop fox question mask
       She turned it over with her paw. | 她用爪子把它翻了过来。
       It was only a mask, and quite empty. | 原来只是个面具，里面空空的。
       "What a beautiful head!" she laughed. | 她笑道：“多漂亮的脑袋呀！”

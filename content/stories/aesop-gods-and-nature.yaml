@@ -118,8 +118,8 @@ stories:
       "Dear Camel," said the lion. | 狮子说：“亲爱的骆驼。”
       "You walk so well across deserts." | “你在沙漠里走得那么好。”
       "Please go and do that!" | “还是请你去走沙漠吧！”
-  - id: monkey-king-and-fox
-    title: The Monkey King and the Fox
+  - id: crown-for-monkey
+    title: A Crown for the Monkey
     translation: 猴子当大王
     level: short
     source: Perry 81

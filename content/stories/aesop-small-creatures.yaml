@@ -123,7 +123,7 @@ stories:
       "Hang there all night! We're staying in." | “你就挂一整夜吧！我们不出去。”
   - id: old-mouse-and-flour
     title: The Old Mouse and the Flour
-    translation: 老老鼠和面粉
+    translation: 老鼠和面粉
     level: short
     source: Perry 511
     scenes: |
@@ -135,7 +135,7 @@ stories:
       "Food!" cried a young mouse, running up. | 一只小老鼠喊着“有吃的”，跑了过去。
       Snap! She caught him. | 啪！她把他捉住了。
       @ workshop weasel barrel brown-mouse question
-      Next came a wise old mouse. | 接着来了一只精明的老老鼠。
+      Next came a wise old mouse. | 接着来了一只年老又精明的老鼠。
       He had escaped from many traps. | 他从许多陷阱里逃出来过。
       He watched the flour for a long time. | 他盯着那堆面粉看了很久。
       "Good night, Flour," he said. | 他说：“晚安，面粉。”
@@ -168,7 +168,7 @@ stories:
       The worker bees filled a tree with honey. | 工蜂们酿了满满一树洞的蜜。
       "We made that," said the lazy drones. | 懒惰的雄蜂却说：“那是我们酿的。”
       They all went to Judge Wasp. | 大家一起去找黄蜂法官。
-      @ garden bee bee question bee
+      @ garden bee wasp question bee
       "You look so alike," said the judge. | 法官说：“你们长得太像了。”
       "Each side, make me some new honey." | “你们两边各酿一些新蜜来。”
       "Then I'll see which tastes the same." | “我一尝就知道哪边的味道一样。”
@@ -391,15 +391,15 @@ stories:
     level: short
     source: Perry 93
     scenes: |
-      @ workshop snake hammer
+      @ workshop snake iron-file hammer
       A hungry snake slid into a workshop. | 一条饿蛇溜进了铁匠铺。
       She found a long iron file. | 她发现了一把长长的铁锉刀。
       "You will do for supper," she said. | 她说：“就拿你当晚饭吧。”
-      @ workshop snake anger saw
+      @ workshop snake anger iron-file
       She bit it hard, again and again. | 她狠狠地咬了一口又一口。
       White dust fell on the floor. | 白色的粉末落到了地上。
       "Ha! You are breaking!" she hissed. | 她咝咝地说：“哈！你快碎了！”
-      @ workshop snake surprise saw
+      @ workshop snake surprise iron-file
       "I bite iron all day," said the file. | 锉刀说：“我可是整天啃铁的。”
       "Do you think a snake can hurt me?" | “你以为一条蛇伤得了我吗？”
       "That dust is your teeth." | “那些粉末是你的牙。”

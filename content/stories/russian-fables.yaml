@@ -205,14 +205,14 @@ stories:
     level: short
     source: Krylov, The Cuckoo and the Cock
     scenes: |
-      @ farm bird rooster
+      @ farm cuckoo rooster
       "How grandly you sing, Rooster!" said the cuckoo. | 杜鹃说：“公鸡，你唱得真雄壮！”
       "And you sing so sweetly, dear Cuckoo!" | “亲爱的杜鹃，你唱得真甜美！”
-      @ farm bird heart rooster music
+      @ farm cuckoo heart rooster music
       "I could listen to you forever." | “你的歌，我一辈子也听不够。”
       "You are better than any nightingale." | “你比哪只夜莺都强。”
       "And you're the best in the world!" | “你是世界上唱得最好的！”
-      @ farm bird rooster sparrow
+      @ farm cuckoo rooster sparrow
       A sparrow covered his ears. | 一只麻雀捂住了耳朵。
       "You both sound awful," he said. | 他说：“你们俩唱得都很难听。”
       So why did Cuckoo praise Rooster? | 那杜鹃为什么夸公鸡呢？
@@ -227,7 +227,7 @@ stories:
       The leaves were chatting with the wind. | 树叶在和风聊天。
       "Aren't we beautiful? We give shade to travellers." | “我们多美呀！我们给行人遮阴。”
       "What would this tree be without us?" | “没有我们，这棵树算什么？”
-      @ meadow tree question mole
+      @ meadow tree question
       "You might thank us," said a low voice. | 一个低低的声音说：“也该谢谢我们吧。”
       "Who's that, down in the dirt?" | “是谁在泥土里说话？”
       "We are the roots, who feed you." | “我们是树根，是我们在养活你们。”
