@@ -40,4 +40,6 @@ night-village: {terrain: land}
 night-pond: {terrain: shore}
 night-cottage: {terrain: indoor}
 night-courtyard: {terrain: land}
+night-chinese-room: {terrain: indoor}
+night-snow: {terrain: land}
 stormy-sea: {terrain: sea}

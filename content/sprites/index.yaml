@@ -15,6 +15,7 @@ old-woman: {height: 1.07, facing: right}
 farmer: {height: 1.05, facing: right}
 shepherd: {height: 0.82, facing: right}
 king: {height: 1.12, facing: right}
+undressed-king: {height: 1.12, facing: right}
 queen: {height: 1.09, facing: right}
 prince: {height: 1.07, facing: right}
 princess: {height: 1.06, facing: right}
@@ -177,6 +178,7 @@ mole: {height: 0.3, facing: right}
 puss-in-boots: {height: 0.72, facing: right}
 horse: {height: 1.08, facing: right}
 white-horse: {height: 1.08, facing: right}
+black-horse: {height: 1.08, facing: right}
 unicorn: {height: 1.18, facing: right}
 pegasus: {height: 1.1, facing: right}
 wooden-horse: {height: 1.35, facing: right}
@@ -290,6 +292,7 @@ chest: {height: 0.42, kind: prop}
 box: {height: 0.25, kind: prop}
 cart: {height: 0.58, facing: right, kind: prop}
 carriage: {height: 0.95, facing: right, kind: prop}
+chinese-carriage: {height: 0.95, facing: right, kind: prop}
 boat: {height: 0.4, facing: right, anchor: surface, kind: prop}
 ship: {height: 1.15, facing: right, anchor: surface, kind: prop}
 net: {height: 0.5, kind: prop}
