@@ -169,24 +169,24 @@ stories:
       A little mouse lived at the edge of a quiet field. | 一只小老鼠住在安静的田野边。
       Her home was small, but it was warm and dry. | 她的家很小，却又暖和又干爽。
       One autumn day, her cousin came from the town to visit. | 秋天里的一天，她的表哥从城里来看她。
-      @ field mouse wheat mouse
+      @ field mouse wheat town-mouse
       The country mouse brought out her best wheat and beans. | 乡下老鼠端出了家里最好的麦粒和豆子。
       The town mouse took one bite and put the rest down. | 城里老鼠咬了一口，就放下了。
       "How can you eat such plain food every day?" he asked. | 他问：“你怎么能天天吃这么没味道的东西呢？”
       "Come home with me, and you will eat like a queen." | “跟我回家吧，你会吃得像女王一样好。”
-      @ village mouse mouse
+      @ night-village mouse town-mouse
       They walked all day and reached the town after dark. | 他们走了一整天，天黑以后才到城里。
       The country mouse had never seen so many lights. | 乡下老鼠从没见过这么多的灯。
       They crept under the door of a very grand house. | 他们从门缝底下钻进了一座气派的大房子。
-      @ palace-hall mouse cheese bread mouse
+      @ palace-hall mouse cheese bread town-mouse
       On the table there was cheese, bread, cake and honey. | 桌子上有奶酪、面包、蛋糕和蜂蜜。
       "How lucky you are!" said the country mouse. | 乡下老鼠说：“你可真有福气！”
       She was just about to eat when the door flew open. | 她刚要吃，门突然开了。
-      @ palace-hall man mouse surprise mouse
+      @ palace-hall man mouse surprise town-mouse
       A man walked in, and the two mice ran for a hole. | 一个人走了进来，两只老鼠赶紧往洞里跑。
       They waited in the dark until he went away. | 他们躲在黑暗里，一直等到他离开。
       Then they climbed back up to try again. | 然后，他们又爬上了桌子。
-      @ palace-hall cat mouse surprise mouse
+      @ palace-hall cat mouse surprise town-mouse
       This time a big cat jumped out from behind a chair. | 这一回，一只大猫从椅子后面跳了出来。
       The country mouse ran so fast that her heart hurt. | 乡下老鼠拼命地跑，心都快跳出来了。
       "Don't worry, this happens every night," whispered her cousin. | 表哥小声说：“别担心，每天晚上都是这样的。”

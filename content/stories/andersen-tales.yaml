@@ -20,7 +20,7 @@ stories:
       So one day he ran away. | 于是有一天，他逃走了。
       @ cottage grey-duckling cat hen old-woman
       He came to a cottage where a cat and a hen lived. | 他来到一间农舍，里面住着一只猫和一只母鸡。
-      "Can you lay eggs?" asked the hen. "Can you purr?" asked the cat. | 母鸡问：“你会下蛋吗？”猫问：“你会打呼噜吗？”
+      "Can you lay eggs?" asked the hen. "Can you purr?" asked the cat. | 母鸡问：“你会下蛋吗？”猫问：“你会咕噜咕噜地叫吗？”
       "No, but I love to swim." | “不会，可我喜欢游泳。”
       "What a silly idea!" they said, so he went on alone. | 他们说：“真是傻念头！”他只好又独自上路。
       @ pond grey-duckling swan autumn-leaves
@@ -56,16 +56,16 @@ stories:
       The emperor sent his oldest minister to look. | 皇帝派最老的大臣去看看。
       "Dear me, I can't see anything!" he thought. "Am I a fool?" | 大臣想：“天哪，我什么也看不见！难道我是傻瓜？”
       "Beautiful!" he said out loud. "What colours!" | 他嘴上却说：“美极了！多好的颜色！”
-      @ palace-hall king mirror thief scissors
+      @ palace-hall undressed-king mirror thief scissors
       The emperor could see nothing either, but he did not dare to say so. | 皇帝也什么都看不见，可他不敢说出来。
       The cheats cut the air with scissors and sewed with no thread. | 骗子用剪刀在空中裁，用没有线的针缝。
       Then they helped him take off his clothes and put on nothing at all. | 然后他们帮皇帝脱下衣服，又假装给他穿上新装。
       "It's as light as a spider's web," they said. | 他们说：“这衣服轻得像蜘蛛网一样。”
-      @ market king soldier woman man
+      @ market undressed-king soldier woman man
       The emperor marched through the streets, and two servants carried a train that was not there. | 皇帝上街游行，两个侍从托着并不存在的后摆。
       "What wonderful clothes!" cried all the people. | 人人都喊：“多漂亮的衣服啊！”
       Nobody wanted to look like a fool. | 谁也不想被人当成傻瓜。
-      @ market king surprise little-boy man
+      @ market undressed-king surprise little-boy man
       "But he hasn't got anything on!" said a little child. | 一个小孩说：“可是他什么也没穿呀！”
       The words went from mouth to mouth, until the whole town was shouting them. | 这句话一传十，十传百，最后全城的人都喊了起来。
       The emperor knew that they were right. | 皇帝知道他们说得对。
@@ -185,7 +185,7 @@ stories:
       @ snow girl deer old-woman
       "Can you make her stronger?" the reindeer asked a wise woman. | 驯鹿问一位聪明的老妇人：“你能给她更大的力量吗？”
       "Look how far she has come," she said. "Her power is in her heart." | 她说：“看看她已经走了多远，她的力量就在她心里。”
-      @ snow girl tears boy ice
+      @ night-snow girl tears boy ice
       In the ice palace, Kay sat alone, blue with cold. | 冰宫里，加伊独自坐着，冻得浑身发青。
       He did not even know her. | 他连格尔达都不认识了。
       She hugged him, and her hot tears melted the ice in his heart. | 她抱住他，热泪融化了他心里的冰。
@@ -203,7 +203,7 @@ stories:
       The last one had only one leg, because there had not been enough tin. | 最后一个只有一条腿，因为锡不够用了。
       But he stood just as straight as the others. | 可他站得和别的锡兵一样直。
       @ cottage tin-soldier heart paper-dancer
-      On the table was a paper dancer, with one leg high in the air. | 桌上有个纸做的舞女，一条腿抬得高高的。
+      On the table was a paper dancer, with one leg high in the air. | 桌上有个纸做的跳舞姑娘，一条腿抬得高高的。
       "She has one leg, like me," he thought, and he watched her all night. | 他想：“她也只有一条腿，跟我一样。”他看了她一整夜。
       @ village tin-soldier boat boy rain
       Next morning, he fell out of the window. | 第二天早上，他从窗口掉了下去。
@@ -219,37 +219,37 @@ stories:
       @ cottage tin-soldier cook paper-dancer
       Suddenly there was light, and someone cried, "The tin soldier!" | 忽然眼前一亮，有人叫道：“锡兵！”
       The fish had been caught and sold to the very same house. | 原来鱼被人捉住，正好卖到了原来那户人家。
-      There was the dancer, still on one leg. | 舞女还在那儿，还是单腿站着。
+      There was the dancer, still on one leg. | 跳舞姑娘还在那儿，还是单腿站着。
       @ cottage tin-soldier fire paper-dancer
       Then, for no reason, a child threw him into the stove. | 可是，一个孩子无缘无故把他扔进了火炉。
-      The door opened, and the wind blew the dancer in beside him. | 门开了，一阵风把舞女也吹到了他身边。
-      @ cottage maid heart fire
+      The door opened, and the wind blew the dancer in beside him. | 门开了，一阵风把跳舞姑娘也吹到了他身边。
+      @ cottage maid heart star
       Next day, the maid found a little tin heart in the ashes. | 第二天，女仆在炉灰里找到一颗小小的锡心。
-      Next to it lay the star from the dancer's dress. | 旁边是舞女裙子上的那颗小亮片。
+      Next to it lay the star from the dancer's dress. | 旁边是跳舞姑娘裙子上的那颗小星星。
   - id: little-match-girl
     title: The Little Match Girl
     translation: 卖火柴的小女孩
     level: long
     source: Andersen, The Little Match Girl
     scenes: |
-      @ night-village match-girl snowflake
+      @ night-snow house match-girl brick-house
       It was the last night of the year, and snow was falling. | 这是一年的最后一夜，天下着雪。
       A little girl was walking through the streets with no shoes. | 一个小女孩光着脚走在街上。
       "Matches!" she called. "Who will buy my matches?" | 她喊着：“卖火柴！谁要买火柴？”
       But all day long, nobody had bought one. | 可是整整一天，谁也没买过一根。
-      @ night-village match-girl tears house
+      @ night-snow match-girl tears brick-house
       Lights shone in every window, and she could smell roast goose. | 每扇窗户都透出灯光，空气里飘着烤鹅的香味。
       She did not dare to go home, so she sat in a corner between two houses. | 她不敢回家，就在两座房子之间的墙角坐下来。
       Her hands were almost too cold to move. | 她的小手几乎冻僵了。
-      @ night-village match-girl fire
+      @ night-snow match-girl fire
       She lit one match. | 她擦着了一根火柴。
       It seemed that she was sitting by a big, warm stove. | 她仿佛坐在一个暖烘烘的大火炉前。
       She put out her feet, but the match went out, and the stove was gone. | 她刚伸出脚，火柴灭了，火炉也不见了。
-      @ night-village match-girl feast christmas-tree
+      @ night-snow match-girl feast christmas-tree
       She lit another and saw a table with a wonderful dinner. | 她又擦了一根，看见一桌丰盛的晚餐。
       She lit a third and saw a Christmas tree with a thousand candles. | 她擦着第三根，看见一棵点着上千支蜡烛的圣诞树。
       The candles rose higher and higher and became the stars. | 烛光越升越高，变成了天上的星星。
-      @ night-village match-girl old-woman sparkles
+      @ night-snow match-girl old-woman sparkles
       In the light of the next match stood her grandmother. | 又一根火柴亮了，奶奶出现在亮光里。
       She was the only person who had ever loved her. | 奶奶是唯一疼爱过她的人。
       "Don't go, Grandma!" she cried. "Take me with you!" | 她叫道：“奶奶，别走！带我一起去吧！”
@@ -373,7 +373,7 @@ stories:
       "And is the bird real, too? Then let it go." | “这鸟也是真的？那就放了吧。”
       She would not even see the prince. | 她连王子的面都不肯见。
       @ farm poor-man pig pot music
-      So he put mud on his face and got a job with the emperor's pigs. | 王子就把脸涂黑，到皇宫里当了猪倌。
+      So he put mud on his face and got a job with the emperor's pigs. | 王子就往脸上抹了泥，到皇宫里当了猪倌。
       In the evening, he made a pot with bells that played a tune. | 晚上，他做了一口挂着铃铛、会奏曲子的小锅。
       Its steam could tell you what everyone in town was cooking. | 闻闻它的热气，就知道城里每家在做什么菜。
       @ farm princess poor-man pot maid
@@ -565,7 +565,7 @@ stories:
       @ cottage young-woman young-man old-man
       On a table stood a china shepherdess and a china chimney sweep. | 桌上站着一个瓷做的牧羊女和一个瓷做的扫烟囱的人。
       They had always stood side by side, and they loved each other. | 他们一直并肩站着，彼此相爱。
-      Near them sat an old china man who could nod his head. | 旁边坐着一个会点头的瓷老头。
+      Near them sat an old man, also made of china, who could nod his head. | 旁边坐着一个会点头的瓷老头。
       He said that he was her grandfather. | 他说自己是牧羊女的祖父。
       @ cottage young-woman tears old-man troll
       An ugly wooden man on the cupboard asked to marry her, and Grandfather nodded. | 碗柜上一个难看的木头人来求婚，祖父点了点头。

@@ -115,7 +115,7 @@ stories:
       @ snow snowman dog house
       "I used to live indoors, by the stove," he went on. | 他又说：“我从前住在屋里，就在火炉旁边。”
       "It's the best thing in the world." | “那是世上最好的东西。”
-      @ night-village snowman heart fire
+      @ night-snow snowman heart fire
       The snowman looked through the window and saw it glowing red. | 雪人往窗里一看，看见了红彤彤的火炉。
       Something moved inside him. | 他心里有什么东西动了一下。
       "I must go and sit beside her," he said. | 他说：“我一定要去坐在她身边。”
@@ -333,7 +333,7 @@ stories:
       It is very cold, but she stands tall. | 天很冷，她却站得直直的。
       @ snow snowdrop girl heart
       "The first flower!" cries a girl. | 一个女孩叫道：“第一朵花！”
-      She sends her to a friend. | 她把小花寄给了朋友。
+      She sends the flower to a friend. | 她把小花寄给了朋友。
       @ cottage old-man book snowdrop
       He keeps her in a book of poems. | 朋友把她夹在一本诗集里。
       Years later, a reader finds her there. | 许多年后，一位读书人发现了她。
@@ -351,7 +351,7 @@ stories:
       "How rude!" said the beetle. "I am leaving." | 甲虫说：“真无礼！我走了。”
       @ garden beetle ladybird rose
       "Isn't our garden lovely?" said a ladybird. | 瓢虫说：“我们的花园多美呀！”
-      "It hasn't even got a dirt heap," he said. | 他说：“连个粪堆都没有。”
+      "It hasn't even got a dung heap," he said. | 他说：“连个粪堆都没有。”
       Nothing was good enough for him anywhere. | 不管走到哪儿，他都看不上眼。
       @ pond beetle shoe boy
       Then two boys sent him sailing in an old shoe. | 后来，两个男孩把他放进旧鞋里漂走了。

@@ -227,45 +227,12 @@ stories:
       "Come and see my feather," says Hawk. | 老鹰说：“来看看我的羽毛吧。”
       "Come and see my tail," says Fox. | 狐狸说：“来看看我的尾巴吧。”
       "No, no!" And Robin flies on. | “不，不！”知更鸟继续往前飞。
-      @ palace robin music king queen
+      @ palace-hall robin music king queen
       He sings the king a Christmas song. | 他给国王唱了一支圣诞歌。
       "What can we give him?" asks the king. | 国王问：“我们送他什么好呢？”
       "Little Wren for a wife," says the queen. | 王后说：“让小鹪鹩做他的新娘吧。”
-      @ garden robin heart wren
+      @ snow robin heart wren
       They all dance, and the birds fly home. | 大家跳起舞来，两只小鸟双双飞回了家。
-  - id: bee-harp-and-mouse
-    title: The Bee, the Harp and the Mouse
-    translation: 蜜蜂、竖琴和老鼠
-    level: long
-    source: MacManus, The Bee the Harp the Mouse and the Bum-Clock
-    scenes: |
-      @ market young-man bee harp mouse
-      Jack's mother sent him to the fair to sell one of their three cows. | 妈妈让杰克去集市，卖掉三头奶牛中的一头。
-      There he saw a little man with a bee that played a tiny harp. | 他看见一个小个子，带着一只会弹小竖琴的蜜蜂。
-      A mouse and a beetle stood up and danced. | 一只老鼠和一只甲虫站起来跳舞。
-      Then the whole fair began to dance, even the pots and pans! | 接着，整个集市都跳了起来，连锅碗瓢盆也不例外！
-      @ market young-man cow dwarf bee
-      Jack gave his cow for the bee and the harp. | 杰克用奶牛换了蜜蜂和竖琴。
-      Next day, he gave the second cow for the mouse. | 第二天，他用第二头奶牛换了老鼠。
-      The day after, he gave the third for the beetle. | 第三天，他用第三头换了甲虫。
-      @ cottage young-man woman tears beetle
-      Each time, his mother laughed and danced until the music stopped. | 每一回，妈妈都又笑又跳，直到音乐停下。
-      Then she sat down and cried, for there was nothing to eat. | 然后她就坐下来哭，因为家里没吃的了。
-      Jack was sorry, and he went out to think. | 杰克很后悔，走出门去想办法。
-      @ road young-man old-woman
-      "Haven't you heard?" said an old woman on the road. | 路上一位老婆婆说：“你没听说吗？”
-      "The king's daughter has not laughed for seven years." | “国王的女儿已经七年没笑过了。”
-      "Whoever makes her laugh three times can marry her." | “谁能让她笑三次，就可以娶她。”
-      @ palace young-man mouse beetle princess
-      Jack marched to the castle with his three friends on a string. | 杰克用一根绳子牵着三个小伙伴，大步来到城堡。
-      The princess saw this little parade, and she laughed once. | 公主看见这支小小的队伍，笑了一次。
-      The bee played, the king and all his lords danced, and she laughed twice. | 蜜蜂一弹琴，国王和大臣们全跳起舞来，她笑了第二次。
-      @ palace mouse beetle dizzy princess
-      But the third laugh would not come. | 可第三次她怎么也不笑了。
-      Then the mouse spun round, and her tail tickled the beetle's mouth. | 这时老鼠一转圈，尾巴扫进了甲虫的嘴里。
-      The beetle coughed and coughed, and the princess laughed out loud! | 甲虫咳个不停，公主放声大笑！
-      @ palace-hall young-man princess woman music
-      Jack sent for his mother, and they all danced at the wedding. | 杰克把妈妈接来，大家在婚礼上跳了个痛快。
   - id: fairy-and-kettle
     title: The Fairy Who Borrowed a Pot
     translation: 借锅的仙女

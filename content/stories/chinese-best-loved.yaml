@@ -116,21 +116,21 @@ stories:
     level: medium
     source: 亡羊补牢
     scenes: |
-      @ farm chinese-farmer sheep sheep sheep
+      @ meadow chinese-farmer sheep sheep sheep
       Long ago, a man kept ten sheep in a wooden pen. | 很久以前，有个人在木头羊圈里养了十只羊。
       One morning he counted them and found only nine. | 一天早上，他数了数，发现只剩九只了。
       There was a hole in the side of the pen. | 原来羊圈上破了一个洞。
-      @ farm chinese-old-man chinese-farmer sheep
+      @ meadow chinese-old-man chinese-farmer sheep
       "Mend that hole today," said his old neighbour. | 邻居老爷爷说：“今天就把洞补上吧。”
       "The sheep is already gone," the man answered. | 那个人回答：“羊已经丢了。”
       "What good will it do now?" | “现在再补还有什么用呢？”
       @ night-forest wolf sheep
       That night, a wolf came through the same hole. | 那天夜里，狼又从那个洞钻了进来。
       In the morning, there were only eight sheep. | 到了早上，只剩下八只羊了。
-      @ farm chinese-farmer axe sheep
+      @ meadow chinese-farmer axe sheep
       Now the man was sorry that he had not listened. | 这下，他后悔没有听邻居的话。
       He cut some strong wood and closed the hole. | 他砍来结实的木头，把洞堵上了。
-      @ farm chinese-farmer heart sheep sheep
+      @ meadow chinese-farmer heart sheep sheep
       He never lost another sheep. | 从此，他再也没有丢过羊。
       It is not too late to put a mistake right. | 犯了错马上改，就不算晚。
   - id: cao-chong-weighs-an-elephant
@@ -145,7 +145,7 @@ stories:
       "Who can tell me how heavy it is?" he asked. | 他问：“谁能告诉我它有多重？”
       @ chinese-palace chinese-scholar question chinese-boy chinese-emperor
       Nobody knew, because no scales were big enough. | 谁也不知道，因为没有那么大的秤。
-      Then his little son said, "I know a way." | 这时，他的小儿子曹冲说：“我有办法。”
+      Then his little son, Cao Chong, said, "I know a way." | 这时，他的小儿子曹冲说：“我有办法。”
       @ river chinese-boy elephant boat
       The boy led the elephant onto a big boat. | 曹冲把大象牵到一条大船上。
       The boat sank a little lower in the river. | 船往水里沉下去了一些。
@@ -163,7 +163,7 @@ stories:
     level: long
     source: 愚公移山
     scenes: |
-      @ mountain house chinese-old-man
+      @ mountain straw-house chinese-old-man
       Long ago, there was a man who was almost ninety years old. | 很久以前，有一位快九十岁的老人。
       Two huge mountains stood right in front of his house. | 他家门前挡着两座大山。
       To go anywhere, his family had to walk all the way around them. | 一家人不管去哪儿，都得绕很远的路。
@@ -185,7 +185,7 @@ stories:
       "After them will come their children, and then their children's children." | “他们之后还有孙子，孙子之后还有孙子的孩子。”
       "Our family will keep growing, but the mountains will not." | “我们家的人会越来越多，山却不会再长高。”
       The clever man could not think of anything to say. | 聪明人一句话也答不上来。
-      @ night-sky giant rock giant
+      @ night-sky chinese-giant rock chinese-giant
       The King of Heaven heard these words and was deeply moved. | 天帝听了这番话，深受感动。
       He sent two giants to carry the mountains away on their backs. | 他派了两个大力神，把两座山背走了。
       @ road chinese-old-man heart chinese-old-woman chinese-boy

@@ -54,16 +54,16 @@ stories:
       A man sees a bell on a door. | 一个人看见门上挂着铃铛。
       It is not his, but he wants it. | 铃铛不是他的，可他很想要。
       @ chinese-courtyard chinese-man idea bell
-      "The bell can ring," he thinks. | 他想：“铃铛会响。”
+      "But a bell goes ding," he says. | 他说：“可是铃铛会响。”
       "I know! I can cover my ears!" | “有了！我把耳朵捂上！”
       @ night-courtyard chinese-man bell music
-      At night, he covers his ears. | 夜里，他捂住了耳朵。
-      He takes the bell. | 他去摘铃铛。
-      Ding, ding, ding! | 丁零，丁零！
+      At night, he puts his hands up. | 夜里，他抬起了手。
+      Now he can't hear. Good! | 这下他听不见了。真好！
+      He takes the bell. Ding, ding! | 他去摘铃铛。丁零，丁零！
       @ night-courtyard chinese-man surprise chinese-old-man anger
-      The door opens. | 门开了。
+      The door opens, and out comes a grandpa. | 门开了，走出来一位老爷爷。
       "Stop! That is my bell!" | “住手！那是我的铃铛！”
-      Oops, other people have ears, too! | 哎呀，别人也有耳朵呀！
+      Oops, the grandpa has ears, too! | 哎呀，老爷爷也有耳朵呀！
   - id: smallest-pear
     title: The Smallest Pear
     translation: 孔融让梨
@@ -158,7 +158,7 @@ stories:
       The dragon puts his head in the window. | 龙把头伸进了窗户。
       "Hello, my friend!" | “你好，我的朋友！”
       Mr Ye's face goes white. | 叶公的脸都吓白了。
-      @ chinese-courtyard dragon question
+      @ chinese-courtyard dragon question chinese-official tears
       "Help!" he cries, and away he runs. | 他大喊“救命”，转身就跑。
       Does he really love dragons? | 他真的喜欢龙吗？
   - id: snipe-and-clam
@@ -170,12 +170,12 @@ stories:
       @ beach snipe clam
       A clam opens up in the warm sun. | 河蚌张开壳晒太阳。
       A bird wants to eat her. | 一只鹬鸟想吃她。
-      Snap, she shuts on his long mouth! | 啪，她夹住了鹬的长嘴！
+      Snap, she has his long beak! | 啪，她夹住了鹬的长嘴！
       @ beach snipe anger clam anger
       "Let me go!" says the bird. | 鹬说：“放开我！”
       "No, you let me go!" | “不，你放开我！”
       "No rain today, no water for you!" | “今天不下雨，你就没水喝！”
-      "No mouth today, no lunch for you!" | “今天张不开嘴，你就没饭吃！”
+      "And no lunch today for you!" | “你今天也别想吃上饭！”
       @ beach snipe surprise clam chinese-fisherman
       A fisherman walks by. | 一个渔夫走了过来。
       "What a good day!" he says. | 他说：“今天运气真好！”
@@ -283,18 +283,18 @@ stories:
     source: 南辕北辙
     scenes: |
       @ road chinese-merchant horse chinese-old-man
-      A man is on the road to Chu. | 一个人要到楚国去。
-      "Stop!" says an old man. | 一位老人说：“停一停！”
-      "Chu is that way, not this way!" | “楚国在那边，不在这边！”
+      A man wants to go to Chu. | 一个人想去楚国。
+      "Stop!" says an old farmer. | 一位老农说：“停一停！”
+      "This is not the road to Chu!" | “这不是去楚国的路！”
       @ road chinese-merchant horse sparkles chinese-old-man
-      "That's OK. My horse is very fast." | “没关系，我的马跑得快。”
-      "But this is not the road!" | “可这条路不对呀！”
+      "That's OK. My horse can run all day." | “没关系，我的马能跑一整天。”
+      "But Chu is that way!" | “可楚国在那边呀！”
       @ road chinese-merchant gold chinese-old-man question
-      "That's OK. I have lots of money." | “没关系，我的钱很多。”
+      "That's OK. I have a bag of money." | “没关系，我有一大袋钱。”
       "And my driver is very good. Goodbye!" | “我的车夫也很棒。再见！”
-      @ mountain chinese-merchant horse carriage
+      @ mountain chinese-merchant chinese-carriage horse
       The horse runs and runs. | 马跑啊跑。
-      And Chu is now far, far away. | 楚国却越来越远了。
+      And now Chu is very, very far! | 这下，楚国可远得很啦！
   - id: new-shoes-for-me
     title: New Shoes for Me
     translation: 郑人买履
@@ -303,17 +303,18 @@ stories:
     scenes: |
       @ chinese-room chinese-man rope
       A man wants new shoes. | 一个人想买新鞋。
-      He measures his feet with a string. | 他用绳子量好了脚。
+      How long are his feet? | 他的脚有多长呢？
+      They are as long as this string. | 就和这根绳子一样长。
       @ chinese-town chinese-man surprise shoe chinese-merchant
-      He walks to the shop. | 他来到鞋店。
-      "Oh no! My string is at home!" | “糟了！绳子忘在家里了！”
-      He runs home and runs back. | 他跑回家，又跑回来。
+      He walks to the shoe shop. | 他来到鞋店。
+      "Oh no! My string is in my room!" | “糟了！绳子落在屋里了！”
+      He runs to get it and runs back. | 他跑去拿绳子，又跑回来。
       @ chinese-town chinese-man tears rope
       But now the shop is not open. | 可是鞋店已经关门了。
       @ chinese-town chinese-man rope chinese-girl question
-      "Why not try them on?" asks a girl. | 一个女孩问：“你怎么不用脚试试呢？”
-      "My feet? Oh, no," he says. | 他说：“用脚？那可不行。”
-      "Only my string knows my size!" | “我只相信量好的尺码！”
+      "Can't you just try them on?" | “你穿上试试不就行了吗？”
+      "With my feet? Oh, no," he says. | 他说：“用脚试？那可不行。”
+      "My string knows, but my feet don't!" | “绳子才知道大小，脚可不知道！”
   - id: mark-on-boat
     title: The Mark on the Boat
     translation: 刻舟求剑
@@ -406,7 +407,7 @@ stories:
       "Bad dog! Don't you know me?" | “坏狗！你不认识我了吗？”
       @ chinese-courtyard chinese-young-man white-dog chinese-scholar
       "Wait," says his big brother. | 哥哥说：“等一等。”
-      "Say your white dog comes home black." | “要是你的白狗回来变成了黑狗。”
+      "What if your white dog comes back black?" | “要是你的白狗回来时变黑了呢？”
       "Do you know him then?" | “你还认得他吗？”
       Yang Bu laughs and hugs his dog. | 杨布笑着抱住了他的狗。
   - id: tree-by-road
@@ -435,17 +436,17 @@ stories:
     level: short
     source: 凿壁偷光
     scenes: |
-      @ night-cottage chinese-boy book
+      @ night-chinese-room chinese-boy book
       Kuang Heng works all day. | 匡衡白天要干活儿。
       At night, he wants to read. | 晚上，他想读书。
       But he has no candle. | 可是他没有蜡烛。
       @ night-courtyard chinese-boy wall candle
       The family next door has many candles. | 隔壁人家有许多蜡烛。
       Their room is full of light. | 他们的屋里亮堂堂的。
-      @ night-cottage chinese-boy idea wall
+      @ night-chinese-room chinese-boy idea wall
       He makes a small hole in the wall. | 他在墙上凿了一个小洞。
       In comes a little yellow light! | 一小束黄色的光照了进来！
-      @ night-cottage chinese-boy book sparkles
+      @ night-chinese-room chinese-boy book sparkles
       He holds his book up to it. | 他把书凑到光前。
       One line, two lines, he reads on. | 一行，两行，他读了下去。
   - id: oranges-for-mum
@@ -474,15 +475,15 @@ stories:
     source: 欲食半饼
     scenes: |
       @ chinese-town chinese-man flatbread chinese-merchant
-      A man is very hungry. | 一个人饿极了。
+      A man wants a big lunch. | 一个人想饱饱地吃顿午饭。
       "Seven pancakes, please!" | “请给我七个饼！”
       @ chinese-town chinese-man flatbread flatbread flatbread
       He eats one, two, three. | 他吃了一个、两个、三个。
-      He is still hungry. | 他还是很饿。
+      But he wants more. | 可他还想吃。
       He eats four, five, six. | 他又吃了第四个、第五个、第六个。
-      Then he eats half of number seven. | 接着，他吃了半个第七个饼。
+      He eats just half of pancake seven. | 第七个饼，他只吃了一半。
       "Ah, now I am full!" | “啊，这下饱了！”
       @ chinese-town chinese-man tears flatbread chinese-merchant
       But he looks sad. | 可他看起来很难过。
-      "Those six pancakes are no good," he says. | 他说：“那六个饼都白吃了。”
-      "Next time, just give me this half!" | “下回只给我这半个就行！”
+      "The six big pancakes are no good." | “那六个大饼都白吃了。”
+      "Tomorrow, just give me this half!" | “明天只给我这半个就行！”

@@ -38,7 +38,7 @@ stories:
       "How did you do that?" asked the king. | 魏王问：“你是怎么做到的？”
       @ meadow chinese-archer wild-goose tears chinese-emperor
       "It flew slowly and cried sadly." | “它飞得慢，叫得悲。”
-      "So I knew it was hurt before." | “所以我知道它受过伤。”
+      "So I knew it had been hurt." | “所以我知道它受过伤。”
       "The sound of my bow frightened it." | “弓弦一响，它就害怕了。”
       "It flew too hard, and its wound opened." | “它一使劲飞，伤口就裂开了。”
   - id: look-behind-you-mantis
@@ -65,7 +65,7 @@ stories:
     level: short
     source: 螳臂当车
     scenes: |
-      @ road chinese-emperor carriage mantis
+      @ road chinese-emperor chinese-carriage mantis
       A duke was riding out to hunt. | 齐庄公坐车去打猎。
       Something small and green stood in the road. | 路中间站着个绿色的小东西。
       It raised two thin arms at the wheel. | 它朝车轮举起两只细细的胳膊。
@@ -73,7 +73,7 @@ stories:
       "What is that?" asked the duke. | 庄公问：“那是什么？”
       "A mantis," said his driver. | 车夫说：“是螳螂。”
       "It thinks it can stop our carriage!" | “它以为能挡住我们的车呢！”
-      @ road mantis sparkles carriage chinese-emperor
+      @ road mantis sparkles chinese-carriage chinese-emperor
       "It is not strong," said the duke. | 庄公说：“它力气不大。”
       "But how brave it is!" | “可它多勇敢啊！”
       And the great carriage went around it. | 于是大车从它身边绕了过去。
@@ -284,14 +284,14 @@ stories:
     scenes: |
       @ chinese-courtyard chinese-farmer surprise little-pig
       In Liaodong, all the pigs were black. | 辽东的猪都是黑的。
-      Then one was born with a pale head. | 有一天，生下了一头白脑袋的小猪。
+      Then one was born with a white head. | 有一天，生下了一头白脑袋的小猪。
       "A wonder!" cried the farmer. | 农夫叫道：“真是宝贝！”
       "The emperor must see this!" | “一定要献给皇帝看看！”
       @ road chinese-farmer little-pig
       He walked with it for many weeks. | 他带着小猪走了好多个星期。
       At last he stopped at a village. | 后来，他在一个村子歇脚。
       @ rice-field chinese-farmer surprise pig pig
-      Every pig there had a pale head! | 那里的猪全是白脑袋！
+      Every pig there had a white head! | 那里的猪全是白脑袋！
       The farmer's own face turned red. | 农夫自己的脸却红了。
       Very quietly, he took his pig home. | 他悄悄地带着小猪回家了。
   - id: boy-and-seabirds
@@ -385,7 +385,7 @@ stories:
       "Father, look! Only the feet are wrong." | “爹，您看！只有蹄子不太像。”
       It was a toad. | 那是一只癞蛤蟆。
       Bole had to laugh. | 伯乐忍不住笑了。
-      "Your horse jumps too much for riding!" | “你这匹马太爱跳，没法骑呀！”
+      "Your horse hops too much to ride!" | “你这匹马太爱跳，没法骑呀！”
   - id: bird-that-never-sang
     title: The Bird That Never Sang
     translation: 一鸣惊人

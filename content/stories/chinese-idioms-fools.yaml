@@ -180,8 +180,8 @@ stories:
     scenes: |
       @ chinese-town chinese-farmer bamboo wall
       A man took a long pole to town. | 有个人拿着长竹竿进城。
-      He held it up, but it stuck. | 他竖着拿，进不了城门。
-      He held it across, and it stuck again. | 他横着拿，还是进不去。
+      Held upright, it stuck in the gate. | 他竖着拿，进不了城门。
+      Held sideways, it stuck again. | 他横着拿，还是进不去。
       @ chinese-town chinese-farmer question bamboo chinese-old-man
       Along came an old man. | 这时来了一位老人。
       "I have seen a lot in my life." | “我这辈子见的事可多了。”
@@ -311,7 +311,7 @@ stories:
       His wife bought some fine new cloth. | 妻子买来一块上好的新布。
       "How shall I make them?" she asked. | 她问：“新裤子做成什么样？”
       "Just like the old ones." | “跟旧的一样就行。”
-      @ night-cottage chinese-woman needle thread
+      @ night-chinese-room chinese-woman needle thread
       She sewed all night. | 她缝了一整夜。
       Then she looked at the old pair. | 然后她看了看旧裤子。
       Snip, snip, she cut holes in the knees. | 咔嚓，咔嚓，她在膝盖上剪了洞。
@@ -349,7 +349,7 @@ stories:
       "Easy! Send my teacher home!" he said. | 他说：“真简单！让先生回去吧！”
       @ chinese-room chinese-boy letter chinese-merchant
       One day, Father wanted to invite Mr Wan. | 一天，父亲想请万先生来做客。
-      Wan means ten thousand. | “万”就是十个一千。
+      Wan means ten thousand. | 这个“万”，就是一万的万。
       "Write him a letter, son." | “儿子，给他写张请帖。”
       @ chinese-room chinese-boy tears scroll chinese-merchant
       At noon, the boy was still writing. | 到了中午，儿子还在写。
@@ -426,7 +426,7 @@ stories:
       "You should peel it first," said his host. | 主人说：“要先剥壳呀。”
       "I know that! The shell keeps me cool." | “我知道！吃壳是为了清热。”
       "Do you have them in the north?" | “你们北方也有菱角吗？”
-      @ chinese-room chinese-official mountain chinese-man
+      @ chinese-room chinese-official speech chinese-man
       "Of course! They grow on every mountain!" | “当然！满山都是！”
       Everyone tried hard not to laugh. | 大家使劲忍住笑。
       Water chestnuts grow in ponds. | 菱角是长在水里的。

@@ -36,7 +36,7 @@ stories:
       Lin Xiangru was given a higher place than General Lian Po. | 蔺相如的官位升得比廉颇将军还高。
       "I win battles, and he only talks!" growled the general. | 廉颇气呼呼地说：“我打胜仗，他只会动嘴！”
       "Just wait until I meet him." | “等我碰见他，有他好看的。”
-      @ chinese-town chinese-scholar carriage chinese-man question
+      @ chinese-town chinese-scholar chinese-carriage chinese-man question
       Lin heard this, and kept out of his way. | 蔺相如听说后，就处处躲着他。
       He even turned his carriage into a side street. | 他甚至把马车拐进了小巷。
       "Are you afraid of him?" asked his servants. | 手下人问：“您怕他吗？”
@@ -255,10 +255,10 @@ stories:
       "Just a dog," yawned the guard, and the coat was gone. | 守卫打着哈欠说：“是条狗。”皮袍就这样不见了。
       @ night-courtyard chinese-official wall chinese-young-man music
       Set free, they raced to the border, with soldiers behind them. | 他们被放出来，直奔边关，后面追兵紧跟。
-      But the gate never opened until the roosters crowed. | 可是关门要等鸡叫才开。
+      But the gate never opened until the roosters crowed. | 可是关口的大门要等鸡叫才开。
       The second guest took a breath and crowed. | 第二个门客吸了口气，学起鸡叫。
       @ road chinese-official rooster music chinese-young-man
-      Every rooster in town joined in, and the gate swung open. | 全城的公鸡都跟着叫起来，关门开了。
+      Every rooster in town joined in, and the gate swung open. | 全城的公鸡都跟着叫起来，大门打开了。
   - id: three-holes-for-rabbit
     title: Three Holes for a Rabbit
     translation: 狡兔三窟
@@ -568,7 +568,7 @@ stories:
     level: medium
     source: 晏子之御
     scenes: |
-      @ chinese-town chinese-man sparkles horse carriage
+      @ chinese-town chinese-man sparkles horse chinese-carriage
       Yanzi, the chief minister, had a very tall driver. | 相国晏子有个高高大大的车夫。
       He cracked his whip and held his nose in the air. | 他甩着鞭子，鼻孔朝天。
       "Make way! Make way!" he shouted. | 他大声吆喝：“让开！让开！”

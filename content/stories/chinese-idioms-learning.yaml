@@ -82,14 +82,14 @@ stories:
     level: short
     source: 孙康映雪
     scenes: |
-      @ night-cottage chinese-boy tears book
+      @ night-chinese-room chinese-boy tears book
       Sun Kang was too poor to buy oil. | 孙康家里穷，买不起灯油。
       The long winter nights seemed wasted. | 漫长的冬夜就这样白白过去。
-      @ night-cottage chinese-boy surprise door
+      @ night-chinese-room chinese-boy surprise door
       Once he woke and saw a pale light. | 一天夜里，他醒来看见一片白光。
       "Is it morning already?" | “天已经亮了吗？”
       He opened the door. | 他打开了门。
-      @ snow chinese-boy book moon
+      @ night-snow chinese-boy book moon
       The moon was shining on fresh snow! | 原来是月光照在刚下的雪上！
       He ran for his book. | 他赶紧跑去拿书。
       Every word was clear. | 每个字都看得清清楚楚。
@@ -249,7 +249,7 @@ stories:
       "You should study," said his king. | 孙权说：“你该学习学习。”
       "I'm too busy!" | “我太忙了！”
       "Busier than me? I read every day." | “比我还忙吗？我可天天读书。”
-      @ night-cottage chinese-general books candle
+      @ night-chinese-room chinese-general books candle
       So the general opened a book, then another. | 于是吕蒙翻开一本书，又翻开一本。
       @ chinese-room chinese-general chinese-scholar surprise
       Later, an old friend came to talk. | 后来，一位老朋友来找他聊天。

@@ -102,13 +102,13 @@ stories:
     source: 杨震四知
     scenes: |
       @ night-courtyard chinese-scholar sack door
-      Late one night, someone knocked for Yang Zhen. | 一天深夜，有人来敲杨震的门。
-      It was a man he once helped. | 来的是他从前帮过的人。
-      @ night-cottage chinese-scholar gold chinese-official
+      Late one night, Yang Zhen heard a knock. | 一天深夜，杨震听见有人敲门。
+      It was a man he had once helped. | 来的是他从前帮过的人。
+      @ night-chinese-room chinese-scholar gold chinese-official
       The visitor took out ten bars of gold. | 客人掏出十块金子。
       "Please take them. It's dark." | “请收下吧，天黑着呢。”
       "Nobody will ever know." | “没有人会知道的。”
-      @ night-cottage chinese-scholar surprise chinese-official anger
+      @ night-chinese-room chinese-scholar surprise chinese-official anger
       "Heaven knows, and Earth knows," said Yang. | 杨震说：“天知，地知。”
       "You know, and I know." | “你知，我知。”
       "Do you call that nobody?" | “怎么能说没人知道？”
@@ -191,7 +191,7 @@ stories:
     source: 门可罗雀
     scenes: |
       @ chinese-courtyard chinese-official chinese-merchant chinese-scholar
-      When Mr Zhai was a judge, everyone visited. | 翟公做大官时，人人都来拜访。
+      When Mr Zhai was a judge, everyone visited. | 翟公做大法官时，人人都来拜访。
       His gate was crowded from morning to night. | 他家门口从早到晚挤满了人。
       @ chinese-courtyard chinese-official tears sparrow sparrow
       Then he lost his job. | 后来，他丢了官。
@@ -273,7 +273,7 @@ stories:
       He looked and looked, but saw no end. | 他望啊望，怎么也望不到边。
       "How silly I have been," he sighed. | 他叹道：“我从前多可笑啊。”
       "Good," said the sea god kindly. | 海神和气地说：“很好。”
-      "Now you are ready to learn." | “现在可以和你谈大道理了。”
+      "Now you are ready to learn." | “现在，你可以学到真正的道理了。”
   - id: two-headaches-two-medicines
     title: Two Headaches, Two Medicines
     translation: 对症下药

@@ -273,13 +273,13 @@ stories:
       "I have found the best horse in the world." | “我找到了天下最好的马。”
       "What is it like?" | “是匹什么样的马？”
       "A yellow mare, I think." | “好像是一匹黄色的母马。”
-      @ chinese-palace chinese-emperor anger horse chinese-old-man
-      But the horse that arrived was a dark stallion. | 可牵回来的却是一匹黑色的公马。
+      @ chinese-palace chinese-emperor anger black-horse chinese-old-man
+      But the horse that arrived was a black stallion. | 可牵回来的却是一匹黑色的公马。
       "Your friend can't even tell colours!" said the duke. | 穆公说：“你的朋友连颜色都分不清！”
-      "Has he really got that good?" said Bole softly. | 伯乐轻声说：“他竟然到了这个地步？”
+      "Is he really as good as that?" said Bole softly. | 伯乐轻声说：“他竟然到了这个地步？”
       "He looks so hard at the inside, he forgets the outside." | “他一心看马的内在，把外表都忘了。”
       "He is far better than I am." | “他比我强多了。”
-      @ meadow chinese-emperor surprise horse sparkles
+      @ meadow chinese-emperor surprise black-horse sparkles
       The duke shook his head, but he tried the horse. | 穆公摇摇头，还是试了试那匹马。
       It ran so fast that it hardly raised the dust. | 它跑得飞快，几乎连尘土都不扬。
   - id: cream-for-cold-hands
@@ -317,7 +317,7 @@ stories:
       "I know it all now," he thought. | 他想：“我已经全学会了。”
       "Master, it is time for me to go home." | “老师，我该回家了。”
       @ road chinese-young-man tea chinese-old-man
-      His teacher did not argue. | 老师没有挽留。
+      His teacher did not try to keep him. | 老师没有挽留。
       He walked with him to the edge of the town. | 他把薛谭一直送到城外。
       "Let me sing you one song to say goodbye," he said. | 他说：“我唱一首歌为你送行吧。”
       @ forest chinese-old-man music tree cloud
@@ -403,16 +403,16 @@ stories:
     level: medium
     source: 梁上君子
     scenes: |
-      @ night-cottage chinese-old-man candle chinese-man
+      @ night-chinese-room chinese-old-man candle chinese-man
       In a hungry year, a thief crept into Chen Shi's house. | 一个荒年，有个小偷溜进了陈寔家。
       He hid on a beam, high up under the roof. | 他躲在高高的房梁上。
       Chen saw him, but he did not shout. | 陈寔看见了，却没有喊。
-      @ night-cottage chinese-old-man chinese-boy chinese-girl
+      @ night-chinese-room chinese-old-man chinese-boy chinese-girl
       He put on his coat and called his grandchildren. | 他穿好衣服，把孙子孙女们叫来。
       "Nobody is born bad," he told them. | 他对他们说：“没有人生来就是坏人。”
       "People do one wrong thing, and it grows into a habit." | “做了一次错事，慢慢就成了习惯。”
       "That is what happened to the gentleman on the beam." | “梁上的那位君子就是这样。”
-      @ night-cottage chinese-old-man chinese-man tears chinese-boy
+      @ night-chinese-room chinese-old-man chinese-man tears chinese-boy
       The thief almost fell off! | 小偷差点儿掉下来！
       He climbed down and knelt on the floor. | 他爬下来，跪在地上。
       "You don't look like a bad man, only a poor one." | “你不像坏人，只是太穷了。”
@@ -434,7 +434,7 @@ stories:
       Next day, Mr Xu himself came to call. | 第二天，徐公本人来了。
       Zou Ji looked at him, and then at the mirror. | 邹忌看看他，又照照镜子。
       It was not even close{k l ow1 s}. | 自己差得远呢。
-      @ night-cottage chinese-official idea bed
+      @ night-chinese-room chinese-official idea bed
       "My wife loves me, and my servant fears me," he thought. | 他想：“妻子爱我，仆人怕我。”
       "And the visitor wanted something." | “客人呢，是有事求我。”
       @ chinese-palace chinese-official chinese-emperor
@@ -475,7 +475,7 @@ stories:
       @ mountain chinese-old-man anger monkey golden-monkey
       An old man in Chu lived by keeping monkeys. | 楚国有个老头儿，靠养猴子过日子。
       Each morning, he sent them up the mountain to pick fruit. | 每天早上，他派猴子们上山摘果子。
-      He took a share, and scolded any who brought too little. | 他要抽走一份，谁交得少就要挨罚。
+      He took a share, and scolded any who brought too little. | 他要抽走一份，谁交得少就要挨骂。
       The monkeys were unhappy, but it had always been that way. | 猴子们很苦，可一向都是这样的。
       @ forest golden-monkey question peach-tree monkey
       One day, the smallest monkey asked a question. | 一天，最小的猴子问了一个问题。
@@ -530,7 +530,7 @@ stories:
       "Learning as a child is like the morning sun." | “小时候学习，像早晨的太阳。”
       "Learning as a grown man is like the sun at noon." | “壮年时学习，像正午的阳光。”
       "Learning in old age is like a candle." | “老了再学习，像蜡烛的光。”
-      @ night-cottage chinese-emperor candle book chinese-old-man
+      @ night-chinese-room chinese-emperor candle book chinese-old-man
       "A candle is not very bright," said the duke. | 平公说：“蜡烛可不怎么亮。”
       "No, but would you rather walk in the dark?" | “是不亮，可您难道愿意摸黑走路吗？”
       "Well said!" cried the duke, and he called for his books. | 平公叫道：“说得好！”马上让人拿书来。

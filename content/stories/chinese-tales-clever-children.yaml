@@ -252,7 +252,8 @@ stories:
       @ chinese-courtyard chinese-young-man surprise broom chinese-old-man
       The old man handed him a broom. | 老人递给他一把扫帚。
       "The world is big," he said. | 他说：“天下大得很。”
-      "If you can't sweep this, how will you?" | “一屋不扫，何以扫天下？”
+      "You can't even sweep one room." | “你连一间屋子都不扫。”
+      "How will you sweep the world?" | “又怎么扫天下呢？”
   - id: sun-like-new-moon
     title: The Sun Like a New Moon
     translation: 黄琬对日
@@ -277,7 +278,7 @@ stories:
     level: medium
     source: 项橐筑城
     scenes: |
-      @ road chinese-old-man carriage chinese-boy stones
+      @ road chinese-old-man chinese-carriage chinese-boy stones
       Confucius was travelling along a country road in his carriage. | 孔子坐着马车走在乡间的路上。
       Some children were playing there, and they all ran aside. | 几个孩子正在路上玩，见了车都跑开了。
       Only one small boy stayed where he was. | 只有一个小男孩待着不动。
@@ -291,7 +292,7 @@ stories:
       @ road chinese-old-man surprise chinese-boy
       Confucius climbed down and asked his name and age. | 孔子下了车，问他叫什么、几岁了。
       "I am Xiang Tuo, and I am seven." | “我叫项橐，今年七岁。”
-      @ road chinese-old-man heart carriage stones
+      @ road chinese-old-man heart chinese-carriage stones
       "Today a boy of seven is my teacher," said Confucius. | 孔子说：“今天，七岁的孩子做了我的老师。”
       And he drove very carefully around the city walls. | 然后，他小心地绕过城墙走了。
   - id: boy-who-painted-lotus-flowers

@@ -33,16 +33,16 @@ stories:
     level: medium
     source: 压岁钱的传说
     scenes: |
-      @ night-courtyard ghost house
+      @ night-courtyard ghost straw-house
       A little spirit called Sui used to creep about at New Year. | 从前，有个叫“祟”的小妖，总在除夕夜出来。
       It touched sleeping children on the head and gave them fevers. | 它一摸熟睡的孩子的头，孩子就会发烧。
       So parents tried to keep their children awake all night. | 所以父母们整夜都不让孩子睡觉。
-      @ night-cottage chinese-boy coin red-envelope chinese-woman
+      @ night-chinese-room chinese-boy coin red-envelope chinese-woman
       One mother gave her son eight coins to play with. | 有位母亲拿出八枚铜钱给儿子玩。
       He wrapped them in red paper and unwrapped them again. | 他用红纸包上，又拆开。
       But his eyes grew heavy, and at last he slept. | 可他的眼皮越来越沉，终于睡着了。
       The red packet lay beside his pillow. | 红纸包就放在枕头边。
-      @ night-cottage chinese-boy zzz red-envelope ghost
+      @ night-chinese-room chinese-boy zzz red-envelope ghost
       At midnight, a cold wind blew out the lamp. | 半夜，一阵冷风吹灭了灯。
       A small white hand reached towards the bed. | 一只白白的小手向床边伸来。
       Suddenly, golden light flashed from the packet! | 突然，红纸包里射出一道金光！
@@ -158,7 +158,7 @@ stories:
       But after he died, the son and his wife only played. | 可他去世后，儿子和媳妇只顾玩乐。
       "Why plant in spring? The barn is full!" | “春天何必种地？粮仓满着呢！”
       "Why weed in summer? It's too hot!" | “夏天何必锄草？天太热了！”
-      @ snow chinese-young-man tears house chinese-woman
+      @ snow chinese-young-man tears straw-house chinese-woman
       Then came the eighth day of the twelfth month. | 转眼到了腊月初八。
       Snow was falling, and the barn was empty. | 外面下着大雪，粮仓已经空了。
       @ chinese-room chinese-young-man broom beans chinese-woman
@@ -198,7 +198,7 @@ stories:
     level: medium
     source: 门神的传说
     scenes: |
-      @ night-cottage chinese-emperor surprise ghost bed
+      @ night-chinese-room chinese-emperor surprise ghost bed
       Emperor Taizong could not sleep. | 唐太宗睡不着觉。
       Every night, he heard ghosts howling outside his room. | 每天夜里，他都听见门外有鬼在叫。
       He grew pale and thin. | 他变得又苍白又消瘦。
@@ -287,30 +287,29 @@ stories:
       The cat was sitting at the top of a tree. | 猫已经坐在树顶上了。
       "You never taught me that!" he roared. | 他吼道：“这一招你没教我！”
       "No," said the cat, washing her face. "Wasn't that lucky?" | 猫洗着脸说：“是啊，幸亏没教。”
-  - id: three-monks-no-water
-    title: Three Monks, No Water
-    translation: 三个和尚
+  - id: crossing-bridge-noodles
+    title: Noodles Across the Bridge
+    translation: 过桥米线的传说
     level: medium
-    source: 三个和尚
+    source: 过桥米线的传说
     scenes: |
-      @ mountain little-monk bucket temple
-      A little monk lived alone in a temple on a hill. | 山上的庙里住着一个小和尚。
-      Every day he carried two buckets of water up from the river. | 他每天从河边挑两桶水上山。
-      @ mountain little-monk bucket chinese-monk
-      Then a tall monk came to stay. | 后来，来了一个高和尚。
-      "Why should I do all the work?" thought the little one. | 小和尚想：“凭什么都让我干？”
-      So they carried one bucket between them, with the pole carefully measured. | 于是两人抬一桶水，连扁担都要量得一样长。
-      @ chinese-room little-monk anger chinese-monk chinese-monk
-      Then a third monk arrived and drank the jar dry. | 接着又来了第三个和尚，把缸里的水喝光了。
-      "You go!" "No, you go!" "It's not my turn!" | “你去！”“不，你去！”“还没轮到我！”
-      Nobody went, and they all sat there, thirsty and cross. | 谁也不去，三个人又渴又气地坐着。
-      @ night-courtyard little-monk surprise fire mouse
-      That night, a mouse knocked over a candle. | 那天夜里，一只老鼠碰倒了蜡烛。
-      "Fire!" they cried, but there was not one drop of water. | 他们大喊“着火啦”，可是一滴水也没有。
-      How they ran, up and down, passing the buckets along! | 他们跑上跑下，一桶接一桶地传水！
-      @ mountain little-monk water-jar chinese-monk chinese-monk
-      By morning the temple was saved, and three sooty faces were laughing. | 天亮时庙保住了，三张黑乎乎的脸都笑了。
-      The jar was never empty again. | 从此，水缸再也没有空过。
+      @ pond chinese-scholar books bridge chinese-woman
+      A scholar in Yunnan was studying for the great exam. | 云南有位秀才，正在为赶考苦读。
+      He worked on a quiet island in a lake. | 他在湖心一座安静的小岛上读书。
+      Every day, his wife carried his lunch across a long bridge. | 妻子每天走过一座长桥，给他送午饭。
+      But it was always cold when he ate it. | 可等他吃的时候，饭菜总是凉的。
+      @ chinese-room chinese-woman idea stew
+      "He is getting so thin," she thought, and made chicken soup. | 她想：“他越来越瘦了。”就炖了一锅鸡汤。
+      On the way, she sat down to rest and fell asleep. | 半路上，她坐下歇脚，竟睡着了。
+      @ pond chinese-woman surprise pot bridge
+      When she woke, she touched the pot. It was still hot! | 她醒来一摸，锅还是热的！
+      Golden oil lay on the soup, like a warm blanket. | 汤上浮着一层金黄的油，就像盖了一床被子。
+      @ pond chinese-scholar heart noodles chinese-woman
+      After that, she carried soup, noodles and thin meat separately. | 从此，她把鸡汤、米线和薄肉片分开带去。
+      She put them together at his table, and the soup cooked everything. | 到了桌前再放到一起，热汤一烫就全熟了。
+      @ chinese-town chinese-scholar noodles chinese-woman heart
+      He grew strong again and passed the exam. | 秀才身体好了起来，也考中了。
+      "Thank my wife," he told everyone, "and her bridge-crossing noodles!" | 他逢人就说：“多亏了我的妻子，还有她的过桥米线！”
   - id: pear-seller-and-stranger
     title: The Pear Seller and the Stranger
     translation: 种梨
@@ -529,7 +528,7 @@ stories:
       @ forest chinese-young-man tears axe sticks
       Next morning, he was given an axe and sent to cut wood. | 第二天一早，师父给他一把斧头，让他去砍柴。
       After a month his hands were covered in blisters, and he wanted to go home. | 一个月后，他满手是泡，想回家了。
-      @ night-cottage chinese-immortal chinese-fairy chinese-young-man surprise
+      @ night-chinese-room chinese-immortal chinese-fairy chinese-young-man surprise
       That evening, the master cut a paper circle and stuck it on the wall. | 那天晚上，师父剪了一张圆纸贴在墙上。
       It shone like the moon, and a tiny lady stepped out and danced. | 纸像月亮一样亮起来，一位小仙女从里面走出来跳舞。
       So Wang stayed another month, but all he got was more wood to cut. | 王生就又待了一个月，可还是天天砍柴。

@@ -64,7 +64,7 @@ stories:
       @ underwater monkey-king dragon-king shrimp
       "Good morning, neighbour! Have you anything to spare?" | “老邻居，你好！有多余的兵器吗？”
       The Dragon King did not dare to refuse, so he sent for a sword. | 龙王不敢推辞，叫人取来一把大刀。
-      "I don't care for swords," said Monkey. | 悟空说：“我不会使刀。”
+      "I don't care for swords," said Monkey. | 悟空说：“我使不惯刀。”
       @ underwater monkey-king spear crab surprise
       A team of crabs dragged in a great fork. | 一队蟹将拖来一把九股叉。
       Monkey spun it on one finger and said, "Too light." | 悟空用一根手指转了转，说：“太轻。”
@@ -214,7 +214,7 @@ stories:
       "Leave him to me," said Monkey. | 悟空说：“交给我吧。”
       He broke the lock and sent the girl to her father. | 他砸开锁，让姑娘回到父亲身边。
       Then he shook himself, turned into her twin, and sat down to wait. | 然后他摇身一变，变成她的模样，坐下来等着。
-      @ night-cottage chinese-woman pigsy
+      @ night-chinese-room chinese-woman pigsy
       A wild wind blew, and in came a fat fellow with a pig's face. | 一阵狂风过后，进来一个猪脸的胖子。
       "Father has sent for someone to catch you," sighed the girl. | 姑娘叹气说：“我爹请了人来捉你。”
       "Ha! I'm not afraid of anyone." | “哈！我谁也不怕。”

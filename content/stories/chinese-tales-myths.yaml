@@ -151,7 +151,7 @@ stories:
     level: medium
     source: 大禹治水
     scenes: |
-      @ river chinese-man wave house
+      @ river chinese-man wave straw-house
       Long ago, a great flood covered the land. | 很久以前，洪水淹没了大地。
       For nine years, Yu's father built walls to hold it back. | 禹的父亲筑了九年的堤，想挡住洪水。
       But the water always broke through. | 可洪水总是把堤冲垮。
@@ -159,7 +159,7 @@ stories:
       "Water wants to go to the sea," said Yu. | 禹说：“水是要流向大海的。”
       "Let's stop fighting it and show it the way." | “我们别再堵它，给它开条路吧。”
       He led the people to dig channels and cut through mountains. | 他带领大家挖河道，凿大山。
-      @ rice-field chinese-man house chinese-woman baby
+      @ rice-field chinese-man straw-house chinese-woman baby
       Once he passed his own door and heard his new baby crying. | 有一次他路过家门，听见刚出生的孩子在哭。
       He longed to go in, but the water would not wait. | 他多想进去啊，可洪水不等人。
       The second time, his son waved from his mother's arms. | 第二次，儿子在妈妈怀里向他招手。
@@ -491,7 +491,7 @@ stories:
       "What good is heaven without you?" Hou Yi said to his wife. | 后羿对妻子说：“没有你，上天又有什么好？”
       So Chang'e put the medicine away in a box. | 嫦娥就把仙药收进了匣子。
       But a greedy student called Feng Meng was listening at the window. | 可是，贪心的徒弟逢蒙在窗外全听见了。
-      @ night-cottage chinese-princess gourd chinese-man anger
+      @ night-chinese-room chinese-princess gourd chinese-man anger
       On the fifteenth day of the eighth month, Hou Yi went hunting. | 八月十五那天，后羿出门打猎。
       Feng Meng pretended to be ill, and then burst into the house. | 逢蒙装病留下，随后闯进了屋里。
       "Give me the medicine!" he shouted. | 他大叫：“把仙药交出来！”
@@ -521,8 +521,8 @@ stories:
       Far below, the Dragon King's crystal palace began to shake. | 海底深处，龙王的水晶宫摇晃起来。
       @ beach chinese-boy anger dragon
       The Dragon King's son rushed up, roaring. | 龙王的三太子咆哮着冲了上来。
-      He was a bully who often carried off children from the shore. | 他横行霸道，常常抓走海边的孩子。
-      "You won't take any more!" said Nezha, and struck him down with the ring. | 哪吒说：“你休想再抓！”用金圈把他打倒了。
+      "Who dares to shake my father's palace?" he shouted, and he raised his spear. | 他举起长戟大喝：“谁敢摇动我父王的宫殿？”
+      Nezha fought back and struck him down with the golden ring. | 哪吒奋力还击，用金圈把他打倒了。
       @ stormy-sea dragon-king anger wave lightning
       The Dragon King called his brothers and covered the town with black clouds. | 龙王叫来兄弟们，用乌云罩住了全城。
       "Give me that boy, or I will drown you all!" | “交出那个孩子，不然我就淹了你们！”

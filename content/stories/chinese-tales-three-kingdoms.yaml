@@ -23,7 +23,7 @@ stories:
       His face was as red as a date, and his beard was two feet long. | 他的脸红得像枣，胡须有两尺长。
       "Be quick with my dinner," he called. "I am off to join the army." | 他喊道：“快上酒菜，我要赶去投军。”
       His name was Guan Yu, and they asked him to share their table. | 他叫关羽，两人就请他过来同坐。
-      @ night-cottage liu-bei guan-yu zhang-fei candle
+      @ night-chinese-room liu-bei guan-yu zhang-fei candle
       They talked until the candle burned low, and found that they all wanted the same thing. | 他们一直谈到蜡烛快烧完，发现三个人志向相同。
       "My peach trees are in flower," said Zhang Fei. "Let us become brothers there!" | 张飞说：“我家桃花开得正好，咱们就去那里结为兄弟！”
       @ garden liu-bei guan-yu zhang-fei blossom-tree
@@ -83,7 +83,7 @@ stories:
       Then Cao Cao gave him Red Hare, the fastest horse alive, and Guan Yu bowed twice. | 曹操又送他天下最快的赤兔马，关羽拜了两拜。
       "You never bowed for gold. Why for a horse?" | “送你黄金你不拜，怎么为一匹马下拜？”
       "Because it can take me to my brother in one day." | “因为骑上它，我一天就能见到大哥。”
-      @ road guan-yu horse carriage chinese-princess
+      @ road guan-yu horse chinese-carriage chinese-princess
       At last a letter came from Liu Bei. | 刘备的信终于来了。
       Guan Yu left every present behind except the horse, and set off beside the family's carriage. | 关羽留下所有礼物，只骑着那匹马，护着车子上路了。
       "Let him go," sighed Cao Cao. "I wish I had such a friend." | 曹操叹道：“让他去吧，真希望我也有这样的朋友。”

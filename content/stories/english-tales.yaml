@@ -101,37 +101,6 @@ stories:
       @ palace young-man young-woman heart woman
       "Who is that funny boy?" she asked, and her father cried for joy. | 她问：“那个有趣的小伙子是谁？”她爸爸高兴得哭了。
       Jack married her, and his mother came to live with them. | 杰克娶了她，还把妈妈也接来一起住。
-  - id: mr-vinegar
-    title: Mr Vinegar
-    translation: 醋先生
-    level: long
-    source: Jacobs, Mr Vinegar
-    scenes: |
-      @ meadow man woman jar broom
-      Mr and Mrs Vinegar lived in a vinegar bottle. | 醋先生和醋太太住在一个醋瓶子里。
-      One day she swept too hard, and the whole house broke to pieces. | 一天，醋太太扫地太用力，整座房子都碎了。
-      So they set off into the world to look for their fortune. | 他们只好出门去碰运气。
-      @ night-forest man gold woman
-      That night in the forest, they frightened some robbers and found forty gold coins. | 那天夜里，他们在森林里吓跑了一伙强盗，捡到四十个金币。
-      "Go and buy a cow," said Mrs Vinegar. "I'll make butter to sell." | 醋太太说：“去买头奶牛吧，我来做黄油卖。”
-      @ market man cow piper music
-      At the market, he gave all the money for a fine cow. | 到了集市，他用全部的钱买了一头好奶牛。
-      Then he saw people throwing coins to a man with bagpipes. | 接着，他看见人们纷纷给一个吹风笛的人扔钱。
-      "If I had those, I'd be the happiest man alive!" he thought. | 他想：“要是有那风笛，我就是世上最快活的人了！”
-      So he gave the cow for the pipes. | 他就用奶牛换了风笛。
-      @ village man gloves traveller
-      But he could not play a note, and his fingers grew very cold. | 可他一个音也吹不成，手指还冻得冰凉。
-      "If I had those gloves, I'd be the happiest man alive!" | “要是有那副手套，我就是世上最快活的人了！”
-      So he gave the pipes for a pair of gloves. | 他就用风笛换了一副手套。
-      @ road man sticks old-man
-      The road was long, and he gave the gloves for a walking stick. | 路太远了，他又用手套换了一根拐棍。
-      @ forest man anger parrot tree
-      "Forty gold coins for a stick!" laughed a parrot in a tree. | 树上的鹦鹉笑道：“四十个金币换了一根棍子！”
-      "You could cut one from any bush!" | “随便哪丛灌木上都能折一根！”
-      Mr Vinegar was so angry that he threw the stick, and it stuck in the tree. | 醋先生气得把拐棍扔过去，拐棍卡在了树上。
-      @ forest man woman anger
-      He went back with no money, no cow, no pipes, no gloves and no stick. | 他回去时，钱、奶牛、风笛、手套和拐棍，一样也没有了。
-      And Mrs Vinegar had plenty to say about that. | 醋太太可有一肚子话要对他说呢。
   - id: teeny-tiny
     title: The Teeny-Tiny Woman
     translation: 小小老太太
@@ -296,7 +265,7 @@ stories:
     source: Merry Tales of Gotham, Of Hedging a Cuckoo
     scenes: |
       @ meadow farmer man cuckoo bush
-      The people of Gotham love spring. | 哥谭村的人喜欢春天。
+      The people of Gotham love spring. | 戈瑟姆村的人喜欢春天。
       Spring always comes with the cuckoo. | 春天总是跟布谷鸟一起来。
       "Let's keep her here all year!" | “我们把她留上一整年吧！”
       @ meadow farmer fence cuckoo fence
@@ -314,7 +283,7 @@ stories:
     source: Merry Tales of Gotham, Of Counting
     scenes: |
       @ river fisherman fisherman fish
-      Twelve men of Gotham went fishing. | 十二个哥谭人去钓鱼。
+      Twelve men of Gotham went fishing. | 十二个戈瑟姆村的人去钓鱼。
       "Let's make sure that nobody fell in," said one. | 一个人说：“我们数数，看有没有人掉进河里。”
       He counted the others, but he forgot himself. | 他数了别人，却忘了数自己。
       "Only eleven!" | “只有十一个！”
@@ -594,7 +563,7 @@ stories:
     level: medium
     source: Baldwin, King Alfred and the Cakes
     scenes: |
-      @ forest king hut woman
+      @ forest king stick-house woman
       King Alfred had lost a battle and was hiding. | 阿尔弗雷德大王打了败仗，正在四处躲藏。
       Tired and hungry, he knocked at a poor woman's door. | 他又累又饿，敲开了一个穷苦女人的门。
       She did not know who he was. | 女人不知道他是谁。
@@ -644,7 +613,7 @@ stories:
       @ garden old-woman tulip tulip
       An old woman grew tulips beside her cottage. | 一位老奶奶在小屋旁种着郁金香。
       One night, she heard soft singing outside. | 一天夜里，她听见外面有轻轻的歌声。
-      @ night-forest old-woman lantern tulip fairy
+      @ night-forest old-woman candle tulip fairy
       She took her lamp and looked into the flowers. | 她提着灯，往花里一看。
       In each one, a fairy baby lay asleep! | 每朵花里都睡着一个小仙子宝宝！
       Their mothers were rocking them in the wind. | 仙子妈妈们正借着风摇他们入睡。

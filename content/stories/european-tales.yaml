@@ -188,13 +188,13 @@ stories:
     scenes: |
       @ farm half-chick hen
       A hen in Spain had a very strange chick. | 西班牙有只母鸡，孵出一只很奇怪的小鸡。
-      He had one eye, one wing and one leg, so she called him Half-Chick. | 他只有一只眼睛、一只翅膀和一条腿，妈妈叫他“半只鸡”。
+      He had one eye, one wing and one leg, so she called him Half-Chick. | 他只有一只眼睛、一只翅膀和一条腿，妈妈叫他“半只小鸡”。
       "This farm is too boring for me," he said. "I'm going to see the king." | 他说：“这个农场太没意思了，我要去见国王。”
       "Be kind to everyone you meet," called his mother, but he had hopped away. | 妈妈喊：“对谁都要和气呀！”可他已经跳远了。
       @ river half-chick reeds
       Soon he came to a stream that was full of weeds. | 不久，他来到一条被水草堵住的小溪边。
       "Please pull them out," said the water. "I can't move." | 溪水说：“请把它们拔掉吧，我流不动了。”
-      "I have no time," said Half-Chick. "I'm going to see the king." | 半只鸡说：“没空，我要去见国王。”
+      "I have no time," said Half-Chick. "I'm going to see the king." | 半只小鸡说：“没空，我要去见国王。”
       @ forest half-chick fire tree wind
       Next he passed a little fire that was going out. | 接着，他经过一堆快要熄灭的火。
       "Please give me a few sticks," it said, but he hopped on. | 火说：“请给我添几根柴吧。”他却跳走了。
@@ -203,7 +203,7 @@ stories:
       At the palace, the cook saw him from the window. | 到了王宫，厨师从窗口看见了他。
       "Just what I need for the king's soup!" he said, and dropped him in the pot. | “正好给国王做汤！”他说着就把小鸡丢进了锅里。
       @ cottage half-chick tears pot fire
-      "Water, don't wet me!" cried Half-Chick. | 半只鸡叫道：“水啊，别淹我！”
+      "Water, don't wet me!" cried Half-Chick. | 半只小鸡叫道：“水啊，别淹我！”
       "You had no time for me," said the water. | 水说：“你那时可没空理我。”
       "Fire, don't burn me!" | “火啊，别烧我！”
       "You had no time for me," said the fire. | 火说：“你那时可没空理我。”
@@ -250,7 +250,7 @@ stories:
     level: long
     source: Swiss legend, William Tell
     scenes: |
-      @ market hunter little-boy hat soldier
+      @ market hunter little-boy top-hat soldier
       Long ago, a cruel governor called Gessler ruled the Swiss mountains. | 很久以前，残暴的总督盖斯勒统治着瑞士的山区。
       He put his hat on a pole in the market. | 他把自己的帽子挂在集市的一根杆子上。
       Everyone who passed had to bow{b aw1} to it. | 每个路过的人都必须向它鞠躬。
@@ -320,7 +320,7 @@ stories:
       @ beach queen ring old-man
       "One day, you will be hungry yourself," said an old man. | 一位老人说：“总有一天，你自己也会挨饿的。”
       She laughed and threw her ring into the waves. | 她大笑着，把戒指扔进了波浪里。
-      "I will no more be poor than that ring will come back!" | “我要是会变穷，这枚戒指就会自己回来！”
+      "I will be poor on the day that ring comes back!" | “除非这枚戒指自己回来，不然我才不会变穷！”
       @ palace-hall queen surprise fish ring
       A few days later, she had fish for dinner. | 几天后，她晚餐吃鱼。
       She cut it open, and there was her ring. | 她切开鱼，里面正是她的戒指。
@@ -386,7 +386,7 @@ stories:
       @ village wolf anger farmer sheep
       A fierce wolf lived outside a town in Italy. | 意大利的一座小城外，住着一只凶猛的狼。
       People were afraid to go through the gates. | 人们都不敢出城门。
-      "I'll talk to him," said a gentle man called Francis. | 一个叫方济各的温和的人说：“我去跟他谈谈。”
+      "I'll talk to him," said a gentle man called Francis. | 有个和善的人叫方济各，他说：“我去跟他谈谈。”
       @ forest poor-man wolf
       He took no stick and no sword. | 他没带棍子，也没带剑。
       The wolf ran at him with open jaws. | 狼张着大嘴朝他扑来。
@@ -414,7 +414,7 @@ stories:
       @ farm knight anger horse tears
       Near the town lived a knight who loved only money. | 城外住着一个只爱钱的骑士。
       His old horse had once saved his life. | 他的老马曾救过他的命。
-      But hay cost money, so he turned him out. | 可干草要花钱，他就把马赶了出去。
+      But hay cost money, so he sent the horse away. | 可干草要花钱，他就把马赶了出去。
       @ market horse bell music
       The hungry horse saw the green leaves and pulled. | 饥饿的老马看见绿叶，张嘴一扯。
       Ding, dong! Everyone came running. | 叮，当！大家都跑来了。
@@ -489,31 +489,6 @@ stories:
       There stood the princess! | 公主好好地站在那儿！
       The last iron ring broke, and the wizard flew off as a crow. | 最后一道铁箍断了，巫师变成乌鸦飞走了。
       The three friends would not stay, for other people needed their help. | 三个朋友不肯留下，因为还有别人需要他们帮忙。
-  - id: diamond-button
-    title: The Rooster and the Diamond Button
-    translation: 小公鸡和钻石纽扣
-    level: medium
-    source: Hungarian folk tale, The Little Cockerel's Diamond Halfpenny
-    scenes: |
-      @ farm rooster gem old-woman
-      A little rooster found a diamond button for his poor mistress. | 小公鸡替贫穷的女主人捡到一颗钻石纽扣。
-      But a greedy king came by and took it. | 可是贪心的国王路过，把它抢走了。
-      @ palace rooster well king anger
-      The rooster flew to the palace. "Give back my diamond button!" | 小公鸡飞到王宫：“还我的钻石纽扣！”
-      "Throw him in the well!" said the king. | 国王说：“把他扔到井里！”
-      The rooster drank all the water and flew back. | 小公鸡把水喝干，又飞了回来。
-      @ palace rooster fire bee
-      "Throw him in the fire!" | “把他扔到火里！”
-      He let out the water, and the fire went out. | 他把水一吐，火灭了。
-      "Throw him to the bees!" | “把他扔给蜜蜂！”
-      He swallowed every bee. | 他把蜜蜂全吞了下去。
-      @ palace-hall rooster bee king surprise
-      "Put him in my big trousers, and I'll sit on him!" | “把他塞进我的大裤子，我要坐扁他！”
-      So the rooster let out the bees. | 小公鸡就把蜜蜂全放了出来。
-      "Ow, ow! Take him to my treasure room! Give him his button!" | “哎哟，哎哟！带他去宝库！把纽扣还给他！”
-      @ farm rooster gold old-woman heart
-      The rooster swallowed the button and all the other treasure, too. | 小公鸡吞下纽扣，把别的财宝也全吞了。
-      He and his mistress were never poor again. | 他和女主人再也不受穷了。
   - id: owls-and-monkeys
     title: Baking Owls and Monkeys
     translation: 烤猫头鹰和猴子

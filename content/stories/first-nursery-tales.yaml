@@ -67,7 +67,7 @@ stories:
     title: Goldilocks and the Three Bears
     translation: 金发姑娘和三只熊
     level: short
-    source: ATU 171
+    source: Jacobs, The Story of the Three Bears
     scenes: |
       @ forest girl bear bear bear-cub
       Three bears go for a walk. | 三只熊出门去散步。
@@ -82,7 +82,7 @@ stories:
       Then she sleeps in the little bed. | 接着，她在小床上睡着了。
       @ cottage girl surprise bear-cub bear
       The bears come home. | 三只熊回家了。
-      "Who is in my bed?" asks Baby. | 熊宝宝问：“谁在我的床上？”
+      "Who is in my bed?" asks Baby Bear. | 熊宝宝问：“谁在我的床上？”
       Goldilocks jumps up and runs away. | 金发姑娘跳起来就跑。
   - id: three-little-pigs
     title: The Three Little Pigs
@@ -93,18 +93,18 @@ stories:
       @ meadow little-pig little-pig little-pig
       Three little pigs make three houses. | 三只小猪盖了三座房子。
       @ meadow wolf straw-house little-pig
-      One house is made of straw. | 第一座是草房子。
-      A wolf blows it down. | 大灰狼一吹，它就倒了。
+      Pig One makes his with straw. | 老大用稻草盖。
+      A wolf blows, and down it comes! | 大灰狼一吹，房子就倒了！
       @ meadow wolf stick-house little-pig
-      One house is made of sticks. | 第二座是木头房子。
-      The wolf blows it down, too. | 大灰狼又把它吹倒了。
+      Pig Two makes his with sticks. | 老二用树枝盖。
+      Oh no, it comes down, too! | 糟糕，它也倒了！
       @ meadow wolf anger brick-house little-pig
-      The pigs run to the brick house. | 小猪们跑进了砖房子。
-      The wolf can't blow it down. | 大灰狼怎么也吹不倒。
+      They run to Pig Three's brick house. | 他们跑进了老三的砖房子。
+      The wolf tries and tries, but he can't. | 大灰狼吹呀吹，就是吹不倒。
       @ cottage wolf surprise pot little-pig
-      He jumps down the chimney. | 他从烟囱跳了下去。
-      Splash! The water is hot! | 扑通！锅里的水好烫！
-      He runs away and never comes back. | 他逃走了，再也不敢来了。
+      So he jumps down the chimney. | 他就从烟囱跳了下去。
+      Oh, the water is hot, hot, hot! | 哎哟，锅里的水好烫，好烫！
+      Out he runs. Goodbye, Wolf! | 他逃了出去。再见啦，大灰狼！
   - id: henny-penny
     title: Henny Penny
     translation: 母鸡潘妮
@@ -112,23 +112,23 @@ stories:
     source: Jacobs, Henny-Penny
     scenes: |
       @ farm hen surprise tree
-      A nut falls on Henny Penny's head. | 一颗果子掉在母鸡潘妮的头上。
-      "The sky is falling!" she says. | 她说：“天要塌啦！”
-      "I must tell the king." | “我得去告诉国王。”
+      Down comes a nut on Henny Penny's head. | 一颗果子掉在母鸡潘妮的头上。
+      "Help! The sky is coming down!" | “救命！天要塌啦！”
+      She runs to see the king. | 她跑去找国王。
       @ road hen rooster duck goose
-      Rooster, Duck and Goose go with her. | 公鸡、鸭子和大鹅跟她一起去。
+      Rooster, Duck and Goose go, too. | 公鸡、鸭子和大鹅也一起去。
       @ forest fox hen duck goose
       They meet a fox. | 他们遇见了一只狐狸。
       "The king is in here," he says. | 狐狸说：“国王就在这里面。”
       @ cave fox rooster surprise hen
-      But it is the fox's home! | 可那是狐狸的家！
-      "Run!" cries Rooster, and they all run. | 公鸡大叫：“快跑！”大家拔腿就跑。
+      Oh no, the fox just wants his dinner! | 不好，狐狸是想拿他们当晚饭！
+      "Run!" says Rooster, and they all run. | 公鸡喊：“快跑！”大家拔腿就跑。
       @ farm hen sun
-      Henny Penny gets home and looks up. | 潘妮回到家，抬头一看。
+      Henny Penny stops and looks up. | 潘妮停下来，抬头一看。
       The sky is fine! | 天好好的呢！
   - id: three-billy-goats
     title: The Three Billy Goats
-    translation: 三只山羊嘎啦嘎啦
+    translation: 三只山羊过桥
     level: short
     source: ATU 122E
     scenes: |
@@ -174,7 +174,7 @@ stories:
     scenes: |
       @ farm old-man old-woman hen golden-egg
       Grandpa and Grandma have a hen. | 老爷爷和老奶奶有一只小花鸡。
-      One day, she lays a gold egg! | 一天，她下了一个金蛋！
+      One day, she lays a golden egg! | 一天，她下了一个金蛋！
       @ cottage old-man golden-egg old-woman
       Grandpa taps it, but it doesn't open. | 老爷爷敲呀敲，敲不开。
       Grandma taps it, but it doesn't open. | 老奶奶敲呀敲，也敲不开。
@@ -291,19 +291,19 @@ stories:
     source: Mother Goose, Old Mother Hubbard
     scenes: |
       @ cottage old-woman dog tears
-      Old Mother Hubbard looks for a bone. | 哈伯德老妈妈想找根骨头。
-      There is nothing for her poor dog. | 可怜的小狗什么吃的也没有。
+      Old Mother Hubbard's dog wants a bone. | 哈伯德老妈妈的小狗想要骨头。
+      She looks, but she has no bones. | 她找了找，一根也没有。
       @ market old-woman apple pear
-      She goes to buy him some fruit. | 她去给他买水果。
+      She goes out to get some fruit. | 她出门去买水果。
       @ cottage dog music flute old-woman
-      She comes back. He's playing the flute! | 她回来一看，他在吹笛子！
-      She goes to buy him a hat. | 她去给他买帽子。
+      She comes back, and he plays the flute! | 她回来一看，小狗在吹笛子！
+      She goes out to get a hat. | 她出门去买帽子。
       @ cottage dog hat cat milk
-      She comes back. He's feeding the cat! | 她回来一看，他在喂小猫！
-      She goes to buy him some shoes. | 她去给他买鞋子。
+      She comes back, and he feeds the cat! | 她回来一看，小狗在喂小猫！
+      She goes out to get some shoes. | 她出门去买鞋子。
       @ cottage dog book old-woman heart
-      She comes back. He's reading the news! | 她回来一看，他在看新闻！
-      "What a dog!" she says. "Woof!" | 她说：“真是只神奇的狗！”“汪！”
+      She comes back, and he reads the news! | 她回来一看，小狗在看新闻！
+      "What a dog!" she says. | 她说：“这只小狗真了不起！”
   - id: goats-in-turnip-field
     title: The Goats in the Turnip Field
     translation: 萝卜地里的山羊
@@ -323,26 +323,27 @@ stories:
       @ field bee goat surprise goat
       The bee flies into a goat's ear. Buzz! | 小蜜蜂飞进山羊的耳朵里。嗡！
       All the goats run out! | 山羊全都跑出来啦！
-  - id: two-greedy-bear-cubs
-    title: Two Greedy Little Bears
-    translation: 两只笨狗熊
+  - id: marys-lamb
+    title: Mary's Little Lamb
+    translation: 玛丽的小羊羔
     level: short
-    source: Hungarian folk tale, Two Greedy Bear Cubs
+    source: Hale, Mary's Lamb
     scenes: |
-      @ forest bear-cub cheese bear-cub
-      Two little bears find some cheese. | 两只小熊捡到一块奶酪。
-      They both want the big half. | 他们都想要大的一半。
-      @ forest bear-cub fox cheese bear-cub
-      "I can help," says a fox. | 狐狸说：“我来帮你们分。”
-      She makes one big piece, one small. | 她分成了一块大的，一块小的。
-      "His is too big!" says one bear. | 一只小熊说：“他的太大了！”
-      @ forest fox heart cheese bear-cub
-      So the fox eats a little. | 狐狸就咬了一口。
-      "Now his is too big!" | “现在他的又太大了！”
-      The fox eats again and again. | 狐狸咬了一口又一口。
-      @ forest bear-cub tears bear-cub tears
-      Now the two pieces are the same. | 现在两块一样大了。
-      They are as small as ants! | 都只有蚂蚁那么大！
+      @ farm little-girl lamb
+      Mary has a little white lamb. | 玛丽有一只雪白的小羊羔。
+      Mary goes out, and he goes, too. | 玛丽出门，他也跟着去。
+      @ road lamb little-girl book
+      One day, he walks to school with Mary. | 一天，他跟着玛丽去上学。
+      @ cottage lamb little-girl boy woman
+      "Look, a lamb at school!" say the children. | 孩子们说：“看，小羊来上学啦！”
+      They jump and play, and they don't read. | 他们又跳又闹，都不读书了。
+      So the teacher puts him out. | 老师只好把他带了出去。
+      @ meadow lamb tree
+      He waits and waits on the grass. | 他在草地上等啊等。
+      @ meadow lamb heart little-girl woman
+      Out comes Mary, and up he runs! | 玛丽一出来，他就跑了过去！
+      "He loves Mary so!" say the children. | 孩子们说：“他多爱玛丽呀！”
+      "Yes," says the teacher. "Mary loves him, too." | 老师说：“是呀，玛丽也爱他。”
   - id: hares-little-house
     title: The Hare's Little House
     translation: 兔子的小房子
@@ -350,19 +351,19 @@ stories:
     source: ATU 43
     scenes: |
       @ snow hare stick-house fox ice
-      Hare has a house of wood. | 兔子有一座木头房子。
+      Hare has a warm little house. | 兔子有一座暖和的小房子。
       Fox has a house of ice. | 狐狸有一座冰房子。
       @ meadow hare tears fox stick-house
       Spring comes, and the ice is water. | 春天来了，冰化成了水。
       So Fox takes Hare's house. | 狐狸就抢了兔子的房子。
       @ meadow dog bear fox anger
       Dog and Bear come to help. | 狗和熊来帮忙。
-      Fox shouts, and they run away. | 狐狸一吼，他们就吓跑了。
+      "I can eat you!" says Fox. They run. | 狐狸说：“我要吃了你们！”他们吓跑了。
       @ meadow rooster anger fox surprise
-      Then Rooster comes. He is not afraid. | 这时公鸡来了。他可不怕。
+      Now Rooster comes, and he does not run. | 这时公鸡来了，他可不跑。
       "Get out, Fox! Here I come!" | “狐狸，快出来！我来啦！”
       @ meadow hare heart rooster stick-house
-      Fox runs, and Hare is home again. | 狐狸逃走了，兔子又回到了家。
+      Out runs Fox, and in goes Hare. | 狐狸逃了出去，兔子回到了屋里。
   - id: masha-and-bear
     title: Masha and the Bear
     translation: 玛莎和熊
@@ -370,18 +371,19 @@ stories:
     source: Russian folk tale, Masha and the Bear
     scenes: |
       @ forest little-girl bear
-      Masha is lost, and a bear finds her. | 玛莎迷路了，一只熊发现了她。
-      "Stay and cook for me!" he says. | 熊说：“留下来给我做饭！”
-      @ cottage little-girl idea basket pie
-      "Please take these pies to Grandma." | “请把这些馅饼送给我奶奶。”
-      Then Masha hides in the basket. | 说完，玛莎躲进了筐里。
+      A big bear sees little Masha. | 一只大熊看见了小玛莎。
+      "You can't go! Make my dinner!" | “你不许走！给我做晚饭！”
+      @ cottage little-girl idea basket pancakes
+      Masha makes pancakes and says, "Please, Bear." | 玛莎做好煎饼，说：“熊啊，求求你。”
+      "Take this basket to my grandma." | “把这个筐送给我奶奶吧。”
+      Shh! Masha gets in, under the pancakes. | 嘘！玛莎钻到了煎饼底下。
       @ road bear question basket
-      On the road, the bear wants a pie. | 半路上，熊想吃个馅饼。
+      On the road, the bear wants a pancake. | 半路上，熊想吃张煎饼。
       "I can see you!" says Masha. | 玛莎说：“我看见你啦！”
       "What good eyes!" says the bear. | 熊说：“她的眼睛可真尖！”
       @ village little-girl heart basket old-woman
       He puts the basket at Grandma's door. | 他把筐放在奶奶家门口。
-      Out jumps Masha. She is home! | 玛莎跳了出来。她到家啦！
+      Out jumps Masha. "Hello, Grandma!" | 玛莎跳了出来：“奶奶，我回来啦！”
   - id: mouse-tailor
     title: The Mouse Tailor
     translation: 老鼠裁缝

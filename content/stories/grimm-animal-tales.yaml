@@ -53,30 +53,29 @@ stories:
       @ snow cat anger mouse
       "Not another word!" said the cat, and she sprang. | “不许再说！”猫说着扑了过去。
       No mouse has trusted a cat since. | 从那以后，老鼠再也不相信猫了。
-  - id: pack-of-ragamuffins
-    title: The Naughty Guests
-    translation: 捣蛋的客人
+  - id: fox-and-cat
+    title: The Fox and the Cat
+    translation: 狐狸和猫
     level: medium
-    source: KHM 10
+    source: KHM 75
     scenes: |
-      @ mountain rooster hen chestnut
-      A rooster and a hen ate nuts all day. | 公鸡和母鸡吃了一整天坚果。
-      Too full to walk, they made a cart of shells. | 他们撑得走不动，就用果壳做了辆小车。
-      @ road duck cart rooster needle
-      They made a duck pull it. | 他们让一只鸭子来拉车。
-      A pin and a needle came along for the ride. | 大头针和缝衣针也搭上了车。
-      @ night-village man rooster hen duck
-      At night, they stopped at an inn. | 晚上，他们来到一家旅店。
-      "You can have our egg," they promised the owner. | 他们向店主保证：“我们的蛋归你。”
-      So he gave them a fine dinner. | 店主便给他们上了一桌好菜。
-      @ cottage rooster hen egg needle
-      Early next morning, they ate the egg themselves. | 第二天一大早，他们却自己把蛋吃了。
-      They hid the pin in his towel. | 他们把大头针藏在店主的毛巾里。
-      They put the needle in his chair and flew off. | 又把缝衣针插在椅子上，然后飞走了。
-      @ cottage man anger chair
-      The man dried his face. "Ouch!" | 店主一擦脸：“哎哟！”
-      He sat down. "Ouch, ouch!" | 他一坐下：“哎哟，哎哟！”
-      "No more guests like those!" he shouted. | 他大喊：“这样的客人，我再也不收了！”
+      @ forest cat fox
+      One morning, a cat met a fox in the forest. | 一天早上，猫在森林里遇见了狐狸。
+      "Good day, Mr Fox. How are you?" she said politely. | 她有礼貌地说：“您好，狐狸先生，近来好吗？”
+      The fox looked at her from head to foot. | 狐狸把她从头到脚打量了一番。
+      "You poor little mouse catcher! How many tricks do you know?" | “你这个捉老鼠的小可怜！你会几样本领？”
+      @ forest cat fox sparkles sack
+      "Only one," said the cat. "I can climb a tree." | 猫说：“只会一样，我会爬树。”
+      "Is that all?" he laughed. "I know a hundred." | 狐狸笑道：“就这个？我会一百样。”
+      "And I have a whole bag of clever ideas, too." | “我还有满满一口袋妙计呢。”
+      @ forest fox surprise dog hunter
+      Just then, a hunter came along with four dogs. | 就在这时，猎人带着四条狗来了。
+      The cat ran up a tree and hid in the leaves. | 猫蹿上树，藏进了树叶里。
+      "Open your bag, Mr Fox!" she called. "Open your bag!" | 她喊：“狐狸先生，打开你的口袋！快打开呀！”
+      @ forest cat tree fox tears
+      But the dogs had already caught him. | 可是猎狗已经把狐狸捉住了。
+      "Oh, Mr Fox," sighed the cat. "A hundred tricks!" | 猫叹了口气：“唉，狐狸先生，你有一百样本领呢！”
+      "If only one of them had been climbing." | “要是有一样是爬树就好了。”
   - id: straw-coal-and-bean
     title: The Straw, the Coal and the Bean
     translation: 麦草、煤块和豆子
@@ -86,7 +85,7 @@ stories:
       @ cottage wheat coal beans
       A straw, a coal and a bean escaped from a kitchen. | 麦草、煤块和豆子从厨房里逃了出来。
       "That old woman nearly cooked me!" said the bean. | 豆子说：“那个老太太差点儿把我煮了！”
-      "Let's see the world together," said the bean. | 豆子说：“我们一起去闯世界吧。”
+      "Come on, friends, let's see the world together." | “走吧，朋友们，我们一起去闯世界。”
       @ river wheat coal beans
       Soon they came to a stream with no bridge. | 不久，他们来到一条没有桥的小溪边。
       "I'll lie across it," said the straw. "Walk over me." | 麦草说：“我横躺过去，你们从我身上走。”
@@ -142,7 +141,7 @@ stories:
       @ forest wolf dizzy fox
       He came limping back. | 他一瘸一拐地回来了。
       "He blew into a stick, and thunder came out!" | “他往一根棍子里一吹，就打起雷来了！”
-      "You see?" said the fox. "Your mouth is bigger than you." | 狐狸说：“瞧见了吧？你就会说大话。”
+      "You see?" said the fox. "You talk big, but you run fast." | 狐狸说：“瞧见了吧？你大话说得响，逃得也快。”
   - id: greedy-wolf-in-cellar
     title: The Wolf in the Cellar
     translation: 狼和狐狸
@@ -272,7 +271,7 @@ stories:
       It is still on one side today. | 直到今天，她的嘴还是歪的。
   - id: bittern-and-hoopoe
     title: The Cowherds Who Became Birds
-    translation: 麻鳽和戴胜
+    translation: 变成鸟的放牛人
     level: medium
     source: KHM 173
     scenes: |
@@ -311,10 +310,11 @@ stories:
       @ farm soldier surprise ladder owl
       He put on his armour and climbed the ladder. | 他穿上盔甲，爬上梯子。
       "Whoo!" said the owl, and down he fell. | 猫头鹰“咕”地一叫，他就摔了下来。
-      @ farm judge fire owl
+      @ farm judge fire farmer
       "We must burn the barn to save the town," they decided. | 大家决定：“为了全城，只好烧掉谷仓。”
       So they burned it, with all the corn inside. | 他们真的把谷仓连同粮食一起烧了。
-      And all because of one sleepy bird! | 而这一切，只因为一只犯困的鸟！
+      @ night-forest owl
+      The owl flew off to find a quieter bed. | 猫头鹰飞走了，另找安静的地方睡觉去了。
   - id: queen-bee
     title: The Queen Bee
     translation: 蜂王
@@ -491,8 +491,8 @@ stories:
       She saw him from the twelfth. | 公主从第十二扇窗户看见了他。
       @ market fox rabbit princess heart
       On the third day, the fox turned him into a sweet little animal. | 第三天，狐狸把他变成了一只可爱的小动物。
-      He took it to market, and the princess bought it. | 狐狸把它带到集市上，公主把它买了下来。
-      "When she goes to the window, creep under her hair," whispered the fox. | 狐狸小声说：“等她走到窗前，你就钻到她的辫子底下。”
+      The fox took it to market, and the princess bought it. | 狐狸把它带到集市上，公主把它买了下来。
+      "When she goes to the window, creep under her hair," whispered the fox. | 狐狸小声说：“等她走到窗前，你就钻到她的头发底下。”
       @ palace-hall princess anger rabbit
       She looked through all twelve windows and saw nothing. | 她把十二扇窗户看了个遍，什么也没看见。
       She shut them so hard that the glass broke! | 她气得使劲一关，玻璃全碎了！
@@ -522,7 +522,7 @@ stories:
       "How can I eat while these poor animals are hungry?" she said. | 她说：“这些可怜的动物还饿着，我怎么吃得下呢？”
       She brought corn for the birds, and hay and water for the cow. | 她给鸡端来谷子，给牛送来干草和清水。
       Only then did she eat what was left. | 这之后，她才吃了剩下的饭。
-      @ night-forest hut lightning
+      @ night-forest stick-house lightning
       At midnight, the whole hut began to crack and shake. | 半夜里，整间小屋嘎嘎作响，摇晃起来。
       @ palace-hall maid surprise prince
       When she woke, she was in a palace, and a young prince stood there. | 她醒来时，已经在一座宫殿里，面前站着一位年轻的王子。

@@ -10,18 +10,18 @@ stories:
     level: short
     source: KHM 103
     scenes: |
-      @ forest girl pot old-woman
+      @ forest girl porridge old-woman
       A poor girl is hungry. | 一个穷人家的小女孩饿了。
       An old woman gives her a magic pot. | 一位老奶奶送给她一口神奇的锅。
-      @ cottage girl pot sparkles woman
+      @ cottage girl porridge sparkles woman
       "Cook, little pot!" says the girl. | 女孩说：“小锅，煮吧！”
       The pot makes sweet porridge. | 小锅就煮出了甜甜的粥。
       "Stop, little pot!" she says, and it stops. | 她说：“小锅，停下！”小锅就停了。
-      @ cottage woman question pot
+      @ cottage woman question porridge
       One day, the girl goes out. | 一天，女孩出门了。
       Her mother tells the pot to cook. | 妈妈让小锅煮粥。
       But she forgets how to stop it! | 可是她忘了怎么让它停下！
-      @ village woman surprise pot girl
+      @ village woman surprise porridge girl
       Porridge fills the house and the street. | 粥流满了屋子，又流满了街道。
       The girl runs home and stops the pot. | 女孩跑回家，让小锅停了下来。
       Now everyone must eat their way home. | 这下，大家得一路吃着粥回家啦。
@@ -79,14 +79,14 @@ stories:
       In the morning, two beautiful shoes stood on his table. | 第二天早上，桌上竟摆着一双漂亮的鞋。
       He sold them and bought leather for two more pairs. | 他卖了鞋，买回了够做两双鞋的皮子。
       The same thing happened night after night. | 一夜又一夜，同样的事总会发生。
-      @ workshop old-woman old-man dwarf dwarf
+      @ workshop old-woman old-man elf elf
       One night, he and his wife hid and watched. | 一天夜里，他和妻子躲起来偷偷地看。
       At midnight, two tiny elves came in and began to sew. | 半夜里，两个小精灵走进来，缝起鞋来。
       They worked fast, but they had nothing warm to wear. | 他们干得飞快，身上却没有暖和的衣服。
       @ cottage old-woman idea old-man
       "They have helped us, so let's thank them," said the wife. | 妻子说：“他们帮了我们，我们也谢谢他们吧。”
       She made little coats, and he made little boots. | 她做了小外套，他做了小靴子。
-      @ workshop dwarf music dwarf
+      @ workshop elf music elf
       The elves put on their presents and danced out of the door. | 小精灵穿上礼物，跳着舞出了门。
       They never came back, but the shoemaker was never poor again. | 他们没有再回来，不过鞋匠从此再也不穷了。
   - id: frog-prince
@@ -161,12 +161,12 @@ stories:
       The rooster flew to the very top. | 公鸡飞到了最上面。
       Then they all began to sing as loudly as they could. | 然后，他们一起放开嗓子唱了起来。
       The robbers thought it was a monster and ran into the trees. | 强盗们以为来了怪物，吓得逃进了树林。
-      @ cottage man surprise cat dog
+      @ night-cottage thief surprise cat dog
       The four friends ate a fine supper and put out the light. | 四个朋友美美地吃了一顿晚饭，熄了灯。
       At midnight, one robber crept back to look around. | 半夜里，一个强盗悄悄地回来察看。
       The cat scratched him, the dog bit him, and the donkey kicked him. | 猫抓他，狗咬他，驴踢他。
       The rooster screamed at him from the roof. | 公鸡在屋顶上冲着他大叫。
-      @ night-forest man surprise man
+      @ night-forest thief surprise thief
       "That house is full of witches and giants!" he told the others. | 他对同伙说：“那房子里全是女巫和巨人！”
       The robbers never dared to go near it again. | 强盗们再也不敢靠近那里了。
       @ cottage donkey dog cat rooster
@@ -199,7 +199,7 @@ stories:
       @ palace-hall queen anger fisherman
       In the morning, the sun came up without asking her. | 早上，太阳没有问过她，就自己升了起来。
       "Tell the fish that I want to rule the sun and moon!" she shouted. | 她大喊：“去告诉那条鱼，我要太阳和月亮都听我的！”
-      @ sea fisherman cloud fish
+      @ stormy-sea fisherman fish
       The waves were black and as high as hills. | 海浪黑沉沉的，像小山一样高。
       The fisherman shook as he told the fish her wish. | 渔夫哆哆嗦嗦地说出了她的愿望。
       "Go home," the fish said quietly, and it swam away. | 鱼轻轻地说了一句“回家去吧”，就游走了。

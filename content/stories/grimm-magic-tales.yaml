@@ -203,8 +203,8 @@ stories:
     source: KHM 24
     scenes: |
       @ village maid well spinning-wheel
-      A woman had two daughters, one busy and one lazy. | 一个女人有两个女儿，一个勤快，一个懒惰。
-      The busy one had to sit by the well and spin all day. | 勤快的那个得整天坐在井边纺线。
+      A woman had two daughters, one hard-working and one lazy. | 一个女人有两个女儿，一个勤快，一个懒惰。
+      The hard-working one had to sit by the well and spin all day. | 勤快的那个得整天坐在井边纺线。
       One day her spindle fell in, and she jumped in after it. | 一天，纺锤掉进井里，她也跟着跳了下去。
       @ meadow maid bread apple-tree
       She woke up in a sunny meadow. | 她醒来时，躺在一片洒满阳光的草地上。
@@ -319,7 +319,7 @@ stories:
       She saw the long line tripping past her window. | 她看见这一长串人跌跌撞撞地从窗前走过。
       She laughed until she cried! | 她笑得眼泪都出来了！
       @ palace-hall young-man princess heart king
-      In the end, the boy married her, and she laughed often. | 后来少年娶了她，她从此常常笑个不停。
+      When he grew up, he married her, and she laughed often. | 少年长大后娶了她，她从此常常笑个不停。
   - id: twelve-dancing-princesses
     title: The Twelve Dancing Princesses
     translation: 十二个跳舞的公主

@@ -356,15 +356,15 @@ stories:
     scenes: |
       @ farm old-man rooster cat
       A poor man left his sons three things. | 一个穷人给儿子们留下三样东西。
-      They were a rooster, a grass cutter and a cat. | 那是一只公鸡、一把镰刀和一只猫。
+      They were a rooster, a sickle and a cat. | 那是一只公鸡、一把镰刀和一只猫。
       "Take them where nobody has seen one," he said. | 他说：“把它们带到没人见过的地方去。”
       @ beach young-man rooster music gold
       The first son found an island with no roosters. | 老大找到一座没有公鸡的岛。
       "A bird that tells the time!" the people cried. | 岛上的人惊叫：“会报时的鸟！”
-      They paid him a donkey's load of gold. | 他们给了他一头驴驮得动的那么多金子。
+      They paid him a donkey's load of gold. | 他们给的金子，得用一头驴来驮。
       @ field man wheat soldier
       The second found people who shot their wheat down with cannons. | 老二找到的地方，人们竟用大炮轰麦子来收割。
-      He cut it quietly, and he got a horse's load. | 他安安静静地把麦子割好，得到了一匹马驮的金子。
+      He cut it quietly, and he got a horse's load. | 他安安静静地把麦子割好，换来的金子得用一匹马来驮。
       @ palace-hall boy cat mouse king
       The third found a palace full of mice. | 老三找到一座满是老鼠的王宫。
       His cat earned the most gold of all. | 他的猫换来的金子最多。
@@ -405,12 +405,12 @@ stories:
       And she never did. | 她果然再也没碰过。
   - id: lazy-harry
     title: Lazy Harry
-    translation: 懒惰的海因茨
+    translation: 懒惰的哈里
     level: medium
     source: KHM 164
     scenes: |
       @ meadow man zzz goat
-      Harry had one goat, and that was too much work. | 海因茨只有一只山羊，可他还是嫌累。
+      Harry had one goat, and that was too much work. | 哈里只有一只山羊，可他还是嫌累。
       So he married Trina, hoping that she would look after it. | 他娶了特丽娜，指望她来放羊。
       But Trina was just as lazy. | 谁知特丽娜跟他一样懒。
       @ garden man woman bee honey
@@ -418,13 +418,13 @@ stories:
       By autumn, they had a big jug of honey. | 到了秋天，他们有了一大罐蜂蜜。
       @ cottage man bed woman honey
       They kept it on a shelf above their bed. | 他们把它放在床头的架子上。
-      "Let's sell it and buy a goose," said Harry. | 海因茨说：“卖了它买只鹅吧。”
+      "Let's sell it and buy a goose," said Harry. | 哈里说：“卖了它买只鹅吧。”
       "And who will watch the goose?" asked Trina. | 特丽娜问：“那谁来放鹅？”
       "Our son, when we have one." | “等有了儿子，让他放。”
       "If he's lazy, I'll chase him like this!" she cried. | 她叫道：“他要是偷懒，我就这样赶他！”
       @ cottage man surprise woman honey
       She waved her stick, and down came the jug. | 她把棍子一挥，罐子掉了下来。
-      "Good," said Harry. "Now there's no goose to watch." | 海因茨说：“也好，这下不用放鹅了。”
+      "Good," said Harry. "Now there's no goose to watch." | 哈里说：“也好，这下不用放鹅了。”
       @ cottage man zzz woman zzz
       They licked up some honey and went back to sleep. | 他们舔了点儿蜂蜜，又接着睡了。
   - id: frederick-and-catherine
@@ -487,7 +487,7 @@ stories:
       He shut the bear's paws in a wooden clamp. | 他用木夹子夹住了熊的爪子。
       "Wait while I find my scissors," he said, and he went to sleep. | “等我去找剪刀。”他说完，就去睡觉了。
       @ road tailor princess carriage bear
-      In the morning he was as fresh as a fish, so they drove to the wedding. | 早上他精神得很，公主只好和他坐车去举行婚礼。
+      In the morning he was safe and well, so they drove to the wedding. | 到了早上，他平安无事，两人就坐车去举行婚礼。
       But someone let the bear out, and it ran after the coach. | 可有人把熊放了出来，熊追上了马车。
       The tailor stood on his head and stuck his legs out of the window. | 小裁缝来了个倒立，把两条腿伸出车窗。
       "See this clamp?" he shouted, and the bear turned and ran. | 他大喊：“看见这个夹子了吗？”熊掉头就跑。
@@ -497,7 +497,7 @@ stories:
     level: medium
     source: KHM 175
     scenes: |
-      @ night-village man farmer lantern
+      @ night-village man farmer candle
       Long ago, there was a land with no moon. | 很久以前，有个地方没有月亮。
       People bumped into things all night. | 一到夜里，人们就东碰西撞。
       @ night-village man farmer tree moon

@@ -42,7 +42,7 @@ stories:
     level: long
     source: Asbjornsen and Moe, East of the Sun and West of the Moon
     scenes: |
-      @ snow young-woman polar-bear hut
+      @ snow young-woman polar-bear stick-house
       One stormy night, a white bear knocked at a poor man's window. | 一个风雪夜，一头白熊来敲穷人家的窗户。
       "If your youngest daughter comes with me, you will never be hungry again," he said. | 他说：“如果你的小女儿跟我走，你们就再也不会挨饿。”
       She thought for a week, and then she climbed on his back. | 姑娘想了一个星期，终于爬上了他的背。
@@ -76,7 +76,7 @@ stories:
     scenes: |
       @ farm farmer anger woman
       There was once a man who thought that his wife did nothing all day. | 从前有个人，总觉得妻子整天什么也没干。
-      "Then let's change," she said. "I'll cut the hay, and you keep house." | 妻子说：“那我们换换，我去割草，你来管家。”
+      "Then let's swap jobs," she said. "I'll cut the hay, and you keep house." | 妻子说：“那我们换换，我去割草，你来管家。”
       "That will be a nice rest," he said. | 他说：“那我可要好好歇一天了。”
       @ cottage farmer barrel pig
       He began by making butter, but soon he was thirsty. | 他先做黄油，没一会儿就渴了。
@@ -133,47 +133,13 @@ stories:
       The troll ran out of the door and over the mountains. | 山怪夺门而出，翻山越岭地逃了。
       @ farm boy gold farmer
       Boots took his gold home, and the family cut wood in peace. | 布茨把他的金子带回家，一家人从此可以安心砍柴了。
-  - id: princess-last-word
-    title: The Princess Who Had the Last Word
-    translation: 说不过的公主
-    level: long
-    source: Asbjornsen and Moe, The Princess No One Could Silence
-    scenes: |
-      @ palace princess speech king
-      There was once a princess who always had to have the last word. | 从前有位公主，跟谁说话都非要占上风不可。
-      The king was so tired of it that he made a promise. | 国王实在受不了，就许下一个诺言。
-      Whoever could leave her with nothing to say would get half the kingdom. | 谁能说得她哑口无言，就能得到半个王国。
-      @ road man merchant young-man shoe
-      Three brothers set off to try. | 三兄弟动身去试一试。
-      "I've found something!" cried Boots, the youngest, picking up an old plate. | 小弟布茨捡起一个破盘子，叫道：“我捡到东西了！”
-      "Throw it away," said his brothers. | 哥哥们说：“快扔了。”
-      But he kept it, and two curly horns, and the bottom of a worn-out shoe. | 他却留下了，后来又捡了两只弯羊角和一只磨破的鞋底。
-      @ palace-hall man dizzy princess
-      The eldest went in first and said, "It's warm in here." | 大哥先进去，说：“这里真暖和。”
-      "It's warmer in the fire," said the princess, and he could think of no answer. | 公主说：“火里更暖和。”他就接不上话了。
-      The same thing happened to the second. | 二哥也是一样。
-      @ palace-hall young-man plate princess fire
-      "It's warmer in the fire," she told Boots. | 她对布茨也说：“火里更暖和。”
-      "Good, then I can cook my lunch." | “太好了，那我可以热午饭了。”
-      "The fat will run out." | “油会流出来的。”
-      "I'll hold this under it," he said, and he pulled out the plate. | “我用这个接着。”他说着掏出了盘子。
-      @ palace-hall young-man horn princess anger
-      "You twist everything I say!" she cried. | 她叫道：“你说话净绕弯子！”
-      "I'm not twisted, but this is," said Boots, showing one horn. | 布茨拿出一只羊角：“我不弯，这个才弯。”
-      "Well, I never saw anything like it!" | “哼，我从没见过这样的！”
-      "Here's one just like it," he said, showing the other. | 他拿出另一只：“这儿就有一个一样的。”
-      @ palace-hall young-man shoe princess surprise
-      "You are trying to wear me out!" | “你是想把我磨垮吧！”
-      "You're not worn out, but this is," he said, and he held up the shoe. | 他举起鞋底：“你没磨垮，这个才磨垮了。”
-      The princess opened her mouth, and nothing came out. | 公主张开嘴，却一个字也说不出来。
-      So Boots won half the kingdom, and a wife who loved a good joke. | 布茨赢得了半个王国，还有一位爱说笑的妻子。
   - id: cat-on-dovrefell
     title: The Big White Cat
     translation: 大白猫
     level: medium
     source: ATU 1161
     scenes: |
-      @ snow hunter polar-bear hut farmer
+      @ snow hunter polar-bear stick-house farmer
       A man was taking a white bear to the king. | 有个人要把一头白熊送给国王。
       On Christmas Eve, he asked to stay at Halvor's farm. | 圣诞前夜，他请求在哈尔沃的农场借宿。
       "We're leaving," said Halvor. "Trolls come every Christmas and eat everything." | 哈尔沃说：“我们正要走，山怪每年圣诞都来吃光一切。”
@@ -246,7 +212,7 @@ stories:
       "Silly girl," he said. "It's far away, on an island, in a church." | 他说：“傻姑娘，它在很远的岛上，一座教堂里。”
       "There is a duck in the well there, and my heart is in her egg." | “那儿的井里有只鸭子，我的心就在她的蛋里。”
       @ beach prince wolf crow key
-      The wolf swam the prince to the island. | 狼驮着王子游到了岛上。
+      The wolf swam to the island with the prince on his back. | 狼驮着王子游到了岛上。
       The church key hung high on the tower, but the crow brought it down. | 教堂的钥匙高高挂在塔上，乌鸦把它衔了下来。
       @ pond prince duck egg fish
       The duck dropped her egg in the deep water, but the salmon brought it up. | 鸭子把蛋掉进了深水里，鲑鱼把它托了上来。
@@ -299,7 +265,7 @@ stories:
       That evening, the hares marched home in rows like soldiers. | 那天傍晚，野兔像士兵一样排着队回来了。
       The king counted them twice and was not pleased. | 国王数了两遍，很不高兴。
       @ meadow young-man flute princess queen
-      The princess bought the whistle for two hundred kisses, but it flew back. | 公主用两百个吻买下哨子，可它又飞了回去。
+      The princess bought the whistle for two hundred gold coins, but it flew back. | 公主用两百个金币买下哨子，可它又飞了回去。
       The queen tried, too, with no more luck. | 王后也试了，同样没有用。
       @ meadow young-man king white-horse
       So the king came himself. | 国王只好亲自来。
@@ -352,7 +318,7 @@ stories:
       "That's too big to give away," she thought. | 她想：“这么大，可不能送人。”
       @ cottage woman flatbread flatbread old-man
       She took a smaller bit, and then a smaller one still. | 她揪了更小的一块，接着又揪了再小的一块。
-      But each bread was as big as the first. | 可每张饼都和第一张一样大。
+      But each one was as big as the first. | 可每张饼都和第一张一样大。
       "I have nothing for you," she said. "They're all too big." | 她说：“没有给你的，这些都太大了。”
       @ cottage woodpecker surprise old-man
       "Then you shall look for your own food in the trees." | “那你以后就到树上自己找吃的吧。”
@@ -501,7 +467,7 @@ stories:
       "The cat was the great snake that circles the world." | “那只猫是环绕世界的巨蛇。”
       "And the woman was Old Age, whom nobody can beat." | “那个老太婆是衰老，谁也赢不了她。”
       "You frightened us all, and I will never let you in again." | “你把我们都吓坏了，我再也不会让你进来了。”
-      @ meadow thor hammer question
+      @ meadow thor question hammer
       Thor raised his hammer, but the giant and the castle were gone. | 托尔举起锤子，巨人和城堡却都不见了。
       There was only a wide green field. | 眼前只有一片广阔的绿野。
   - id: sifs-golden-hair

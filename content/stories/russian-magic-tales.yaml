@@ -84,7 +84,7 @@ stories:
       Later, Vasilisa had a stepmother who did not love her. | 后来，瓦西丽莎有了一个不疼她的继母。
       One night, the woman put out every light in the house. | 一天夜里，继母把家里的火全熄了。
       "Go and get fire from Baba Yaga, the witch," she said. | 她说：“去找女巫芭芭雅嘎借个火来。”
-      @ night-forest russian-girl hut witch mortar
+      @ night-forest russian-girl stick-house witch mortar
       With the doll in her pocket, Vasilisa walked through the dark forest. | 瓦西丽莎把娃娃装在口袋里，走进漆黑的森林。
       A white rider passed, and it was morning. | 一位白衣骑士经过，天亮了。
       A red rider brought the sun, and a black rider brought the night. | 红衣骑士带来了太阳，黑衣骑士带来了黑夜。
@@ -100,7 +100,7 @@ stories:
       "How do you do it?" she asked. | 女巫问：“你是怎么做到的？”
       "My mother's love helps me." | “是妈妈的爱在帮我。”
       "I want none of that in my house! Take your fire and go!" | “我的屋里可容不下这个！拿上火，快走！”
-      @ night-village russian-girl lantern woman surprise
+      @ night-village russian-girl candle woman surprise
       The magic light stared at the stepmother so fiercely that she ran away for ever. | 魔火狠狠地盯着继母，吓得她逃走了，再也没回来。
       @ palace russian-girl doll tsar
       Vasilisa grew up to make such fine cloth that the tsar himself came to meet her. | 瓦西丽莎长大后，织的布精美极了，连沙皇都亲自来见她。
@@ -188,14 +188,14 @@ stories:
       The tsar begged their pardon, and the wedding lasted a week. | 沙皇连忙请他们原谅，婚礼整整办了一个星期。
   - id: magic-swan-geese
     title: The Magic Wild Geese
-    translation: 天鹅抢走了小弟弟
+    translation: 大雁抢走了小弟弟
     level: long
     source: Afanasyev, The Magic Swan Geese
     scenes: |
       @ village russian-girl little-boy wild-goose
       "Look after your little brother," said Masha's parents, and they went to market. | “看好弟弟。”玛莎的爸爸妈妈说完，就赶集去了。
       But Masha ran off to play and left him on the grass. | 玛莎却把弟弟放在草地上，自己跑去玩了。
-      Down came the wild geese and carried him away. | 一群野天鹅飞下来，把他带走了。
+      Down came the wild geese and carried him away. | 一群大雁飞下来，把他带走了。
       @ field russian-girl fire bread
       She ran after them and came to a stove. | 她追了上去，遇见一个炉子。
       "Eat my brown bread, and I'll tell you where they went," it said. | 炉子说：“吃了我的黑面包，我就告诉你它们去哪儿了。”
@@ -203,19 +203,19 @@ stories:
       @ river russian-girl apple-tree milk
       She would not try the tree's sour apples, or drink from the river of milk. | 她不肯尝苹果树的酸苹果，也不肯喝牛奶河的牛奶。
       So they told her nothing, and she searched until evening. | 它们就什么也不告诉她，她一直找到了傍晚。
-      @ night-forest russian-girl little-boy hut witch
+      @ night-forest russian-girl little-boy stick-house witch
       At last she found the hut of Baba Yaga, the witch. | 最后，她找到了女巫芭芭雅嘎的小屋。
       There sat her brother, playing with golden apples. | 弟弟正坐在那儿玩金苹果。
-      She picked him up and ran, but the geese came after them. | 她抱起弟弟就跑，天鹅却追了上来。
+      She picked him up and ran, but the geese came after them. | 她抱起弟弟就跑，大雁却追了上来。
       @ river russian-girl little-boy wild-goose
       "Dear river, please hide us!" | “亲爱的小河，请把我们藏起来！”
       "Drink my milk first." | “先喝我的牛奶。”
       She drank and said thank you, and the river hid them under its bank. | 她喝了，还道了谢，小河就把他们藏在河岸下。
       @ field russian-girl little-boy apple-tree wild-goose
-      Soon the geese were back, so she ate a sour apple. | 不久天鹅又追来了，她就吃了一个酸苹果。
+      Soon the geese were back, so she ate a sour apple. | 不久大雁又追来了，她就吃了一个酸苹果。
       The tree covered them with its leaves. | 苹果树用叶子遮住了他们。
       Then she ate the brown bread, and the stove let them climb inside. | 她又吃了黑面包，炉子就让他们钻了进去。
-      The geese flew round and round, and gave up. | 天鹅绕了一圈又一圈，只好飞走了。
+      The geese flew round and round, and gave up. | 大雁绕了一圈又一圈，只好飞走了。
       @ village russian-girl little-boy russian-man woman
       The children got home just before their parents did. | 姐弟俩刚好赶在爸爸妈妈前面到了家。
       Masha held her brother's hand all evening. | 整个晚上，玛莎都拉着弟弟的手。
@@ -323,7 +323,7 @@ stories:
     level: long
     source: Russian bylina, Sadko
     scenes: |
-      @ pond russian-man zither music
+      @ pond russian-man harp music
       Sadko was a poor musician in the city of Novgorod. | 萨德阔是诺夫哥罗德城里的一个穷乐师。
       When nobody asked him to play, he sat by the lake and played to the water. | 没人请他弹琴的时候，他就坐在湖边弹给湖水听。
       @ pond russian-man surprise poseidon goldfish
@@ -335,12 +335,12 @@ stories:
       Then one day, his ships stood still in the middle of a storm. | 有一天，他的船队在风暴中一动也不能动了。
       The sailors threw in silver and gold, but it did not help. | 水手们把金银扔进海里，也没有用。
       "It's me that he wants," said Sadko, and he jumped in. | “他要的是我。”萨德阔说完，跳进了大海。
-      @ underwater russian-man zither poseidon music
+      @ underwater russian-man harp poseidon music
       He sank down to a palace of shells. | 他一直沉到一座贝壳宫殿前。
       "At last!" said the Sea King. "Play for me!" | 海王说：“你可来了！快给我弹琴！”
       Sadko played, and the king danced for three days. | 萨德阔弹起琴，海王跳了三天三夜。
       Far above, the dance made huge waves, and ships began to sink. | 海面上掀起了巨浪，船一艘艘往下沉。
-      @ underwater russian-man russian-old-man zither
+      @ underwater russian-man russian-old-man harp
       "Break your strings," whispered an old man. | 一位老人悄悄说：“把琴弦弄断。”
       "And when he offers you a bride, choose the very last." | “他让你挑新娘时，就挑最后一个。”
       Sadko broke the strings, and the sea grew calm. | 萨德阔扯断琴弦，大海平静了。
@@ -375,7 +375,7 @@ stories:
       "Sell me that plate," said the queen. | 女王说：“把那个盘子卖给我。”
       "You can have it if I may see him tonight." | “让我今晚见见他，盘子就给你。”
       @ palace-hall young-woman tears prince zzz
-      But the queen gave him a sleeping drink, and Maria called to him in vain. | 可女王给他喝了安眠药，玛丽亚怎么叫也叫不醒。
+      But the queen gave him a sleeping drink, and Maria called to him in vain. | 可女王给他喝了让人昏睡的酒，玛丽亚怎么叫也叫不醒。
       She gave the spindle for a second night, and the needle for a third. | 她用纺锤换了第二夜，用针换了第三夜。
       As the sun rose, one hot tear{t ih1 r} fell on his face. | 太阳升起时，一滴热泪落在了他的脸上。
       @ palace young-woman heart prince queen
@@ -414,39 +414,6 @@ stories:
       At last the tsar sailed over to see these wonders. | 沙皇终于坐船来看这些奇迹了。
       But he looked only at the prince's mother, for he knew her at once. | 可他只望着大公的母亲，因为他一眼就认出了她。
       He was so happy that he even forgave the sisters. | 他太高兴了，连那两个姐姐也饶恕了。
-  - id: silver-hoof
-    title: Silver Hoof
-    translation: 银蹄
-    level: long
-    source: Bazhov, Silver Hoof
-    scenes: |
-      @ cottage little-girl cat russian-old-man
-      An old hunter took in a little girl called Daria, who had no family. | 一位老猎人收养了无依无靠的小女孩达丽娅。
-      She brought her thin little cat with her. | 她把自己的瘦猫也带来了。
-      In the evenings, the old man told them about Silver Hoof. | 晚上，老人给她们讲银蹄的故事。
-      @ forest little-goat sparkles gem
-      "He is a small wild goat with one silver foot," he said. | 他说：“那是一只小野山羊，有一只蹄子是银的。”
-      "Wherever he stamps it, he leaves a jewel." | “他在哪儿跺一下，哪儿就留下一颗宝石。”
-      "Will you shoot him?" asked Daria. | 达丽娅问：“您会打他吗？”
-      "Oh, no. I only want to see him." | “不会，我只想看看他。”
-      @ snow little-girl cat hut russian-old-man
-      That winter, they all went to stay in a hut in the forest. | 那年冬天，他们一起住进了森林里的小屋。
-      One day, the old man had to go back to the village for a horse. | 一天，老人得回村去借一匹马。
-      Daria was left alone with the cat. | 只剩下达丽娅和猫。
-      @ night-forest little-girl surprise cat little-goat
-      At night, she heard light feet running past the wall. | 夜里，她听见墙外有轻快的蹄声。
-      Then she saw that the cat was gone, and she went out to look. | 她发现猫不见了，就出门去找。
-      There in the moonlight sat her cat, face to face with a little goat. | 月光下，她的猫正和一只小山羊面对面坐着。
-      They were nodding as if they were talking. | 他们点着头，好像在聊天。
-      @ night-forest little-goat hut gem sparkles
-      Suddenly the goat jumped onto the roof and began to stamp. | 忽然，小山羊跳上屋顶，跺起了蹄子。
-      Red, blue and green stones flew out like sparks. | 红的、蓝的、绿的宝石像火星一样飞溅出来。
-      When the old man came back, the whole hut was shining. | 老人回来时，整座小屋都在闪闪发光。
-      He filled half his hat, but Daria said, "Leave the rest until morning." | 他装了半帽子，达丽娅说：“剩下的留到早上再看吧。”
-      @ snow little-girl russian-old-man gem
-      In the night, deep snow fell, and they never found another stone. | 夜里下了大雪，他们再也没找到一颗宝石。
-      The goat had gone, and the cat had gone with him. | 小山羊走了，猫也跟着他走了。
-      But half a hat was enough for the rest of their lives. | 不过，那半帽子宝石已经够他们用一辈子了。
   - id: ivans-salt
     title: Ivan's Ship of Salt
     translation: 伊万的一船盐

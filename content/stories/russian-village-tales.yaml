@@ -35,10 +35,10 @@ stories:
     level: medium
     source: ATU 61B
     scenes: |
-      @ forest rooster cat hut
+      @ forest rooster cat stick-house
       A cat and a rooster lived in a little house. | 猫和公鸡住在一座小房子里。
       "I'm going to cut wood," said the cat. "Don't look out." | 猫说：“我去砍柴，你别往窗外看。”
-      @ forest rooster hut fox music
+      @ forest rooster stick-house fox music
       Soon the fox came and sang under the window. | 不久，狐狸来到窗下唱歌。
       "Rooster, rooster, golden comb, I have peas to bring you home!" | “公鸡公鸡金冠子，我来给你送豆子！”
       He looked out, and she grabbed him. | 公鸡一探头，就被她抓住了。
@@ -46,11 +46,11 @@ stories:
       @ road fox rooster surprise
       Next day, he did just the same thing. | 第二天，他又上了同样的当。
       This time, the cat was too far away to hear. | 这一回，猫离得太远，没有听见。
-      @ forest cat zither music fox
+      @ forest cat harp music fox
       That evening, the cat took his harp to the fox's hole. | 傍晚，猫带着琴来到狐狸洞前。
       He played and sang, "Is pretty Mrs Fox at home?" | 他边弹边唱：“漂亮的狐狸太太在家吗？”
       She just had to look out, and he caught her ear! | 狐狸忍不住探出头，被他一把揪住了耳朵！
-      @ forest cat heart rooster hut
+      @ forest cat heart rooster stick-house
       The rooster flew free, and the friends went home. | 公鸡飞了出来，两个朋友一起回了家。
       He never listened to sweet songs again. | 他再也不听那些甜言蜜语了。
   - id: cat-governor
@@ -75,7 +75,7 @@ stories:
       @ forest cat meat bear question
       "Here he comes," whispered the bear. "But he's tiny!" | 熊小声说：“他来了，怎么这么小！”
       The cat jumped on the meat and began to growl, "Miaow, miaow!" | 猫扑到肉上，呜呜地叫：“喵，喵！”
-      To the bear, it sounded like "More, more!" | 熊听着像是在喊：“少，少！”
+      To the bear, it sounded like "More, more!" | 熊听着像是在喊：“要，还要！”
       "That would feed four of us," he thought, "and he wants more!" | 他想：“这些够我们四个吃的，他还嫌少！”
       @ forest cat wolf surprise autumn-leaves
       The wolf could not see, so he moved the leaves a little. | 狼看不见，就把叶子拨开了一点儿。
@@ -122,7 +122,7 @@ stories:
       She pushed the fish off, one by one, and jumped down. | 她把鱼一条条推下去，自己也跳了下来。
       "Where did you get those?" asked the wolf. | 狼问：“这些鱼是哪儿来的？”
       "I caught them. Just put your tail through the ice." | “我钓的。你把尾巴伸进冰窟窿就行。”
-      @ snow wolf hole moon
+      @ night-snow wolf hole moon
       The wolf sat on the river all night. | 狼在河上坐了一整夜。
       "Come, fish, big and small!" he sang. | 他唱道：“大鱼小鱼快上钩！”
       His tail grew heavier and heavier. | 他的尾巴越来越沉。
@@ -144,15 +144,15 @@ stories:
       "I have a warm coat," said the ram. | 公羊说：“我有暖和的皮袄。”
       "I can dig a hole," said the pig. | 猪说：“我会挖洞。”
       The birds said that their wings would do for blankets. | 鹅和公鸡说，翅膀就是他们的被子。
-      @ forest ox log hut
+      @ forest ox log stick-house
       So the ox built it all by himself. | 公牛只好自己把房子盖了起来。
-      @ snow ox hut ram pig
+      @ snow ox stick-house ram pig
       Then the snow came, and the ram knocked at the door. | 下雪了，公羊来敲门。
       "You have a warm coat," said the ox. | 公牛说：“你不是有暖和的皮袄吗？”
       "Let me in, or I'll knock a hole in your wall!" | “让我进去，不然我就把墙撞个洞！”
       The ox did not want that, so he let him in. | 公牛可不想那样，就让他进来了。
       Soon the pig, the goose and the rooster were inside, too. | 不久，猪、鹅和公鸡也都进来了。
-      @ night-forest wolf fox hut
+      @ night-forest wolf fox stick-house
       One night, a fox heard the rooster singing and told the wolf. | 一天夜里，狐狸听见公鸡打鸣，就告诉了狼。
       "You go in first," she said. "You are stronger." | 她说：“你先进去，你力气大。”
       @ night-cottage ox ram wolf surprise
@@ -309,8 +309,8 @@ stories:
     scenes: |
       @ snow hare rabbit rabbit
       A hare was showing off to his friends. | 一只野兔在朋友们面前吹牛。
-      "These aren't whiskers. They are great big whiskers!" | “我这可不是胡子，是大胡子！”
-      "These aren't paws. They are great big paws!" | “我这可不是爪子，是大爪子！”
+      "Look at my whiskers, the longest in the forest!" | “瞧我的胡子，是森林里最长的！”
+      "Look at my paws, the strongest of all!" | “瞧我的爪子，比谁的都有劲儿！”
       "I'm not afraid of anyone!" | “我谁都不怕！”
       @ snow hare surprise crow bush
       Auntie Crow heard about it and came to find him. | 乌鸦大婶听说了，就来找他。
@@ -328,7 +328,7 @@ stories:
     title: The Fox Who Drowned a Jug
     translation: 狐狸和罐子
     level: medium
-    source: ATU 68B
+    source: Russian folk tale, The Fox and the Jug
     scenes: |
       @ field fox pitcher milk
       A woman left a jug of milk in the field. | 一个女人把一罐牛奶放在田边。
@@ -403,34 +403,3 @@ stories:
       The guests ran off, and the man ran after them. | 客人们全跑了，富人连忙去追。
       @ cottage rooster hand-mill russian-old-man russian-old-woman
       The rooster picked up the mill and was home in time for pancakes. | 公鸡叼起小磨飞回家，正好赶上吃煎饼。
-  - id: fish-in-forest
-    title: Fish in the Forest
-    translation: 森林里的鱼
-    level: long
-    source: ATU 1381
-    scenes: |
-      @ field russian-man pot-of-gold woman
-      A farmer found a pot of gold in his field. | 一个农夫在自家地里挖到一罐金子。
-      He knew that the greedy lord would take it if he heard. | 他知道，贪心的老爷听说了一定会抢走。
-      He also knew that his wife could not keep a secret. | 他也知道，妻子从来守不住秘密。
-      So he got up early and made some preparations. | 于是他起了个大早，做了些准备。
-      @ forest russian-man woman fish tree
-      "Come to the forest," he said. "It's a good day for fishing." | 他说：“到森林里去吧，今天正适合捕鱼。”
-      "In the forest?" said his wife. | 妻子说：“在森林里？”
-      But there was a fish, lying high up in a tree! | 可树上真的躺着一条鱼！
-      @ forest woman surprise bush pancakes
-      A little farther on, pancakes were hanging from the bushes. | 再往前走，灌木上挂满了煎饼。
-      "Didn't you know?" he said. "It rained pancakes last night." | 他说：“你不知道吗？昨晚下煎饼雨了。”
-      @ river russian-man net hare woman
-      At the river, he pulled in his net, and there was a hare in it. | 到了河边，他拉起渔网，里面竟是一只野兔。
-      Only after that did he show her the gold. | 这之后，他才带她去看金子。
-      "Tell nobody," he said, and by evening the whole village knew. | 他说：“别告诉任何人。”可到了傍晚，全村都知道了。
-      @ palace-hall russian-man woman merchant anger
-      The lord sent for them both. | 老爷把他们俩叫了去。
-      "What gold?" said the farmer. "My wife has been dreaming." | 农夫说：“什么金子？我妻子是在做梦吧。”
-      "I have not!" she cried. "It was the day we caught a fish in a tree." | 她叫道：“才不是！就是我们在树上捉到鱼的那天。”
-      "In a tree?" asked the lord. | 老爷问：“在树上？”
-      "Yes, just after it rained pancakes, when the hare swam into our net!" | “对，那天刚下过煎饼雨，野兔还游进了我们的网！”
-      @ village russian-man heart woman pot-of-gold
-      "Take her home and let her rest," sighed the lord. | 老爷叹了口气：“带她回家好好歇着吧。”
-      So they kept the gold, and that night he told her the joke. | 金子保住了，那天晚上，他把这个玩笑的真相告诉了她。
