@@ -299,6 +299,10 @@ net: {height: 0.5, kind: prop}
 spinning-wheel: {height: 0.62, kind: prop}
 mask: {height: 0.42, kind: prop}
 iron-file: {height: 0.3, kind: prop}
+cup-picture: {height: 0.8, kind: prop}
+statue: {height: 0.85, kind: prop}
+sheepskin: {height: 0.32, kind: prop}
+lion-skin: {height: 0.36, kind: prop}
 loom: {height: 0.7, kind: prop}
 pitcher: {height: 0.42, facing: left, kind: prop}
 water-jar: {height: 0.58, kind: prop}

@@ -268,21 +268,25 @@ stories:
   - id: farmer-and-eagle
     title: The Farmer and the Eagle
     translation: 农夫和鹰
-    level: short
+    level: medium
     source: Perry 296
     scenes: |
       @ field farmer net eagle
-      A farmer found an eagle in a net. | 农夫发现一只鹰困在网里。
-      It was so beautiful that he freed it. | 鹰那么漂亮，他就把它放了。
+      A farmer found an eagle caught in a net. | 农夫发现一只鹰困在网里。
+      "You are too beautiful for a cage," he said. | 他说：“你这么漂亮，不该关在笼子里。”
+      He cut the ropes and watched it fly away. | 他割断绳子，看着它飞走了。
       @ field wall farmer zzz eagle
-      Days later, he rested by an old wall. | 几天后，他靠着一堵旧墙休息。
-      Down came the eagle and took his hat! | 那只鹰冲下来，叼走了他的帽子！
+      Some days later, he sat down to rest beside an old wall. | 几天后，他靠着一堵旧墙坐下休息。
+      High above, the eagle's sharp eyes saw a crack growing in it. | 高空中，鹰锐利的眼睛看见墙上的裂缝越来越大。
+      It dived down and snatched the hat off his head. | 它俯冲下来，一把抓走了他头上的帽子。
       @ road farmer anger hat eagle
-      "Is that how you thank me?" he shouted. | 他喊：“你就是这样谢我的吗？”
-      He chased it until it dropped the hat. | 他一路追，直到鹰丢下帽子。
+      "Is that how you thank me?" shouted the farmer. | 农夫喊：“你就是这样谢我的吗？”
+      He jumped up and chased it across the field. | 他跳起来，一路追过田野。
+      At last, the eagle let the hat fall. | 终于，鹰把帽子丢了下来。
       @ field stones farmer heart eagle
-      Crash! Behind him, the wall fell down. | 轰！他身后的墙塌了。
-      The farmer looked up and waved his hat. | 农夫抬起头，朝鹰挥了挥帽子。
+      Crash! Behind him, the wall fell down, just where he had been. | 轰！身后的墙塌了，正好砸在他刚才坐的地方。
+      The farmer stood very still. | 农夫呆呆地站着。
+      Then he looked up and waved his hat. | 然后他抬起头，朝鹰挥了挥帽子。
   - id: eagles-new-wings
     title: The Eagle's New Wings
     translation: 鹰的新翅膀
@@ -324,22 +328,25 @@ stories:
   - id: bat-takes-sides
     title: The Bat Takes Sides
     translation: 蝙蝠、鸟和野兽
-    level: short
+    level: medium
     source: Perry 566
     scenes: |
       @ forest bat eagle lion
-      The birds and the beasts were at war. | 鸟类和兽类打起仗来。
-      The bat waited to see who would win. | 蝙蝠等着看哪边会赢。
+      Long ago, the birds and the beasts went to war. | 很久以前，鸟类和兽类打起仗来。
+      The bat hung in a tree and waited to see who won. | 蝙蝠倒挂在树上，等着看谁会赢。
       @ sky bat eagle
-      First the birds did well. | 起初，鸟类占了上风。
-      "See my wings? I'm a bird!" he said. | 他说：“看见我的翅膀了吗？我是鸟！”
+      On the first day, the birds did well. | 第一天，鸟类占了上风。
+      "Look at my wings," he told the eagle. "I am a bird!" | 他对老鹰说：“看我的翅膀，我是鸟！”
       @ savanna bat lion
-      Then the beasts did better. | 后来，兽类占了上风。
-      "See my fur? I'm a beast!" | “看见我的毛了吗？我是兽！”
-      At last, the two sides made peace. | 最后，双方讲和了。
-      Neither side wanted the bat. | 哪一边都不要蝙蝠。
+      On the second day, the beasts did better. | 第二天，兽类占了上风。
+      "Look at my fur," he told the lion. "I am a beast!" | 他对狮子说：“看我的毛，我是兽！”
+      @ forest bat surprise eagle lion
+      On the third day, the two sides made peace. | 第三天，双方讲和了。
+      They had a party, and the bat came too. | 他们开了个庆祝会，蝙蝠也来了。
+      "Here comes your friend," said the eagle. | 老鹰说：“你的朋友来了。”
+      "Mine?" said the lion. "I thought he was yours!" | 狮子说：“我的？我还以为是你的呢！”
       @ cave bat tears
-      He hid his face in a dark cave. | 他羞得躲进了黑黑的山洞。
+      Nobody wanted him, and he hid in a dark cave. | 谁都不要他，他只好躲进黑黑的山洞。
       Even now, he only comes out at night. | 直到现在，他也只在夜里出来。
   - id: bird-or-mouse
     title: Bird or Mouse?

@@ -7,22 +7,25 @@ stories:
   - id: horse-and-donkeys-load
     title: The Horse and the Donkey's Load
     translation: 马和驴
-    level: short
+    level: medium
     source: Perry 181
     scenes: |
       @ road horse donkey sack farmer
-      A horse and a donkey went to market. | 马和驴一起去赶集。
-      The donkey carried all the bags. | 所有的袋子都由驴驮着。
-      "Please take just one," he begged. | 他恳求道：“请帮我驮一袋吧。”
-      "That's not my job," said the horse. | 马说：“那不是我的活儿。”
+      A farmer set off for market with his horse and his donkey. | 农夫带着马和驴去赶集。
+      The little donkey carried six heavy bags. | 小毛驴驮着六个沉重的袋子。
+      The big horse carried nothing at all. | 高头大马却什么也没驮。
+      @ road horse donkey tears
+      "I don't feel well," said the donkey. "Please take just one." | 驴说：“我不舒服，请帮我驮一袋吧。”
+      "Bags are your job," said the horse, tossing his head. | 马把头一扬，说：“驮袋子是你的活儿。”
+      "Half a bag, then?" | “那半袋呢？”
+      The horse pretended not to hear. | 马假装没听见。
       @ mountain horse donkey dizzy sack
-      Halfway up the hill, the donkey fell. | 走到半山腰，驴倒下了。
+      Halfway up the hill, the donkey's legs gave way. | 走到半山腰，驴的腿一软，倒下了。
       He could not take another step. | 他一步也走不动了。
       @ road horse tears sack farmer
-      The farmer put every bag on the horse. | 农夫把袋子全放到了马背上。
-      Then he put the donkey on top. | 又把驴也放了上去。
-      "Oh," groaned the horse. | 马哼哼着说：“唉。”
-      "Why didn't I take that one bag?" | “我当初为什么不肯驮那一袋呢？”
+      The farmer moved all six bags onto the horse's back. | 农夫把六个袋子全搬到了马背上。
+      Then he lifted the donkey and put him on top. | 又把驴抱起来，放在最上面。
+      "Oh," groaned the horse, "why didn't I take that one bag?" | 马哼哼着说：“唉，我当初为什么不肯驮那一袋呢？”
   - id: donkey-and-statue
     title: The Donkey and the Statue
     translation: 驮神像的驴
@@ -210,20 +213,23 @@ stories:
   - id: horse-and-deer
     title: The Horse and the Deer
     translation: 马和鹿
-    level: short
+    level: medium
     source: Perry 269
     scenes: |
       @ meadow horse anger deer
-      A wild horse had his own meadow. | 一匹野马独占着一片草地。
-      Then a deer came and ate there too. | 后来，一头鹿也来这儿吃草。
-      The horse did not want to share. | 马不愿意和他分享。
+      Long ago, the horse was wild and had a meadow to himself. | 很久以前，马还是野生的，独占着一片草地。
+      Then a deer came and began to eat there too. | 后来，一头鹿也来这儿吃草。
+      There was grass enough for ten, but the horse would not share. | 那些草十匹马也吃不完，可马就是不肯分享。
       @ forest horse hunter rope
-      "Help me chase him," he asked a man. | 他求一个人：“帮我把他赶走吧。”
-      "Then wear this rope and let me ride." | “那你得套上缰绳，让我骑着。”
-      Together they drove the deer far away. | 他们一起把鹿赶得远远的。
+      He went to a man and said, "Help me chase him away." | 他找到一个人，说：“帮我把他赶走吧。”
+      "Gladly," said the man. "Just hold this rope in your mouth." | 那人说：“好呀，你只要咬住这根缰绳。”
+      "And let me sit on your back, so I can keep up." | “再让我坐到你背上，好跟得上你。”
+      @ meadow horse hunter deer surprise
+      Together, they drove the deer far over the hills. | 他们一起把鹿赶到了山的那一边。
+      "Thank you," said the horse. "You can get off now." | 马说：“谢谢，你可以下来了。”
       @ farm horse tears fence hunter
-      "Thank you. Now get off," said the horse. | 马说：“谢谢，你下来吧。”
-      "Oh no," said the man. "You're so useful!" | 那人说：“那可不行，你太有用了！”
+      "Oh no," said the man. "I never knew you were so useful!" | 那人说：“那可不行，没想到你这么有用！”
+      He rode him home and shut him in a stable. | 他把马骑回家，关进了马厩。
       Horses have carried people ever since. | 从那以后，马就一直被人骑着了。
   - id: noisy-wheels
     title: The Noisy Wheels

@@ -101,7 +101,7 @@ stories:
       @ farm farmer surprise
       So he kills the goose and looks inside. | 于是他杀了鹅，往鹅肚子里看。
       There is no gold. | 里面没有金子。
-      @ farm farmer tears nest
+      @ farm farmer tears
       Now he has no goose and no eggs. | 现在，鹅没了，蛋也没了。
   - id: bell-for-cat
     title: A Bell for the Cat
@@ -314,7 +314,7 @@ stories:
     level: short
     source: Perry 188
     scenes: |
-      @ forest donkey coat
+      @ forest donkey lion-skin
       A donkey finds a lion's coat. | 驴捡到一件狮子皮外衣。
       He puts it on. | 他把它披在身上。
       "Now I am a lion!" he says. | 他说：“现在我是狮子啦！”
@@ -474,12 +474,12 @@ stories:
       It is a hot, hot day. | 天好热好热。
       A pigeon wants some water. | 鸽子想喝水。
       She looks up, and she looks down. | 她上看看，下看看。
-      @ village pigeon heart painting
+      @ village pigeon heart cup-picture
       There! She sees a big blue cup. | 在那儿！她看见一个蓝色的大杯子。
       "Water for me!" she says. | 她说：“有水喝啦！”
       She does not stop to look again. | 她没有停下来再看一眼。
       She flies at it very fast. | 她飞快地冲了过去。
-      @ village pigeon dizzy painting
+      @ village pigeon dizzy cup-picture
       Bang! Down she goes. | 砰！她摔了下来。
       "Oh, my head!" | “哎哟，我的头！”
       The cup is just a picture. | 原来那杯子只是一幅画。

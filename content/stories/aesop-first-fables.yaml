@@ -415,25 +415,26 @@ stories:
       "Glasses are no good!" she says. | 她说：“眼镜一点儿用也没有！”
       And she throws them all away. | 她把眼镜全扔了。
       Do you know where glasses go? | 你知道眼镜该戴在哪儿吗？
-  - id: monkeys-dinner
-    title: The Monkey's Dinner
-    translation: 猴子和豌豆
+  - id: cats-one-trick
+    title: The Cat's One Trick
+    translation: 狐狸和猫
     level: short
-    source: Tolstoy, The Monkey and the Peas
+    source: Perry 605
     scenes: |
-      @ garden monkey pea-pod
-      A monkey has two hands full of peas. | 猴子捧着满满两把豌豆。
-      He is very happy. | 他高兴极了。
-      Oops! One little pea falls down. | 哎呀！一颗小豌豆掉了。
-      @ road monkey question pea
-      He tries to pick it up. | 他想把它捡起来。
-      Down go twenty more! | 又掉了二十颗！
-      He tries to pick them up too. | 他又想把它们也捡起来。
-      Down go all the peas! | 豌豆全掉了！
-      @ road pea monkey anger pea
-      Now the monkey is angry. | 猴子生气了。
-      He kicks the peas here and there. | 他把豌豆踢得到处都是。
-      Then he runs home with no dinner. | 然后他跑回了家，晚饭也没了。
+      @ forest fox cat
+      "I know many, many tricks," says Fox. | 狐狸说：“我会好多好多本领。”
+      "How many do you know, Cat?" | “猫，你会几种？”
+      "Just one," says Cat. | 猫说：“只会一种。”
+      "Just one? That is so sad!" | “只会一种？真可怜！”
+      @ forest fox dog tree cat
+      Woof! Woof! Here come the dogs. | 汪！汪！猎狗来了。
+      Cat runs up a tall tree. | 猫蹿上了一棵大树。
+      "This is my trick," she says. | 她说：“这就是我的本领。”
+      @ forest fox question dog white-dog
+      Fox stands and thinks. | 狐狸站在那儿想。
+      "Do I run, or jump, or swim?" | “我是跑呢，跳呢，还是游泳呢？”
+      He thinks and thinks and thinks. | 他想呀，想呀，想呀。
+      And the dogs get him by the tail! | 结果被猎狗咬住了尾巴！
   - id: house-for-dog
     title: A House for the Dog
     translation: 狗盖房子

@@ -215,23 +215,26 @@ stories:
   - id: dogs-collar
     title: The Dog's Collar
     translation: 狼和家狗
-    level: short
+    level: medium
     source: Perry 346
     scenes: |
       @ night-forest wolf dog
-      A thin wolf met a fat dog. | 一只瘦狼遇见了一只胖狗。
-      "How well you look!" said the wolf. | 狼说：“你气色真好！”
-      "Come and live with me," said the dog. | 狗说：“来跟我一起住吧。”
-      "We get meat every day." | “我们天天有肉吃。”
-      @ night-village wolf question dog
-      On the way, the wolf noticed something. | 走在路上，狼发现了一件事。
-      "What is that mark on your neck?" | “你脖子上那道印子是什么？”
-      "Oh, that's just from my collar and chain." | “哦，不过是项圈和链子磨的。”
+      One cold night, a thin wolf met a fat, shiny dog. | 一个寒冷的夜晚，一只瘦狼遇见一只油光发亮的胖狗。
+      "How well you look!" said the wolf. "I haven't eaten for days." | 狼说：“你气色真好！我都好几天没吃东西了。”
+      "Then come and work for my master," said the dog. | 狗说：“那就来给我的主人干活吧。”
+      @ night-forest wolf heart meat dog
+      "You only have to bark at thieves." | “你只要冲小偷叫几声就行。”
+      "You'll get meat every day, and a warm, dry bed." | “天天有肉吃，还有又暖又干的窝。”
+      The wolf nearly cried with joy, and they set off together. | 狼高兴得快哭了，他们就一起上了路。
+      @ night-village wolf question dog chain
+      Near the village, the wolf noticed something. | 快到村子时，狼发现了一件事。
+      "Why is there no fur on your neck?" | “你的脖子上怎么没有毛？”
+      "Oh, that's only from my collar. They chain me up by day." | “哦，不过是项圈磨的，白天他们把我拴着。”
       "So you can't run where you like?" | “这么说，你不能想去哪儿就去哪儿？”
-      "Not always." | “有时不能。”
+      "No, but you soon get used to it." | “不能，不过很快就会习惯的。”
       @ night-forest wolf moon
-      "Then keep your meat," said the wolf. | 狼说：“那肉还是你留着吧。”
-      He ran home, hungry and free. | 他跑回了森林，饿着肚子，却自由自在。
+      "Enjoy your dinner, friend," said the wolf. | 狼说：“朋友，你自己慢慢享用吧。”
+      And he ran back to the forest, hungry and free. | 他跑回了森林，饿着肚子，却自由自在。
   - id: wolf-in-sheeps-clothing
     title: The Wolf in Sheep's Clothing
     translation: 披着羊皮的狼
@@ -467,19 +470,23 @@ stories:
   - id: rooster-shuts-his-eyes
     title: The Rooster Shuts His Eyes
     translation: 闭眼唱歌的公鸡
-    level: short
+    level: medium
     source: Perry 562
     scenes: |
       @ farm fox rooster
-      "Your father sang beautifully," said the fox. | 狐狸说：“你爸爸唱歌可好听了。”
-      "He always shut his eyes. Can you?" | “他总是闭着眼睛唱，你会吗？”
-      The rooster shut his eyes and sang. | 公鸡闭上眼睛，唱了起来。
-      Snap! The fox carried him off. | 狐狸一口叼住他就跑！
+      One morning, a fox slipped into the farmyard. | 一天早上，狐狸溜进了农家院子。
+      "Don't run away," he said to the rooster. "I knew your father." | 他对公鸡说：“别跑，我认识你爸爸。”
+      "What a singer he was!" | “他唱得可真好！”
+      "He always shut his eyes for the high notes. Can you?" | “唱到高音，他总是闭上眼睛，你会吗？”
+      @ farm fox rooster music
+      The rooster stood on his toes, shut his eyes and sang. | 公鸡踮起脚，闭上眼，唱了起来。
+      Snap! The fox grabbed him and ran for the woods. | 狐狸一口叼住他，就往树林里跑。
       @ road farmer anger fox rooster
-      "Stop! That's our rooster!" shouted the farmers. | 农夫们喊：“站住！那是我们的公鸡！”
-      "Tell them I'm yours," said the rooster. | 公鸡说：“告诉他们，我是你的。”
+      The farmer ran after them, shouting, "Stop! That's my rooster!" | 农夫边追边喊：“站住！那是我的公鸡！”
+      "How rude he is," said the rooster. | 公鸡说：“他真没礼貌。”
+      "Why don't you tell him that I am yours now?" | “你怎么不告诉他，我现在是你的了？”
       "He's mine!" shouted the fox. | 狐狸喊：“他是我的！”
       @ forest fox tears tree rooster
-      Up flew the rooster, into a tree. | 公鸡一下子飞上了树。
-      "I should keep my mouth shut," sighed Fox. | 狐狸叹道：“我真不该张嘴。”
-      "And I, my eyes open," said Rooster. | 公鸡说：“我也真不该闭眼。”
+      Out of his mouth flew the rooster, up into a tree. | 公鸡从他嘴里飞出来，飞上了树。
+      "I must learn to keep my mouth shut," sighed the fox. | 狐狸叹道：“我得学会闭上嘴。”
+      "And I must learn to keep my eyes open," said the rooster. | 公鸡说：“我得学会睁开眼。”

@@ -83,22 +83,25 @@ stories:
   - id: three-bulls
     title: The Three Bulls
     translation: 三头公牛和狮子
-    level: short
+    level: medium
     source: Perry 372
     scenes: |
       @ meadow ox ox ox lion
-      Three bulls always ate together. | 三头公牛总在一起吃草。
-      A lion wanted to catch them. | 狮子想抓住他们。
-      But he met horns on every side. | 可不管从哪边扑，都有牛角对着他。
+      Three bulls lived in a meadow and did everything together. | 三头公牛住在草地上，做什么都在一起。
+      A lion watched them and licked his lips. | 一头狮子盯着他们，直舔嘴唇。
+      But whenever he came near, they stood tail to tail. | 可他一靠近，他们就尾巴对着尾巴站好。
+      He met sharp horns on every side. | 不管从哪边扑，都有尖尖的牛角对着他。
       @ meadow lion speech ox
-      So he whispered to each one in turn. | 于是他挨个儿去说悄悄话。
-      "The others laugh at you, you know." | “知道吗？那两个在笑话你呢。”
-      "And they take the best grass." | “他们还把最好的草抢走了。”
+      "Teeth won't do it," he thought. "I must try words." | 他想：“用牙不行，得用话。”
+      "The others laugh at you," he whispered to the first bull. | 他悄悄对第一头牛说：“那两个在笑话你呢。”
+      "They take the best grass," he told the second. | 他对第二头说：“他们把最好的草抢走了。”
+      "You are too strong to need them," he told the third. | 他对第三头说：“你这么强壮，根本用不着他们。”
       @ field ox anger ox anger
-      The bulls believed him and grew angry. | 公牛们信了他的话，都生起气来。
-      Each went off to a different field. | 他们各自去了不同的草地。
+      Not one of the bulls asked his friends if it was true. | 没有一头牛去问问朋友，这话是不是真的。
+      They stopped speaking, and each went off to a different field. | 他们谁也不理谁，各自去了不同的草地。
       @ field lion ox surprise
-      Then the lion caught them, one by one. | 狮子就把他们一个一个地抓住了。
+      That was just what the lion was waiting for. | 狮子等的就是这个。
+      He caught them easily, one by one. | 他轻轻松松，把他们一个一个抓住了。
   - id: lion-who-lost-two-dinners
     title: The Lion Who Lost Two Dinners
     translation: 狮子和野兔
@@ -354,22 +357,25 @@ stories:
   - id: deer-at-pool
     title: The Deer at the Pool
     translation: 鹿角和鹿腿
-    level: short
+    level: medium
     source: Perry 74
     scenes: |
       @ pond deer heart
-      A deer looked at himself in a pool. | 鹿在池塘边看自己的倒影。
-      "What beautiful antlers I have!" he said. | 他说：“我的角多美呀！”
-      "But I hate these thin legs." | “可这几条细腿真难看。”
+      A deer stopped to drink from a clear pool. | 一头鹿在清澈的池塘边停下喝水。
+      He saw himself in the water and turned his head proudly. | 他看见水里的自己，得意地转了转头。
+      "What beautiful antlers! They are like a king's crown." | “多美的角呀！就像国王的王冠。”
+      Then he looked further down and sighed. | 再往下一看，他叹了口气。
+      "But why must I have these thin, ugly legs?" | “可我为什么偏偏长着这么难看的细腿？”
       @ meadow deer surprise lion
-      Suddenly, a lion jumped out. | 突然，一头狮子扑了出来。
-      The thin legs ran like the wind. | 细腿跑得像风一样快。
+      Suddenly, a lion jumped out of the long grass. | 突然，一头狮子从高高的草丛里扑了出来。
+      The thin legs carried the deer away like the wind. | 细腿带着鹿像风一样跑开了。
       @ forest deer tree lion
-      But in the forest, his antlers got caught. | 可到了树林里，他的角被挂住了。
-      He pulled free just in time. | 他在最后关头才挣脱出来。
+      But in the forest, his antlers caught in the branches. | 可到了树林里，他的角被树枝挂住了。
+      He pulled and twisted while the lion came closer and closer. | 他又挣又扭，狮子越来越近。
+      With one great push of his legs, he broke free. | 他四条腿使劲一蹬，终于挣脱了。
       @ meadow deer
-      "My lovely antlers nearly killed me," he said. | 他说：“美丽的角差点儿要了我的命。”
-      "And my ugly legs saved my life." | “难看的腿却救了我。”
+      "The antlers I loved nearly killed me," he said. | 他说：“我喜爱的角差点儿要了我的命。”
+      "And the legs I hated have saved my life." | “我嫌弃的腿却救了我。”
   - id: deer-and-vine
     title: The Deer and the Vine
     translation: 鹿和葡萄藤

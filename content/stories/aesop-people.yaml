@@ -83,41 +83,48 @@ stories:
   - id: misers-gold
     title: The Miser's Gold
     translation: 守财奴
-    level: short
+    level: medium
     source: Perry 225
     scenes: |
       @ garden merchant gold hole
-      A rich man buried his gold. | 一个富人把金子埋了起来。
-      He never spent any of it. | 他一点儿也舍不得花。
-      Every day, he just came and looked. | 他只是每天来看一看。
+      A rich man sold everything he had and bought gold. | 一个富人卖掉所有家产，换成了金子。
+      He buried it at the bottom of his garden. | 他把金子埋在花园的角落里。
+      He wore old clothes, ate dry bread and never spent a coin. | 他穿旧衣，啃干面包，一个钱也舍不得花。
+      But every day, he dug up his gold and looked at it. | 可他每天都要把金子挖出来看一看。
       @ night-village thief gold
-      A thief saw him, and dug it up. | 小偷看见了，把金子挖走了。
+      A thief wondered why he went there so often. | 一个小偷很奇怪，他为什么总往那儿跑。
+      One night, the thief came with a spade. | 一天夜里，小偷带着铁锹来了。
       @ garden merchant tears hole farmer
-      "I have lost everything!" cried the man. | 富人哭道：“我什么都没了！”
-      "What were you going to buy?" | “你本来打算买什么？”
-      "Buy? Nothing!" he told his neighbour. | 他对邻居说：“买？什么也不买！”
+      In the morning, the man's cries brought his neighbour running. | 早上，富人的哭声把邻居引来了。
+      "My gold! I have lost everything!" | “我的金子！我什么都没了！”
+      "What were you going to buy with it?" asked the neighbour. | 邻居问：“你本来打算用它买什么？”
+      "Buy? I would never spend it! I only looked at it." | “买？我才不会花呢！我只是看看。”
       @ garden merchant question rock farmer
-      The neighbour dropped a stone in the hole. | 邻居往坑里放了一块石头。
-      "Then look at this. It's just as useful." | “那就看这个吧，反正用处一样。”
+      The neighbour picked up a stone and dropped it into the hole. | 邻居捡起一块石头，放进坑里。
+      "Then come and look at this," he said. "It's just as useful." | 他说：“那就来看这个吧，反正用处一样。”
   - id: girl-and-her-milk
     title: The Girl and Her Milk
     translation: 挤奶姑娘
-    level: short
+    level: medium
     source: La Fontaine, The Milkmaid and Her Pail
     scenes: |
       @ road maid milk-pail
-      A girl carried milk on her head. | 一个姑娘头顶着一桶牛奶。
-      As she walked, she began to dream. | 她一边走，一边想起美事来。
+      A girl was walking to market with milk on her head. | 一个姑娘头顶着一桶牛奶去赶集。
+      The morning was fine, and she began to make plans. | 早上天气很好，她盘算起来。
       @ road maid thought egg hen
-      "I'll sell this milk and buy eggs." | “卖了牛奶，我就去买鸡蛋。”
-      "The eggs will turn into hens." | “鸡蛋会变成母鸡。”
-      "I'll sell the hens and buy a pig." | “卖了母鸡，再买一头猪。”
+      "I will sell this milk and buy a hundred eggs." | “卖了这桶牛奶，我就买一百个鸡蛋。”
+      "Soon I'll have chickens running all round the house." | “很快，房前屋后就都是我的鸡了。”
+      "Even if the fox takes some, there will be plenty left." | “就算被狐狸叼走几只，也还剩下好多。”
+      @ road maid thought pig
+      "I will sell the chickens and buy a little pig." | “卖了鸡，我就买一头小猪。”
+      "When he is fat, he will be worth a lot of money." | “等他长肥了，就值好多钱。”
       @ road maid heart cow calf
-      "Then a cow, with a little calf!" | “然后买一头奶牛，还带着小牛犊！”
-      "How it will jump, just like this!" | “小牛会蹦蹦跳跳，就像这样！”
-      She jumped, and down came the milk. | 她一跳，牛奶洒了。
+      "Then I can buy a cow, and she will have a calf!" | “那我就能买一头奶牛，她还会生小牛！”
+      "How he will jump about in the grass, just like this!" | “小牛会在草地上蹦蹦跳跳，就像这样！”
+      And she gave a happy little jump. | 她高兴地跳了一下。
       @ road maid tears milk-pail
-      Goodbye, calf, cow, pig, hens and eggs! | 再见了，小牛、奶牛、猪、母鸡和鸡蛋！
+      Down came the bucket, and the milk ran into the dust. | 奶桶掉了下来，牛奶流进了尘土里。
+      Goodbye, calf, cow, pig, chickens and eggs! | 再见了，小牛、奶牛、猪、鸡和鸡蛋！
   - id: man-who-watched-stars
     title: The Man Who Watched the Stars
     translation: 看星星的人
@@ -321,22 +328,26 @@ stories:
   - id: old-woman-and-doctor
     title: The Old Woman and the Doctor
     translation: 老太太和医生
-    level: short
+    level: medium
     source: Perry 57
     scenes: |
       @ cottage old-woman table man
-      An old woman had bad eyes. | 一位老太太眼睛不好。
-      "Cure me, and I'll pay," she said. | 她说：“治好了，我就付钱。”
-      Each day, the doctor covered her eyes. | 医生每天都把她的眼睛蒙上。
+      An old woman's eyes were bad, so she called a doctor. | 一位老太太眼睛不好，就请来一位医生。
+      "If you cure me, I will pay you well," she said. | 她说：“你要是治好我，我一定重重酬谢。”
+      Every day, he put cream on her eyes. | 医生每天给她的眼睛涂药膏。
+      "Keep them shut," he said. | 他说：“闭好眼睛。”
       @ road man chair vase
-      And each day, he stole something. | 每天，他都偷走一样东西。
-      At last, her house was empty. | 最后，她的屋子空了。
-      "You are cured," he said. "Pay me." | 他说：“你好了，付钱吧。”
-      @ village old-woman judge man surprise
-      "I am worse," she told the judge. | 她对法官说：“我更严重了。”
-      "Before, I could see my table and chairs." | “以前，我还看得见桌子和椅子。”
-      "Now I can't see them at all!" | “现在，一样也看不见了！”
-      The doctor had to bring everything back. | 医生只好把东西全还了回来。
+      And every day, he tiptoed out with something of hers. | 每天，他都蹑手蹑脚地带走她一样东西。
+      First went the spoons, then the chairs, then the table. | 先是勺子，再是椅子，然后是桌子。
+      When the house was empty, he said, "You are cured!" | 等屋子搬空了，他说：“你好了！”
+      @ village old-woman judge man anger
+      But she would not pay, so he took her to the judge. | 可老太太不肯付钱，他就拉她去见法官。
+      "I did promise," she said, "but my eyes are worse than ever." | 她说：“我是答应过，可我的眼睛更坏了。”
+      "Before he came, I could see all the things in my house." | “他来以前，我还看得见家里所有的东西。”
+      "Now I can't see a single one!" | “现在，一样也看不见了！”
+      @ village old-woman judge man tears
+      The judge looked hard at the doctor. | 法官紧紧盯着医生。
+      By evening, she could see every one of them again. | 到了傍晚，那些东西她又全都看得见了。
   - id: singer-in-small-room
     title: The Singer in the Small Room
     translation: 小屋里的歌手

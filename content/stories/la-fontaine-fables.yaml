@@ -27,29 +27,29 @@ stories:
       Then the maid came in, and they both ran. | 这时女仆进来了，他们俩撒腿就跑。
       The monkey had a full stomach. | 猴子吃饱了肚子。
       The cat had only a burnt paw. | 猫只落得一只烫伤的爪子。
-  - id: acorn-and-pumpkin
-    title: The Acorn and the Pumpkin
-    translation: 橡果和南瓜
+  - id: four-men-on-beach
+    title: Four Men on a Beach
+    translation: 商人、贵族、王子和牧羊人
     level: medium
-    source: La Fontaine, The Acorn and the Pumpkin
+    source: La Fontaine, The Merchant, the Noble, the Shepherd and the King's Son
     scenes: |
-      @ field farmer pumpkin tree
-      A farmer stood looking at a pumpkin. | 一个农夫站着看南瓜。
-      "Such a big fruit, on such a thin little stem!" | “这么大的瓜，却长在这么细的藤上！”
-      Then he looked up at a great oak. | 他又抬头看了看大橡树。
-      "And such tiny acorns, on such a strong tree!" | “这么小的橡果，却长在这么壮的树上！”
-      @ field farmer idea pumpkin tree
-      "It is all the wrong way round," he said. | 他说：“全弄反了。”
-      "Pumpkins should grow on oaks, and acorns on the ground." | “南瓜该长在橡树上，橡果该长在地上。”
-      "What a pity nobody asked me!" | “可惜当初没人来问我！”
-      @ meadow farmer zzz tree
-      All this thinking made him tired. | 想了这么多，他累了。
-      He lay down under the oak and fell asleep. | 他在橡树下躺下，睡着了。
-      Plop! An acorn dropped right on his nose. | 啪！一颗橡果正好掉在他的鼻子上。
-      @ meadow farmer surprise tree pumpkin
-      He sat up and rubbed the sore place. | 他坐起来，揉着被砸疼的地方。
-      Then he looked at the pumpkin and turned pale. | 再看看那个南瓜，他的脸都白了。
-      "Perhaps things are all right as they are," he said. | 他说：“也许，还是现在这样好。”
+      @ beach merchant knight prince shepherd
+      A ship sank, and four men swam to a strange shore. | 一艘船沉了，四个人游到一片陌生的海岸。
+      They were a merchant, a knight, a prince and a shepherd. | 他们是商人、骑士、王子和牧羊人。
+      They had no money and nothing to eat. | 他们没有钱，也没有吃的。
+      @ beach merchant idea knight prince
+      "I will teach sums," said the merchant. "People pay monthly for that." | 商人说：“我可以教算术，每个月都能收学费。”
+      "I will teach people how to rule," said the prince. | 王子说：“我可以教人治理国家。”
+      "And I will teach them about flags and shields," said the knight. | 骑士说：“我可以教人认旗帜和盾徽。”
+      @ beach prince question shepherd speech
+      "Fine plans," said the shepherd. "But a month has thirty days." | 牧羊人说：“主意都不错，可一个月有三十天呢。”
+      "What shall we eat tonight?" | “今晚我们吃什么？”
+      Nobody knew. | 谁也答不上来。
+      @ forest shepherd sticks
+      So he went into the woods and gathered sticks. | 于是他走进树林去捡柴。
+      He sold them in town and came back with bread. | 他到城里卖了柴，带着面包回来。
+      @ beach prince merchant bread shepherd
+      That night, three clever men thanked one pair of busy hands. | 那天晚上，三个聪明人都感谢那一双勤劳的手。
   - id: cobbler-and-rich-man
     title: The Cobbler and the Rich Man
     translation: 鞋匠和财主
