@@ -32,7 +32,7 @@ stories:
     level: short
     source: Perry 182
     scenes: |
-      @ village donkey greek-man
+      @ village donkey statue greek-man
       A donkey carried a statue to the temple. | 一头驴驮着神像去神庙。
       Everyone in the street bowed low. | 街上的人都深深地鞠躬。
       @ market donkey sparkles greek-woman greek-old-man
@@ -40,7 +40,7 @@ stories:
       He nodded to the left and right. | 他朝左点点头，朝右点点头。
       Then he stopped and would not move. | 然后他站住不走了。
       Someone so important should not have to work. | 这么了不起的人物，哪能干活呢。
-      @ greek-temple donkey question greek-man
+      @ greek-temple donkey question statue greek-man
       His master lifted the statue off. | 主人把神像搬了下来。
       The people followed it into the temple. | 人们跟着神像进了神庙。
       Nobody even looked at the donkey. | 谁也没有看驴一眼。
@@ -336,7 +336,7 @@ stories:
       @ meadow sheep dog speech
       The dog heard them. | 狗听见了。
       "Shall I take a holiday, then?" he asked. | 他问：“那我去休个假吧？”
-      @ night-forest wolf moon
+      @ forest wolf
       Far away, a wolf began to howl. | 远处，一只狼嚎叫起来。
       @ meadow sheep sheep dog heart
       The sheep moved closer to the dog. | 绵羊们朝狗靠了过去。

@@ -288,7 +288,7 @@ stories:
     level: short
     source: Perry 332
     scenes: |
-      @ farm dog anger man
+      @ farm dog anger farmer
       This dog is not nice. | 这只狗可不乖。
       He runs up and bites people's legs. | 他总跑上去咬人的腿。
       So the farmer puts a bell on him. | 于是农夫给他挂了个铃铛。
@@ -415,26 +415,6 @@ stories:
       "Glasses are no good!" she says. | 她说：“眼镜一点儿用也没有！”
       And she throws them all away. | 她把眼镜全扔了。
       Do you know where glasses go? | 你知道眼镜该戴在哪儿吗？
-  - id: cats-one-trick
-    title: The Cat's One Trick
-    translation: 狐狸和猫
-    level: short
-    source: Perry 605
-    scenes: |
-      @ forest fox cat
-      "I know many, many tricks," says Fox. | 狐狸说：“我会好多好多本领。”
-      "How many do you know, Cat?" | “猫，你会几种？”
-      "Just one," says Cat. | 猫说：“只会一种。”
-      "Just one? That is so sad!" | “只会一种？真可怜！”
-      @ forest fox dog tree cat
-      Woof! Woof! Here come the dogs. | 汪！汪！猎狗来了。
-      Cat runs up a tall tree. | 猫蹿上了一棵大树。
-      "This is my trick," she says. | 她说：“这就是我的本领。”
-      @ forest fox question dog white-dog
-      Fox stands and thinks. | 狐狸站在那儿想。
-      "Do I run, or jump, or swim?" | “我是跑呢，跳呢，还是游泳呢？”
-      He thinks and thinks and thinks. | 他想呀，想呀，想呀。
-      And the dogs get him by the tail! | 结果被猎狗咬住了尾巴！
   - id: house-for-dog
     title: A House for the Dog
     translation: 狗盖房子
@@ -473,3 +453,23 @@ stories:
       Dad looks up at the sky. | 爸爸抬头望着天。
       "One wants rainy, and one wants sunny." | “一个要雨天，一个要晴天。”
       "Oh dear, what do I want?" | “哎呀，我该盼什么好呢？”
+  - id: boy-and-scorpion
+    title: The Boy and the Scorpion
+    translation: 男孩和蝎子
+    level: short
+    source: Perry 199
+    scenes: |
+      @ meadow little-boy grasshopper
+      A boy is playing in the grass. | 男孩在草地上玩。
+      He is catching little green grasshoppers. | 他在捉绿色的小蚱蜢。
+      "One, two, three, four, five!" | “一、二、三、四、五！”
+      He puts them in his bag. | 他把它们装进袋子。
+      @ meadow little-boy rock scorpion
+      "Look, here is number six!" | “瞧，第六只在这儿！”
+      Out goes his hand. | 他伸出了手。
+      But this one has a long tail. | 可这一只长着长长的尾巴。
+      @ meadow little-boy surprise scorpion anger
+      "Stop! I am a scorpion," it says. | 它说：“住手！我是蝎子。”
+      "Touch me, and my tail hurts you." | “你一碰我，我的尾巴就蜇你。”
+      "Then goodbye to all your grasshoppers too!" | “那你的蚱蜢也就全跑啦！”
+      The boy puts his hands in his pockets. | 男孩赶紧把手插进了口袋。

@@ -241,7 +241,7 @@ stories:
     level: short
     source: Perry 451
     scenes: |
-      @ meadow wolf idea coat
+      @ meadow wolf idea sheepskin
       A wolf found an old sheepskin. | 狼捡到一张旧羊皮。
       He put it on and joined the sheep. | 他披上羊皮，混进了羊群。
       Even the shepherd was fooled. | 连牧羊人都被骗过了。
@@ -403,8 +403,8 @@ stories:
       "I just love to hear you chew." | “我就爱听你嚼东西的声音。”
       @ field wolf wheat horse
       The horse was not fooled. | 马可没有上当。
-      "If wolves could eat oats," he said... | 他说：“要是狼能吃燕麦……”
-      "There would be none left for me!" | “哪里还会有我的份儿！”
+      "You can't eat oats, can you?" he said. | 他说：“你是吃不了燕麦吧？”
+      "Or there would be none left for me!" | “不然，哪里还会有我的份儿！”
   - id: drink-for-wolf
     title: A Drink for the Wolf
     translation: 受伤的狼和羊

@@ -31,14 +31,14 @@ stories:
       @ market hermes greek-man
       Hermes wondered how much people loved him. | 赫尔墨斯想知道人们有多敬爱他。
       He visited a statue shop in secret. | 他悄悄来到一家雕像店。
-      @ workshop hermes question greek-man coin
+      @ workshop hermes question statue greek-man
       "How much is Zeus?" he asked. | 他问：“宙斯像多少钱？”
       "One silver coin." | “一个银币。”
       "And his queen?" | “那天后像呢？”
       "A little more." | “要贵一点儿。”
       Then Hermes saw a statue of himself. | 这时，赫尔墨斯看见了自己的像。
       "That one must cost a lot," he said. | 他说：“那个一定很贵吧。”
-      @ workshop hermes surprise greek-man
+      @ workshop hermes surprise statue greek-man
       "Oh, that one?" said the man. | 店主说：“哦，那个呀？”
       "Buy the other two, and it's free!" | “你买了那两个，这个就白送！”
   - id: momus-finds-fault
@@ -337,8 +337,8 @@ stories:
       Then he began cutting down the great trees. | 接着，他就砍起大树来。
       @ forest stump stump tree tears
       "We gave away our little neighbour," said Oak. | 橡树说：“是我们把小邻居交出去的。”
-      "If we had kept her safe..." | “要是当初护住了她……”
-      "We would all be safe today." | “今天我们都会平平安安。”
+      "Why didn't we keep her safe?" | “当初为什么不护着她呢？”
+      "Then we would all be safe today." | “那样的话，今天我们都会平平安安。”
   - id: fir-tree-and-bramble
     title: The Fir Tree and the Bramble
     translation: 冷杉和荆棘

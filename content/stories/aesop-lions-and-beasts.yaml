@@ -114,7 +114,7 @@ stories:
       @ savanna lion heart deer
       Just then, a deer ran past. | 就在这时，一头鹿跑了过去。
       "And there is a bigger one!" | “那边还有一份更大的！”
-      He raced after her with a roar. | 他大吼一声追了上去。
+      He raced after it with a roar. | 他大吼一声追了上去。
       But the deer was much too fast. | 可是鹿跑得太快了。
       @ savanna lion surprise bush
       "Never mind, I still have the hare." | “没关系，我还有野兔呢。”
@@ -226,7 +226,7 @@ stories:
       A man and a lion walked together. | 一个人和一头狮子同行。
       "Men are stronger," said the man. | 人说：“人更强壮。”
       "Lions are stronger," said the lion. | 狮子说：“狮子更强壮。”
-      @ greek-temple greek-man rock lion
+      @ greek-temple greek-man statue lion
       They passed a picture cut in stone. | 他们路过一幅石刻画。
       It showed a man holding a lion down. | 画上，一个人把狮子按倒在地。
       "There! That proves it," said the man. | 人说：“看！这就是证明。”
@@ -384,17 +384,17 @@ stories:
     scenes: |
       @ field deer grapes hunter
       Hunters were chasing a deer. | 猎人们在追一头鹿。
-      She hid behind a thick grapevine. | 她躲到了茂密的葡萄藤后面。
-      Its big leaves covered her well. | 大大的叶子把她遮得严严实实。
+      He hid behind a thick grapevine. | 他躲到了茂密的葡萄藤后面。
+      Its big leaves covered him well. | 大大的叶子把他遮得严严实实。
       The hunters ran straight past. | 猎人们径直跑了过去。
       @ field deer leaf grapes
-      "Safe!" she thought. "And these leaves look tasty." | 她想：“安全了！这些叶子看着真好吃。”
-      She ate one, then another, then another. | 她吃了一片又一片。
+      "Safe!" he thought. "And these leaves look tasty." | 他想：“安全了！这些叶子看着真好吃。”
+      He ate one, then another, then another. | 他吃了一片又一片。
       Soon there was a big hole. | 很快就吃出了一个大窟窿。
       @ field deer tears net hunter
-      One hunter looked back and saw her. | 一个猎人回头看见了她。
-      Down came his net. | 他的网罩了下来。
-      "The vine saved me," she wept. | 她哭着说：“葡萄藤救了我。”
+      One hunter looked back and saw him. | 一个猎人回头看见了他。
+      Down came the net. | 一张网罩了下来。
+      "The vine saved me," he wept. | 他哭着说：“葡萄藤救了我。”
       "Why did I eat it?" | “我为什么要吃它呀？”
   - id: fawns-question
     title: The Fawn's Question
@@ -431,7 +431,7 @@ stories:
       "Get well soon!" said the sheep, eating more. | 绵羊吃得更多，说：“快点儿好起来！”
       Everyone stayed for lunch. | 大家都留下来吃了午饭。
       @ field deer tears
-      At last, the deer felt better and hungry. | 鹿终于好些了，肚子也饿了。
+      At last, the deer was well and hungry. | 鹿终于好些了，肚子也饿了。
       But not one bit of grass was left. | 可是一根草也没剩下。
   - id: deer-in-cowshed
     title: The Deer in the Cowshed

@@ -464,14 +464,14 @@ stories:
     level: short
     source: Perry 29
     scenes: |
-      @ village woodcutter craftsman
+      @ village woodcutter man
       Two good friends met in the street. | 两个好朋友在街上碰见了。
       One made charcoal, and one washed cloth. | 一个烧木炭，一个漂洗布料。
-      @ village woodcutter idea house craftsman
+      @ village woodcutter idea house man
       "Come and share my house," said the first. | 烧炭的说：“搬来和我一起住吧。”
       "We'll save money and talk every night." | “又省钱，晚上还能聊天。”
       He gave his friend a big hug. | 他给了朋友一个大大的拥抱。
-      @ village woodcutter craftsman surprise
+      @ village woodcutter man surprise
       It left two black hands on the shirt. | 衬衫上留下了两个黑手印。
       "Thank you, but no," laughed the washer. | 洗衣的笑道：“谢谢，还是算了吧。”
       "Whatever I make white, you'll make black!" | “我洗白的，都会被你弄黑！”

@@ -232,7 +232,7 @@ stories:
       @ night-village man door
       A man ran to his friend's house in the night. | 一个人半夜跑到朋友家。
       He knocked until everybody woke up. | 他不停地敲门，把全家都敲醒了。
-      @ night-cottage man young-man purse sword
+      @ night-cottage man young-man gold sword
       His friend hurried down with a purse and a sword. | 朋友拿着钱袋和剑，急忙跑下楼。
       "You never come at this hour," he said. | 他说：“你从不在这个时候来。”
       "Have you lost your money? Take mine." | “是钱丢了吗？把我的拿去。”
@@ -462,7 +462,7 @@ stories:
       But the lords at the palace were jealous. | 可宫里的贵族们嫉妒他。
       "He is stealing your gold," they whispered. | 他们悄悄说：“他在偷您的金子。”
       "He keeps it in a box with ten locks." | “就藏在一只上了十把锁的箱子里。”
-      @ palace-hall shepherd chest king anger
+      @ palace-hall shepherd box king anger
       "Open that box," ordered the king. | 国王下令：“把箱子打开。”
       One by one, the locks came off, and everyone leaned closer. | 锁一把一把地打开，大家都凑了过来。
       @ palace-hall shepherd coat flute king
@@ -500,7 +500,7 @@ stories:
     level: short
     source: La Fontaine, The Torrent and the River
     scenes: |
-      @ mountain traveller horse thief
+      @ river traveller horse thief
       A rider was running from some robbers. | 一个骑马的人正在躲强盗。
       He came to a roaring mountain stream. | 他来到一条咆哮的山溪前。
       Shaking with fear, he rode in. | 他战战兢兢地骑马下了水。

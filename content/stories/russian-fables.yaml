@@ -264,11 +264,11 @@ stories:
     level: medium
     source: Krylov, Fortune and the Beggar
     scenes: |
-      @ village poor-man purse
+      @ village poor-man sack
       A beggar walked past the houses of the rich. | 一个乞丐从富人们的房前走过。
       "Why do they always want more?" he said. | 他说：“他们为什么总不知足？”
       "I would know when to stop." | “换了我，就知道适可而止。”
-      @ village poor-man purse goddess
+      @ village poor-man sack goddess
       Suddenly, Lady Luck stood before him. | 忽然，命运女神站在了他面前。
       "Open your bag, and I will pour in gold," she said. | 她说：“张开你的口袋，我给你倒金币。”
       "But if one coin touches the ground, all will turn to dust." | “可只要有一枚落地，就全都会变成尘土。”
@@ -279,7 +279,7 @@ stories:
       "A little more." | “再来一点儿。”
       "You are richer than a king, and the bag is splitting." | “你已经比国王还富，口袋也快裂了。”
       "Just one more!" | “就再来一枚！”
-      @ village poor-man tears purse
+      @ village poor-man tears sack
       Rip! The gold poured out and turned to dust. | 刺啦！金币洒了一地，变成了尘土。
       Lady Luck was gone. | 命运女神不见了。
       And now he did not even have a good bag. | 这下，他连一只好口袋也没有了。
@@ -434,7 +434,7 @@ stories:
       Late one night, the king's son passed a little hut. | 一天深夜，王子路过一间小屋。
       "I have worked, I have eaten, now I'll sleep," said a voice. | 里面有人说：“活干完了，饭吃饱了，该睡觉了。”
       "What more could I want?" | “我还有什么不满足的呢？”
-      @ night-cottage prince surprise poor-man
+      @ night-village prince surprise gold hut
       The prince rushed in with a bag of gold. | 王子捧着一袋金子冲了进去。
       But the happy man was so poor, he had no shirt. | 可这个幸福的人穷得连衬衫都没有。
   - id: stone-in-square
@@ -527,7 +527,7 @@ stories:
       The king took him there, but the beggar would not get down. | 国王把他带到了，乞丐却不肯下马。
       "Why should I?" he shouted. "This is my horse!" | 他嚷道：“我凭什么下去？这是我的马！”
       So they both went to the judge. | 两个人只好去找法官。
-      @ desert-town arab-old-man arab-merchant purse arab-man
+      @ desert-town arab-old-man arab-merchant coin arab-man
       Before them came a butcher and an oil seller, fighting over some coins. | 排在他们前面的是肉铺老板和卖油的，正在争一把钱币。
       "Leave the coins with me, and come back tomorrow," said the judge. | 法官说：“把钱留下，明天再来。”
       He told the king and the beggar to leave the horse too. | 他让国王和乞丐也把马留下。
