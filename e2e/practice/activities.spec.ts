@@ -1,12 +1,17 @@
 import { callApi } from '../account/helpers';
-import { openLesson } from '../lessons/helpers';
 import { expect, test } from '../support/test';
-import { countPlays, readPlayedNames, traceAudio, warmUpMicrophone } from './helpers';
+import {
+  countPlays,
+  openRenderedLesson,
+  readPlayedNames,
+  traceAudio,
+  warmUpMicrophone,
+} from './helpers';
 
 /** Opens an activity of the first lesson, and returns its clips by card name, such as `w1`. */
 async function openActivity(page, name) {
   await traceAudio(page);
-  const { token } = await openLesson(page);
+  const { token } = await openRenderedLesson(page);
   await warmUpMicrophone(page);
   await page.getByRole('button', { name }).click();
   await page.getByRole('radio', { name: 'Normal' }).click();

@@ -1,6 +1,18 @@
 import { expect } from '@playwright/test';
 
+import { fetchCards, openLesson } from '../lessons/helpers';
 import { getApiUrl } from '../support/environment';
+
+/** A new stack renders the lesson on its first opening, with a worker that is still starting. */
+const RENDER_TIMEOUT_MS = 120_000;
+
+/** Opens the first lesson and waits until the server has rendered its audio. */
+export async function openRenderedLesson(page) {
+  const family = await openLesson(page);
+  const readStatus = async () => (await fetchCards(family))[0].mediaStatus;
+  await expect.poll(readStatus, { timeout: RENDER_TIMEOUT_MS }).toBe('ready');
+  return family;
+}
 
 /**
  * Chromium starts the microphone's WAV when the stream opens. The first stream and the first audio

@@ -1,11 +1,12 @@
 import { alignRecording } from '../../app/domain/alignment';
 import { findWordIndex, snapToWord } from '../../app/domain/wordTiming';
 import { callApi } from '../account/helpers';
-import { openCard, openLesson } from '../lessons/helpers';
+import { openCard } from '../lessons/helpers';
 import { expect, test } from '../support/test';
 import {
   checkUnit,
   countPlays,
+  openRenderedLesson,
   readPlayedNames,
   readTrace,
   recordAttempt,
@@ -18,7 +19,7 @@ const SENTENCE = 'Here is an apple for you.';
 /** Opens a card of the first lesson once its audio is ready, and returns the card's clip. */
 async function openPractice(page, text) {
   await traceAudio(page);
-  const { token } = await openLesson(page);
+  const { token } = await openRenderedLesson(page);
   await openCard(page, text);
   await expect(page.getByRole('button', { name: 'My turn' })).toBeVisible();
   const { cards, words } = await callApi(token, 'GET', '/cards?lessonId=myna-3a-1a');

@@ -1,5 +1,10 @@
 import { openCard, openLesson } from '../lessons/helpers';
-import { checkUnit, recordAttempt, warmUpMicrophone } from '../practice/helpers';
+import {
+  checkUnit,
+  openRenderedLesson,
+  recordAttempt,
+  warmUpMicrophone,
+} from '../practice/helpers';
 import { expect, test as baseTest } from '../support/screenshots';
 
 const test = baseTest.extend({
@@ -15,7 +20,7 @@ const test = baseTest.extend({
 });
 
 test('practice', async ({ page, t, press, capture }) => {
-  await openLesson(page);
+  await openRenderedLesson(page);
   await warmUpMicrophone(page);
   await openCard(page, 'Here is an apple for you.');
   await press('practice.listen');
@@ -89,7 +94,7 @@ test('practice without audio or a microphone', async ({ page, t, context, captur
 });
 
 test('practice activities', async ({ page, t, press, capture }) => {
-  await openLesson(page);
+  await openRenderedLesson(page);
   await page
     .getByRole('button', { name: t('practice.activities.dictation') })
     .scrollIntoViewIfNeeded();
