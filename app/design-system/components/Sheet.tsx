@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState, type PropsWithChildren, type React
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -37,24 +38,42 @@ export interface SheetProps {
 }
 
 export function Sheet({ onHidden, ...props }: PropsWithChildren<SheetProps>): ReactNode {
-  const [isMounted, setIsMounted] = useState(props.isOpen);
-  if (props.isOpen && !isMounted) setIsMounted(true);
+  const [phase, setPhase] = useState<'presented' | 'dismissing' | 'hidden'>('hidden');
+  if (props.isOpen && phase !== 'presented') setPhase('presented');
 
-  const notifyHidden = useEffectEvent(() => onHidden?.());
-  const isExiting = isMounted && !props.isOpen;
+  function finishHiding(): void {
+    setPhase('hidden');
+    onHidden?.();
+  }
+
+  // iOS dismisses a modal asynchronously, together with anything presented in the meantime, and
+  // then calls `onDismiss`. Android never calls it.
+  const dismissModal = useEffectEvent(() =>
+    Platform.OS === 'ios' ? setPhase('dismissing') : finishHiding(),
+  );
+  const isExiting = phase === 'presented' && !props.isOpen;
   useEffect(() => {
     if (!isExiting) return;
-    const timer = setTimeout(() => {
-      setIsMounted(false);
-      notifyHidden();
-    }, durations.sheetExit);
+    const timer = setTimeout(() => dismissModal(), durations.sheetExit);
     return () => clearTimeout(timer);
   }, [isExiting]);
 
-  return isMounted ? <SheetModal {...props} /> : null;
+  if (phase === 'hidden') return null;
+  return (
+    <Modal
+      visible={phase === 'presented'}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={props.onClose}
+      onDismiss={phase === 'dismissing' ? finishHiding : undefined}
+    >
+      <SheetPanel {...props} />
+    </Modal>
+  );
 }
 
-function SheetModal({
+function SheetPanel({
   isOpen,
   onClose,
   title,
@@ -85,37 +104,35 @@ function SheetModal({
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / height }));
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <GestureHandlerRootView>
-        <Animated.View style={[styles.scrim, scrimStyle]} />
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <Pressable
-            role="button"
-            aria-label={labels.close}
-            onPress={onClose}
-            style={[styles.fill, { minHeight: top + spacing.xl }]}
-          />
-          <Animated.View style={[styles.panel, panelStyle]}>
-            <GestureDetector gesture={drag}>
-              <View style={styles.header}>
-                <View style={styles.handle} />
-                {title ? (
-                  <Text variant="section" role="heading" align="center">
-                    {title}
-                  </Text>
-                ) : null}
-              </View>
-            </GestureDetector>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xs }]}
-            >
-              <SurfaceContext value="background">{children}</SurfaceContext>
-            </ScrollView>
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+    <GestureHandlerRootView>
+      <Animated.View style={[styles.scrim, scrimStyle]} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Pressable
+          role="button"
+          aria-label={labels.close}
+          onPress={onClose}
+          style={[styles.fill, { minHeight: top + spacing.xl }]}
+        />
+        <Animated.View style={[styles.panel, panelStyle]}>
+          <GestureDetector gesture={drag}>
+            <View style={styles.header}>
+              <View style={styles.handle} />
+              {title ? (
+                <Text variant="section" role="heading" align="center">
+                  {title}
+                </Text>
+              ) : null}
+            </View>
+          </GestureDetector>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xs }]}
+          >
+            <SurfaceContext value="background">{children}</SurfaceContext>
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
   );
 }
 
