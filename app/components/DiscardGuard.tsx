@@ -4,8 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/design-system';
 
+interface DiscardGuardProps {
+  hasUnsavedInput: boolean;
+  /** Replaces the question's default wording, which is about typed text. */
+  texts?: { title: string; message: string; confirmLabel: string };
+}
+
 /** Asks before the screen is left while it has unsaved input. */
-export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }): ReactNode {
+export function DiscardGuard({ hasUnsavedInput, texts }: DiscardGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -18,6 +24,7 @@ export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }):
       title={t('account.discard.title')}
       message={t('account.discard.message')}
       confirmLabel={t('account.discard.confirm')}
+      {...texts}
       isDestructive
       onConfirm={() => setIsConfirmed(true)}
       onClose={() => setBlockedAction(null)}

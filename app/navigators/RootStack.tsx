@@ -24,7 +24,8 @@ function useHasChild(): boolean {
 }
 
 const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  // From iOS 26 a swipe anywhere goes back by default, which competes with sliders and waveforms.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   groups: {
     SignedOut: { if: useIsSignedOut, screens: signedOutScreens },
     FirstRun: { if: useNeedsSetup, screens: setupScreens },

@@ -3,14 +3,13 @@ import arrowRight from '@iconify-icons/fluent/arrow-right-24-filled';
 import checkmark from '@iconify-icons/fluent/checkmark-24-filled';
 import mic from '@iconify-icons/fluent/mic-24-filled';
 import play from '@iconify-icons/fluent/play-24-filled';
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Story } from '@/api/generated';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { MascotMessage } from '@/components/MascotMessage';
 import { MicrophoneBanner } from '@/components/MicrophoneBanner';
-import { ConfirmSheet } from '@/design-system';
 import type { RecordingSegment } from '@/domain/recording';
 import type { RecordedStep } from '@/domain/stories/steps';
 
@@ -37,17 +36,13 @@ export function SceneRecorder({
   onOpenLastRecording,
 }: SceneRecorderProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { recorder, segments, wasSilent, recordScene, keepSegments } = useSceneSegments();
   const isShortScreen = useIsShortScreen();
   const [sceneIndex, setSceneIndex] = useState(0);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isRecording = recorder.state !== 'idle';
   const isSceneRecorded = segments.length > sceneIndex;
   const isLastScene = sceneIndex === story.scenes.length - 1;
   const record = () => void recordScene(sceneIndex);
-
-  usePreventRemove(segments.length > 0, ({ data }) => setBlockedAction(data.action));
 
   function renderMessage(): ReactNode {
     if (recorder.isDenied) return <MicrophoneBanner />;
@@ -112,14 +107,13 @@ export function SceneRecorder({
       {renderMessage()}
       {!isShortScreen && hint}
       <SceneStrip scenes={story.scenes} currentIndex={sceneIndex} recordedCount={segments.length} />
-      <ConfirmSheet
-        isOpen={blockedAction !== null}
-        title={t('stories.recording.discardTitle')}
-        message={t('stories.recording.discardMessage')}
-        confirmLabel={t('stories.recording.discard')}
-        isDestructive
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-        onClose={() => setBlockedAction(null)}
+      <DiscardGuard
+        hasUnsavedInput={isRecording || segments.length > 0}
+        texts={{
+          title: t('stories.recording.discardTitle'),
+          message: t('stories.recording.discardMessage'),
+          confirmLabel: t('stories.recording.discard'),
+        }}
       />
     </SceneFrame>
   );

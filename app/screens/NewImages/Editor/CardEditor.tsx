@@ -2,13 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import checkmark from '@iconify-icons/fluent/checkmark-24-filled';
 import trash from '@iconify-icons/fluent/delete-24-filled';
 import merge from '@iconify-icons/fluent/merge-24-filled';
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { CardInput, CreatedImageSet, ImageSet } from '@/api/generated';
 import { useCardReplacement } from '@/api/imageSets';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorText } from '@/components/ErrorText';
 import { Button, Card, ConfirmSheet, IconButton, ListRow, Page, Tile } from '@/design-system';
 import {
@@ -50,7 +51,6 @@ export function CardEditor({
   /** How many cards the form replaces: none when adding, and one more with each merge. */
   const [replacedCount, setReplacedCount] = useState(card ? 1 : 0);
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const form = useForm<CardFields>({
     resolver: zodResolver(cardFormSchema),
     defaultValues: getCardFields(card),
@@ -59,9 +59,6 @@ export function CardEditor({
   const page = imageSet.pages[pageIndex];
   const errorMessage = replacement.error ? getErrorMessage(replacement.error) : undefined;
 
-  usePreventRemove(form.formState.isDirty && !replacement.isSuccess, ({ data }) =>
-    setBlockedAction(data.action),
-  );
   useEffect(() => {
     if (replacement.isSuccess) navigation.goBack();
   }, [replacement.isSuccess, navigation]);
@@ -126,14 +123,13 @@ export function CardEditor({
         onConfirm={() => replacement.mutate(replaceCards(cards, index, 1, []))}
         onClose={() => setIsDeleteOpen(false)}
       />
-      <ConfirmSheet
-        isOpen={blockedAction !== null}
-        isDestructive
-        title={t('imageSets.editor.discardTitle')}
-        message={t('imageSets.editor.discardMessage')}
-        confirmLabel={t('imageSets.editor.discard')}
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-        onClose={() => setBlockedAction(null)}
+      <DiscardGuard
+        hasUnsavedInput={form.formState.isDirty && !replacement.isSuccess}
+        texts={{
+          title: t('imageSets.editor.discardTitle'),
+          message: t('imageSets.editor.discardMessage'),
+          confirmLabel: t('imageSets.editor.discard'),
+        }}
       />
     </Page>
   );

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useRecordingsStore } from '@/stores/recordings';
 
+import { pressSystemBack } from '../../../../testing/navigation';
 import { renderApp } from '../../../../testing/renderApp';
 
 function renderRecording(step = 'retell') {
@@ -82,6 +83,16 @@ it('asks before discarding recorded scenes, and then deletes their files', async
   await pressButton('Leave');
 
   await waitFor(() => expect(recordingFiles.fileNames.size).toBe(0));
+});
+
+it('asks before the back button discards the first scene during its recording', async () => {
+  await renderRecording();
+  await pressButton('My turn');
+  await screen.findByRole('button', { name: 'Stop' });
+
+  pressSystemBack();
+
+  expect(await screen.findByRole('button', { name: 'Leave' })).toBeOnTheScreen();
 });
 
 it('explains a denied microphone', async () => {
