@@ -1,7 +1,7 @@
 /** `npm run check:release`: exports the production bundles and checks them and the native configuration. */
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import englishTexts from '../app/assets/locales/en.json';
@@ -10,14 +10,19 @@ import chineseTexts from '../app/assets/locales/zh.json';
 const OUTPUT_DIRECTORY = 'build/release';
 const MAX_BUNDLE_BYTES = 6_000_000;
 
+/** docs/release-checklist.md gives the use of each. */
 const EXPECTED_ANDROID_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
   'CAMERA',
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
   'RECORD_AUDIO',
   'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
 ];
 
 const EXPECTED_IOS_USAGE_KEYS = [
@@ -56,7 +61,9 @@ function checkBundle(platform: string): void {
   assert(bundleName, `${directory} holds no Hermes bundle`);
   const bundlePath = path.join(directory, bundleName);
 
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as { sources: string[] };
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
+    sources: string[];
+  };
   assert(sources.includes('/App.tsx'), 'Source paths are not relative to the repository root');
   assert.deepEqual(
     sources.filter((source) => /^\/(dev|testing|e2e)\//.test(source)),
@@ -83,11 +90,31 @@ function checkIosConfiguration({ infoPlist, entitlements }: NativeConfiguration[
   assert(!('aps-environment' in entitlements), 'The app has the push entitlement');
 }
 
-function checkAndroidConfiguration({ manifest }: NativeConfiguration['android']['manifest']): void {
-  const permissions = manifest['uses-permission']
-    .filter(({ $ }) => $['tools:node'] !== 'remove')
-    .map(({ $ }) => $['android:name']?.replace('android.permission.', ''));
+/** Lists the permissions that Gradle merges in from the manifests of npm packages. */
+function listLibraryPermissions(): string[] {
+  const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8'));
+  return Object.keys(packages)
+    .map((directory) => path.join(directory, 'android/src/main/AndroidManifest.xml'))
+    .filter((manifestPath) => manifestPath.startsWith('node_modules') && existsSync(manifestPath))
+    .flatMap((manifestPath) => [
+      ...readFileSync(manifestPath, 'utf8').matchAll(/<uses-permission[^>]+:name="([^"]+)"/g),
+    ])
+    .map(([, name]) => name!);
+}
+
+function checkAndroidPermissions(elements: ManifestElement[]): void {
+  const findAttributes = (name: string) => elements.find(({ $ }) => $['android:name'] === name)?.$;
+  const names = [...elements.map(({ $ }) => $['android:name']!), ...listLibraryPermissions()];
+  const permissions = [...new Set(names)]
+    .filter((name) => findAttributes(name)?.['tools:node'] !== 'remove')
+    .map((name) => name.replace('android.permission.', ''));
   assert.deepEqual(permissions.sort(), EXPECTED_ANDROID_PERMISSIONS);
+  const storageAttributes = findAttributes('android.permission.WRITE_EXTERNAL_STORAGE');
+  assert.equal(storageAttributes?.['android:maxSdkVersion'], '28');
+}
+
+function checkAndroidConfiguration({ manifest }: NativeConfiguration['android']['manifest']): void {
+  checkAndroidPermissions(manifest['uses-permission']);
   const [application] = manifest.application;
   assert.equal(application.$['android:allowBackup'], 'false');
   assert(

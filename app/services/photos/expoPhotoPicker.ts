@@ -24,6 +24,12 @@ export const expoPhotoPicker: PhotoPicker = {
   async takePhoto() {
     const { granted } = await requestCameraPermissionsAsync();
     if (!granted) throw new CameraDeniedError();
-    return listUris(await launchCameraAsync());
+    try {
+      return listUris(await launchCameraAsync());
+    } catch (error) {
+      // Android 9 and older also ask for the storage permission here.
+      const isDenied = (error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS';
+      throw isDenied ? new CameraDeniedError() : error;
+    }
   },
 };

@@ -19,10 +19,19 @@ function ScannerView({ isTorchOn, onScan, onError }: ScannerViewProps): ReactNod
 }
 
 export function createDeviceScannerServices(): ScannerServices {
+  let wasRefused = false;
   return {
     barcodeScanner: {
-      getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
-      requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
+      async getPermission() {
+        const { status, canAskAgain } = await Camera.getCameraPermissionsAsync();
+        // Android reports an expired "Only this time" grant as denied, although it prompts again.
+        return status === 'denied' && canAskAgain && !wasRefused ? 'undetermined' : status;
+      },
+      async requestPermission() {
+        const { status } = await Camera.requestCameraPermissionsAsync();
+        wasRefused = status === 'denied';
+        return status;
+      },
       ScannerView,
     },
   };
