@@ -19,7 +19,7 @@ export const ART_CREDITS = [
 
 export const SOFTWARE_CREDITS = [
   createCredit('React', 'MIT · Meta', 'facebook/react'),
-  createCredit('React Native', 'MIT · Meta', 'facebook/react-native'),
+  createCredit('React Native', 'MIT · Meta', 'react/react-native'),
   createCredit('Expo', 'MIT · 650 Industries', 'expo/expo'),
   createCredit(
     'React Navigation',
@@ -41,7 +41,7 @@ export const SOFTWARE_CREDITS = [
     'MIT · Software Mansion',
     'software-mansion/react-native-screens',
   ),
-  createCredit('React Native SVG', 'MIT · Horcrux', 'software-mansion/react-native-svg'),
+  createCredit('React Native SVG', 'MIT · Horcrux', 'react-native-community/react-native-svg'),
   createCredit('FlashList', 'MIT · Shopify', 'Shopify/flash-list'),
   createCredit('TanStack Query', 'MIT · Tanner Linsley', 'TanStack/query'),
   createCredit('Zustand', 'MIT · Paul Henschel', 'pmndrs/zustand'),
@@ -50,6 +50,25 @@ export const SOFTWARE_CREDITS = [
   createCredit('i18next', 'MIT · i18next', 'i18next/i18next'),
   createCredit('React Hook Form', 'MIT · Beier (Bill) Luo', 'react-hook-form/react-hook-form'),
   createCredit('Zod', 'MIT · Colin McDonnell', 'colinhacks/zod'),
+  createCredit('Async Storage', 'MIT · Facebook', 'react-native-async-storage/async-storage'),
+  createCredit('NetInfo', 'MIT · Facebook', 'react-native-netinfo/react-native-netinfo'),
+  createCredit('Slider', 'MIT · React Native Community', 'callstack/react-native-slider'),
+  createCredit(
+    'Safe Area Context',
+    'MIT · Th3rd Wave',
+    'AppAndFlow/react-native-safe-area-context',
+  ),
+  createCredit('Edge to Edge', 'MIT · Mathieu Acthernoene', 'zoontek/react-native-edge-to-edge'),
+  createCredit(
+    'React Native Passkeys',
+    'MIT · Peter Ferguson',
+    'peterferguson/react-native-passkeys',
+  ),
+  createCredit('React Error Boundary', 'MIT · Brian Vaughn', 'bvaughn/react-error-boundary'),
+  createCredit('React Hook Form Resolvers', 'MIT · Beier (Bill) Luo', 'react-hook-form/resolvers'),
+  createCredit('react-i18next', 'MIT · i18next', 'i18next/react-i18next'),
+  createCredit('intl-pluralrules', 'ISC · Eemeli Aro', 'eemeli/intl-pluralrules'),
+  createCredit('Expo Google Fonts', 'MIT AND OFL-1.1 · Expo', 'expo/google-fonts'),
 ];
 
 export const MIT_LICENCE = `\
