@@ -4,6 +4,7 @@ import { MAX_PHOTO_COUNT, moveItem } from '@/domain/imageSets/generation';
 import { useServices } from '@/services';
 import { CameraDeniedError } from '@/services/photos/photoPicker';
 import { setDraftPhotos, useDraftStore } from '@/stores/imageSets/draft';
+import { useSessionStore } from '@/stores/session';
 
 export type PhotoSource = 'library' | 'camera';
 export type PhotoNotice = 'limit' | 'unreadable' | 'cameraDenied' | 'offline';
@@ -17,10 +18,13 @@ export function usePhotoSelection() {
 
   // One at a time, because a decoded camera photo takes 50 MB or more.
   async function importPhotos(uris: string[]): Promise<void> {
+    const { childId } = useSessionStore.getState();
     setPendingCount((count) => count + uris.length);
     for (const uri of uris) {
       try {
         const fileName = await photoStore.importPhoto(uri);
+        if (useSessionStore.getState().childId !== childId)
+          return await photoStore.deletePhoto(fileName);
         setDraftPhotos([...useDraftStore.getState().photos, fileName].slice(0, MAX_PHOTO_COUNT));
       } catch {
         setNotice('unreadable');

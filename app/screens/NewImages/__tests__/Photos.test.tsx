@@ -2,9 +2,14 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { CameraDeniedError } from '@/services/photos/photoPicker';
+import { useDraftStore } from '@/stores/imageSets/draft';
+import { selectChild } from '@/stores/session';
 
 import { apiServer } from '../../../../testing/apiServer';
-import { createSubscriptionHandlers } from '../../../../testing/handlers/account';
+import {
+  createChildHandlers,
+  createSubscriptionHandlers,
+} from '../../../../testing/handlers/account';
 import { NEW_IMAGES_ROUTE } from '../../../../testing/imageSets';
 import { pressButton } from '../../../../testing/interactions';
 import { renderApp } from '../../../../testing/renderApp';
@@ -29,6 +34,22 @@ test('a photo that cannot be converted is reported, and the others are kept', as
 
   expect(await screen.findByText('2 of 7')).toBeOnTheScreen();
   expect(screen.getByText(/could not be opened/)).toBeOnTheScreen();
+});
+
+test("a photo converted after a change of child stays out of that child's draft", async () => {
+  apiServer.use(...createChildHandlers({}, { id: 'mia' }));
+  const { photoStore } = await choosePhotos('a');
+  let finishImport;
+  photoStore.importPhoto = () => new Promise((resolve) => (finishImport = resolve));
+  await pressButton('Add a page');
+  await pressButton('Take a photo');
+  await screen.findByLabelText('Preparing photos');
+  act(() => selectChild('mia'));
+  await screen.findByRole('button', { name: 'Choose photos' });
+
+  await act(async () => finishImport('camera-page'));
+
+  expect(useDraftStore.getState().photos).toEqual([]);
 });
 
 test('a photo can be taken after others are chosen', async () => {
