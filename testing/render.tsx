@@ -3,7 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 
 import { AppProviders } from '@/providers/AppProviders';
-import { useDownloadsStore, useDownloadTasksStore } from '@/stores/downloads/store';
+import {
+  useDownloadsStore,
+  useDownloadTasksStore,
+  useUnfinishedDownloadsStore,
+} from '@/stores/downloads/store';
 import { useSessionStore } from '@/stores/session';
 import { useSettingsStore } from '@/stores/settings';
 import { loadStorageScope } from '@/stores/storageScope';
@@ -58,4 +62,5 @@ beforeEach(() => {
   useSettingsStore.setState(useSettingsStore.getInitialState(), true);
   useDownloadsStore.setState({}, true);
   useDownloadTasksStore.setState({}, true);
+  useUnfinishedDownloadsStore.setState({}, true);
 });

@@ -2,8 +2,5 @@ import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 export function useIsOnline(): boolean {
-  return useSyncExternalStore(
-    (notify) => onlineManager.subscribe(notify),
-    () => onlineManager.isOnline(),
-  );
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }

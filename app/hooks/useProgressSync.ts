@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { milliseconds } from 'date-fns';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -6,9 +6,11 @@ import { useServices } from '@/services';
 import { fetchLessonOutline, updateStoredLessons } from '@/stores/lessonUpdates';
 import { saveOutline } from '@/stores/progress/actions';
 import { useProgressStore } from '@/stores/progress/store';
-import { synchronizeProgress } from '@/stores/progress/sync';
+import { synchronizeProgress, synchronizeSibling } from '@/stores/progress/sync';
+import { useSessionStore } from '@/stores/session';
 
 import { DECK_QUERY_KEY } from './useDeck';
+import { useSiblingIds } from './useSiblingIds';
 
 const PUSH_INTERVAL_MS = 2000;
 const RETRY_INTERVAL_MS = 30_000;
@@ -27,6 +29,28 @@ function useSyncQuery(isEnabled: boolean) {
     staleTime: 0,
     refetchInterval: ({ state }) =>
       state.status === 'error' ? RETRY_INTERVAL_MS : hasQueuedChanges && PUSH_INTERVAL_MS,
+  });
+}
+
+/** A sibling's queue cannot grow while another child is selected, so one success is enough. */
+function createSiblingSyncQuery(accountId: string, childId: string | null, siblingId: string) {
+  return queryOptions({
+    queryKey: ['siblingSync', childId, siblingId],
+    queryFn: ({ signal }) => synchronizeSibling(accountId, siblingId, signal).then(() => null),
+    persister: undefined,
+    staleTime: Infinity,
+    gcTime: 0,
+    refetchInterval: ({ state }) => state.status === 'error' && RETRY_INTERVAL_MS,
+  });
+}
+
+function useSiblingSyncQueries(): void {
+  const { accountId, childId } = useSessionStore();
+  const siblingIds = useSiblingIds();
+  useQueries({
+    queries: accountId
+      ? siblingIds.map((id) => createSiblingSyncQuery(accountId, childId, id))
+      : [],
   });
 }
 
@@ -74,6 +98,7 @@ function useLessonUpdatesQuery(): void {
 /** Keeps progress and stored lessons in step with the server. Mount it once. */
 export function useProgressSync(): void {
   useSyncQuery(true);
+  useSiblingSyncQueries();
   useMissingOutlinesQuery(true);
   useLessonUpdatesQuery();
 }

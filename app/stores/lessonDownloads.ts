@@ -16,17 +16,18 @@ export function toDownloadContent({ lesson, cardSet }: LessonContent): DownloadC
   };
 }
 
-async function fetchRenderedContent(
+/** Resolves once the server has rendered the lesson's media. */
+export async function loadLessonDownload(
   lessonId: string,
-  renderRequest: RenderRequest,
   signal: AbortSignal,
-): Promise<LessonContent> {
+  renderRequest: RenderRequest = { lessonId },
+): Promise<DownloadContent> {
   let content = await fetchLessonContent(lessonId, signal);
-  if (content.cardSet.mediaStatus === 'ready') return content;
+  if (content.cardSet.mediaStatus === 'ready') return toDownloadContent(content);
   await postRenderRequest(renderRequest, signal);
   for (let pollCount = 0; pollCount < MAX_RENDER_POLL_COUNT; pollCount += 1) {
     content = await fetchLessonContent(lessonId, signal);
-    if (content.cardSet.mediaStatus === 'ready') return content;
+    if (content.cardSet.mediaStatus === 'ready') return toDownloadContent(content);
     if (content.cardSet.mediaStatus !== 'pending') break;
     await new Promise((resolve) => setTimeout(resolve, RENDER_POLL_INTERVAL_MS));
   }
@@ -34,17 +35,13 @@ async function fetchRenderedContent(
 }
 
 /** Pass `{ textbookId }` as `renderRequest` for a whole textbook, which renders as bulk work. */
-export function createLessonSource(
-  lesson: Lesson,
-  renderRequest: RenderRequest = { lessonId: lesson.id },
-): DownloadSource {
+export function createLessonSource(lesson: Lesson, renderRequest?: RenderRequest): DownloadSource {
   return {
     key: getDeckKey({ kind: 'lesson', id: lesson.id }),
     kind: 'lesson',
     title: lesson.title,
     imageUrl: lesson.imageUrl,
     parentId: lesson.textbookId,
-    loadContent: async (signal) =>
-      toDownloadContent(await fetchRenderedContent(lesson.id, renderRequest, signal)),
+    loadContent: (signal) => loadLessonDownload(lesson.id, signal, renderRequest),
   };
 }

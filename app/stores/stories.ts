@@ -11,15 +11,11 @@ import type { FileStore } from '@/services/files';
 
 import { startDownloads } from './downloads/actions';
 import { readDownloadedDocument } from './downloads/files';
-import { useDownloadsStore, type Download, type DownloadSource } from './downloads/store';
+import { useDownloadsStore, type DownloadContent, type DownloadSource } from './downloads/store';
 
 const DOWNLOAD_KEY_PREFIX = 'story:';
 const RENDER_POLL_INTERVAL_MS = 1500;
 const MAX_RENDER_POLL_COUNT = 200;
-
-export function getDownloadedStoryId(download: Download): string {
-  return download.key.slice(DOWNLOAD_KEY_PREFIX.length);
-}
 
 /** Fetches a story and requests its missing or failed media, unless `previous` is awaiting it. */
 async function fetchAndRequestMedia(
@@ -34,7 +30,11 @@ async function fetchAndRequestMedia(
   return markRenderRequested(story);
 }
 
-async function fetchRenderedStory(storyId: string, signal: AbortSignal): Promise<Story> {
+/** Resolves once the server has rendered the story's media. */
+export async function loadStoryDownload(
+  storyId: string,
+  signal: AbortSignal,
+): Promise<DownloadContent> {
   let story = await fetchAndRequestMedia(storyId, undefined, signal);
   for (let count = 0; isRendering(story) && count < MAX_RENDER_POLL_COUNT; count += 1) {
     await new Promise((resolve) => setTimeout(resolve, RENDER_POLL_INTERVAL_MS));
@@ -43,7 +43,8 @@ async function fetchRenderedStory(storyId: string, signal: AbortSignal): Promise
   // Without a subscription this request fails with the 403 that the download reports.
   if (story.mediaStatus === 'locked') await postRenderRequest({ storyId }, signal);
   if (!isFullyRendered(story)) throw new Error(`Render of storyId=${storyId} did not finish`);
-  return story;
+  const { contentVersion } = story;
+  return { document: story, mediaUrls: listStoryMediaUrls(story), contentVersion };
 }
 
 export function createStorySource(summary: StorySummary): DownloadSource {
@@ -53,11 +54,7 @@ export function createStorySource(summary: StorySummary): DownloadSource {
     title: summary.title,
     imageUrl: summary.thumbnailUrl,
     parentId: summary.bookId,
-    async loadContent(signal) {
-      const story = await fetchRenderedStory(summary.id, signal);
-      const { contentVersion } = story;
-      return { document: story, mediaUrls: listStoryMediaUrls(story), contentVersion };
-    },
+    loadContent: (signal) => loadStoryDownload(summary.id, signal),
   };
 }
 

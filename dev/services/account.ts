@@ -18,6 +18,7 @@ export function createBrowserAccountServices(): Partial<AccountServices> {
     passkeys: { ...createDevicePasskeys(), getDeviceName: () => 'Browser' },
     // A browser cannot schedule notifications.
     reminders: {
+      hasPermission: async () => true,
       requestPermission: async () => true,
       scheduleReminder: async () => undefined,
       cancelReminder: async () => undefined,

@@ -40,6 +40,7 @@ export function createFakeAccountServices() {
       openPage: jest.fn(async () => null),
     },
     reminders: {
+      hasPermission: jest.fn(async () => true),
       requestPermission: jest.fn(async () => true),
       scheduleReminder: jest.fn(async () => undefined),
       cancelReminder: jest.fn(async () => undefined),

@@ -1,19 +1,24 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '@/services';
-import { resumeOfflineDownloads } from '@/stores/downloads/actions';
+import { resumeDownloads } from '@/stores/downloadResumption';
 
 import { useProgressSync } from '../useProgressSync';
 
-export function useProgressTasks(): void {
+/** Resumes unfinished downloads at start, on reconnect and on return to the foreground. */
+function useDownloadResumption(): void {
   const { fileStore } = useServices();
+  useEffect(() => {
+    void resumeDownloads(fileStore);
+    const unsubscribers = [onlineManager, focusManager].map((manager) =>
+      manager.subscribe((isAvailable) => isAvailable && void resumeDownloads(fileStore)),
+    );
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [fileStore]);
+}
+
+export function useProgressTasks(): void {
   useProgressSync();
-  useEffect(
-    () =>
-      onlineManager.subscribe((isOnline) => {
-        if (isOnline) void resumeOfflineDownloads(fileStore);
-      }),
-    [fileStore],
-  );
+  useDownloadResumption();
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useChildren } from '@/api/children';
 import { usePendingSyncCount } from '@/hooks/useProgress';
+import { useSiblingIds } from '@/hooks/useSiblingIds';
 import { createProgressStorage } from '@/stores/progress/storage';
 import { useSessionStore } from '@/stores/session';
 import { getChildKeyPrefix } from '@/stores/storageScope';
@@ -15,9 +15,8 @@ async function hasStoredOperations(accountId: string, childIds: string[]): Promi
 
 /** True if any child of the account has progress on this device that the server lacks. */
 export function useHasUnsyncedProgress(): boolean {
-  const { accountId, childId } = useSessionStore();
-  const { data: children = [] } = useChildren();
-  const siblingIds = children.map(({ id }) => id).filter((id) => id !== childId);
+  const accountId = useSessionStore((session) => session.accountId);
+  const siblingIds = useSiblingIds();
   // Only the active child's queue is in memory.
   const { data: hasSiblingOperations = false } = useQuery({
     queryKey: ['unsyncedProgress', siblingIds],

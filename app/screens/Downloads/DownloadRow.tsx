@@ -13,7 +13,12 @@ import { useSubscriptionGate } from '@/hooks/useSubscriptionGate';
 import { useOpenStory } from '@/screens/Stories/useOpenStory';
 import { useServices } from '@/services';
 import { cancelDownloads, removeDownloads, startDownloads } from '@/stores/downloads/actions';
-import type { Download, DownloadDescription, DownloadTask } from '@/stores/downloads/store';
+import {
+  getContentId,
+  type Download,
+  type DownloadDescription,
+  type DownloadTask,
+} from '@/stores/downloads/store';
 
 function Thumbnail({ kind, imageUrl }: Pick<DownloadDescription, 'kind' | 'imageUrl'>): ReactNode {
   const size = kind === 'story' ? sizes.touchTarget : 36;
@@ -28,7 +33,7 @@ export function DownloadRow({ download }: { download: Download }): ReactNode {
   const openStory = useOpenStory();
   const { fileStore } = useServices();
   const { key, kind, title, imageUrl, sizeBytes } = download;
-  const id = key.slice(`${kind}:`.length);
+  const id = getContentId(download);
 
   function open(): void {
     if (kind === 'story') openStory(id);

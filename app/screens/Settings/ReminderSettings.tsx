@@ -2,7 +2,7 @@ import alert from '@iconify-icons/fluent/alert-24-filled';
 import alertOff from '@iconify-icons/fluent/alert-off-24-filled';
 import add from '@iconify-icons/fluent/add-24-filled';
 import subtract from '@iconify-icons/fluent/subtract-24-filled';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { addMinutes, format, parse } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +29,16 @@ export function ReminderSettings(): ReactNode {
     mutationFn: () => reminders.requestPermission(),
     onSuccess: (isGranted) => useReminderStore.setState({ isEnabled: isGranted }),
   });
+  // Read again on return from the system's Settings, where the permission can be revoked.
+  const { data: hasPermission } = useQuery({
+    queryKey: ['reminderPermission', isEnabled],
+    queryFn: () => reminders.hasPermission(),
+    persister: undefined,
+    staleTime: 0,
+    gcTime: 0,
+  });
+  const isRefused = permission.isError || permission.data === false;
+  const isBlocked = isEnabled ? hasPermission === false : isRefused;
 
   return (
     <>
@@ -59,7 +69,7 @@ export function ReminderSettings(): ReactNode {
           </View>
         )}
       </Card>
-      {(permission.isError || permission.data === false) && (
+      {isBlocked && (
         <Banner
           icon={alertOff}
           message={t('me.reminder.denied')}

@@ -6,8 +6,7 @@ import { useStorySummaries } from '@/api/stories';
 import { Section, spacing, Text, Touchable } from '@/design-system';
 import { listUnfinishedStoryIds } from '@/domain/stories/steps';
 import { useAllStoryProgress } from '@/hooks/useProgress';
-import { useDownloadsStore } from '@/stores/downloads/store';
-import { getDownloadedStoryId } from '@/stores/stories';
+import { getContentId, useDownloadsStore } from '@/stores/downloads/store';
 
 import { StoryRow } from './StoryRow';
 import { StoryThumbnail } from './StoryThumbnail';
@@ -51,7 +50,7 @@ export function DownloadedSection(): ReactNode {
           <Touchable
             key={download.key}
             aria-label={`${t('stories.downloaded')}: ${download.title}`}
-            onPress={() => openStory(getDownloadedStoryId(download))}
+            onPress={() => openStory(getContentId(download))}
             style={styles.tile}
           >
             <StoryThumbnail url={download.imageUrl} width={DOWNLOAD_TILE_WIDTH} />

@@ -6,6 +6,9 @@ const REMINDER_ID = 'daily-reminder';
 
 export function createNotificationReminders(): Reminders {
   return {
+    async hasPermission() {
+      return (await Notifications.getPermissionsAsync()).granted;
+    },
     async requestPermission() {
       return (await Notifications.requestPermissionsAsync()).granted;
     },

@@ -7,6 +7,8 @@ export interface DailyReminder {
 
 /** One local notification a day. No push service is involved. */
 export interface Reminders {
+  /** Does not prompt. */
+  hasPermission(): Promise<boolean>;
   /** Prompts if the user has not been asked yet. */
   requestPermission(): Promise<boolean>;
   /** Replaces the scheduled reminder. */

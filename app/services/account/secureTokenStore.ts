@@ -9,8 +9,13 @@ export function createSecureTokenStore(): TokenStore {
   let cachedToken: string | null | undefined;
   return {
     async readToken() {
-      if (cachedToken === undefined) cachedToken = await SecureStore.getItemAsync(TOKEN_KEY);
-      return cachedToken;
+      try {
+        if (cachedToken === undefined) cachedToken = await SecureStore.getItemAsync(TOKEN_KEY);
+        return cachedToken;
+      } catch {
+        // Android's keystore can lose its key. Every request, sign-in included, reads the token.
+        return null;
+      }
     },
     async writeToken(token) {
       // Bedtime playback makes requests while the screen is locked.

@@ -13,6 +13,7 @@ import {
 import {
   useDownloadsStore,
   useDownloadTasksStore,
+  useUnfinishedDownloadsStore,
   type Download,
   type DownloadFailure,
   type DownloadSource,
@@ -31,6 +32,22 @@ function classifyFailure(error: unknown): DownloadFailure {
   if (error instanceof DiskFullError) return 'diskFull';
   if (getErrorStatus(error) === 403) return 'subscription';
   return isOfflineError(error) || !onlineManager.isOnline() ? 'offline' : 'error';
+}
+
+function addTasks(tasks: DownloadTask[]): void {
+  useDownloadTasksStore.setState(Object.fromEntries(tasks.map((task) => [task.source.key, task])));
+  // An image set is saved only by the call that awaits its download, and Spell requests its letters.
+  const descriptions = tasks
+    .map(({ source: { loadContent, ...description } }) => description)
+    .filter(({ kind }) => kind === 'lesson' || kind === 'story');
+  useUnfinishedDownloadsStore.setState(
+    Object.fromEntries(descriptions.map((description) => [description.key, description])),
+  );
+}
+
+function removeTasks(keys: string[]): void {
+  useDownloadTasksStore.setState((tasks) => omitKeys(tasks, keys), true);
+  useUnfinishedDownloadsStore.setState((descriptions) => omitKeys(descriptions, keys), true);
 }
 
 /** Does nothing once `task` has been cancelled or replaced by a retry. */
@@ -100,7 +117,7 @@ async function runTask(fileStore: FileStore, task: DownloadTask): Promise<Downlo
     updateTask(task, { failure });
     return failure;
   }
-  useDownloadTasksStore.setState((tasks) => omitKeys(tasks, [key]), true);
+  removeTasks([key]);
   if (isRefresh) await deleteUnreferencedFiles(fileStore);
   return 'downloaded';
 }
@@ -124,7 +141,7 @@ export async function startDownloads(
         failure: null,
       };
     });
-  useDownloadTasksStore.setState(Object.fromEntries(tasks.map((task) => [task.source.key, task])));
+  addTasks(tasks);
 
   const results: DownloadResult[] = [];
   for (const task of tasks) results.push(await runTask(fileStore, task));
@@ -135,7 +152,7 @@ export async function startDownloads(
 export function cancelDownloads(fileStore: FileStore, keys: string[]): Promise<void> {
   const tasks = useDownloadTasksStore.getState();
   for (const key of keys) tasks[key]?.controller.abort();
-  useDownloadTasksStore.setState(omitKeys(tasks, keys), true);
+  removeTasks(keys);
   return deleteUnreferencedFiles(fileStore);
 }
 
@@ -157,13 +174,4 @@ export function removeMatchingDownloads(
     fileStore,
     descriptions.filter(predicate).map(({ key }) => key),
   );
-}
-
-/** Restarts the downloads that stopped because the device was offline. */
-export function resumeOfflineDownloads(fileStore: FileStore): Promise<DownloadResult> {
-  // An image set is saved only by the call that awaits its download.
-  const sources = Object.values(useDownloadTasksStore.getState())
-    .filter(({ failure, source }) => failure === 'offline' && source.kind !== 'imageSet')
-    .map((task) => task.source);
-  return startDownloads(fileStore, sources);
 }

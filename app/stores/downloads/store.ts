@@ -44,12 +44,26 @@ export interface DownloadTask {
   failure: DownloadFailure | null;
 }
 
+/** Returns the id of the lesson, story or image set. */
+export function getContentId({ key, kind }: DownloadDescription): string {
+  return key.slice(`${kind}:`.length);
+}
+
 /** Complete downloads by key. An entry is added only after all of its files are on the device. */
 export const useDownloadsStore = createPersistedStore({
   name: 'downloads',
   owner: 'device',
   version: 1,
   schema: z.record(z.string(), downloadSchema),
+  initialState: {},
+});
+
+/** The lesson and story downloads that have a task, so that a restart can resume them. */
+export const useUnfinishedDownloadsStore = createPersistedStore({
+  name: 'unfinishedDownloads',
+  owner: 'device',
+  version: 1,
+  schema: z.record(z.string(), descriptionSchema),
   initialState: {},
 });
 

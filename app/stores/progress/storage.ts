@@ -15,7 +15,14 @@ import { getPartitionKey, joinPartitions, selectPartition } from './partitions';
 
 export type ProgressStorage = ReturnType<typeof createProgressStorage>;
 
-/** Reads and writes one child's progress. Writes run one at a time, in call order. */
+// Shared by all children, because a sibling's storage is written while another child is selected.
+let lastWrite: Promise<unknown> = Promise.resolve();
+
+function enqueueWrite(write: () => Promise<unknown>): void {
+  lastWrite = lastWrite.then(write).catch((error) => console.warn('Progress write failed', error));
+}
+
+/** Reads and writes one child's progress. Writes run in call order, and reads wait for them. */
 export function createProgressStorage(childKeyPrefix: string) {
   const partitionKeyPrefix = `${childKeyPrefix}progress/partition/`;
   const outlineKeyPrefix = `${childKeyPrefix}progress/outline/`;
@@ -23,13 +30,6 @@ export function createProgressStorage(childKeyPrefix: string) {
   /** A record of each partition whose write has not succeeded yet, by partition key. */
   const unsavedRecords = new Map<string, ProgressRecord>();
   let savedCursor = 0;
-  let lastWrite: Promise<unknown> = Promise.resolve();
-
-  function enqueueWrite(write: () => Promise<unknown>): void {
-    lastWrite = lastWrite
-      .then(write)
-      .catch((error) => console.warn('Progress write failed', error));
-  }
 
   async function writeReplica(replica: Replica, changedRecords: ProgressRecord[]): Promise<void> {
     for (const record of changedRecords) unsavedRecords.set(getPartitionKey(record), record);
@@ -48,6 +48,7 @@ export function createProgressStorage(childKeyPrefix: string) {
 
   return {
     async readReplica(): Promise<Replica> {
+      await lastWrite;
       const values = await readStoredValues(partitionKeyPrefix, partitionFormat);
       const partitions = values.filter((partition) => partition !== null);
       savedCursor = (await readStoredValue(cursorKey, cursorFormat)) ?? 0;
@@ -55,6 +56,7 @@ export function createProgressStorage(childKeyPrefix: string) {
       return joinPartitions(partitions, partitions.length === values.length ? savedCursor : 0);
     },
     async readOutlines(): Promise<DeckOutlines> {
+      await lastWrite;
       const values = await readStoredValues(outlineKeyPrefix, outlineFormat);
       const outlines = values.filter((outline) => outline !== null);
       return Object.fromEntries(outlines.map((outline) => [getDeckKey(outline.deck), outline]));

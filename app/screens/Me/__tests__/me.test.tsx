@@ -7,6 +7,7 @@ import { createRecording } from '@/hooks/useRecordings';
 import { useFeedbackQueue } from '@/stores/feedbackQueue';
 import { addPracticeTime, markCard } from '@/stores/progress/actions';
 import { addRecording } from '@/stores/recordings';
+import { useReminderStore } from '@/stores/reminder';
 import { useSessionStore } from '@/stores/session';
 import { loadStorageScope } from '@/stores/storageScope';
 
@@ -157,6 +158,17 @@ describe('settings', () => {
     expect(reminders.scheduleReminder).not.toHaveBeenCalled();
   });
 
+  test('a reminder whose permission was revoked in Settings says so', async () => {
+    await renderRoute('Settings', {
+      arrange: ({ reminders }) => {
+        reminders.hasPermission.mockResolvedValue(false);
+        useReminderStore.setState({ isEnabled: true });
+      },
+    });
+
+    expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeVisible();
+  });
+
   test('a parent clears the recordings', async () => {
     const { recordingFiles } = await renderRoute('Settings', { arrange: saveRecording });
 
@@ -222,6 +234,7 @@ describe('account', () => {
   });
 
   test("sign-out warns of a sibling's unsynced progress", async () => {
+    serveRoute('post', '/progress/sync', HttpResponse.error);
     apiServer.use(...createChildHandlers({}, { id: 'mia', nickname: 'Mia' }));
     await renderRoute('Account', {
       arrange: async () => {

@@ -53,6 +53,12 @@ describe('token store', () => {
     });
   });
 
+  test('reads a token that cannot be decrypted as none', async () => {
+    SecureStore.getItemAsync.mockRejectedValue(new Error('Could not decrypt the value'));
+
+    expect(await services.tokenStore.readToken()).toBeNull();
+  });
+
   test('forgets a deleted token', async () => {
     await services.tokenStore.writeToken('token');
     await services.tokenStore.deleteToken();

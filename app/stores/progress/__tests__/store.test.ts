@@ -11,7 +11,7 @@ import { getHelloProgress, HELLO_DECK, studyLesson } from '../../../../testing/p
 import { getChildKeyPrefix, loadStorageScope } from '../../storageScope';
 import { addPracticeTime, markCard, setStoryPosition, setStoryStep } from '../actions';
 import { useProgressStore } from '../store';
-import { synchronizeProgress } from '../sync';
+import { synchronizeProgress, synchronizeSibling } from '../sync';
 
 const SCOPE = { accountId: 'account', childId: 'child' };
 const SIGNED_OUT = { accountId: null, childId: null };
@@ -178,6 +178,51 @@ describe('sync', () => {
     await synchronizeProgress();
 
     expect(JSON.stringify(requests)).not.toContain('private');
+  });
+});
+
+describe("a sibling's queue", () => {
+  beforeEach(async () => {
+    setStoryStep('fox', 2);
+    await loadStorageScope({ ...SCOPE, childId: 'sibling' });
+  });
+
+  test("is sent under the sibling's id", async () => {
+    const requests = recordSyncRequests();
+
+    await synchronizeSibling(SCOPE.accountId, SCOPE.childId);
+
+    expect(requests).toMatchObject([{ childId: 'child', operations: [{ record: { step: 2 } }] }]);
+  });
+
+  test('is empty afterwards', async () => {
+    await synchronizeSibling(SCOPE.accountId, SCOPE.childId);
+
+    await loadStorageScope(SCOPE);
+    expect(getState()).toMatchObject({ queue: [], progress: { stories: { fox: { step: 2 } } } });
+  });
+
+  test('pulls nothing into the selected child', async () => {
+    recordSyncRequests([createServerCheck('hello.w1')]);
+
+    await synchronizeSibling(SCOPE.accountId, SCOPE.childId);
+
+    expect(getState().progress.decks).toEqual({});
+  });
+
+  test('does not overwrite what the sibling does on being selected during the request', async () => {
+    apiServer.use(
+      http.post(SYNC_URL, async () => {
+        await loadStorageScope(SCOPE);
+        setStoryStep('fox', 3);
+        return HttpResponse.json({ records: [], cursor: 0, hasMore: false });
+      }),
+    );
+
+    await synchronizeSibling(SCOPE.accountId, SCOPE.childId);
+
+    await restartApp();
+    expect(getState().queue).toMatchObject([{ record: { step: 3 } }]);
   });
 });
 
