@@ -17,9 +17,9 @@ stories:
       He dropped onto the biggest sheep. | 他扑到最大的那只羊身上。
       He flapped and flapped, but nothing happened. | 他拼命拍翅膀，羊却纹丝不动。
       Worse, his feet were stuck in the wool. | 更糟的是，他的爪子被羊毛缠住了。
-      @ cottage crow cage shepherd little-girl
-      The shepherd took him home to his children. | 牧羊人把他带回家给孩子们看。
-      "What kind of bird is it?" they asked. | 孩子们问：“这是什么鸟？”
+      @ farm shepherd cage crow little-girl
+      The shepherd took him home to his sister. | 牧童把他带回家给妹妹看。
+      "What kind of bird is it?" she asked. | 妹妹问：“这是什么鸟？”
       "I call it a crow," he said. | 他说：“我看是乌鸦。”
       "But it thinks it is an eagle." | “可它自以为是老鹰。”
   - id: swallows-warning
@@ -118,7 +118,7 @@ stories:
       The swallow shook from head to tail. | 燕子从头到尾都在发抖。
       She had to leave for the south. | 她只好飞往南方。
       @ snow crow pine-tree
-      "Your coat is pretty in spring," called Crow. | 乌鸦喊道：“你的外衣只在春天好看。”
+      "Your coat is fine in spring," he called. | 乌鸦喊道：“你的外衣只在春天好看。”
       "But mine is good all year round!" | “我的一年四季都管用！”
   - id: crow-and-swan
     title: The Crow and the Swan
@@ -130,7 +130,7 @@ stories:
       A crow admired a swan's white feathers. | 乌鸦很羡慕天鹅洁白的羽毛。
       "It must be all that washing," he thought. | 他想：“准是因为她总在洗澡。”
       So he moved to the lake. | 于是他搬到了湖边。
-      @ pond crow water-drop swan
+      @ pond crow tears swan
       He washed in the morning and at night. | 他早上洗，晚上也洗。
       He ate water weeds, just like the swan. | 他还学着天鹅吃水草。
       He grew thinner, but no whiter. | 他越来越瘦，却一点儿也没变白。
@@ -181,7 +181,7 @@ stories:
     source: Perry 126
     scenes: |
       @ garden crow tree
-      A hungry crow found a fig tree. | 一只饿乌鸦找到一棵无花果树。
+      A hungry crow found a fig tree. | 一只饥饿的乌鸦找到一棵无花果树。
       The figs were small, hard and green. | 果子又小又硬，还是青的。
       "I'll wait until they're ready," he said. | 他说：“我就等它们熟吧。”
       @ night-forest crow zzz tree
@@ -255,7 +255,7 @@ stories:
     scenes: |
       @ field farmer crane crane
       Cranes kept eating a farmer's wheat. | 鹤总来吃农夫的麦子。
-      He swung an empty sling at them. | 他朝他们挥动空的投石带。
+      He swung an empty sling at them. | 他拿着没装石头的投石索，朝他们挥舞。
       At first, they flew away in fear. | 起初，他们吓得飞走了。
       @ field farmer anger crane wheat
       But soon they saw it was only air. | 可他们很快发现，那只是吓唬人的。
@@ -430,7 +430,7 @@ stories:
     source: Perry 490
     scenes: |
       @ beach eagle clam
-      An eagle found a fat shellfish. | 老鹰找到了一只肥美的贝。
+      An eagle found a fat shellfish. | 老鹰找到了一只肥美的海贝。
       But she could not open the shell. | 可她怎么也打不开壳。
       @ beach eagle clam crow idea
       "Let me help," said a crow. | 乌鸦说：“我来帮你出个主意。”
@@ -439,7 +439,7 @@ stories:
       "How clever!" said the eagle. | 老鹰说：“真聪明！”
       @ sky eagle
       Up she went, higher than the clouds. | 她飞得比云还高。
-      The shell fell and broke open. | 贝掉下去，摔开了。
+      The shell fell and broke open. | 海贝掉下去，摔开了。
       @ beach eagle surprise shell crow
       It was a long way back down. | 飞回地面的路可真长。
       When she landed, the crow had finished lunch. | 等她落地，乌鸦已经把午饭吃完了。

@@ -93,7 +93,7 @@ stories:
       "I wish I had your voice," he said. | 他说：“我要有你们的嗓子就好了。”
       "What do you eat?" | “你们都吃什么呀？”
       "Only drops of dew," they said. | 蝉说：“只喝露水。”
-      @ meadow donkey water-drop haystack
+      @ meadow donkey herb haystack
       So the donkey gave up hay. | 于是驴不吃草料了。
       He licked the wet leaves every morning. | 他每天早上去舔湿漉漉的叶子。
       Soon he was too weak to stand. | 不久，他就饿得站不起来了。
@@ -146,14 +146,14 @@ stories:
       @ farm donkey white-horse
       A donkey lived next to a fine horse. | 驴的隔壁住着一匹骏马。
       The horse ate oats and was brushed daily. | 马吃着燕麦，天天有人给他刷毛。
-      The donkey got straw and hard work. | 驴却只有干草吃，还得干重活。
+      The donkey got straw and hard work. | 驴却只有麦秸吃，还得干重活。
       "I wish I were you," he sighed. | 他叹气说：“我要是你就好了。”
       @ field white-horse knight trumpet
       Then a war began. | 后来，战争爆发了。
       A soldier rode the horse away to battle. | 士兵骑着马上了战场。
       @ farm donkey white-horse tears
       He came home thin, tired and hurt. | 马回来时又瘦又累，还受了伤。
-      The donkey pushed some straw towards him. | 驴把一些干草推到他面前。
+      The donkey pushed some straw towards him. | 驴把一些麦秸推到他面前。
       He never made that wish again. | 他再也不那样想了。
   - id: proud-mule
     title: The Proud Mule
@@ -396,7 +396,7 @@ stories:
       "Perhaps you want my mouth to be full." | “你是想堵住我的嘴吧。”
       @ night-village thief surprise dog anger
       He barked until every window was bright. | 他一直叫到家家的窗户都亮了。
-      The thief ran off with an empty bag. | 小偷拎着空口袋逃走了。
+      The thief ran off into the night. | 小偷慌忙逃进了夜色里。
   - id: dogs-who-drank-river
     title: The Dogs Who Drank the River
     translation: 喝河水的狗

@@ -35,7 +35,7 @@ stories:
       She has some cheese in her mouth. | 她嘴里叼着一块奶酪。
       A fox sees it and wants it. | 狐狸看见了，很想吃。
       @ forest fox speech crow
-      "Good morning, nice bird!" he says. | 他说：“早上好，漂亮的鸟儿！”
+      "Good morning, pretty bird!" he says. | 他说：“早上好，漂亮的鸟儿！”
       "I love your black coat." | “我真喜欢你的黑外套。”
       "But can you sing?" | “可是你会唱歌吗？”
       @ forest fox cheese crow music
@@ -54,7 +54,7 @@ stories:
       Fox makes soup for Stork. | 狐狸做了汤请鹳来喝。
       He puts it on a plate. | 他把汤盛在盘子里。
       But Stork's mouth is very long. | 可是鹳的嘴太长了。
-      She can't eat it, and Fox laughs. | 她喝不到，狐狸哈哈大笑。
+      She can't eat, and Fox laughs. | 她喝不到，狐狸哈哈大笑。
       @ road stork idea fox
       "Come to my house tomorrow," says Stork. | 鹳说：“明天请到我家来吧。”
       @ garden stork vase fox
@@ -178,7 +178,7 @@ stories:
       "No, you can't!" | “不行！”
       @ farm haystack cow tears
       "What a bad dog," says the cow. | 牛说：“这狗真不讲理。”
-      "He can't eat it, but I can't either!" | “他自己不吃，还不让我吃！”
+      "He doesn't want it, but he won't share!" | “他自己不吃，还不让我吃！”
   - id: fox-and-goat
     title: The Fox and the Goat
     translation: 狐狸和山羊
@@ -193,7 +193,7 @@ stories:
       @ field fox idea well
       "Very good! Come and try," he says. | 他说：“好喝极了！快来尝尝。”
       The goat jumps in. | 山羊跳了下去。
-      The fox jumps on her back, and out! | 狐狸踩着她的背，跳了出来！
+      The fox uses her back to jump out! | 狐狸踩着她的背，跳了出来！
       @ field goat tears well fox
       "Wait! What about me?" says the goat. | 山羊说：“等等！那我呢？”
       "Next time, look before you jump," he says. | 他说：“下次先看清楚再跳吧。”
@@ -251,7 +251,7 @@ stories:
       The ox looks up. | 牛抬起头来。
       "Who is that?" he says. | 他说：“谁在说话？”
       "Oh, are you there?" | “哦，原来你在那儿呀？”
-      "Come or go, I can't feel you!" | “你来也好，走也好，我都感觉不到！”
+      "Stay or go. I can't feel you!" | “你留也好，走也好，我都感觉不到！”
   - id: rooster-and-pearl
     title: The Rooster and the Pearl
     translation: 公鸡和珍珠
@@ -339,13 +339,13 @@ stories:
       A donkey has big bags of salt. | 驴驮着几大袋盐。
       They are very heavy. | 袋子可沉了。
       @ river donkey surprise sack
-      Oops! He falls in the river. | 哎呀！他跌进了河里。
-      The water washes the salt away. | 河水把盐冲走了。
+      Oops! Down he goes, in the water. | 哎呀！他跌进了水里。
+      The water washes the salt out. | 水把盐冲走了。
       Now the bags are light! | 袋子变轻啦！
       @ river donkey idea sack
-      The next day, he has bags of cotton. | 第二天，他驮的是棉花。
-      "I know what to do," he thinks. | 他想：“我知道该怎么办。”
-      He sits down in the water. | 他一屁股坐进水里。
+      One day, he has bags of cotton. | 有一天，他驮的是棉花。
+      "I know what to do," he says. | 他说：“我知道该怎么办。”
+      He sits down in the water again. | 他又一屁股坐进水里。
       @ road donkey tears sack farmer
       But cotton holds water. | 可是棉花会吸水。
       Now the bags are very, very heavy! | 这下，袋子沉得不得了！
@@ -413,18 +413,18 @@ stories:
     source: Perry 281
     scenes: |
       @ farm rooster anger rooster
-      Two roosters live on a farm. | 农场里住着两只公鸡。
-      "This is my farm!" says one. | 一只说：“这是我的农场！”
-      "No, it's my farm!" says the other. | 另一只说：“不，是我的！”
-      They fight, and the big one wins. | 他们打了一架，大公鸡赢了。
+      Here are two roosters on a farm. | 农场里有两只公鸡。
+      "This is my farm!" says Big Rooster. | 大公鸡说：“这是我的农场！”
+      "No, it's not!" says Little Rooster. | 小公鸡说：“不，不是你的！”
+      They fight, and Big Rooster wins. | 他们打了一架，大公鸡赢了。
       @ farm rooster music house
       He flies up on the house and sings. | 他飞上屋顶，放声高唱。
-      "Look at me! I am number one!" | “快看我！我是第一！”
+      "Look at me! I am so great!" | “快看我！我多了不起！”
       @ sky eagle rooster surprise
       An eagle does look at him. | 老鹰真的看见他了。
-      Down she comes and takes him away. | 她冲下来，把他抓走了。
+      Down she comes and takes him away! | 她冲下来，把他抓走了！
       @ farm rooster hen
-      Now the little rooster has the farm. | 现在，农场是小公鸡的了。
+      Now Little Rooster has the farm. | 现在，农场是小公鸡的了。
   - id: crows-new-feathers
     title: The Crow's New Feathers
     translation: 乌鸦的新羽毛
@@ -433,7 +433,7 @@ stories:
     scenes: |
       @ forest crow parrot peacock
       The birds want a beautiful king. | 鸟儿们要选一位漂亮的国王。
-      Crow is sad, for he is all black. | 乌鸦很难过，因为他浑身黑黑的。
+      Crow is sad. He has no bright colours. | 乌鸦很难过，他没有鲜艳的羽毛。
       @ river crow idea feather feather
       He sees some feathers by the water. | 他看见水边有一些羽毛。
       He picks up red, blue and green ones. | 他捡起红的、蓝的和绿的。
@@ -455,15 +455,15 @@ stories:
       A big bull is asleep. | 大公牛睡着了。
       A little mouse bites his nose. | 小老鼠咬了一口他的鼻子。
       @ farm mouse wall ox anger
-      The bull wakes up and runs after her. | 公牛醒了，跳起来就追。
-      She runs into a hole in the wall. | 她钻进了墙洞。
-      He hits the wall again and again. | 他一次又一次地撞墙。
+      The bull wakes up. Run, Mouse, run! | 公牛醒了。快跑，小老鼠，快跑！
+      In she goes, under a wall. | 她一下子钻到了墙底下。
+      The bull tries again and again. | 公牛试了一次又一次。
       But he can't get in. | 可他就是进不去。
       @ farm wall mouse ox zzz
       Now he is sleepy, and he sits down. | 他累得犯困，趴了下来。
       Out comes the mouse and bites again! | 老鼠跑出来，又咬了一口！
       "You are big," she says. | 她说：“你个子是大。”
-      "But today, small wins!" | “可今天，是小个子赢啦！”
+      "But look what a little mouse can do!" | “可瞧瞧小老鼠的本事吧！”
   - id: thirsty-pigeon
     title: The Thirsty Pigeon
     translation: 口渴的鸽子

@@ -12,13 +12,13 @@ stories:
     scenes: |
       @ farm old-man boy anger boy
       Three brothers fight all day. | 三兄弟整天吵架。
-      Their dad is sad. | 爸爸很难过。
+      Dad is very sad. | 爸爸很难过。
       @ farm old-man sticks boy
-      He ties some sticks together. | 他把一些树枝捆在一起。
-      "Who can break this?" he asks. | 他问：“谁能把它折断？”
+      He puts ten sticks together. | 他把十根树枝捆在一起。
+      "Who can break this?" he says. | 他问：“谁能把它折断？”
       The boys try and try, but they can't. | 孩子们试了又试，都折不断。
-      Now Dad gives them one stick each. | 爸爸又给他们一人一根。
-      Snap! Snap! Snap! | 咔嚓！咔嚓！咔嚓！
+      Now Dad gives one to each boy. | 爸爸又给他们一人一根。
+      One, two, three! They can all do it. | 一、二、三！他们全都折断了。
       @ farm old-man boy boy little-boy
       "You are like the sticks," says Dad. | 爸爸说：“你们就像这些树枝。”
       "Together, you are strong." | “在一起，你们才有力量。”
@@ -84,16 +84,16 @@ stories:
     source: Perry 378
     scenes: |
       @ river pot urn
-      Two pots are in the river. | 两只罐子漂在河里。
-      One is iron, and one is clay. | 一只是铁的，一只是陶的。
+      Two pots are in the water. | 两只罐子漂在水上。
+      Black Pot is iron. Little Pot is clay. | 黑罐是铁的，小罐是陶的。
       Up and down they go. | 它们一上一下地漂着。
       @ river pot speech urn
-      "Come here, friend," says Iron Pot. | 铁罐说：“过来吧，朋友。”
+      "Come here, my friend," says Black Pot. | 黑罐说：“过来吧，朋友。”
       "Let's swim together. I can help you." | “我们一起游，我可以帮你。”
-      "No, thank you," says Clay Pot. | 陶罐说：“不用了，谢谢你。”
+      "No, thank you," says Little Pot. | 小罐说：“不用了，谢谢你。”
       @ river pot reeds urn
-      "If you hit me, I break." | “你碰到我，我会碎。”
-      "If I hit you, I break too!" | “我碰到你，碎的还是我！”
+      "You touch me, and I break." | “你碰到我，我会碎。”
+      "I touch you, and I break, too!" | “我碰到你，碎的还是我！”
       So they just wave and say hello. | 于是，它们只远远地招手问好。
   - id: tummy-and-hands
     title: The Tummy and the Hands
@@ -215,7 +215,7 @@ stories:
     scenes: |
       @ night-cottage lamp girl
       It is night, and a lamp is on. | 夜里，一盏油灯亮着。
-      The room is warm and yellow. | 屋里暖暖的，黄黄的。
+      The room is warm and bright. | 屋里又暖和又亮堂。
       "Look at my light!" says the lamp. | 油灯说：“看看我的光！”
       "I am brighter than the sun!" | “我比太阳还亮！”
       @ night-cottage wind lamp
@@ -252,13 +252,13 @@ stories:
     scenes: |
       @ desert traveller donkey farmer
       A man pays to ride a farmer's donkey. | 一个人花钱租了农夫的驴来骑。
-      It is hot, and there are no trees. | 天很热，路上一棵树也没有。
+      It is hot, and he sees no trees. | 天很热，他看不到一棵树。
       So he sits in the donkey's shadow. | 他就坐到驴的影子里。
       @ desert traveller donkey farmer anger
       "Get up!" says the farmer. | 农夫说：“起来！”
-      "The ride is yours, the shadow is mine!" | “驴给你骑，影子可是我的！”
-      "No, it's mine!" says the man. | 那人说：“不，是我的！”
-      They shout and shout. | 他们吵个不停。
+      "You can ride, but that's my shadow!" | “驴给你骑，影子可是我的！”
+      "No, it's for me!" | “不，它该归我！”
+      "No, me!" They go on and on. | “不，归我！”他们吵个不停。
       @ desert traveller surprise farmer sun
       The donkey does not wait. | 驴可不等他们。
       Off he goes, and his shadow goes too! | 他跑了，影子也跟着跑了！
@@ -317,7 +317,7 @@ stories:
       Then he sees the dog. | 这时他看见了狗。
       "Don't just sit there! Get ready!" | “别光坐着！快准备！”
       @ road man dog
-      The dog waves his tail. | 狗摇了摇尾巴。
+      The dog wags his tail. | 狗摇了摇尾巴。
       "I am ready," he says. | 他说：“我早准备好了。”
       "I am waiting for you!" | “我在等你呢！”
   - id: run-hare-run
@@ -365,13 +365,13 @@ stories:
     scenes: |
       @ river goat bridge goat
       Here is a very small bridge. | 这儿有一座窄窄的小桥。
-      One goat comes from the left. | 一只山羊从左边走来。
-      One goat comes from the right. | 一只山羊从右边走来。
+      One goat is walking on it. | 一只山羊走上了桥。
+      Oh no, here comes one more! | 哎呀，对面又来了一只！
       They meet, nose to nose. | 他们鼻子对着鼻子，碰上了。
       @ river goat anger goat anger
-      "Go back! Me first!" says one. | 一只说：“退回去！我先过！”
-      "No, you go back!" says the other. | 另一只说：“不，你退回去！”
-      They put their heads down and push. | 他们低下头，顶了起来。
+      "Go back! It's my turn!" says one. | 一只说：“退回去！该我过！”
+      "No, you go back! It's my turn!" | “不，你退回去！该我过！”
+      Heads go down, and they push. | 他们低下头，顶了起来。
       @ river goat tears goat tears
       Splash! Splash! | 扑通！扑通！
       Now no one is on the bridge. | 现在桥上谁也没有了。
@@ -404,16 +404,16 @@ stories:
     scenes: |
       @ jungle monkey glasses
       Grandma Monkey can't see very well. | 猴奶奶的眼睛不好了。
-      "Glasses can help," people say. | 人们说：“眼镜能帮上忙。”
+      "Glasses can help," says a friend. | 朋友说：“眼镜能帮上忙。”
       So she gets six pairs. | 她就弄来了六副。
       @ jungle glasses monkey question glasses
       She puts some on her head. | 她把眼镜顶在头上。
       She puts some on her tail. | 她把眼镜套在尾巴上。
-      She smells them, and she licks them. | 她闻一闻，又舔一舔。
-      But she still can't see! | 可她还是看不清！
+      She puts some in her mouth, too. | 她还把眼镜放进嘴里。
+      But oh no, she can't see! | 哎呀，她还是看不清！
       @ jungle monkey anger glasses rock
-      "Glasses are no good!" she says. | 她说：“眼镜一点儿用也没有！”
-      And she throws them all away. | 她把眼镜全扔了。
+      "They are no good!" she says. | 她说：“一点儿用也没有！”
+      And out they all go. | 眼镜全被扔了出去。
       Do you know where glasses go? | 你知道眼镜该戴在哪儿吗？
   - id: house-for-dog
     title: A House for the Dog
@@ -441,7 +441,7 @@ stories:
     source: Perry 94
     scenes: |
       @ garden old-man young-woman flower
-      A dad has two girls. | 一位爸爸有两个女儿。
+      An old man has two girls. | 一位老人有两个女儿。
       One grows flowers and carrots. | 一个种花，种胡萝卜。
       "What do you want?" he asks her. | 他问她：“你想要什么？”
       "Rain, Dad! My flowers need water." | “下雨，爸爸！我的花需要水。”
@@ -451,7 +451,7 @@ stories:
       "Sun, Dad! My bowls need to dry." | “出太阳，爸爸！我的碗要晒干。”
       @ road old-man question
       Dad looks up at the sky. | 爸爸抬头望着天。
-      "One wants rainy, and one wants sunny." | “一个要雨天，一个要晴天。”
+      "One wants rain, and one wants sun." | “一个要雨天，一个要晴天。”
       "Oh dear, what do I want?" | “哎呀，我该盼什么好呢？”
   - id: boy-and-scorpion
     title: The Boy and the Scorpion
@@ -470,6 +470,6 @@ stories:
       But this one has a long tail. | 可这一只长着长长的尾巴。
       @ meadow little-boy surprise scorpion anger
       "Stop! I am a scorpion," it says. | 它说：“住手！我是蝎子。”
-      "Touch me, and my tail hurts you." | “你一碰我，我的尾巴就蜇你。”
-      "Then goodbye to all your grasshoppers too!" | “那你的蚱蜢也就全跑啦！”
+      "Don't touch me! My tail can hurt you." | “别碰我！我的尾巴会蜇人。”
+      "And you can lose your grasshoppers, too!" | “你的蚱蜢也会全跑掉的！”
       The boy puts his hands in his pockets. | 男孩赶紧把手插进了口袋。

@@ -97,7 +97,7 @@ stories:
       The fox looked at his short legs. | 狐狸看了看他的小短腿。
       She looked at his dry, cracked skin. | 又看了看他干裂的皮。
       "Yes, I can see that," she said. | 她说：“嗯，看得出来。”
-      "You've worked so hard, you have cracked!" | “你练得太狠，皮都裂开了！”
+      "All that sport has cracked your skin!" | “你练得太狠，皮都裂开了！”
   - id: boar-sharpens-his-tusks
     title: The Boar Sharpens His Tusks
     translation: 野猪和狐狸
@@ -140,7 +140,7 @@ stories:
     title: The Fox's Good News
     translation: 狐狸的好消息
     level: short
-    source: Perry 671
+    source: La Fontaine, The Cock and the Fox
     scenes: |
       @ farm fox tree rooster
       A rooster sat high in a tree. | 公鸡高高地站在树上。
@@ -224,7 +224,7 @@ stories:
       "Then come and work for my master," said the dog. | 狗说：“那就来给我的主人干活吧。”
       @ night-forest wolf heart meat dog
       "You only have to bark at thieves." | “你只要冲小偷叫几声就行。”
-      "You'll get meat every day, and a warm, dry bed." | “天天有肉吃，还有又暖又干的窝。”
+      "You'll get meat every day, and a warm, dry bed." | “天天有肉吃，还有暖和干爽的窝。”
       The wolf nearly cried with joy, and they set off together. | 狼高兴得快哭了，他们就一起上了路。
       @ night-village wolf question dog chain
       Near the village, the wolf noticed something. | 快到村子时，狼发现了一件事。
@@ -344,7 +344,7 @@ stories:
       @ night-cottage old-woman heart baby
       At night, he heard Granny again. | 到了夜里，他又听见奶奶说话了。
       "Sleep, my love, no wolf shall have you." | “睡吧，宝贝，才不把你给狼呢。”
-      "If he comes, we'll set the dogs free." | “他要是敢来，我们就放狗。”
+      "If he comes, we'll let the dogs out." | “他要是敢来，我们就放狗。”
       @ night-forest wolf anger
       The wolf went home, cold and cross. | 狼又冷又气地回家了。
       "These people never mean what they say!" | “这些人，说话从来不算数！”

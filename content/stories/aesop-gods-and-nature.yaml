@@ -14,11 +14,11 @@ stories:
       Long ago, everyone was given two bags. | 很久以前，每个人都得到两只口袋。
       One hung in front, and one behind. | 一只挂在胸前，一只挂在背后。
       @ road greek-man sack greek-woman
-      The front bag held other people's mistakes. | 前面的口袋装着别人的缺点。
+      The front bag held other people's faults. | 前面的口袋装着别人的缺点。
       It was easy to look inside. | 一低头就能看见。
       "Dear me, how silly they are!" people said. | 人们说：“哎呀，他们可真傻！”
       @ road sack greek-man question
-      The back bag held their own mistakes. | 后面的口袋装着自己的缺点。
+      The back bag held their own faults. | 后面的口袋装着自己的缺点。
       It was just as full. | 它也装得一样满。
       But nobody could see their own back. | 可谁也看不见自己的后背。
       We all still wear those bags today. | 直到今天，我们还都挂着这两只口袋。
@@ -103,7 +103,7 @@ stories:
     title: The Camel's Dance
     translation: 骆驼跳舞
     level: short
-    source: Perry 249
+    source: Aesop, The Monkey and the Camel
     scenes: |
       @ jungle monkey music camel
       At a party, the monkey danced. | 聚会上，猴子跳起了舞。
@@ -125,7 +125,7 @@ stories:
     source: Perry 81
     scenes: |
       @ jungle monkey crown fox
-      A monkey danced so well, he became king. | 猴子舞跳得好，被选为大王。
+      A monkey danced well and was made king. | 猴子舞跳得好，被选为大王。
       The fox did not think this was wise. | 狐狸觉得这事很荒唐。
       @ forest monkey heart banana fox
       One day, she found fruit in a trap. | 一天，她发现一个陷阱里放着水果。
@@ -237,7 +237,7 @@ stories:
     scenes: |
       @ road traveller well
       A traveller had walked all day. | 一个行人走了一整天。
-      He lay down at a deep well's edge. | 他在一口深井的边沿躺下。
+      He lay down right beside a deep well. | 他在一口深井的边沿躺下。
       Soon he was snoring. | 很快就打起了呼噜。
       @ night-village traveller zzz well goddess
       He rolled nearer and nearer to the hole. | 他一翻身，又一翻身，离井口越来越近。
@@ -258,7 +258,7 @@ stories:
       A farmer dug up a pot of gold. | 农夫从地里挖出一罐金子。
       "Thank you, dear Earth!" he cried. | 他叫道：“谢谢你，亲爱的大地！”
       @ field farmer heart bouquet
-      Every day, he brought the field flowers. | 他每天都给田地献花。
+      Every day, he gave flowers to the field. | 他每天都给田地献花。
       He even sang it songs. | 他还给它唱歌。
       @ field farmer surprise goddess anger
       At last, Lady Luck tapped his shoulder. | 终于，命运女神拍了拍他的肩膀。
@@ -309,7 +309,7 @@ stories:
     source: Perry 412
     scenes: |
       @ river fish wave
-      The rivers met to grumble about the sea. | 江河们聚在一起，埋怨大海。
+      The rivers met to grumble about the sea. | 一条条江河聚在一起，埋怨大海。
       "We come from clean mountain snow." | “我们来自山上洁净的雪。”
       "Everyone loves to drink our water." | “人人都爱喝我们的水。”
       @ beach wave anger crab
@@ -382,7 +382,7 @@ stories:
     level: short
     source: Perry 413
     scenes: |
-      @ garden olive tree autumn-leaves
+      @ garden tree autumn-leaves tree
       In autumn, the fig tree lost her leaves. | 秋天，无花果树的叶子落了。
       "How bare you look!" laughed the olive tree. | 橄榄树笑道：“瞧你光秃秃的！”
       "I stay green all year." | “我可是四季常青。”
@@ -400,8 +400,8 @@ stories:
     level: short
     source: Perry 262
     scenes: |
-      @ forest tree crown olive
-      The trees wanted a king. | 树木们想要一个国王。
+      @ forest pine-tree crown tree
+      The trees wanted a king. | 大树们想要一个国王。
       They asked the olive first. | 他们先去请橄榄树。
       "I'm too busy making oil," she said. | 她说：“我忙着出油呢。”
       @ garden tree crown grapes
@@ -412,7 +412,7 @@ stories:
       "I'll be king!" he said. | 他说：“我来当国王！”
       "Now all bow down under my thorns." | “你们都得弯腰，到我的刺下面来。”
       "Anyone who won't will be sorry!" | “谁敢不听，就有他好看的！”
-      The trees were sorry already. | 树木们已经后悔了。
+      The trees were sorry already. | 大树们已经后悔了。
   - id: trees-of-gods
     title: The Trees of the Gods
     translation: 众神选树
@@ -426,7 +426,7 @@ stories:
       @ greek-temple athena question zeus
       "Why choose trees without fruit?" asked Athena. | 雅典娜问：“为什么都选不结好果子的树？”
       "Because they look so grand," said Zeus. | 宙斯说：“因为它们气派呀。”
-      @ greek-temple athena olive zeus heart
+      @ greek-temple athena tree zeus heart
       "Well, I choose the olive," she said. | 她说：“我可要选橄榄树。”
       "It gives people food, and oil for lamps." | “它给人们食物，还给人们灯油。”
       Zeus smiled at his daughter. | 宙斯望着女儿笑了。

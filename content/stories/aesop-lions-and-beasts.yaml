@@ -12,7 +12,7 @@ stories:
     scenes: |
       @ cave lion goat
       A lion was too old to hunt. | 狮子老了，捕不到猎物。
-      So he lay in his cave, playing ill. | 他就躺在洞里装病。
+      So he stayed home, pretending to be ill. | 他就躺在洞里装病。
       One by one, the animals came to visit. | 动物们一个接一个地来看望他。
       @ cave lion fox
       The fox came too, but stayed outside. | 狐狸也来了，却只站在洞外。
@@ -31,7 +31,7 @@ stories:
     scenes: |
       @ savanna lion donkey
       A lion and a wild donkey went hunting. | 狮子和野驴一起去打猎。
-      The donkey was fast, the lion was strong. | 野驴跑得快，狮子力气大。
+      The donkey was fast, and the lion strong. | 野驴跑得快，狮子力气大。
       By evening, they had plenty of food. | 到了傍晚，他们得到了好多食物。
       @ savanna lion meat meat donkey
       The lion made three piles. | 狮子把食物分成三堆。
@@ -75,7 +75,7 @@ stories:
       Soon they were fighting hard. | 不一会儿，他们就打得不可开交。
       They stopped for breath and looked up. | 他们停下来喘气，抬头一看。
       @ savanna lion boar vulture vulture
-      Hungry vultures were waiting on the rocks. | 几只饿秃鹫正在岩石上等着。
+      Hungry vultures were waiting on the rocks. | 几只饥饿的秃鹫正在岩石上等着。
       "They will eat whoever loses," said the boar. | 野猪说：“谁输了，他们就吃谁。”
       @ pond lion heart boar
       "After you, my friend," said the lion. | 狮子说：“朋友，你先请。”
@@ -262,7 +262,7 @@ stories:
     scenes: |
       @ beach lion dolphin
       A lion met a dolphin by the sea. | 狮子在海边遇见了海豚。
-      "I rule the land, you rule the water." | “我是陆地之王，你是海中之王。”
+      "I rule the land. You rule the water." | “我是陆地之王，你是海中之王。”
       "Let's always help each other!" | “我们永远互相帮助吧！”
       The dolphin gladly agreed. | 海豚高兴地答应了。
       @ beach lion ox anger dolphin
@@ -282,13 +282,13 @@ stories:
       @ mountain lion donkey
       A lion took a donkey hunting. | 狮子带着驴去打猎。
       They found a cave full of wild goats. | 他们找到一个住满野山羊的山洞。
-      "Go in and make a noise," said Lion. | 狮子说：“你进去，使劲叫。”
+      "Go in and shout," said the lion. | 狮子说：“你进去，使劲叫。”
       @ cave donkey music goat surprise
       "Hee-haw! Hee-haw!" The whole cave shook. | “啊呃！啊呃！”整个山洞都在震。
       Out ran the goats, straight to the lion. | 山羊们往外逃，正好撞上狮子。
       @ mountain lion donkey sparkles
       The donkey came out, very pleased. | 驴得意洋洋地走了出来。
-      "Wasn't I terrible?" he asked. | 他问：“我是不是很吓人？”
+      "Wasn't I frightening?" he asked. | 他问：“我是不是很吓人？”
       "Oh, yes," said the lion. | 狮子说：“可不是嘛。”
       "I nearly ran away myself." | “我自己都差点儿跑了。”
       "Luckily, I knew you were a donkey." | “幸好我知道你是头驴。”

@@ -24,7 +24,7 @@ stories:
       "Father tricked us," they said. | 他们说：“爸爸骗了我们。”
       @ field young-man surprise grapes grapes
       Then autumn came, and the vines were heavy with fruit. | 秋天到了，藤上结满了沉甸甸的葡萄。
-      The soft, clean earth had given the best grapes ever. | 又松又净的土地结出了从没有过的好葡萄。
+      The soft, clean earth had given the best grapes ever. | 园子松了土、除了草，葡萄长得比哪年都好。
       @ market young-man man grape-bunch gold
       They sold them for a whole bag of gold. | 他们卖了整整一袋金子。
       "So this is the treasure," said the youngest. | 小儿子说：“原来这就是宝贝。”
@@ -170,14 +170,14 @@ stories:
       Two friends were walking to town. | 两个朋友一起进城。
       One picked up a fine new axe. | 其中一个捡到一把崭新的斧头。
       "We are lucky!" said the other. | 另一个说：“我们真走运！”
-      "Not we," said the first. "I am lucky." | 第一个说：“不是我们，是我走运。”
+      "We?" said the first. "You mean me!" | 第一个说：“我们？是我走运！”
       @ road man surprise traveller woodcutter
       Soon the owner came running after them. | 不久，斧头的主人追了上来。
       "Stop, thief!" he shouted. | 他喊：“站住，小偷！”
       "We are in trouble!" cried the first man. | 第一个人叫道：“我们有麻烦了！”
       @ road man tears woodcutter traveller
       His friend stepped to one side. | 他的朋友往旁边让了一步。
-      "Not we," he said. "You are in trouble." | 他说：“不是我们，是你有麻烦了。”
+      "We?" he said. "You mean you!" | 他说：“我们？是你有麻烦了！”
   - id: ship-far-away
     title: A Ship Far Away
     translation: 远方的大船
@@ -250,7 +250,7 @@ stories:
       They sat down, ready to cry. | 他们坐在地上，都快哭了。
       @ beach fisherman young-man old-man
       "Cheer up," said the oldest man. | 年纪最大的说：“打起精神来。”
-      "Happy and Sad are sisters." | “欢喜和忧愁是一对姐妹。”
+      "Joy and Sadness are sisters." | “欢喜和忧愁是一对姐妹。”
       "When one visits, the other soon follows." | “一个来了，另一个很快也会来。”
       "So whose turn is next? Throw again!" | “那下一个该轮到谁了？再撒一网吧！”
   - id: fish-that-jumped-in
@@ -270,7 +270,7 @@ stories:
       @ sea fisherman surprise big-fish
       Thump! It landed right in the boat. | 咚！正好落进了船里。
       The fisherman laughed all the way home. | 渔夫一路笑着回了家。
-      "What work couldn't catch, luck threw in!" | “费力没捕到的，运气给送来了！”
+      "Work caught nothing, but luck caught this!" | “费力没捕到的，运气给送来了！”
   - id: muddy-water
     title: Muddy Water
     translation: 浑水捕鱼

@@ -37,7 +37,7 @@ stories:
       One frog lived in a deep, quiet pond. | 一只青蛙住在又深又静的池塘里。
       Her friend lived in a road puddle. | 她的朋友住在大路上的水坑里。
       "Come and live here," she said. "It's safer." | 她说：“搬来这儿吧，这儿安全。”
-      @ road frog water-drop frog
+      @ road frog speech frog
       "Moving is such hard work," he said. | 他说：“搬家太麻烦了。”
       "And I am used to my puddle." | “再说，我住惯这个水坑了。”
       "Perhaps next week." | “下星期再说吧。”
@@ -110,7 +110,7 @@ stories:
     source: Perry 79
     scenes: |
       @ cottage cat mouse brown-mouse
-      A cat moved into a house of mice. | 一只猫住进了一座老鼠很多的房子。
+      A cat moved into a house of mice. | 一座房子里老鼠很多，后来住进了一只猫。
       Soon no mouse dared to come out. | 很快，没有一只老鼠敢出来了。
       @ cottage cat idea sack
       So the cat thought of a trick. | 于是猫想出一条诡计。
@@ -250,13 +250,13 @@ stories:
       "Well, he does wave his hands a lot." | “嗯，他倒是不停地挥手。”
       @ snow ant wheat
       The ant picked up her seed. | 蚂蚁扛起了她的种子。
-      When winter came, she was warm and full. | 冬天来了，她又暖又饱。
+      When winter came, she was warm and full. | 冬天来了，她住得暖，吃得饱。
       Nobody saw the fly at all. | 那只苍蝇却再也没人见过。
   - id: fly-on-coach
     title: The Fly on the Coach
     translation: 苍蝇和马车
     level: short
-    source: Perry 724
+    source: La Fontaine, The Coach and the Fly
     scenes: |
       @ mountain fly horse carriage
       Six horses pulled a coach up a hill. | 六匹马拉着马车上山。
@@ -300,7 +300,7 @@ stories:
       "Come down and let me see you." | “下来让我看看你吧。”
       @ forest fox leaf tree cicada
       The cicada was not so sure. | 蝉可不太放心。
-      She dropped a brown leaf instead. | 她扔下一片枯叶试试。
+      She dropped a leaf instead. | 她扔下一片叶子试试。
       The fox jumped on it. Crunch! | 狐狸扑上去就咬，咔嚓！
       @ forest fox anger tree cicada
       "Was it tasty?" asked the cicada. | 蝉问：“好吃吗？”
@@ -345,7 +345,7 @@ stories:
       @ farm beetle heart cabbage
       There was plenty, and he ate all winter. | 那儿吃的真多，他吃了一冬天。
       @ beach beetle beetle question
-      In spring, he came back fat and shiny. | 春天，他又胖又亮地回来了。
+      In spring, he came back fat and shiny. | 春天，他回来了，吃得胖乎乎、油亮亮的。
       "Where is mine?" asked his thin friend. | 他那瘦瘦的朋友问：“我的呢？”
       "Ah, it's a funny place," he said. | 他说：“啊，那地方很奇怪。”
       "You can eat, but you can't take away!" | “只能吃，不能带走！”
@@ -392,7 +392,7 @@ stories:
     source: Perry 93
     scenes: |
       @ workshop snake iron-file hammer
-      A hungry snake slid into a workshop. | 一条饿蛇溜进了铁匠铺。
+      A hungry snake slid into a workshop. | 一条饥饿的蛇溜进了铁匠铺。
       She found a long iron file. | 她发现了一把长长的铁锉刀。
       "You will do for supper," she said. | 她说：“就拿你当晚饭吧。”
       @ workshop snake anger iron-file

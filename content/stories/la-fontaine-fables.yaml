@@ -71,7 +71,7 @@ stories:
       @ village craftsman gold merchant question
       After a week, he ran to his neighbour's house. | 一个星期后，他跑到邻居家。
       "Here is your money," he said. | 他说：“你的钱还给你。”
-      "Give me back my songs and my sleep!" | “把我的歌和好觉还给我吧！”
+      "Give me back my songs and my sleep!" | “把我的歌声和安稳觉还给我吧！”
   - id: fussy-heron
     title: The Fussy Heron
     translation: 挑剔的鹭鸶
@@ -140,7 +140,7 @@ stories:
       @ savanna lion elephant bear fox
       King Lion was getting his army ready. | 狮子大王在组建军队。
       The elephant would carry the heavy things. | 大象负责搬运重物。
-      The bear would fight, the fox would plan. | 熊负责打仗，狐狸负责出主意。
+      The bear would fight. The fox would plan. | 熊负责打仗，狐狸负责出主意。
       @ savanna bear speech donkey hare
       "Send these two home," said the bear. | 熊说：“让这两个回家吧。”
       "The donkey is slow and noisy." | “驴又慢又吵。”
@@ -298,10 +298,10 @@ stories:
       But a hare kept nibbling his cabbages. | 可一只野兔总来啃他的卷心菜。
       So he went to ask the lord for help. | 他就去请老爷帮忙。
       "I'll get rid of it tomorrow," said the lord. | 老爷说：“我明天就去收拾它。”
-      @ cottage farmer feast prince hunter
+      @ cottage farmer feast merchant hunter
       He came with twenty men, ten horses and thirty dogs. | 他带来了二十个人、十匹马和三十条狗。
       "First, breakfast!" he said, and they emptied the kitchen. | 他说：“先吃早饭！”他们把厨房吃了个空。
-      @ garden prince horse dog hare
+      @ garden merchant horse dog hare
       Then the horns blew, and the hunt began. | 接着号角吹响，打猎开始了。
       The horses galloped over the beans. | 马从豆子上踏过。
       The dogs dug up the carrots. | 狗把胡萝卜刨了出来。
@@ -327,7 +327,7 @@ stories:
       @ road dog meat white-dog
       He took the biggest piece himself. | 他自己叼走了最大的一块。
       @ field dog tears basket farmer
-      Then he had to bring the empty basket. | 然后，他还得把空篮子送去。
+      Then he had to deliver the empty basket. | 然后，他还得把空篮子送去。
       He could not look at his master. | 他不敢抬头看主人。
   - id: fox-and-turkeys
     title: The Fox and the Turkeys
@@ -365,24 +365,6 @@ stories:
       @ meadow fox wolf dizzy horse
       Thump! He flew across the field. | 咚！他飞到了草地的另一头。
       "What did it say?" asked the fox. | 狐狸问：“上面写的什么？”
-  - id: monkey-and-leopard
-    title: The Monkey and the Leopard
-    translation: 猴子和豹子
-    level: short
-    source: La Fontaine, The Monkey and the Leopard
-    scenes: |
-      @ market leopard monkey
-      A leopard and a monkey worked at fairs. | 豹子和猴子在集市上卖艺。
-      "See my wonderful spots!" called the leopard. | 豹子吆喝：“来看我漂亮的花斑！”
-      @ market leopard sparkles boy girl
-      People looked, said "Lovely," and left. | 人们看一眼，说声“真好看”，就走了。
-      There was nothing more to see. | 再没有别的可看了。
-      @ market monkey ball boy girl
-      "My coat is plain," called the monkey. | 猴子吆喝：“我的外衣不起眼。”
-      "But I know a hundred tricks!" | “可我会一百种把戏！”
-      He juggled, he danced, he told jokes. | 他抛球，跳舞，还讲笑话。
-      The people stayed until dark. | 人们一直看到天黑。
-      And next day, they all came back. | 第二天，他们又都来了。
   - id: donkey-and-hungry-dog
     title: The Donkey and the Hungry Dog
     translation: 驴和饿狗

@@ -114,7 +114,7 @@ stories:
       @ cottage russian-man speech bowl man
       "Who's counting? Look how golden it is!" | “数它干什么？瞧这汤，金黄金黄的！”
       "Here is a lovely bit of fish, just one more spoonful." | “这块鱼多好，就再来一勺。”
-      "Wife, come and ask him too!" | “老婆，你也来劝劝他！”
+      "Wife, come and ask him too!" | “老伴儿，你也来劝劝他！”
       @ cottage russian-man bowl man dizzy
       Foka did not want to be rude. | 福卡不想失礼。
       He loosened his belt and picked up his spoon. | 他松了松腰带，拿起勺子。
@@ -172,7 +172,7 @@ stories:
       @ palace-hall man butterfly beetle ladybird
       "Everything! Such butterflies, such beetles!" | “什么都看见了！那些蝴蝶，那些甲虫！”
       "Some were green, and some were red." | “有绿的，有红的。”
-      "One fly was smaller than a pinhead!" | “有只小虫比针头还小！”
+      "One fly was smaller than a pinhead!" | “有只小虫比针尖还小！”
       @ palace-hall man beetle elephant
       "And the elephant? Isn't he like a mountain?" | “那大象呢？是不是像座山？”
       "Is there an elephant there?" | “那儿有大象吗？”
@@ -191,7 +191,7 @@ stories:
       @ forest nightingale music shepherd sheep
       So the nightingale sang. | 夜莺就唱了起来。
       The wind stopped to listen. | 风停下来听。
-      The sheep lay down, the shepherd hardly breathed. | 羊儿卧下了，牧童连气都不敢出。
+      The sheep lay down. The shepherd hardly breathed. | 羊儿卧下了，牧童连气都不敢出。
       @ forest donkey speech nightingale
       "Not bad," said the donkey. | 驴说：“还不错。”
       "But have you met our rooster?" | “不过你认识我们家的公鸡吗？”
@@ -317,7 +317,7 @@ stories:
       Two barrels were going down the street. | 两只木桶沿着街往前走。
       One was full, and one was empty. | 一只是满的，一只是空的。
       @ village barrel cart
-      The full one moved slowly and quietly. | 满的那只走得又慢又静。
+      The full one moved slowly and quietly. | 满的那只慢悠悠的，一声不响。
       Nobody even turned to look. | 谁也没有回头看它。
       @ market barrel music woman surprise
       The empty one bounced over the stones. | 空的那只在石子路上又蹦又跳。
@@ -341,7 +341,7 @@ stories:
       Mother counted the plums and told Father. | 妈妈数了数李子，告诉了爸爸。
       At dinner, Father asked, "Has anyone eaten a plum?" | 吃饭时，爸爸问：“有谁吃了一个李子吗？”
       "No," said all the children. | 孩子们都说：“没有。”
-      Vanya turned as red as a crab and said, "No." | 万尼亚的脸红得像螃蟹，也说：“没有。”
+      Vanya turned as red as a tomato and said, "No." | 万尼亚的脸红得像西红柿，也说：“没有。”
       @ cottage little-boy surprise man speech
       "It isn't the plum that worries me," said Father. | 爸爸说：“我担心的倒不是李子。”
       "Plums have stones, and swallowing one can make you very ill." | “李子有核，吞下去会生大病的。”
@@ -436,7 +436,7 @@ stories:
       "What more could I want?" | “我还有什么不满足的呢？”
       @ night-village prince surprise gold hut
       The prince rushed in with a bag of gold. | 王子捧着一袋金子冲了进去。
-      But the happy man was so poor, he had no shirt. | 可这个幸福的人穷得连衬衫都没有。
+      But the happy man was so poor that he had no shirt. | 可这个幸福的人穷得连衬衫都没有。
   - id: stone-in-square
     title: The Stone in the Square
     translation: 广场上的大石头
