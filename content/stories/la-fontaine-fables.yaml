@@ -361,7 +361,7 @@ stories:
       @ meadow fox wolf sparkles horse
       "I never went to school," said the fox. | 狐狸说：“我没上过学。”
       "But Wolf is a wonderful reader." | “不过狼可会认字了。”
-      The proud wolf put his nose close. | 狼得意地把鼻子凑了过去。
+      The proud wolf bent down to look. | 狼得意地把鼻子凑了过去。
       @ meadow fox wolf dizzy horse
       Thump! He flew across the field. | 咚！他飞到了草地的另一头。
       "What did it say?" asked the fox. | 狐狸问：“上面写的什么？”

@@ -184,7 +184,7 @@ units:
           - {id: w2, kind: word, text: black, translation: 黑色（的）, image: black-circle}
           - {id: w3, kind: word, text: white, translation: 白色（的）, image: white-circle}
           - {id: w4, kind: word, text: pink, translation: 粉色（的）, image: pink-heart}
-          - {id: w5, kind: word, text: paint, translation: 颜料, image: paintbrush}
+          - {id: w5, kind: word, text: paint, translation: 颜料, image: artist-palette}
           - {id: p1, kind: paragraph, passage: reading, text: "Dumpling is a white cat. Look, green paint! Jump!", translation: "饺子是一只白猫。看，绿色的颜料！跳！"}
           - {id: p2, kind: paragraph, passage: reading, text: "Now Dumpling is a green cat. Bath time, Dumpling!", translation: "现在饺子是一只绿猫了。该洗澡啦，饺子！"}
           - {id: s1, kind: sentence, key: true, text: "What colour is it?", translation: "它是什么颜色的？"}

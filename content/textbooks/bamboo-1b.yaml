@@ -130,7 +130,7 @@ units:
           - {id: w1, kind: word, text: bed, translation: 床, image: bed}
           - {id: w2, kind: word, text: box, translation: 盒子；箱子, image: package}
           - {id: w3, kind: word, text: in, translation: 在……里}
-          - {id: w4, kind: word, text: "on", translation: 在……上；在（某天）}
+          - {id: w4, kind: word, text: "on", translation: 在……上}
           - {id: w5, kind: word, text: under, translation: 在……下面}
           - {id: s1, kind: sentence, speaker: Duoduo, passage: talk, key: true, text: "Where is Dumpling?", translation: "饺子在哪儿？"}
           - {id: s2, kind: sentence, speaker: Dad, passage: talk, text: "On the bed? No.", translation: "在床上吗？不在。"}
@@ -205,7 +205,7 @@ units:
           - {id: s3, kind: sentence, speaker: Kai, passage: talk, text: "Look, ice cream!", translation: "看，冰激凌！"}
           - {id: s4, kind: sentence, speaker: Grandma, passage: talk, text: "One for you, and one for me.", translation: "你一个，我一个。"}
           - {id: s5, kind: sentence, speaker: Kai, passage: talk, text: "Yummy! Thank you, Grandma.", translation: "真好吃！谢谢奶奶。"}
-          - {id: s6, kind: sentence, text: "Look at the sun on my hat!", translation: "看我帽子上的太阳！"}
+          - {id: s6, kind: sentence, text: "The sun is hot.", translation: "太阳火辣辣的。"}
           - {id: g1, kind: grammar, text: "It's hot today.", translation: "今天很热。", explanation: "说天气的时候，用 It's 开头。hot 是“热”，cold 是“冷”。"}
       - id: bamboo-1b-6b
         title: A happy day

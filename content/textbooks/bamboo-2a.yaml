@@ -148,7 +148,7 @@ units:
           - {id: w1, kind: word, text: carrot, translation: 胡萝卜, image: carrot}
           - {id: w2, kind: word, text: tomato, translation: 西红柿, image: tomato}
           - {id: w3, kind: word, text: potato, translation: 土豆, image: potato}
-          - {id: w4, kind: word, text: try, translation: 尝试；努力}
+          - {id: w4, kind: word, text: try, translation: 尝一尝；试一试}
           - {id: w5, kind: word, text: yummy, translation: 好吃的, image: face-savoring-food}
           - {id: s1, kind: sentence, speaker: Kai, passage: talk, key: true, text: "I don't like carrots.", translation: "我不喜欢胡萝卜。"}
           - {id: s2, kind: sentence, speaker: Dad, passage: talk, text: "OK. Try this cake.", translation: "好吧。尝尝这个蛋糕。"}
@@ -180,7 +180,7 @@ units:
       - id: bamboo-2a-5b
         title: Let's skip
         translation: 一起跳绳
-        image: knot
+        image: input-numbers
         cards:
           - {id: w1, kind: word, text: eleven, translation: 十一}
           - {id: w2, kind: word, text: twelve, translation: 十二}

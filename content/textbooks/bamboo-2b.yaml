@@ -113,7 +113,7 @@ units:
         translation: 红灯，绿灯
         image: vertical-traffic-light
         cards:
-          - {id: w1, kind: word, text: stop, translation: 停下, image: stop-sign}
+          - {id: w1, kind: word, text: stop, translation: 停下, image: raised-hand-light}
           - {id: w2, kind: word, text: go, translation: 去}
           - {id: w3, kind: word, text: light, translation: 灯, image: vertical-traffic-light}
           - {id: w4, kind: word, text: road, translation: 马路, image: motorway}

@@ -65,7 +65,7 @@ units:
           - {id: w1, kind: word, text: football, translation: 足球, image: soccer-ball}
           - {id: w2, kind: word, text: kick, translation: 踢}
           - {id: w3, kind: word, text: pass, translation: 传（球）}
-          - {id: w4, kind: word, text: goal, translation: 进球, image: goal-net}
+          - {id: w4, kind: word, text: goal, translation: 进球；球门, image: goal-net}
           - {id: w5, kind: word, text: team, translation: 队}
           - {id: s1, kind: sentence, speaker: Ruby, passage: talk, key: true, text: "Do you want to play football?", translation: "你想踢足球吗？"}
           - {id: s2, kind: sentence, speaker: Bolt, passage: talk, text: "Yes! What do I do?", translation: "想！我该怎么做？"}

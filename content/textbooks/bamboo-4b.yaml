@@ -137,7 +137,7 @@ units:
           - {id: w2, kind: word, text: right, translation: 右边, image: right-arrow}
           - {id: w3, kind: word, text: turn, translation: 转弯}
           - {id: w4, kind: word, text: straight, translation: 笔直地}
-          - {id: w5, kind: word, text: post office, translation: 邮局, image: post-office}
+          - {id: w5, kind: word, text: post office, translation: 邮局, image: postbox}
           - {id: s1, kind: sentence, speaker: Bolt, passage: talk, key: true, text: "How do I get to the post office?", translation: "去邮局怎么走？"}
           - {id: s2, kind: sentence, speaker: Officer, passage: talk, key: true, text: "Go straight on, then turn left at the bank.", translation: "一直往前走，然后在银行那儿左转。"}
           - {id: s3, kind: sentence, speaker: Bolt, passage: talk, text: "Turn left at the bank. Is that right?", translation: "在银行左转。对吗？"}
@@ -207,7 +207,7 @@ units:
           - {id: w3, kind: word, text: towel, translation: 毛巾}
           - {id: w4, kind: word, text: bottle, translation: 瓶子}
           - {id: w5, kind: word, text: pillow, translation: 枕头}
-          - {id: s1, kind: sentence, speaker: Mum, passage: talk, key: true, text: "What are you going to take to the camp?", translation: "你打算带什么去露营？"}
+          - {id: s1, kind: sentence, speaker: Mum, passage: talk, key: true, text: "What are you going to take to camp?", translation: "你打算带什么去露营？"}
           - {id: s2, kind: sentence, speaker: Duoduo, passage: talk, key: true, text: "I'm going to take a towel and a water bottle.", translation: "我打算带一条毛巾和一个水壶。"}
           - {id: s3, kind: sentence, speaker: Mum, passage: talk, text: "Your bag is very heavy. What else is in it?", translation: "你的包好重。里面还有什么？"}
           - {id: s4, kind: sentence, speaker: Duoduo, passage: talk, text: "Only a soft, white pillow.", translation: "只有一个又软又白的枕头。"}

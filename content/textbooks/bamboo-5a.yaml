@@ -24,15 +24,15 @@ units:
         translation: 你的暑假过得怎么样？
         image: sun
         cards:
-          - {id: w1, kind: word, text: was, translation: 是（过去式）}
-          - {id: w2, kind: word, text: were, translation: 是（过去式）}
+          - {id: w1, kind: word, text: was, translation: 是（am、is 的过去式）}
+          - {id: w2, kind: word, text: were, translation: 是（are 的过去式）}
           - {id: w3, kind: word, text: countryside, translation: 乡村}
           - {id: w4, kind: word, text: exciting, translation: 令人兴奋的}
           - {id: w5, kind: word, text: boring, translation: 无聊的}
           - {id: s1, kind: sentence, speaker: Ruby, passage: talk, key: true, text: "How was your summer, Kai?", translation: "凯凯，你的暑假过得怎么样？"}
           - {id: s2, kind: sentence, speaker: Kai, passage: talk, key: true, text: "It was exciting! I was in the countryside with my cousins.", translation: "很刺激！我和表哥表姐们待在乡下。"}
           - {id: s3, kind: sentence, speaker: Ruby, passage: talk, text: "Was Bolt there, too?", translation: "闪电也在那儿吗？"}
-          - {id: s4, kind: sentence, speaker: Kai, passage: talk, text: "Yes, he was. The hens were in love with him.", translation: "在。母鸡们都迷上他了。"}
+          - {id: s4, kind: sentence, speaker: Kai, passage: talk, text: "Yes, he was. He was very popular with the hens.", translation: "在。他可受母鸡们欢迎了。"}
           - {id: s5, kind: sentence, speaker: Bolt, passage: talk, text: "It wasn't boring. There was an egg on my head every morning.", translation: "一点儿也不无聊。每天早上我头上都有一个蛋。"}
           - {id: g1, kind: grammar, text: "Were you at home last week?", translation: "你上周在家吗？", explanation: "was 和 were 是 be 的过去式。I、he、she、it 用 was，you、we、they 用 were。"}
       - id: bamboo-5a-1b
@@ -101,7 +101,7 @@ units:
           - {id: s2, kind: sentence, speaker: Duoduo, passage: talk, text: "The red one is prettier, and it's lighter, too.", translation: "红色的更漂亮，也更轻。"}
           - {id: s3, kind: sentence, speaker: Dad, passage: talk, key: true, text: "The grey one is stronger, and the price is lower.", translation: "灰色的更结实，价格也更低。"}
           - {id: s4, kind: sentence, speaker: Duoduo, passage: talk, text: "It's hard to choose. Which one is bigger?", translation: "真难选。哪个更大？"}
-          - {id: s5, kind: sentence, speaker: Dad, passage: talk, text: "Why? You don't have so many books.", translation: "问这个干什么？你没有那么多书呀。"}
+          - {id: s5, kind: sentence, speaker: Dad, passage: talk, text: "Why? You don't have that many books.", translation: "问这个干什么？你没有那么多书呀。"}
           - {id: s6, kind: sentence, speaker: Duoduo, passage: talk, text: "No, but Dumpling is getting fatter!", translation: "是没有，可是饺子越来越胖了！"}
           - {id: g1, kind: grammar, text: "My bag is heavier than yours.", translation: "我的包比你的重。", explanation: "比较两样东西，用“比较级 + than”。heavy、pretty 要把 y 变成 i，再加 er。"}
       - id: bamboo-5a-3b

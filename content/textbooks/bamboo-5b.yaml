@@ -116,7 +116,7 @@ units:
         cards:
           - {id: w1, kind: word, text: brain, translation: 大脑, image: brain}
           - {id: w2, kind: word, text: energy, translation: 能量, image: high-voltage}
-          - {id: w3, kind: word, text: tired, translation: 累的, image: tired-face}
+          - {id: w3, kind: word, text: tired, translation: 累的, image: yawning-face}
           - {id: w4, kind: word, text: remember, translation: 记得}
           - {id: w5, kind: word, text: bedtime, translation: 睡觉时间}
           - {id: p1, kind: paragraph, passage: reading, text: "Bolt needs a full battery, and you need a good night's sleep. While you sleep, your body grows and gets new energy. Your brain tidies up everything you learnt that day.", translation: "闪电需要充满电，而你需要好好睡一夜。睡觉时，你的身体在生长，也在补充能量。你的大脑会整理当天学到的所有东西。"}

@@ -27,12 +27,12 @@ units:
           - {id: w1, kind: word, text: ago, translation: 以前}
           - {id: w2, kind: word, text: change, translation: 改变}
           - {id: w3, kind: word, text: shy, translation: 害羞的, image: flushed-face}
-          - {id: w4, kind: word, text: could, translation: 能；可以}
+          - {id: w4, kind: word, text: could, translation: 能；会（过去式）}
           - {id: w5, kind: word, text: grow up, translation: 长大}
           - {id: s1, kind: sentence, speaker: Ruby, passage: talk, text: "Look at this photo from Grade One. Is that really you, Kai?", translation: "看这张一年级的照片。那真的是你吗，凯凯？"}
           - {id: s2, kind: sentence, speaker: Kai, passage: talk, key: true, text: "Yes. Five years ago, I was the shortest in our class.", translation: "是的。五年前，我是班里最矮的。"}
           - {id: s3, kind: sentence, speaker: Duoduo, passage: talk, key: true, text: "I was so shy that I couldn't say my name.", translation: "我那时害羞得连自己的名字都说不出来。"}
-          - {id: s4, kind: sentence, speaker: Ruby, passage: talk, text: "And now you read the school news every morning. We all changed a lot.", translation: "现在你每天早上都播报校园新闻。我们的变化都很大。"}
+          - {id: s4, kind: sentence, speaker: Ruby, passage: talk, text: "And now you read the school news every morning. We are all so different now.", translation: "现在你每天早上都播报校园新闻。我们的变化都很大。"}
           - {id: s5, kind: sentence, speaker: Kai, passage: talk, text: "Not all of us. Look, Theo is asleep in the photo.", translation: "也不是都变了。看，照片里的西奥在睡觉。"}
           - {id: s6, kind: sentence, speaker: Theo, passage: talk, text: "What? Did someone say my name?", translation: "什么？有人叫我吗？"}
           - {id: s7, kind: sentence, text: "We all change as we grow up.", translation: "我们都会在成长中改变。"}
@@ -81,7 +81,7 @@ units:
           - {id: w2, kind: word, text: fail, translation: 失败}
           - {id: w3, kind: word, text: save, translation: 挽救}
           - {id: w4, kind: word, text: ancient, translation: 古代的}
-          - {id: w5, kind: word, text: prize, translation: 奖品, image: trophy}
+          - {id: w5, kind: word, text: prize, translation: 奖；奖项, image: trophy}
           - {id: p1, kind: paragraph, passage: reading, text: "Tu Youyou wanted to find a medicine for a dangerous illness. Her team tested hundreds of plants and failed again and again. Then she got an idea from an ancient Chinese book.", translation: "屠呦呦想找到一种药，来治疗一种危险的疾病。她的团队试验了几百种植物，一次又一次地失败。后来，她从一本中国古书里得到了启发。"}
           - {id: p2, kind: paragraph, passage: reading, text: "She tried once more, and this time it worked. Her medicine saved millions of lives, and she won a Nobel Prize. When my homework is hard, I think of her and try once more, too.", translation: "她又试了一次，这一次成功了。她的药挽救了数百万人的生命，她也获得了诺贝尔奖。作业很难的时候，我就会想起她，也再试一次。"}
           - {id: s1, kind: sentence, key: true, text: "She never gave up.", translation: "她从不放弃。"}
@@ -103,8 +103,8 @@ units:
           - {id: s1, kind: sentence, speaker: Kai, passage: talk, key: true, text: "Welcome to China! How was your flight?", translation: "欢迎来到中国！旅途怎么样？"}
           - {id: s2, kind: sentence, speaker: Noah, passage: talk, key: true, text: "It was long, but I'm glad to meet you at last.", translation: "飞了很久，不过我很高兴终于见到你了。"}
           - {id: s3, kind: sentence, speaker: Kai, passage: talk, text: "You're our guest, so Bolt will carry your suitcase.", translation: "你是我们的客人，让闪电来帮你提行李箱吧。"}
-          - {id: s4, kind: sentence, speaker: Grandma, passage: talk, text: "Hello, Noah! Did you eat?", translation: "你好，诺亚！吃了吗？"}
-          - {id: s5, kind: sentence, speaker: Noah, passage: talk, text: "Yes, I did. Why does everyone ask me that?", translation: "吃了。为什么每个人都这么问我？"}
+          - {id: s4, kind: sentence, speaker: Grandma, passage: talk, text: "Hello, Noah! Have you eaten?", translation: "你好，诺亚！吃了吗？"}
+          - {id: s5, kind: sentence, speaker: Noah, passage: talk, text: "Yes, I have. Why does everyone ask me that?", translation: "吃了。为什么每个人都这么问我？"}
           - {id: s6, kind: sentence, speaker: Kai, passage: talk, text: "It's a way to say hello. But she'll feed you anyway!", translation: "这是一种打招呼的方式。不过不管你怎么回答，她都会给你做吃的！"}
           - {id: s7, kind: sentence, text: "Kai met Noah at the airport.", translation: "凯凯在机场接到了诺亚。"}
           - {id: g1, kind: grammar, text: "I'm happy to see you.", translation: "见到你我很高兴。", explanation: "happy、glad、sorry 后面可以跟“to + 动词”，说明产生这种心情的原因。"}
@@ -114,7 +114,7 @@ units:
         image: teapot
         cards:
           - {id: w1, kind: word, text: tea, translation: 茶, image: teacup-without-handle}
-          - {id: w2, kind: word, text: square, translation: 广场, image: cityscape}
+          - {id: w2, kind: word, text: square, translation: 广场, image: fountain}
           - {id: w3, kind: word, text: pay, translation: 付钱}
           - {id: w4, kind: word, text: surprised, translation: 惊讶的, image: astonished-face}
           - {id: w5, kind: word, text: chopsticks, translation: 筷子, image: chopsticks}

@@ -187,7 +187,7 @@ units:
           - {id: w2, kind: word, text: root, translation: 根}
           - {id: w3, kind: word, text: strong, translation: 强壮的；结实的}
           - {id: w4, kind: word, text: fruit, translation: 水果}
-          - {id: w5, kind: word, text: twice, translation: 两次}
+          - {id: w5, kind: word, text: twice, translation: 两倍；两次}
           - {id: p1, kind: paragraph, passage: reading, text: "In Grade Three, we planted a little apple tree on the hill. It was shorter than Duoduo and as thin as a pencil. Yesterday we went back to see it.", translation: "三年级时，我们在小山上种了一棵小苹果树。它那时比朵朵还矮，像铅笔一样细。昨天我们回去看它了。"}
           - {id: p2, kind: paragraph, passage: reading, text: "Now it is twice as tall as Kai, with deep roots and strong branches. We even found its first fruit, one small green apple. We all agreed it was Theo's, because he waited the longest.", translation: "现在它有凯凯的两倍高，根扎得深，枝长得壮。我们还发现了它的第一个果实，一个小小的青苹果。大家一致同意把它留给西奥，因为他等得最久。"}
           - {id: s1, kind: sentence, key: true, text: "The tree grew up with us.", translation: "这棵树和我们一起长大。"}

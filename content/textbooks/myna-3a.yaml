@@ -35,9 +35,9 @@ units:
       - id: myna-3a-1b
         title: "What's your name?"
         translation: 你叫什么名字？
-        image: name-badge
+        image: identification-card
         cards:
-          - {id: w1, kind: word, text: name, translation: 名字, image: name-badge}
+          - {id: w1, kind: word, text: name, translation: 名字, image: identification-card}
           - {id: w2, kind: word, text: morning, translation: 早晨；上午, image: sunrise}
           - {id: w3, kind: word, text: teacher, translation: 老师, image: woman-teacher-light}
           - {id: w4, kind: word, text: goodbye, translation: 再见, image: waving-hand-light}
@@ -165,7 +165,7 @@ units:
           - {id: w3, kind: word, text: duck, translation: 鸭子, image: duck}
           - {id: w4, kind: word, text: rabbit, translation: 兔子, image: rabbit}
           - {id: w5, kind: word, text: box, translation: 盒子；箱子, image: package}
-          - {id: s1, kind: sentence, speaker: Mia, passage: talk, key: true, text: "What's this in the box?", translation: "箱子里这是什么？"}
+          - {id: s1, kind: sentence, speaker: Mia, passage: talk, key: true, text: "What's this in the box?", translation: "箱子里的这个是什么？"}
           - {id: s2, kind: sentence, speaker: Inky, passage: talk, text: "Woof, woof!", translation: "汪，汪！"}
           - {id: s3, kind: sentence, speaker: Mia, passage: talk, key: true, text: "It's a dog!", translation: "是一只狗！"}
           - {id: s4, kind: sentence, speaker: Inky, passage: talk, text: "Quack, quack!", translation: "嘎，嘎！"}
@@ -186,7 +186,7 @@ units:
           - {id: p1, kind: paragraph, passage: reading, text: "We are at the zoo. Look at the elephant! It is big.", translation: "我们在动物园。看那头大象！它很大。"}
           - {id: p2, kind: paragraph, passage: reading, text: "Look at the monkey! It is small. It has Oscar's cap!", translation: "看那只猴子！它很小。它拿走了奥斯卡的帽子！"}
           - {id: s1, kind: sentence, key: true, text: "The panda is black and white.", translation: "熊猫是黑白相间的。"}
-          - {id: g1, kind: grammar, text: "It's an elephant.", translation: "它是一头大象。", explanation: "a 和 an 都表示“一个”。后面的词以元音开头时用 an，如 an elephant、an apple。"}
+          - {id: g1, kind: grammar, text: "It's an elephant.", translation: "它是一头大象。", explanation: "a 和 an 都表示“一个”。后面的词读音以元音开头时用 an，如 an elephant、an apple。"}
   - label: Unit 6
     title: Numbers and birthdays
     lessons:

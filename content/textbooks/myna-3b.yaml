@@ -100,7 +100,7 @@ units:
         image: magnifying-glass-tilted-left
         cards:
           - {id: w1, kind: word, text: in, translation: 在……里}
-          - {id: w2, kind: word, text: "on", translation: 在……上；在（某天）}
+          - {id: w2, kind: word, text: "on", translation: 在……上}
           - {id: w3, kind: word, text: under, translation: 在……下面}
           - {id: w4, kind: word, text: desk, translation: 书桌}
           - {id: w5, kind: word, text: rubber, translation: 橡皮}
@@ -235,7 +235,7 @@ units:
           - {id: w4, kind: word, text: balloon, translation: 气球, image: balloon}
           - {id: w5, kind: word, text: happy, translation: 高兴的, image: grinning-face-with-smiling-eyes}
           - {id: p1, kind: paragraph, passage: reading, text: "Today is Children's Day. Our classroom is full of balloons. We have a show.", translation: "今天是儿童节。我们的教室里到处是气球。我们有一场演出。"}
-          - {id: p2, kind: paragraph, passage: reading, text: "Mia sings and Coco dances. Oscar draws a funny cat. But it is a tiger, he says!", translation: "米娅唱歌，可可跳舞。奥斯卡画了一只滑稽的猫。可他说那是老虎！"}
+          - {id: p2, kind: paragraph, passage: reading, text: "Mia sings and Coco dances. Oscar draws a funny cat. But he says it is a tiger!", translation: "米娅唱歌，可可跳舞。奥斯卡画了一只滑稽的猫。可他说那是老虎！"}
           - {id: s1, kind: sentence, key: true, text: "Happy Children's Day!", translation: "儿童节快乐！"}
           - {id: s2, kind: sentence, key: true, text: "Let's sing together.", translation: "我们一起唱歌吧。"}
           - {id: g1, kind: grammar, text: "Let's dance!", translation: "我们跳舞吧！", explanation: "提议大家一起做某事，用“Let's + 动词”。同意时可以说“OK!”或“Great!”。"}

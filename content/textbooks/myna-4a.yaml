@@ -217,7 +217,7 @@ units:
           - {id: w5, kind: word, text: cold, translation: 冷的, image: cold-face}
           - {id: w6, kind: word, text: umbrella, translation: 雨伞, image: umbrella}
           - {id: s1, kind: sentence, speaker: Mia, passage: talk, key: true, text: "Hello, Grandma! What's the weather like in London?", translation: "你好，奶奶！伦敦的天气怎么样？"}
-          - {id: s2, kind: sentence, speaker: Grandma, passage: talk, key: true, text: "It's cold and rainy.", translation: "又冷又下雨。"}
+          - {id: s2, kind: sentence, speaker: Grandma, passage: talk, key: true, text: "It's cold and rainy.", translation: "很冷，还下着雨。"}
           - {id: s3, kind: sentence, speaker: Mia, passage: talk, text: "Again? It's sunny here.", translation: "又下雨？这里是晴天。"}
           - {id: s4, kind: sentence, speaker: Grandma, passage: talk, text: "It's windy, too. Oh, there goes my umbrella!", translation: "还刮着风呢。哎呀，我的伞飞走了！"}
           - {id: g1, kind: grammar, text: "It's windy today.", translation: "今天有风。", explanation: "说天气用 It's 开头。wind、rain、cloud 后面加 y，就变成了描述天气的词。"}
@@ -231,7 +231,7 @@ units:
           - {id: w3, kind: word, text: glove, translation: 手套, image: gloves}
           - {id: w4, kind: word, text: snowman, translation: 雪人, image: snowman}
           - {id: w5, kind: word, text: put on, translation: 穿上；戴上}
-          - {id: s1, kind: sentence, speaker: Lele, passage: talk, text: "It's snowy! Can I go outside?", translation: "下雪了！我可以出去吗？"}
+          - {id: s1, kind: sentence, speaker: Lele, passage: talk, text: "It's snowing! Can I go outside?", translation: "下雪了！我可以出去吗？"}
           - {id: s2, kind: sentence, speaker: Mum, passage: talk, key: true, text: "Yes, but put on your coat.", translation: "可以，不过要穿上外套。"}
           - {id: s3, kind: sentence, speaker: Anan, passage: talk, text: "What a nice snowman!", translation: "多漂亮的雪人啊！"}
           - {id: s4, kind: sentence, speaker: Anan, passage: talk, key: true, text: "Whose scarf is this?", translation: "这是谁的围巾？"}

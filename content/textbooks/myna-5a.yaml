@@ -220,7 +220,7 @@ units:
           - {id: s2, kind: sentence, speaker: Coco, passage: talk, key: true, text: "It's on the fifth of January.", translation: "是一月五日。"}
           - {id: s3, kind: sentence, speaker: Anan, passage: talk, text: "That's in winter. Do you have a party in the snow?", translation: "那是在冬天。你会在雪地里开生日会吗？"}
           - {id: s4, kind: sentence, speaker: Coco, passage: talk, text: "In Australia, we have it on the beach. January is a summer month there!", translation: "在澳大利亚，我们在海滩上开。那里的一月是夏天！"}
-          - {id: s5, kind: sentence, speaker: Anan, passage: talk, text: "Then this year, bring your gloves!", translation: "那今年你可要戴上手套了！"}
+          - {id: s5, kind: sentence, speaker: Anan, passage: talk, text: "Well, here you need your gloves!", translation: "在这儿，你可得戴上手套！"}
           - {id: s6, kind: sentence, text: "Winter here is from December to February.", translation: "这里的冬天是从十二月到二月。"}
           - {id: s7, kind: sentence, text: "What's the date today?", translation: "今天几号？"}
           - {id: g1, kind: grammar, text: "National Day is on the first of October.", translation: "国庆节是十月一日。", explanation: "只说月份用 in，如 in October；说具体哪一天用 on，日期要用 first、second 这样的序数词。"}

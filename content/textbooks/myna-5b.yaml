@@ -155,7 +155,7 @@ units:
         image: green-salad
         cards:
           - {id: w1, kind: word, text: wash, translation: 洗}
-          - {id: w2, kind: word, text: cut, translation: 切；剪, image: scissors}
+          - {id: w2, kind: word, text: cut, translation: 切, image: kitchen-knife}
           - {id: w3, kind: word, text: add, translation: 加入}
           - {id: w4, kind: word, text: mix, translation: 混合}
           - {id: w5, kind: word, text: finally, translation: 最后}
@@ -173,8 +173,8 @@ units:
         image: detective-light
         cards:
           - {id: w1, kind: word, text: yesterday, translation: 昨天}
-          - {id: w2, kind: word, text: was, translation: 是（过去式）}
-          - {id: w3, kind: word, text: were, translation: 是（过去式）}
+          - {id: w2, kind: word, text: was, translation: 是（am、is 的过去式）}
+          - {id: w3, kind: word, text: were, translation: 是（are 的过去式）}
           - {id: w4, kind: word, text: cinema, translation: 电影院, image: cinema}
           - {id: w5, kind: word, text: biscuit, translation: 饼干, image: cookie}
           - {id: s1, kind: sentence, speaker: Mum, passage: talk, text: "There were six biscuits on this plate yesterday. Now there are none!", translation: "昨天这个盘子里有六块饼干。现在一块也没有了！"}

@@ -84,7 +84,7 @@ units:
           - {id: w2, kind: word, text: afraid, translation: 害怕的, image: fearful-face}
           - {id: w3, kind: word, text: brave, translation: 勇敢的}
           - {id: w4, kind: word, text: speak, translation: 说；讲, image: speaking-head}
-          - {id: w5, kind: word, text: could, translation: 能；可以}
+          - {id: w5, kind: word, text: could, translation: 能；会（过去式）}
           - {id: p1, kind: paragraph, passage: reading, text: "Three years ago, Coco was new at our school. She could not speak much Chinese, and she was afraid to put up her hand.", translation: "三年前，可可刚来我们学校。她不太会说中文，也不敢举手。"}
           - {id: p2, kind: paragraph, passage: reading, text: "So she learnt five new words every day and made lots of mistakes. Last week, she told a Chinese story in front of the whole school. Her legs were shaking, but her voice was clear.", translation: "于是她每天学五个新词，也犯了许多错误。上周，她在全校同学面前讲了一个中文故事。她的腿在发抖，声音却很清楚。"}
           - {id: s1, kind: sentence, key: true, text: "She was shy before, but now she is brave.", translation: "她以前很害羞，现在却很勇敢。"}
@@ -108,7 +108,7 @@ units:
           - {id: s3, kind: sentence, speaker: Mia, passage: talk, text: "That's amazing! How did people get these stones up the mountain?", translation: "太了不起了！人们是怎么把这些石头运上山的？"}
           - {id: s4, kind: sentence, speaker: Guide, passage: talk, text: "They had no machines, so they carried them. They built it step by step.", translation: "他们没有机器，只能靠人搬。长城是一点一点修起来的。"}
           - {id: s5, kind: sentence, speaker: Oscar, passage: talk, text: "I'm only carrying a sandwich, and I'm tired already.", translation: "我只带了一个三明治，就已经累了。"}
-          - {id: s6, kind: sentence, speaker: Anan, passage: talk, text: "Come on! You're not a hero until you reach the top.", translation: "加油！不到顶上非好汉。"}
+          - {id: s6, kind: sentence, speaker: Anan, passage: talk, text: "Come on! You're not a hero until you reach the top.", translation: "加油！爬到顶才算好汉。"}
           - {id: s7, kind: sentence, text: "The Great Wall is famous all over the world.", translation: "长城闻名全世界。"}
           - {id: g1, kind: grammar, text: "How high is the tower?", translation: "这座塔有多高？", explanation: "How 后面加形容词，可以问程度：How long 问多长，How high 问多高，How far 问多远。"}
       - id: myna-6a-3b
@@ -153,8 +153,8 @@ units:
         cards:
           - {id: w1, kind: word, text: money, translation: 钱, image: money-bag}
           - {id: w2, kind: word, text: save, translation: 存（钱）}
-          - {id: w3, kind: word, text: spend, translation: 花费}
-          - {id: w4, kind: word, text: cost, translation: 花费}
+          - {id: w3, kind: word, text: spend, translation: 花（钱）}
+          - {id: w4, kind: word, text: cost, translation: 价钱是}
           - {id: w5, kind: word, text: decide, translation: 决定}
           - {id: p1, kind: paragraph, passage: reading, text: "Oscar gets ten yuan every week. He usually spends it all on snacks by Tuesday. In September, he saw a beautiful football, but it cost sixty yuan.", translation: "奥斯卡每周有十元零花钱。他通常到星期二就全买了零食。九月，他看中了一个漂亮的足球，可它要六十元。"}
           - {id: p2, kind: paragraph, passage: reading, text: "He decided to save his money. For six weeks, he walked past the cake shop with his nose in his scarf. Now he has the football, and he takes very good care of it.", translation: "他决定把钱存起来。整整六个星期，他路过蛋糕店时都把鼻子埋在围巾里。现在他有了那个足球，而且特别爱惜它。"}

@@ -70,7 +70,7 @@ units:
           - {id: s3, kind: sentence, speaker: Dad, passage: talk, text: "Oh no! Did you hurt yourself?", translation: "哎呀！你受伤了吗？"}
           - {id: s4, kind: sentence, speaker: Anan, passage: talk, text: "Only my knee. Everyone cheered for me, so I got up and ran on.", translation: "只是磕了膝盖。大家都为我加油，我就爬起来接着跑了。"}
           - {id: s5, kind: sentence, speaker: Anan, passage: talk, key: true, text: "We came last, but we didn't give up.", translation: "我们得了最后一名，但是没有放弃。"}
-          - {id: s6, kind: sentence, speaker: Dad, passage: talk, text: "I'm prouder of that than of any medal.", translation: "这比任何奖牌都更让我骄傲。"}
+          - {id: s6, kind: sentence, speaker: Dad, passage: talk, text: "That's better than any medal. Well done!", translation: "这比任何奖牌都可贵。好样的！"}
           - {id: s7, kind: sentence, text: "Anan was the last runner in her team.", translation: "安安是队里跑最后一棒的。"}
           - {id: g1, kind: grammar, text: "She ran quickly, and we cheered loudly.", translation: "她跑得很快，我们大声加油。", explanation: "许多形容词加上 ly 就变成副词，用来说明动作怎么样：quick 变 quickly，loud 变 loudly。"}
       - id: myna-6b-2b
@@ -118,7 +118,7 @@ units:
         cards:
           - {id: w1, kind: word, text: guest, translation: 客人}
           - {id: w2, kind: word, text: knife, translation: 刀, image: kitchen-knife}
-          - {id: w3, kind: word, text: pass, translation: 传递；经过}
+          - {id: w3, kind: word, text: pass, translation: 递给}
           - {id: w4, kind: word, text: meal, translation: 一顿饭, image: fork-and-knife-with-plate}
           - {id: w5, kind: word, text: both, translation: 两个都}
           - {id: p1, kind: paragraph, passage: reading, text: "When Mia first had dinner at Anan's home, Grandma kept putting food in her bowl. Mia wanted to be polite, so she ate it all. Grandma thought she was still hungry and gave her more!", translation: "米娅第一次在安安家吃晚饭时，奶奶不停地往她碗里夹菜。米娅想表现得有礼貌，就全吃光了。奶奶以为她还没吃饱，又给她添了一些！"}
