@@ -149,6 +149,8 @@ father-frost: {height: 1.06, facing: right}
 fox: {height: 0.62, facing: right}
 wolf: {height: 0.74, facing: right}
 jackal: {height: 0.64, facing: right}
+blue-jackal: {height: 0.64, facing: right}
+coyote: {height: 0.66, facing: right}
 hyena: {height: 0.66, facing: right}
 lion: {height: 0.92, facing: right}
 lioness: {height: 0.72, facing: right}
@@ -220,6 +222,9 @@ bird: {height: 0.28, facing: right}
 robin: {height: 0.27, facing: right}
 magpie: {height: 0.34, facing: right}
 pigeon: {height: 0.32, facing: right}
+kingfisher: {height: 0.3, facing: right}
+guinea-fowl: {height: 0.4, facing: right}
+two-headed-bird: {height: 0.52, facing: right}
 quail: {height: 0.28, facing: right}
 golden-bird: {height: 0.42, facing: right}
 woodpecker: {height: 0.32, facing: right}
@@ -274,6 +279,7 @@ swan: {height: 0.6, facing: right, anchor: surface}
 bee: {height: 0.2, facing: right, anchor: air}
 wasp: {height: 0.24, facing: right, anchor: air}
 squirrel: {height: 0.36, facing: right}
+chipmunk: {height: 0.32, facing: right}
 hedgehog: {height: 0.27, facing: right}
 crab: {height: 0.26}
 spider: {height: 0.28}
@@ -326,6 +332,7 @@ temple: {height: 1.15, kind: prop}
 bridge: {height: 0.5, anchor: surface, kind: prop}
 wall: {height: 0.75, kind: prop}
 fence: {height: 0.42, kind: prop}
+stone-statue: {height: 0.66, kind: prop}
 haystack: {height: 0.55, kind: prop}
 tree: {height: 1.35, kind: prop}
 apple-tree: {height: 1.35, kind: prop}

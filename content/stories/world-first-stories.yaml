@@ -44,25 +44,27 @@ stories:
       What is under the tree? | 树下有什么呢？
       It is just a big fruit! | 原来只是一个大果子！
       The rabbit's face is red. | 兔子的脸红了。
-  - id: one-little-pea
-    title: One Little Pea
-    translation: 猴子和豌豆
+  - id: parrot-and-fire
+    title: The Parrot and the Fire
+    translation: 鹦鹉灭火
     level: short
-    source: Jataka 176
+    source: 鹦鹉灭火
     scenes: |
-      @ garden monkey pea-pod horse
-      The king's horse has peas for lunch. | 国王的马午饭吃豌豆。
-      A monkey sees them. Yummy! | 一只猴子看见了。真香呀！
-      @ garden tree monkey pea-pod
-      He takes lots in his hands. | 他抓了满满两把。
-      He sits in a tree to eat. | 他坐到树上去吃。
-      @ garden monkey surprise pea
-      Oh! One little pea falls down. | 哎呀！一颗小豌豆掉下去了。
-      He opens his hands and jumps down. | 他松开两只手，跳下去找。
-      Now all the peas fall! | 这下，豌豆全掉了！
-      @ garden monkey tears tree
-      He looks and looks in the grass. | 他在草丛里找呀找。
-      He cannot find one pea. | 一颗豌豆也找不到了。
+      @ forest parrot surprise tree fire
+      Oh no! The trees are on fire! | 不好！树林着火了！
+      Little Parrot's friends live there. | 小鹦鹉的朋友们都住在那里。
+      @ river parrot water-drop
+      She jumps into the river. | 她跳进河里。
+      She flies back and shakes her wet wings. | 她飞回来，抖动湿湿的翅膀。
+      She does it again and again. | 一趟又一趟。
+      @ forest parrot fire cloud
+      "You are too small," says the sky. | 老天说：“你太小啦。”
+      "But they are my friends," says Parrot. | 鹦鹉说：“可他们是我的朋友呀。”
+      "I have to try." | “我一定要试一试。”
+      @ forest parrot rain rabbit monkey
+      The sky wants to help, too. | 老天也想帮忙了。
+      Down comes the rain! | 大雨哗哗地下起来！
+      The fire stops. Her friends are fine. | 火灭了，朋友们都平安了。
   - id: monkeys-water-trees
     title: The Monkeys Water the Trees
     translation: 猴子浇树

@@ -1,0 +1,24 @@
+anansi: ah0 n aa1 n s iy0
+birbal: b ih1 r b aa0 l
+nasreddin: n aa2 s r eh0 d iy1 n
+akbar: aa1 k b aa0 r
+arachne: ah0 r ae1 k n iy0
+ariadne: ae2 r iy0 ae1 d n iy0
+arion: ah0 r ay1 ah0 n
+arjuna: aa1 r jh uh0 n ah0
+atalanta: ae2 t ah0 l ae1 n t ah0
+callisto: k ah0 l ih1 s t ow0
+daedalus: d eh1 d ah0 l ah0 s
+demeter: d ih0 m iy1 t er0
+ganesha: g ah0 n ey1 sh ah0
+lambikin: l ae1 m ih0 k ih0 n
+leto: l iy1 t ow0
+minos: m ay1 n aa0 s
+minotaur: m ih1 n ah0 t ao2 r
+penelope: p ah0 n eh1 l ah0 p iy0
+persephone: p er0 s eh1 f ah0 n iy0
+perseus: p er1 s iy0 ah0 s
+phaethon: f ey1 ah0 th ah0 n
+sisyphus: s ih1 s ah0 f ah0 s
+theseus: th iy1 s iy0 ah0 s
+vishnu: v ih1 sh n uw0
