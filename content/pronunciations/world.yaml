@@ -22,3 +22,8 @@ phaethon: f ey1 ah0 th ah0 n
 sisyphus: s ih1 s ah0 f ah0 s
 theseus: th iy1 s iy0 ah0 s
 vishnu: v ih1 sh n uw0
+afanti: aa0 f aa1 n t iy0
+juha: jh uw1 hh aa0
+kasim: k aa1 s ih0 m
+morgiana: m ao2 r jh iy0 aa1 n ah0
+scheherazade: sh ah0 hh eh2 r ah0 z aa1 d

@@ -129,6 +129,10 @@ athena: {height: 1.15, facing: right}
 goddess: {height: 0.99, facing: right}
 apollo: {height: 1.01, facing: right}
 hermes: {height: 1.04, facing: right}
+medusa: {height: 1.18, facing: right}
+minotaur: {height: 1.3, facing: right}
+sphinx: {height: 1, facing: right}
+ganesha: {height: 0.92, facing: right}
 icarus: {height: 1.01, facing: right, anchor: air}
 arab-man: {height: 1.06, facing: right}
 arab-woman: {height: 1, facing: right}

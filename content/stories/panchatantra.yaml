@@ -99,7 +99,7 @@ stories:
       A snake lived at the bottom and always ate their eggs. | 树下住着一条蛇，总是偷吃他们的蛋。
       @ forest crow tears crow jackal
       "We are too small to fight him," they told the jackal. | 他们对胡狼说：“我们太小，打不过他。”
-      "Then let someone bigger do it," he said, and he whispered a plan. | “那就让大个子来打。”胡狼悄悄说了个办法。
+      "Then let someone bigger do it," he said, whispering a plan. | “那就让大个子来打。”胡狼悄悄说了个办法。
       @ pond indian-queen surprise flying-crow beads
       Mother Crow flew to the lake where the queen was bathing. | 乌鸦妈妈飞到王后洗澡的湖边。
       She picked up a gold necklace and flew slowly away. | 她叼起一条金项链，慢慢地飞走了。
@@ -273,7 +273,7 @@ stories:
     source: Panchatantra, The Mice That Ate Iron
     scenes: |
       @ market indian-man scales indian-merchant
-      Before a long journey, a man left his iron scales with a friend. | 一个人出远门前，把铁秤寄放在朋友家。
+      Before a journey, a man left his iron scales with a friend. | 一个人出远门前，把铁秤寄放在朋友家。
       When he came back, he asked for them. | 回来以后，他去要秤。
       "I'm so sorry," said the friend. "The mice ate them." | 朋友说：“真对不起，秤被老鼠吃了。”
       "Ah, well. Mice do love iron," said the man. | 那人说：“算了，老鼠就是爱吃铁。”
