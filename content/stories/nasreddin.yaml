@@ -401,7 +401,7 @@ stories:
       "I'm not a guard any more," said the other man. | 那人说：“我已经不当卫兵了。”
       "Please tell me, so that I can sleep. What was it?" | “求你告诉我，好让我睡个安稳觉。你运的到底是什么？”
       @ market nasreddin donkey arab-old-man surprise
-      Nasreddin finished his tea. | 纳斯尔丁喝完了茶。
+      Nasreddin slowly finished his tea and smiled. | 纳斯尔丁慢慢喝完茶，笑了。
       "Donkeys," he said. | 他说：“驴。”
   - id: goose-with-one-leg
     title: The Goose with One Leg
