@@ -25,7 +25,7 @@ line up: 排队
 look after: 照顾
 look for: 寻找
 miaow: 喵（猫叫声）
-miss: 女士；想念；错过
+miss: 想念；错过；没打中；女士
 moo: 哞（牛叫声）
 mr: 先生
 mrs: 夫人

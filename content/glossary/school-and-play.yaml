@@ -4,24 +4,24 @@ answer: 回答；答案
 art: 美术 | artist-palette
 badminton: 羽毛球 | badminton
 bag: 包；袋子 | handbag
-ball: 球 | soccer-ball
+ball: 球；舞会
 balloon: 气球 | balloon
 basketball: 篮球 | basketball
 bell: 铃 | bell
 blackboard: 黑板
-block: 积木
+block: 积木；挡住；一大块
 book: 书 | open-book
 candle: 蜡烛 | candle
 card: 卡片
 cartoon: 动画片
-case: 盒；套
+case: 盒；套；情况；案子
 champion: 冠军 | trophy
 chess: 棋 | chess-pawn
 chinese: 语文；中文；中国的
 circle: 圆形 | blue-circle
 class: 班级；课
 classroom: 教室
-club: 社团
+club: 社团；大棒
 concert: 音乐会 | musical-score
 crayon: 蜡笔 | crayon
 desk: 书桌
@@ -36,7 +36,7 @@ fireworks: 烟花 | fireworks
 flag: 旗 | triangular-flag
 flute: 长笛；笛子 | flute
 football: 足球 | soccer-ball
-fu: 夫（功夫的“夫”）
+fu: 夫（功夫的“夫”）；也用于人名
 fun: 乐趣；有趣的
 game: 游戏；比赛 | game-die
 gift: 礼物 | wrapped-gift
@@ -63,21 +63,21 @@ lantern: 灯笼 | red-paper-lantern
 lesson: 课
 letter: 信；字母 | envelope
 library: 图书馆 | books
-line: 线；队伍
+line: 线；一行；队伍
 list: 清单 | clipboard
 luck: 运气 | four-leaf-clover
 magic: 魔法；神奇的 | magic-wand
 map: 地图 | world-map
-match: 比赛
+match: 比赛；火柴；配得上
 maths: 数学 | abacus
 medal: 奖牌 | sports-medal
 memory: 回忆
 middle school: 中学 | school
 mistake: 错误 | cross-mark
-model: 模型
+model: 模型；榜样
 monitor: 班长
 music: 音乐 | musical-notes
-note: 便条；笔记 | spiral-notepad
+note: 便条；笔记；音符 | spiral-notepad
 notebook: 笔记本 | notebook
 office: 办公室
 packet: 小包
@@ -112,8 +112,8 @@ riddle: 谜语
 robot: 机器人 | robot
 rope: 绳子 | knot
 rubber: 橡皮
-rule: 规则
-ruler: 尺子 | straight-ruler
+rule: 规则；统治
+ruler: 尺子；统治者
 school: 学校 | school
 schoolbag: 书包 | backpack
 science: 科学 | microscope
@@ -121,19 +121,19 @@ scissors: 剪刀 | scissors
 secret: 秘密 | shushing-face
 sentence: 句子
 shape: 形状
-slide: 滑梯 | playground-slide
-song: 歌曲 | musical-note
+slide: 滑梯；滑动 | playground-slide
+song: 歌曲；宋（国名、姓） | musical-note
 speech: 演讲
 sport: 体育运动 | sports-medal
-square: 正方形；广场 | blue-square
+square: 正方形；广场
 stage: 舞台
-stamp: 邮票
+stamp: 邮票；跺脚
 story: 故事 | open-book
 storybook: 故事书 | open-book
-string: 细绳
+string: 细绳；弦；一串
 subject: 科目
-surprise: 惊喜
-swing: 秋千
+surprise: 惊讶；惊喜
+swing: 秋千；摆动；挥动
 table tennis: 乒乓球 | ping-pong
 teddy: 玩具熊 | teddy-bear
 tennis: 网球 | tennis

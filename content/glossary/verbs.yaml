@@ -1,5 +1,6 @@
 add: 加入
 agree: 同意
+arms: 胳膊（复数） | flexed-biceps-light
 arrive: 到达
 ask: 问；请求
 ate: 吃（过去式）
@@ -25,7 +26,7 @@ brush: 刷；毛笔
 build: 建造
 built: 建造（过去式）
 buy: 买 | shopping-bags
-call: 打电话；叫 | telephone-receiver
+call: 叫；喊；打电话
 came: 来（过去式）
 camp: 露营 | camping
 care: 关心；照料
@@ -42,14 +43,14 @@ choose: 选择
 chose: 选择（过去式）
 clap: 拍手 | clapping-hands-light
 climb: 爬 | person-climbing-light
-close: 关上；近的
+close: 近的；关上
 collect: 收集
 come: 来
 cook: 做饭；厨师 | cook-light
 cost: 花费
 count: 数数
-cover: 盖住
-cross: 穿过
+cover: 盖住；盖子
+cross: 穿过；生气的
 cry: 哭；喊 | loudly-crying-face
 cut: 切；剪 | scissors
 dance: 跳舞 | woman-dancing-light
@@ -63,8 +64,8 @@ drawing: 画画；图画 | crayon
 dream: 梦；梦想 | thought-balloon
 drew: 画（过去式）
 drink: 喝；饮料 | cup-with-straw
-drive: 驾驶
-drove: 驾驶（过去式）
+drive: 驾驶；驱赶
+drove: 驾驶；驱赶（过去式）
 dug: 挖（过去式）
 eat: 吃
 enjoy: 喜欢；享受
@@ -86,7 +87,7 @@ fix: 修理 | wrench
 fixed: 修好了
 flew: 飞（过去式）
 float: 漂浮
-fly: 飞；放（风筝）
+fly: 飞；苍蝇；放（风筝）
 fold: 折叠
 follow: 跟随；遵守
 forget: 忘记
@@ -97,20 +98,21 @@ gave: 给（过去式）
 get: 得到；到达；变得
 give: 给
 go: 去
+goods: 货物
 got: 得到；到达（过去式）
-grew: 生长（过去式）
-grow: 生长；种植 | seedling
+grew: 生长；种植；变得（过去式）
+grow: 生长；种植；变得 | seedling
 guess: 猜 | thinking-face
 hang: 悬挂
 happen: 发生
 hear: 听见 | ear-light
 heard: 听见（过去式）
-held: 拿着；举办（过去式）
+held: 拿着；抓住；举办（过去式）
 help: 帮助
 hid: 躲藏（过去式）
 hide: 躲藏
 hit: 击打
-hold: 拿着；举办
+hold: 拿着；抓住；装得下；举办
 hop: 单脚跳；蹦
 hope: 希望
 hug: 拥抱 | people-hugging
@@ -120,8 +122,8 @@ invent: 发明
 invite: 邀请
 join: 参加
 jump: 跳
-keep: 保持；饲养
-kept: 保持（过去式）
+keep: 保持；留下；一直；饲养
+kept: 保持；留下；一直（过去式）
 kick: 踢
 kiss: 亲吻
 knew: 知道（过去式）
@@ -137,15 +139,17 @@ lie: 躺；说谎
 like: 喜欢；像
 listen: 听 | ear-light
 live: 居住；生活
+lives: 居住；生命（复数）
 living: 居住；生活
 look: 看；看起来 | eyes
 lose: 丢失；输
 lost: 丢失了；输了；迷路的
 love: 爱；喜爱 | red-heart
+lying: 躺着；说谎
 made: 制作（过去式）
 make: 制作；使
 matter: 问题；要紧
-mean: 意思是
+mean: 意思是；有意；小气的；刻薄的
 meet: 遇见；见面 | handshake
 melt: 融化
 met: 遇见（过去式）
@@ -156,18 +160,19 @@ move: 移动；搬家
 need: 需要
 nod: 点头
 open: 打开；开着的
-order: 点菜；顺序
-pack: 收拾行李
+order: 命令；顺序；点菜
+pack: 收拾行李；一群；包
 paid: 付钱（过去式）
-paint: 画；颜料 | paintbrush
-pass: 传递；经过
+paint: 画；涂；颜料 | paintbrush
+pass: 经过；传递；通过
 pay: 付钱
 pick: 采摘；捡
 plan: 计划
 play: 玩；打（球）；演奏；戏剧
 playing: 玩；打（球）；演奏
-point: 指
-post: 邮寄 | postbox
+pleased: 高兴的
+point: 指；尖端；要点
+post: 邮寄；柱子；职位
 pour: 倒 | pouring-liquid
 practice: 练习
 practise: 练习
@@ -182,11 +187,11 @@ reach: 够到；到达
 read: 读 | open-book
 recycle: 回收利用 | recycling-symbol
 remember: 记得
-rest: 休息
+rest: 休息；其余的
 return: 归还；返回
 reuse: 再利用
 ride: 骑 | person-biking-light
-ring: 响铃；戒指
+ring: 戒指；圆圈；响铃
 rise: 升起
 rode: 骑（过去式）
 roll: 滚动
@@ -196,8 +201,8 @@ said: 说（过去式）
 sail: 航行 | sailboat
 sang: 唱（过去式）
 sat: 坐（过去式）
-save: 节约；存（钱）；救
-saw: 看见（过去式）
+save: 救；节约；存（钱）
+saw: 看见（过去式）；锯子
 say: 说
 see: 看见
 sell: 卖
@@ -212,26 +217,26 @@ show: 给……看；演出
 shut: 关上
 sing: 唱歌 | microphone
 singing: 唱歌 | microphone
-sink: 下沉
+sink: 下沉；水槽
 sit: 坐
 sitting: 坐着
 skate: 滑冰 | ice-skate
 ski: 滑雪 | skier-light
-skip: 跳绳；蹦跳
+skip: 蹦跳；跳绳
 sleep: 睡觉 | sleeping-face
 slept: 睡觉（过去式）
 smell: 闻；气味 | nose-light
 smile: 微笑 | smiling-face-with-smiling-eyes
 sold: 卖（过去式）
 speak: 说；讲 | speaking-head
-spell: 拼写
+spell: 拼写；咒语
 spend: 花费；度过
 spent: 花费；度过（过去式）
 spoke: 说（过去式）
 stand: 站 | person-standing-light
 start: 开始
 stay: 停留；保持
-step: 脚步；踩
+step: 脚步；台阶；踩
 stood: 站（过去式）
 stop: 停下 | stop-sign
 study: 学习；书房
@@ -247,18 +252,19 @@ taught: 教（过去式）
 teach: 教
 tell: 告诉；讲
 think: 想；认为 | thinking-face
-thought: 想（过去式）
+thought: 想（过去式）；想法
 threw: 扔（过去式）
 throw: 扔
-tie: 系
+tie: 系；绑
 told: 告诉（过去式）
 took: 拿；乘坐（过去式）
 touch: 摸
 travel: 旅行 | luggage
 try: 尝试；努力
-turn: 转；轮到的机会
+turn: 转；变成；轮到的机会
 understand: 明白
 use: 使用
+used: 使用（过去式）；过去常常；习惯的
 visit: 看望；参观
 wait: 等待
 wake: 醒来
@@ -267,7 +273,7 @@ want: 想要
 wash: 洗
 waste: 浪费
 watch: 观看；手表
-wave: 挥手；波浪 | waving-hand-light
+wave: 波浪；挥动
 wear: 穿；戴
 weigh: 称重 | balance-scale
 went: 去（过去式）
@@ -275,6 +281,7 @@ win: 赢 | trophy
 wish: 愿望；祝愿
 woke: 醒来（过去式）
 won: 赢（过去式）
+woods: 树林 | evergreen-tree
 wore: 穿（过去式）
 work: 工作
 worry: 担心
