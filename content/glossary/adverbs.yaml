@@ -6,6 +6,7 @@ aside: 到一边
 backwards: 向后；倒着
 badly: 糟糕地；严重地
 beautifully: 优美地
+besides: 而且；除了……还
 bravely: 勇敢地
 brightly: 明亮地
 calmly: 平静地

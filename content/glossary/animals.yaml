@@ -11,7 +11,7 @@ beehive: 蜂箱；蜂窝
 beetle: 甲虫 | beetle
 bird: 鸟 | bird
 bittern: 麻鳽（一种水鸟）
-blackbird: 乌鸫（一种黑色的鸟）
+blackbird: 乌鸫（一种黑色的鸟） | blackbird
 boar: 野猪 | boar
 buffalo: 水牛 | water-buffalo
 bug: 小虫子 | bug
@@ -34,7 +34,8 @@ crane: 鹤
 creature: 生物；动物
 cricket: 蟋蟀 | cricket
 crocodile: 鳄鱼 | crocodile
-crow: 乌鸦；（公鸡）啼叫
+crow: 乌鸦；（公鸡）啼叫 | blackbird
+crowed: （公鸡）啼叫（过去式）
 cub: 幼兽
 cuckoo: 布谷鸟
 deer: 鹿 | deer
@@ -130,9 +131,9 @@ rabbit: 兔子 | rabbit
 racehorse: 赛马 | horse
 ram: 公羊 | ram
 rat: 大老鼠 | rat
-raven: 渡鸦；大乌鸦
+raven: 渡鸦；大乌鸦 | blackbird
 reindeer: 驯鹿 | deer
-robin: 知更鸟；罗宾（人名）
+robin: 罗宾（人名）；知更鸟
 rooster: 公鸡 | rooster
 salmon: 鲑鱼
 scale: 鳞片；秤

@@ -31,7 +31,7 @@ mr: 先生
 mrs: 夫人
 next to: 紧挨着
 of course: 当然
-oh: 哦
+oh: 哦；哎呀
 ok: 好的 | ok-hand-light
 on foot: 步行 | person-walking-light
 on time: 准时
@@ -46,7 +46,7 @@ sir: 先生
 sit down: 坐下
 sorry: 对不起；难过的
 stand up: 起立 | person-standing-light
-sure: 当然；确信的
+sure: 确信的；当然
 take off: 脱下；起飞
 take turns: 轮流
 thank: 感谢

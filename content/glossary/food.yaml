@@ -12,12 +12,12 @@ buckwheat: 荞麦
 bun: 包子；小圆面包
 butter: 黄油 | butter
 cabbage: 卷心菜；白菜 | leafy-green
-cake: 蛋糕 | birthday-cake
+cake: 蛋糕；糕饼 | birthday-cake
 carrot: 胡萝卜 | carrot
 cheese: 奶酪 | cheese-wedge
 cherry: 樱桃 | cherries
 chestnut: 栗子 | chestnut
-chicken: 鸡肉；鸡 | poultry-leg
+chicken: 鸡；鸡肉 | chicken
 chip: 碎片；薯条
 chips: 薯条 | french-fries
 chocolate: 巧克力 | chocolate-bar
@@ -30,23 +30,23 @@ corn: 玉米 | ear-of-corn
 cream: 奶油
 cucumber: 黄瓜 | cucumber
 cup: 杯子 | teacup-without-handle
-dinner: 晚餐 | pot-of-food
-dish: 菜肴；盘子
+dinner: 晚餐；正餐 | pot-of-food
+dish: 盘子；菜肴
 dough: 面团
-dumpling: 饺子 | dumpling
+dumpling: 饺子；团子 | dumpling
 egg: 鸡蛋 | egg
 eggshell: 蛋壳
 feast: 盛宴
 flour: 面粉
 food: 食物
-fork: 叉子 | fork-and-knife
+fork: 叉子；岔路 | fork-and-knife
 fruit: 水果
 gall: 胆
 garlic: 大蒜 | garlic
 ginger: 姜 | ginger-root
 gingerbread: 姜饼
 ginseng: 人参
-glass: 玻璃杯；玻璃
+glass: 玻璃；玻璃杯
 gourd: 葫芦
 grain: 谷物；一粒
 grape: 葡萄 | grapes
@@ -97,7 +97,7 @@ plum: 李子；梅子
 pod: 豆荚 | pea-pod
 pork: 猪肉
 porridge: 粥 | bowl-with-spoon
-pot: 锅；盆
+pot: 锅；罐子；盆
 potato: 土豆 | potato
 pudding: 布丁 | custard
 pumpkin: 南瓜

@@ -1,8 +1,8 @@
 a: 一（个）
-about: 关于；大约
+about: 关于；大约；到处
 above: 在……上方
 across: 穿过
-after: 在……之后
+after: 在……之后；追着
 again: 再一次
 against: 靠着；对抗
 ago: 以前
@@ -29,14 +29,15 @@ are: 是
 aren't: 不是
 around: 围绕；在周围
 as: 像；当……时；作为
-at: 在
+at: 在；朝着
 away: 离开
-back: 回；后面；背部
+back: 回；后面；背部；后退
 be: 是；成为
 because: 因为
 been: 是；去过
-before: 在……之前
+before: 在……之前；以前
 behind: 在……后面
+being: 是；正在（被）
 below: 在……下方
 beneath: 在……下面
 beside: 在……旁边
@@ -60,16 +61,16 @@ does: 做；用于提问
 doesn't: 不
 don't: 不；不要
 done: 做完了的
-down: 向下
+down: 向下；沿着
 during: 在……期间
 each: 每个
 each other: 互相
 easily: 容易地
-either: 也（不）
+either: 也（不）；（两个中的）任何一个
 else: 别的
 enough: 足够
 even: 甚至；更；平的
-ever: 曾经
+ever: 曾经；（for ever）永远
 every: 每一个
 everybody: 每个人
 everyone: 每个人
@@ -92,7 +93,7 @@ have: 有；吃；喝；已经
 haven't: 还没有
 he: 他
 he'll: 他将会
-he's: 他是
+he's: 他是；他已经
 her: 她；她的
 here: 这里
 here's: 这是
@@ -105,7 +106,7 @@ how: 怎样；多么
 how's: 怎么样
 however: 可是；无论怎样
 i: 我
-i'd: 我想；我愿意
+i'd: 我会；我愿意
 i'll: 我将会
 i'm: 我是
 i've: 我已经；我有
@@ -118,7 +119,7 @@ is: 是
 isn't: 不是
 it: 它
 it'll: 它将会
-it's: 它是
+it's: 它是；它已经
 its: 它的
 itself: 它自己
 just: 只是；刚刚；正好
@@ -126,7 +127,7 @@ later: 后来；稍后
 less: 更少
 let: 让
 let's: 让我们
-lot: 许多
+lot: 许多；非常
 loudly: 大声地
 many: 许多
 may: 可以；五月
@@ -137,7 +138,7 @@ mine: 我的（东西）
 more: 更多；更
 most: 最；大多数
 much: 许多；非常
-must: 必须
+must: 必须；一定
 mustn't: 不可以
 my: 我的
 myself: 我自己
@@ -154,10 +155,11 @@ not: 不
 nothing: 没有东西
 now: 现在
 of: ……的
-"off": 离开；关掉
+"off": 离开；脱落；关掉
 often: 经常
-"on": 在……上；在（某天）
+"on": 在……上；继续；在（某天）
 once: 一次；从前；（at once）立刻
+ones: （代替前面说过的）那些人或东西
 only: 只；仅仅
 onto: 到……上面
 opposite: 在……对面
@@ -167,9 +169,9 @@ ought: 应该
 our: 我们的
 ours: 我们的（东西）
 ourselves: 我们自己
-out: 出去；在外
+out: 出来；出去；在外
 outside: 在外面
-over: 在……上方；结束
+over: 在……上方；越过；结束
 own: 自己的；拥有
 pardon: 原谅；请再说一遍
 past: 经过；过（几分）
@@ -184,7 +186,7 @@ safely: 安全地
 shall: 要不要；将
 she: 她
 she'll: 她将会
-she's: 她是
+she's: 她是；她已经
 should: 应该
 shouldn't: 不应该
 since: 自从；既然
@@ -198,10 +200,10 @@ sometimes: 有时
 somewhere: 某个地方
 soon: 很快
 still: 仍然；一动不动的
-such: 这样的
+such: 这样的；这么
 suddenly: 突然
 than: 比
-that: 那；那个
+that: 那；那个；（用来连接句子）
 that's: 那是
 the: 这个；那个
 their: 他们的；它们的
@@ -209,7 +211,7 @@ theirs: 他们的（东西）
 them: 他们；它们
 themselves: 他们自己
 then: 然后；那么
-there: 那里
+there: 那里；（there is）有
 there'll: 将会有
 there's: 有
 these: 这些
@@ -219,27 +221,27 @@ they're: 他们是；它们是
 they've: 他们已经
 this: 这；这个
 those: 那些
-though: 虽然
-through: 穿过
-till: 直到
-to: 到；向
+though: 虽然；不过
+through: 穿过；通过
+till: 直到；也用作人名
+to: 到；向；（用在动词前）去做
 together: 一起
-too: 也；太
+too: 太；也
 towards: 朝着
 twice: 两次
 under: 在……下面
 underneath: 在下面
 unless: 除非
 until: 直到
-up: 向上
-upside: 上面；颠倒
+up: 向上；起来
+upside: （upside down）上下颠倒
 us: 我们
 usually: 通常
 very: 很；非常
 was: 是（过去式）
 wasn't: 不是（过去式）
 we: 我们
-we'd: 我们想
+we'd: 我们会；我们最好
 we'll: 我们将会
 we're: 我们是
 we've: 我们已经
@@ -258,14 +260,14 @@ wherever: 无论在哪里
 whether: 是否
 which: 哪一个
 while: 当……的时候；一会儿
-who: 谁
+who: 谁；……的那个人
 who's: 是谁
 whoever: 无论谁
 whom: 谁
 whose: 谁的
 why: 为什么
 will: 将；会
-with: 和；用
+with: 和；用；带着
 within: 在……之内
 without: 没有
 won't: 不会

@@ -11,7 +11,7 @@ bed: 床 | bed
 bedroom: 卧室
 belt: 腰带
 bill: 账单；鸟嘴
-bin: 垃圾桶 | wastebasket
+bin: 垃圾桶；也用于人名
 blanket: 毯子
 board: 木板；（在）船上
 boot: 靴子 | womans-boot
@@ -36,7 +36,7 @@ clock: 钟 | mantelpiece-clock
 cloth: 布
 clothes: 衣服 | womans-clothes
 coal: 煤；炭火
-coat: 外套 | coat
+coat: 外套；（动物的）皮毛 | coat
 coin: 硬币 | coin
 collar: 项圈；衣领
 comb: 梳子；梳
@@ -69,7 +69,7 @@ garden: 花园 | tulip
 gate: 大门
 glasses: 眼镜 | glasses
 glove: 手套 | gloves
-gold: 金子
+gold: 金子；金色的
 gutter: 排水沟
 hairpin: 发簪
 hat: 帽子 | womans-hat
@@ -77,7 +77,7 @@ headband: 头箍
 heap: 一堆
 helmet: 头盔 | rescue-workers-helmet
 home: 家 | house
-hood: 兜帽
+hood: 兜帽；（Robin Hood）罗宾汉
 house: 房子 | house-with-garden
 housework: 家务 | broom
 incense: 香
@@ -122,7 +122,7 @@ noise: 响声；噪声
 oven: 烤炉
 patch: 补丁；一小块
 pearl: 珍珠
-penny: 便士（一种小硬币） | coin
+penny: 便士（一种小硬币）；彭妮（名字）
 phone: 电话 | mobile-phone
 pile: 一堆；堆起
 pill: 药丸 | pill
@@ -159,7 +159,7 @@ shoe: 鞋 | running-shoe
 shorts: 短裤 | shorts
 shower: 淋浴；一阵（雨）
 silk: 丝绸
-size: 尺码
+size: 大小；尺码
 skirt: 短裙
 sleeve: 袖子
 slipper: 拖鞋；舞鞋

@@ -17,7 +17,7 @@ death: 死亡
 debt: 欠的钱
 exam: 考试
 fault: 过错；缺点
-fee: 费用
+fee: 费用；巨人吼叫的声音
 force: 力量；强迫
 fortune: 财富；好运
 freedom: 自由
@@ -61,7 +61,7 @@ tax: 税
 temper: 脾气
 trial: 审判
 trick: 诡计；把戏；捉弄
-trouble: 麻烦
+trouble: 麻烦；打扰
 truth: 真话；真相
 tune: 曲调 | musical-notes
 war: 战争

@@ -1,9 +1,9 @@
 buddha: 佛；佛祖
 dwarf: 小矮人
-elf: 小精灵
-fairy: 仙女；仙子
+elf: 小精灵 | person-elf-light
+fairy: 仙女；仙子 | woman-fairy-light
 firebird: 火鸟
-genie: 精灵；灯神
+genie: 精灵；灯神；魔鬼 | man-genie
 ghost: 鬼 | ghost
 giant: 巨人；巨大的
 goblin: 小妖精
@@ -12,8 +12,8 @@ goddess: 女神
 heaven: 天；天宫
 immortal: 神仙
 leprechaun: 爱尔兰小矮妖
-magician: 魔法师
-mermaid: 美人鱼
+magician: 魔法师 | man-mage-light
+mermaid: 美人鱼 | woman-merpeople-light
 monster: 怪物；妖怪
 phoenix: 凤凰 | phoenix-bird
 sirens: 塞壬（会唱歌的海妖）

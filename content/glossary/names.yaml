@@ -34,6 +34,7 @@ laba: 腊八
 laozi: 老子
 leizu: 嫘祖
 luoyang: 洛阳
+maria: 玛丽亚（人名）
 mencius: 孟子
 mozi: 墨子
 mulan: 木兰

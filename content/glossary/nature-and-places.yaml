@@ -1,6 +1,6 @@
 abroad: 在国外
 africa: 非洲
-air: 空气
+air: 空气；空中
 airport: 机场 | airplane-departure
 america: 美国
 ash: 灰
@@ -54,7 +54,7 @@ dike: 堤坝
 direction: 方向
 dirt: 泥土；脏东西
 ditch: 沟
-drop: 一滴；掉落 | droplet
+drop: 掉落；一滴 | droplet
 droppings: （鸟兽的）粪便
 dung: 粪
 dust: 灰尘
@@ -107,7 +107,7 @@ lake: 湖
 land: 土地；国度；降落
 lane: 小巷
 leaf: 叶子 | leaf-fluttering-in-wind
-leaves: 叶子（复数）；离开
+leaves: 叶子（复数）；离开 | leaf-fluttering-in-wind
 left: 离开了；剩下的；左边
 lightning: 闪电 | high-voltage
 london: 伦敦
@@ -138,7 +138,7 @@ pit: 坑
 place: 地方
 plane: 飞机 | airplane
 planet: 行星 | ringed-planet
-plant: 植物；种植 | potted-plant
+plant: 种植；植物 | potted-plant
 pond: 池塘
 pool: 水池；游泳池
 port: 港口
@@ -154,7 +154,7 @@ right: 对的；右边；正好
 ripple: 波纹
 river: 河
 road: 马路 | motorway
-rock: 岩石 | rock
+rock: 岩石；摇晃 | rock
 rocket: 火箭 | rocket
 root: 根
 rose: 玫瑰；升起（过去式）
@@ -168,7 +168,7 @@ shelter: 躲避的地方；躲避
 ship: 轮船 | ship
 shop: 商店；购物 | convenience-store
 shore: 岸
-side: 一边
+side: 一边；一方
 sign: 标志；招牌；迹象
 sky: 天空
 smoke: 烟

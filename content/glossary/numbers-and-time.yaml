@@ -95,7 +95,7 @@ sixteen: 十六
 sixth: 第六
 sixty: 六十
 sixty-four: 六十四
-spring: 春天；泉水；跳起
+spring: 春天；泉水；跳起 | cherry-blossom
 spring festival: 春节 | firecracker
 sum: 算术题；总数
 summer: 夏天 | sun
@@ -112,7 +112,7 @@ thirty-three: 三十三
 thousand: 千
 three: 三 | keycap-3
 thursday: 星期四
-time: 时间；次 | alarm-clock
+time: 时间；次；倍 | alarm-clock
 today: 今天
 tomorrow: 明天
 tonight: 今晚

@@ -1,5 +1,5 @@
 abbot: 方丈；修道院院长
-age: 年龄
+age: 年龄；年老
 ancestor: 祖先
 archer: 弓箭手
 arm: 胳膊 | flexed-biceps-light
@@ -7,6 +7,7 @@ army: 军队
 artist: 画家；艺术家 | artist-light
 astronaut: 宇航员 | astronaut-light
 aunt: 阿姨；姑姑 | woman-light
+auntie: 阿姨；大婶
 baby: 宝宝 | baby-light
 baker: 面包师
 band: 乐队；带子；一伙
@@ -19,7 +20,7 @@ boatman: 船夫
 body: 身体
 bone: 骨头 | bone
 boy: 男孩 | boy-light
-brain: 大脑 | brain
+brain: 大脑；脑子 | brain
 bride: 新娘 | woman-with-veil-light
 brother: 哥哥；弟弟 | boy-light
 builder: 建筑工人
@@ -29,7 +30,7 @@ buyer: 买东西的人
 captain: 船长；队长
 carpenter: 木匠
 catcher: 捕捉的人
-chief: 首领
+chief: 首领；首席的
 child: 孩子 | child-light
 children: 孩子们
 classmate: 同班同学
@@ -53,7 +54,7 @@ detective: 侦探 | detective-light
 diver: 潜水的人
 doctor: 医生 | man-health-worker-light
 doorman: 看门人
-driver: 司机
+driver: 司机；车夫
 duke: 公爵；国君
 ear: 耳朵 | ear-light
 eater: 吃东西的人
@@ -66,7 +67,7 @@ eye: 眼睛 | eye
 face: 脸；面对 | slightly-smiling-face
 family: 家庭；家人
 farmer: 农民 | man-farmer-light
-father: 父亲 | man-light
+father: 爸爸；父亲 | man-light
 feet: 脚（复数） | footprints
 fellow: 家伙；伙伴
 fever: 发烧 | face-with-thermometer
@@ -86,10 +87,10 @@ goldsmith: 金匠
 governor: 地方长官
 grandchild: 孙子；孙女
 granddaughter: 孙女；外孙女
-grandfather: 祖父；外祖父 | old-man-light
+grandfather: 爷爷；外公 | old-man-light
 grandma: 奶奶；外婆 | old-woman-light
 grandmas: 奶奶们；外婆们 | old-woman-light
-grandmother: 祖母；外祖母 | old-woman-light
+grandmother: 奶奶；外婆 | old-woman-light
 grandpa: 爷爷；外公 | old-man-light
 grandparent: 祖父母；外祖父母
 grandson: 孙子；外孙
@@ -100,7 +101,7 @@ guard: 卫兵；看守
 guest: 客人
 guide: 向导；导游；带路
 habit: 习惯
-hair: 头发
+hair: 头发；毛
 hand: 手；递给 | hand-with-fingers-splayed-light
 happiness: 幸福
 head: 头；朝……走
@@ -122,7 +123,7 @@ joker: 爱开玩笑的人
 judge: 法官；评判
 jumper: 跳跃的人；套头毛衣
 keeper: 看守人；饲养员
-kid: 小孩；小山羊
+kid: 小孩；小山羊 | child-light
 king: 国王 | person-with-crown-light
 knee: 膝盖
 knight: 骑士
@@ -137,7 +138,7 @@ madam: 夫人
 maid: 女仆
 maiden: 少女
 majesty: 陛下
-maker: 制作的人
+maker: 制作的人；工匠
 man: 男人 | man-light
 master: 主人；师傅；大师
 mayor: 市长；镇长
@@ -148,11 +149,12 @@ messenger: 信使
 miller: 磨坊主
 minister: 大臣
 monk: 和尚；修士
-mother: 母亲 | woman-light
+mother: 妈妈；母亲 | woman-light
 mouth: 嘴 | mouth
 mum: 妈妈 | woman-light
 musician: 乐师；音乐家
-name: 名字 | name-badge
+name: 名字；取名 | name-badge
+named: 名叫；取名（过去式）
 neck: 脖子
 neighbour: 邻居
 northerner: 北方人
@@ -203,7 +205,7 @@ shopkeeper: 店主
 shoulder: 肩膀
 singer: 歌手 | singer-light
 sister: 姐姐；妹妹 | girl-light
-skin: 皮肤
+skin: 皮；皮肤
 slave: 奴隶
 sleeper: 睡觉的人
 sleepwalker: 梦游的人
@@ -215,7 +217,7 @@ stepmother: 继母
 stepsister: 继姐；继妹
 stomach: 胃；肚子
 stomachache: 肚子疼
-stranger: 陌生人
+stranger: 陌生人；更奇怪的
 student: 学生 | student-light
 sultan: 苏丹（国王的称号）
 swimmer: 游泳的人 | person-swimming-light
@@ -234,7 +236,7 @@ toothache: 牙疼
 townspeople: 镇上的人
 trader: 商人
 trainer: 驯养的人；教练
-traveller: 旅行者
+traveller: 旅行者；赶路的人
 tsar: 沙皇
 tummy: 肚子
 twin: 双胞胎之一

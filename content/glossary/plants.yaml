@@ -31,6 +31,8 @@ petal: 花瓣
 red-bud: 紫荆
 reed: 芦苇
 rosebush: 玫瑰丛
+roses: 玫瑰（复数） | rose
+rushes: 灯芯草；冲
 stalk: 茎；秆
 stem: 茎
 straw: 稻草；吸管

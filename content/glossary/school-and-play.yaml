@@ -3,8 +3,8 @@ address: 地址
 answer: 回答；答案
 art: 美术 | artist-palette
 badminton: 羽毛球 | badminton
-bag: 包；袋子 | handbag
-ball: 球；舞会
+bag: 袋子；包
+ball: 球；舞会 | soccer-ball
 balloon: 气球 | balloon
 basketball: 篮球 | basketball
 bell: 铃 | bell
@@ -18,7 +18,7 @@ case: 盒；套；情况；案子
 champion: 冠军 | trophy
 chess: 棋 | chess-pawn
 chinese: 语文；中文；中国的
-circle: 圆形 | blue-circle
+circle: 圆圈；圆形 | blue-circle
 class: 班级；课
 classroom: 教室
 club: 社团；大棒
@@ -60,7 +60,7 @@ kung fu: 功夫 | martial-arts-uniform
 lab: 实验室 | test-tube
 language: 语言
 lantern: 灯笼 | red-paper-lantern
-lesson: 课
+lesson: 课；教训
 letter: 信；字母 | envelope
 library: 图书馆 | books
 line: 线；一行；队伍
@@ -103,7 +103,7 @@ problem: 难题
 project: 课题
 puzzle: 拼图 | puzzle-piece
 question: 问题 | red-question-mark
-race: 赛跑；比赛 | chequered-flag
+race: 比赛；赛跑；飞奔 | chequered-flag
 rectangle: 长方形
 red packet: 红包 | red-envelope
 report: 报告
@@ -123,7 +123,7 @@ sentence: 句子
 shape: 形状
 slide: 滑梯；滑动 | playground-slide
 song: 歌曲；宋（国名、姓） | musical-note
-speech: 演讲
+speech: 演讲；讲话
 sport: 体育运动 | sports-medal
 square: 正方形；广场
 stage: 舞台
@@ -138,10 +138,10 @@ table tennis: 乒乓球 | ping-pong
 teddy: 玩具熊 | teddy-bear
 tennis: 网球 | tennis
 term: 学期
-test: 测验 | memo
+test: 考验；测验 | memo
 timetable: 课程表
 toy: 玩具 | teddy-bear
 triangle: 三角形 | red-triangle
 violin: 小提琴 | violin
 volleyball: 排球 | volleyball
-word: 单词；话
+word: 话；单词；诺言

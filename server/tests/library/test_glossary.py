@@ -22,6 +22,10 @@ HEADWORDS = dict.fromkeys(
         "mix",
         "grandma",
         "see",
+        "travel",
+        "thief",
+        "calf",
+        "loaf",
     ]
 )
 
@@ -41,6 +45,10 @@ HEADWORDS = dict.fromkeys(
         ("fixed", "fix"),
         ("mixes", "mix"),
         ("grandmas", "grandma"),
+        ("travelling", "travel"),
+        ("thieves", "thief"),
+        ("calves", "calf"),
+        ("loaves", "loaf"),
         ("seed", None),
         ("don't", None),
         ("corner", None),

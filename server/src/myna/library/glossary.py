@@ -7,7 +7,8 @@ from functools import lru_cache
 import simplemma
 from pydantic import BaseModel
 
-# For words that simplemma leaves whole because they are nouns or adjectives too: "drawing", "fixed".
+# For words that simplemma leaves whole because they are nouns or adjectives too ("drawing", "fixed"),
+# or reduces to a rare verb ("thieves" to "thieve").
 _SUFFIX_RULES = [
     (re.compile(pattern), replacement)
     for pattern, replacement in (
@@ -15,6 +16,8 @@ _SUFFIX_RULES = [
         (r"(.*[^aeiou][aeiou][^aeiouwxy])(?:ing|ed)", r"\1e"),
         (r"(.*[aeiou].*[^e])(?:ing|ed)", r"\1"),
         (r"(.*[aeiou].*[^e])(?:ing|ed)", r"\1e"),
+        (r"(.{3,}el)l(?:ing|ed)", r"\1"),
+        (r"(.{2,}[ael])ves", r"\1f"),
         (r"(.{2,}[^s])s", r"\1"),
         (r"(.{2,}(?:[sxz]|[cs]h))es", r"\1"),
     )
