@@ -122,17 +122,17 @@ stories:
     source: 此地无银三百两
     scenes: |
       @ night-courtyard chinese-man chest
-      Zhang San had three hundred silver coins. | 张三有三百两银子。
+      Zhang San{s aa1 n} had three hundred silver coins. | 张三有三百两银子。
       He buried them behind his house. | 他把银子埋在了屋后。
       Still worried, he put up a sign. | 他还不放心，就立了块牌子。
       "There is no silver here." | “此地无银三百两。”
       @ night-courtyard chinese-farmer idea chest
-      His neighbour, Wang Er, saw the sign. | 邻居王二看见了牌子。
+      His neighbour, Wang Er{aa1 r}, saw the sign. | 邻居王二看见了牌子。
       He dug up every coin. | 他把银子全挖走了。
       Then he began to worry, too. | 接着，他也担心起来。
       @ chinese-courtyard chinese-man surprise hole
       In the morning, there was a second sign. | 第二天早上，那里多了一块牌子。
-      "Wang Er next door did not take it." | “隔壁王二不曾偷。”
+      "Wang Er{aa1 r} next door did not take it." | “隔壁王二不曾偷。”
   - id: snake-in-cup
     title: The Snake in the Cup
     translation: 杯弓蛇影

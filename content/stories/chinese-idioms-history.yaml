@@ -498,7 +498,7 @@ stories:
     source: 墨子救宋
     scenes: |
       @ chinese-palace chinese-man ladder chinese-emperor
-      Lu Ban built tall ladders for the King of Chu. | 鲁班给楚王造了高高的云梯。
+      Lu Ban{b aa1 n} built tall ladders for the King of Chu. | 鲁班给楚王造了高高的云梯。
       The king planned to use them against little Song. | 楚王打算用它去攻打小小的宋国。
       @ road chinese-scholar shoe
       Mozi heard, and walked ten days and nights to stop him. | 墨子听说了，走了十天十夜去劝阻。
@@ -506,7 +506,7 @@ stories:
       "Let us try the war here first," he said. | 他说：“我们先在这里演练一下吧。”
       He took off his belt and laid it down as a wall. | 他解下腰带，围起来当城墙。
       Bits of wood were the ladders and soldiers. | 又用小木片当云梯和士兵。
-      Nine times Lu Ban attacked, and nine times Mozi stopped him. | 鲁班攻了九次，墨子挡住了九次。
+      Nine times Lu Ban{b aa1 n} attacked, and nine times Mozi stopped him. | 鲁班攻了九次，墨子挡住了九次。
       @ chinese-palace chinese-scholar chinese-man anger chinese-emperor
       "I know one more way, but I won't say it." | “我还有一个办法，可我不说。”
       "I know it too," said Mozi. "You could get rid of me." | 墨子说：“我也知道，你想除掉我。”

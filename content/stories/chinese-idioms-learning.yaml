@@ -441,7 +441,7 @@ stories:
     source: 余音绕梁
     scenes: |
       @ chinese-town chinese-woman sack
-      Han E was travelling far from home. | 韩娥离开家乡，出门远行。
+      Han E{ah1} was travelling far from home. | 韩娥离开家乡，出门远行。
       At the city gate, her food ran out. | 走到城门口，她的干粮吃完了。
       @ chinese-town chinese-woman music chinese-man chinese-girl
       So she sang for her supper. | 她就唱歌来换饭吃。

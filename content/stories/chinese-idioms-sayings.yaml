@@ -175,7 +175,7 @@ stories:
     scenes: |
       @ chinese-room chinese-official tea chinese-merchant
       Famous Cai Yong had many important guests. | 大名鼎鼎的蔡邕家里坐满了贵客。
-      "Wang Can is here," said a servant. | 仆人说：“王粲来了。”
+      "Wang Can{t s aa1 n} is here," said a servant. | 仆人说：“王粲来了。”
       @ chinese-courtyard chinese-official surprise shoe
       Cai jumped up and ran out. | 蔡邕跳起来就往外跑。
       He even put his shoes on backwards! | 连鞋都穿倒了！

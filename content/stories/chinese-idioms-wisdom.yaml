@@ -34,7 +34,7 @@ stories:
     source: 南柯一梦
     scenes: |
       @ chinese-courtyard chinese-man zzz tree
-      After a party, Chunyu Fen dozed near a big old tree. | 酒宴过后，淳于棼在一棵老槐树旁打起盹儿来。
+      After a party, Chunyu Fen{f ah1 n} dozed near a big old tree. | 酒宴过后，淳于棼在一棵老槐树旁打起盹儿来。
       Two men in purple came with a carriage. | 两个穿紫衣的人驾着车来了。
       "Our king invites you," they said, and drove into the tree. | 他们说：“我们国王有请。”车就驶进了树洞。
       @ chinese-palace chinese-man chinese-princess heart chinese-emperor
@@ -219,7 +219,7 @@ stories:
     source: 三人成虎
     scenes: |
       @ chinese-palace chinese-official chinese-emperor
-      Pang Gong had to go on a long journey. | 庞恭要出一趟远门。
+      Pang{p aa1 ng} Gong had to go on a long journey. | 庞恭要出一趟远门。
       Before he left, he asked the king a question. | 临走前，他问了魏王一个问题。
       @ chinese-town chinese-man speech tiger
       "One man says there's a tiger in the market." | “有一个人说，集市上有老虎。”
@@ -236,7 +236,7 @@ stories:
       @ chinese-palace chinese-emperor chinese-merchant speech chinese-scholar
       But one man whispered, and then another, and then another. | 可是一个人来说坏话，接着又一个，又一个。
       @ chinese-palace chinese-official tears door
-      When Pang Gong came home, the king would not see him. | 等庞恭回来，魏王再也不肯见他了。
+      When Pang{p aa1 ng} Gong came home, the king would not see him. | 等庞恭回来，魏王再也不肯见他了。
   - id: gold-for-old-bones
     title: Gold for Old Bones
     translation: 千金买骨

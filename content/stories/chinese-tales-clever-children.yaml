@@ -170,7 +170,7 @@ stories:
     source: 鲁班造锯
     scenes: |
       @ forest chinese-man axe tree
-      Lu Ban needed wood for a palace. | 鲁班盖宫殿需要木料。
+      Lu Ban{b aa1 n} needed wood for a palace. | 鲁班盖宫殿需要木料。
       But cutting with an axe was so slow. | 可是用斧头砍实在太慢了。
       @ mountain chinese-man surprise herb
       Climbing a hill, he grabbed some grass. | 爬山时，他抓了一把草。
@@ -188,7 +188,7 @@ stories:
     source: 鲁班妻造伞
     scenes: |
       @ road chinese-man chinese-woman rain
-      Lu Ban often came home wet through. | 鲁班常常淋得透湿才回家。
+      Lu Ban{b aa1 n} often came home wet through. | 鲁班常常淋得透湿才回家。
       He built little shelters along the road. | 他在路边盖了些小亭子。
       "But what about between them?" asked his wife. | 妻子问：“可走在亭子之间怎么办？”
       @ chinese-room chinese-woman idea bamboo
