@@ -27,3 +27,11 @@ juha: jh uw1 hh aa0
 kasim: k aa1 s ih0 m
 morgiana: m ao2 r jh iy0 aa1 n ah0
 scheherazade: sh ah0 hh eh2 r ah0 z aa1 d
+baobab: b ey1 ow0 b ae2 b
+heungbu: hh ah1 ng b uw0
+ikkyu: iy1 k y uw0
+kaguya: k aa0 g uw1 y aa0
+momotaro: m ow2 m ow0 t aa1 r ow0
+nolbu: n ow1 l b uw0
+ungalli: uh0 ng g aa1 l iy0
+urashima: uh2 r aa0 sh iy1 m aa0

@@ -344,6 +344,7 @@ peach-tree: {height: 1.35, kind: prop}
 pine-tree: {height: 1.35, kind: prop}
 blossom-tree: {height: 1.3, kind: prop}
 palm-tree: {height: 1.35, kind: prop}
+baobab: {height: 1.4, kind: prop}
 bush: {height: 0.4, kind: prop}
 reeds: {height: 0.6, kind: prop}
 bamboo: {height: 1.3, kind: prop}
