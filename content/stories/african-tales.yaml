@@ -264,6 +264,7 @@ stories:
       @ savanna tree mango tortoise giraffe
       He was still singing when he reached the tree. | 走到树下时，他还在唱。
       Down came the fruit like rain, and everyone ate until they were full. | 果子像雨点一样落下来，大家都吃了个饱。
+      "Thank you, Tortoise," they said. "We will never forget it again." | 大家说：“谢谢你，乌龟。我们再也不会忘了。”
   - id: why-sky-is-far-away
     title: Why the Sky Is Far Away
     translation: 天为什么这么高
@@ -343,7 +344,7 @@ stories:
       When he growled, she waited, and when he was calm, she spoke softly. | 狮子低吼，她就等着；狮子安静了，她就轻声说话。
       @ savanna african-woman lion zzz
       After many months, he ate beside her and fell asleep at her feet. | 好几个月后，狮子在她身边吃完肉，趴在她脚边睡着了。
-      Very gently, she took one whisker. | 她轻轻地、轻轻地取下了一根胡须。
+      Holding her breath, she reached out and very gently took one whisker. | 她屏住呼吸，伸出手，轻轻地取下了一根胡须。
       @ mountain african-woman surprise fire african-old-man
       The old man looked at it and dropped it in the fire. | 老人看了看胡须，把它丢进了火里。
       "No!" she cried. "Do you know how long that took me?" | 她叫道：“不！您知道我花了多长时间吗？”
