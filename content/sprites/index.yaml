@@ -154,7 +154,6 @@ fox: {height: 0.62, facing: right}
 wolf: {height: 0.74, facing: right}
 jackal: {height: 0.64, facing: right}
 blue-jackal: {height: 0.64, facing: right}
-coyote: {height: 0.66, facing: right}
 hyena: {height: 0.66, facing: right}
 lion: {height: 0.92, facing: right}
 lioness: {height: 0.72, facing: right}
@@ -230,6 +229,7 @@ kingfisher: {height: 0.3, facing: right}
 guinea-fowl: {height: 0.4, facing: right}
 two-headed-bird: {height: 0.52, facing: right}
 quail: {height: 0.28, facing: right}
+pheasant: {height: 0.38, facing: right}
 golden-bird: {height: 0.42, facing: right}
 woodpecker: {height: 0.32, facing: right}
 hawk: {height: 0.48, facing: right}
@@ -345,6 +345,8 @@ pine-tree: {height: 1.35, kind: prop}
 blossom-tree: {height: 1.3, kind: prop}
 palm-tree: {height: 1.35, kind: prop}
 baobab: {height: 1.4, kind: prop}
+straw-hat: {height: 0.16, kind: prop}
+sticky-doll: {height: 0.5, kind: prop}
 bush: {height: 0.4, kind: prop}
 reeds: {height: 0.6, kind: prop}
 bamboo: {height: 1.3, kind: prop}

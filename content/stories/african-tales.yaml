@@ -42,15 +42,15 @@ stories:
     level: medium
     source: Ashanti folk tale, How Wisdom Came to the World
     scenes: |
-      @ african-village spider pot
+      @ african-village spider pitcher
       Anansi wanted to be the only wise one in the world. | 阿南西想做世上唯一的聪明人。
       So he collected all the wisdom and put it in a pot. | 他就把所有的智慧收集起来，装进一个罐子。
       "I'll hide it at the top of the tallest tree," he thought. | 他想：“我要把它藏到最高的树顶上。”
-      @ jungle spider anger pot tree
+      @ jungle spider anger pitcher tree
       He tied the pot to his front and began to climb. | 他把罐子绑在胸前，开始往上爬。
       But it kept getting in the way of his legs. | 可罐子总是挡着他的腿。
       Three times he tried, and three times he slid down. | 他爬了三次，滑下来三次。
-      @ jungle spider idea spider pot
+      @ jungle spider idea spider pitcher
       His little son had been watching. | 他的小儿子一直在旁边看着。
       "Father, why don't you tie it on your back?" | “爸爸，你为什么不把它绑在背上呢？”
       Anansi tried it, and he went straight to the top. | 阿南西一试，果然一下就爬到了树顶。
@@ -97,7 +97,7 @@ stories:
       Road Builder made a road, and they all ran along it. | “开路手”修出一条路，大家顺着路飞奔。
       River Drinker drank the river dry. | “喝河王”把河水喝干了。
       The fourth son opened the fish, and out stepped Anansi. | 四儿子剖开大鱼，阿南西走了出来。
-      @ savanna spider surprise eagle stones
+      @ savanna spider surprise hawk stones
       But then a hawk carried him into the sky! | 可是一只老鹰又把他抓上了天！
       Stone Thrower hit the hawk, and Anansi fell. | “神投手”打中了老鹰，阿南西掉了下来。
       He landed softly on his youngest son, Cushion. | 他软软地落在了小儿子“软垫子”身上。
@@ -118,16 +118,16 @@ stories:
       Anansi wanted everyone to think that he was very good. | 阿南西想让大家都觉得他了不起。
       "I shall eat nothing for seven days," he told the village. | 他对全村人说：“我七天都不吃东西。”
       By the fourth day, he was terribly hungry. | 到了第四天，他饿得要命。
-      @ cottage spider stew hat
+      @ cottage spider stew straw-hat
       He found a pot of hot beans, and nobody was looking. | 他发现一锅热豆子，四下没有人。
       He filled his hat, so that he could eat them outside. | 他装了满满一帽子，想带到外面去吃。
       Just then, people came in, and he quickly put the hat on. | 正在这时有人进来了，他赶紧把帽子扣在头上。
-      @ african-village spider dizzy hat african-man
+      @ african-village spider dizzy straw-hat african-man
       The beans were so hot that he began to shake it. | 豆子太烫了，他不由得摇起帽子来。
       "What are you doing?" they asked. | 大家问：“你在干什么？”
       "It's the hat-shaking dance! We do it in my father's village!" | “这是摇帽子舞！我老家都跳这个！”
       He shook faster and jumped higher, and they all clapped. | 他越摇越快，越跳越高，大家都拍起手来。
-      @ savanna spider tears beans hat
+      @ savanna spider tears beans straw-hat
       At last he threw off the hat, and beans flew everywhere. | 最后他甩掉帽子，豆子撒了一地。
       All his hair came off with them. | 他的头发也跟着掉光了。
       That is why spiders are bald and hide in the grass. | 所以蜘蛛都是光头，还总爱躲在草丛里。
@@ -352,30 +352,6 @@ stories:
       @ african-village african-woman heart african-boy
       She walked home slowly, and she began again, one small step each day. | 她慢慢走回家，重新开始，每天只靠近一小步。
       One evening, almost a year later, a small hand slipped into hers. | 差不多一年后的一个傍晚，一只小手悄悄伸进了她的手里。
-  - id: fire-on-mountain
-    title: The Fire on the Mountain
-    translation: 山上的火光
-    level: medium
-    source: Ethiopian folk tale, The Fire on the Mountain
-    scenes: |
-      @ african-village african-man african-king
-      A rich man made a bet with his servant. | 一个富人和他的仆人打赌。
-      "Stand on the mountain all night with no fire or blanket." | “在山顶站一夜，不许生火，也不许盖毯子。”
-      "If you do, I'll give you a farm." | “做到了，我就给你一块田。”
-      @ night-sky african-man mountain flame
-      It was bitterly cold up there. | 山上冷得刺骨。
-      But far across the valley, an old friend lit a fire. | 不过，在山谷遥远的另一边，一位老朋友点起了一堆火。
-      The young man watched that tiny light until morning. | 年轻人望着那一点火光，一直熬到天亮。
-      "Then you used a fire!" said the rich man. "You lose." | 富人说：“那你就是用了火！你输了。”
-      @ african-village african-old-man stew african-king question
-      So the old friend invited the rich man to dinner. | 于是，老朋友请富人来吃饭。
-      Wonderful smells came from the kitchen, but no food came out. | 厨房里飘出阵阵香味，却一道菜也没端出来。
-      "When do we eat?" he asked, hours later. | 过了好几个钟头，富人问：“什么时候开饭？”
-      "You have smelled it. Aren't you full?" | “您都闻过了，还没饱吗？”
-      "A smell can't fill me!" | “香味哪能填饱肚子！”
-      "And a faraway fire can't warm anyone." | “远处的火也暖不了身子呀。”
-      @ farm african-man heart cow african-old-man
-      The next day, the young man had his farm. | 第二天，年轻人得到了他的田。
   - id: who-is-in-hares-house
     title: Who Is in Hare's House?
     translation: 谁在兔子家里
@@ -474,7 +450,7 @@ stories:
       "I can't find it!" | “找不到了！”
       @ farm hen chick hawk anger
       "Find it, or I'll take a chick!" | “快找，不然我就抓走你的小鸡！”
-      @ farm hen chick chick eagle
+      @ farm hen chick chick hawk
       So Hen scratches the ground all day. | 所以母鸡整天在地上刨呀刨。
       And Hawk goes round and round above. | 老鹰在天上转呀转。
       "Have you found it yet?" he cries. | 他叫着：“找到了没有？”
@@ -624,7 +600,7 @@ stories:
       @ african-village african-king water-jar
       A chief planned a great party. | 酋长要办一场盛大的宴会。
       "Everyone must bring a pot of juice." | “每人都要带一罐果汁来。”
-      @ african-village african-man idea pot
+      @ african-village african-man idea pitcher
       "I'll just take water," thought one man. | 有个人想：“我就带水去吧。”
       "In that big jar, nobody will know." | “倒进那口大缸里，谁也不会知道。”
       @ african-village african-man african-woman water-jar african-farmer
@@ -640,17 +616,17 @@ stories:
     level: medium
     source: Ghanaian parable, The Eagle That Would Not Fly
     scenes: |
-      @ farm african-farmer hawk hen
+      @ farm african-farmer eagle hen
       A farmer found a baby eagle and put it with his hens. | 农夫捡到一只小鹰，把它和鸡养在一起。
       It grew up scratching for corn, just like them. | 它和鸡一样刨食吃，渐渐长大了。
-      @ farm african-old-man hawk african-farmer
+      @ farm african-old-man eagle african-farmer
       "That's an eagle," said a visitor. | 一位客人说：“那是一只鹰啊。”
       "Not any more," said the farmer. "It will never fly." | 农夫说：“早就不是了，它永远也不会飞。”
       The visitor held it up high. "You belong to the sky!" | 客人把它高高举起：“你是属于天空的！”
       But it saw the hens eating, and it jumped down. | 可它看见鸡在吃食，就跳了下去。
-      @ african-village african-old-man hut hawk hen
+      @ african-village african-old-man hut eagle hen
       He tried from the roof, and the same thing happened. | 他爬上屋顶再试，还是一样。
-      @ mountain african-old-man hawk sun
+      @ mountain african-old-man eagle sun
       Next morning, he carried it up a mountain in the dark. | 第二天天还没亮，他就带着它上了山。
       He turned its head towards the rising sun. | 他让它面朝初升的太阳。
       The bird began to shake, and slowly its great wings opened. | 那只鸟颤抖起来，巨大的翅膀慢慢张开了。

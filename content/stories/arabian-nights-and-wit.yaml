@@ -213,6 +213,7 @@ stories:
       @ palace-hall arab-king arab-man arab-merchant arab-boy
       A king had three sons, and each thought he was the best. | 一位国王有三个儿子，个个都觉得自己最强。
       "Travel for a year," he said, "and we'll see who finds the greatest wonder." | 国王说：“出去游历一年，看谁能找到最神奇的宝物。”
+      The princess, who had grown up with them, waved goodbye from her window. | 和他们一起长大的公主在窗口挥手送别。
       @ market arab-man carpet
       The eldest found a plain little carpet in a market in India. | 大王子在印度的集市上找到一块不起眼的小毯子。
       "Sit on it and wish," said the seller, "and it will take you anywhere." | 卖主说：“坐上去许个愿，它就能带你去任何地方。”

@@ -2,7 +2,7 @@ id: asian-and-american-tales
 title: Tales from Near and Far
 translation: 亚洲、美洲与大洋洲故事
 collection: world-tales
-cover: {color: blue, sprites: [toad, coyote]}
+cover: {color: blue, sprites: [toad, chipmunk]}
 stories:
   - id: star-fruit-tree
     title: The Star Fruit Tree
@@ -10,7 +10,7 @@ stories:
     level: long
     source: Vietnamese folk tale, The Star Fruit Tree
     scenes: |
-      @ village chinese-merchant chinese-farmer tree
+      @ rice-field chinese-merchant chinese-farmer tree
       When their parents died, an older brother took the house and all the fields. | 父母去世后，哥哥占了房子和所有的田地。
       He left the younger one only a hut and a star fruit tree. | 他只留给弟弟一间草屋和一棵杨桃树。
       The young man cared for it well, and it was soon heavy with fruit. | 弟弟细心照料，树上很快挂满了果子。
@@ -21,7 +21,7 @@ stories:
       @ cave chinese-farmer gold gem eagle
       The next day it carried him over the sea to an island of treasure. | 第二天，大鸟驮着他飞过大海，来到一座宝岛。
       He filled his little bag and said, "Thank you. That's enough." | 他装满小口袋，说：“谢谢，这就够了。”
-      @ village chinese-farmer house chinese-merchant surprise
+      @ rice-field chinese-farmer house chinese-merchant surprise
       He built a good house and helped all his poor neighbours. | 他盖了好房子，还帮助了所有的穷邻居。
       When his brother heard the story, he could hardly breathe. | 哥哥听说了这件事，激动得气都喘不上来。
       "Take everything I own," he said. "Just give me that tree!" | 他说：“我的东西全给你，只要把那棵树给我！”
@@ -82,14 +82,14 @@ stories:
       The young man searched all day, but none was long enough. | 小伙子找了一整天，没有一根够长。
       Then an old man appeared. "Cut a hundred pieces," he said. | 这时，一位老人出现了，说：“砍一百个竹节来。”
       "Now say, 'Stick together!' To undo it, say, 'Come apart!'" | “说‘合起来’就能接上，说‘分开’就能拆开。”
-      @ village chinese-young-man sticks chinese-merchant feast
+      @ rice-field chinese-young-man sticks chinese-merchant feast
       When he got back, a wedding was starting, with another man! | 他回来时，财主正要把女儿嫁给别人！
       "I asked for one bamboo, not firewood," laughed the rich man. | 财主笑道：“我要的是一根竹子，不是柴火。”
       "Stick together!" said the young man, and up it rose. | 小伙子说：“合起来！”竹子一下立了起来。
-      @ village chinese-young-man bamboo chinese-merchant tears
+      @ rice-field chinese-young-man bamboo chinese-merchant tears
       The rich man grabbed it, and he stuck to it too. | 财主伸手去抓，也被粘在了上面。
       "Let me go! I'll keep my promise!" | “放开我！我说话算数！”
-      @ village chinese-young-man heart chinese-woman bamboo
+      @ rice-field chinese-young-man heart chinese-woman bamboo
       "Come apart," said the young man, and he married that very day. | 小伙子说：“分开。”当天他就成了亲。
   - id: watermelon-island
     title: The Watermelon Island
@@ -238,25 +238,6 @@ stories:
       He pressed her shape on the moon. | 他把她的身影印在月亮上。
       Then he put her safely down. | 然后又把她好好地放回地面。
       "Now everyone will remember your kind heart." | “从此，人人都会记得你的善良。”
-  - id: cheese-in-lake
-    title: The Cheese in the Lake
-    translation: 湖里的奶酪
-    level: short
-    source: Mexican folk tale, Rabbit and Coyote
-    scenes: |
-      @ night-pond rabbit coyote
-      Coyote found Rabbit by a lake. | 郊狼在湖边找到了兔子。
-      "Now I'll eat you!" he said. | 他说：“现在我要吃了你！”
-      @ night-pond rabbit idea coyote moon
-      "Wouldn't you like that big cheese instead?" | “你不想吃那块大奶酪吗？”
-      It lay in the water, round and yellow. | 它躺在水里，又圆又黄。
-      "Just drink the lake, and it's yours." | “把湖水喝干，它就是你的了。”
-      @ night-pond coyote dizzy moon
-      Coyote drank until he could not move. | 郊狼一直喝到动弹不得。
-      Rabbit hopped away home. | 兔子蹦蹦跳跳地回家了。
-      @ night-sky coyote anger moon
-      Then Coyote looked up and saw his cheese. | 郊狼一抬头，看见了他的“奶酪”。
-      He has howled at it ever since. | 从那以后，他总是对着它嗥叫。
   - id: raven-brings-light
     title: Raven Brings the Light
     translation: 渡鸦带来光明
@@ -330,7 +311,7 @@ stories:
       Duck dived, but it was too deep. | 鸭子潜了下去，可是水太深了。
       Beaver dived, and he came back with nothing too. | 河狸潜了下去，也空着手回来了。
       "I'll try," said little Muskrat. | 小麝鼠说：“我来试试。”
-      @ sea rat dizzy turtle
+      @ sea brown-mouse dizzy turtle
       She was gone for a very long time. | 她去了很久很久。
       At last she floated up, with one paw tightly closed. | 终于，她浮了上来，一只爪子攥得紧紧的。
       In it was a tiny bit of mud. | 里面是一丁点儿泥。
@@ -367,10 +348,10 @@ stories:
     level: medium
     source: ATU 1310A
     scenes: |
-      @ road fox doll
+      @ road fox sticky-doll
       Fox could never catch Rabbit, so he made a sticky doll. | 狐狸总也捉不到兔子，就做了一个黏糊糊的假人。
       He sat it by the road and hid. | 他把假人放在路边，自己躲了起来。
-      @ road rabbit anger doll
+      @ road rabbit anger sticky-doll
       "Good morning!" said Rabbit, but the doll said nothing. | 兔子说：“早上好！”假人不吭声。
       "How rude!" He gave it a push, and his paw stuck. | “真没礼貌！”他推了一把，爪子粘住了。
       He kicked it, and soon he could not move at all. | 他又踢了一脚，很快就动弹不得了。

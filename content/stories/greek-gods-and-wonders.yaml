@@ -112,14 +112,14 @@ stories:
     level: long
     source: Ovid's Metamorphoses, Daedalus and Icarus
     scenes: |
-      @ beach greek-old-man greek-young-man tower
+      @ beach greek-old-man greek-boy tower
       Daedalus was the cleverest builder in all of Greece. | 代达罗斯是全希腊最聪明的工匠。
       King Minos did not want to lose him, so he kept him on his island. | 米诺斯国王不愿放他走，就把他困在岛上。
       His son, Icarus, had to stay there too. | 他的儿子伊卡洛斯也只好留在那里。
       @ beach greek-old-man idea dove feather
       Every day Daedalus watched the birds come and go. | 代达罗斯每天望着鸟儿飞来飞去。
       "The king owns the land and the sea," he said, "but not the sky." | 他说：“陆地和大海是国王的，天空可不是。”
-      @ workshop greek-old-man feather candle greek-young-man
+      @ workshop greek-old-man feather candle greek-boy
       He began to collect feathers, big ones and small ones. | 他开始收集羽毛，大的小的都要。
       He tied them with thread and stuck them together with wax. | 他用线把羽毛扎好，再用蜡粘牢。
       At last, two great pairs of wings were ready. | 终于，两对大翅膀做好了。

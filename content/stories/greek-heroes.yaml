@@ -111,7 +111,7 @@ stories:
       He flew to a cave at the end of the world. | 他飞到了世界尽头的一个山洞。
       All around it stood stone men and stone animals. | 洞口四周立着许多石人和石兽。
       Perseus turned round and walked in backwards, using the shield as a mirror. | 珀耳修斯转过身，把盾牌当镜子，倒退着走了进去。
-      @ cave greek-young-man shield medusa
+      @ cave greek-young-man shield medusa zzz
       There she lay, asleep, but one of the snakes opened its eyes. | 美杜莎正在睡觉，可有一条蛇睁开了眼睛。
       How he wanted to turn and look! | 他多想回头看一眼啊！
       He kept his eyes on the shield and swung his sword. | 他紧盯着盾牌，挥出了宝剑。

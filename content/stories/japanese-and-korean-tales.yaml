@@ -20,7 +20,7 @@ stories:
       In those days, ogres often came from their island to rob the villages. | 那时候，鬼岛上的妖怪常来村里抢东西。
       "I'm going to stop them," said Momotaro. | 桃太郎说：“我要去制止他们。”
       The old woman was worried, but she made him the best dumplings in Japan. | 老奶奶很担心，但还是给他做了全日本最好吃的团子。
-      @ road momotaro dog monkey quail
+      @ road momotaro dog monkey pheasant
       On the road he met a dog. | 路上，他遇见一只狗。
       "Give me a dumpling, and I'll come with you," it said. | 狗说：“给我一个团子，我就跟你去。”
       A monkey said the same, and so did a pheasant. | 猴子也这么说，野鸡也这么说。
@@ -169,7 +169,7 @@ stories:
     level: medium
     source: Japanese folk tale, Kasa Jizo
     scenes: |
-      @ snow japanese-old-man hat japanese-old-woman
+      @ snow japanese-old-man straw-hat japanese-old-woman
       It was New Year's Eve, and an old couple had no rice. | 除夕到了，一对老夫妻家里没有米。
       The old man took five straw hats to sell in town. | 老爷爷带着五顶斗笠去镇上卖。
       But nobody bought even one. | 可是一顶也没卖出去。
@@ -449,29 +449,29 @@ stories:
     level: long
     source: Korean folk tale, Heungbu and Nolbu
     scenes: |
-      @ village chinese-farmer chinese-merchant anger
+      @ rice-field chinese-farmer chinese-merchant anger
       When their father died, greedy Nolbu took everything and threw his brother out. | 父亲去世后，贪心的孬夫霸占了全部家产，把弟弟赶出了门。
       So kind Heungbu lived in a tiny hut, and his children were often hungry. | 善良的兴夫只好住在小草屋里，孩子们常常挨饿。
-      @ village chinese-farmer swallow nest
+      @ rice-field chinese-farmer swallow nest
       One spring, a baby swallow fell from the nest under his roof. | 一年春天，一只小燕子从他家屋檐下的窝里掉了下来。
       Heungbu tied up its broken leg with thread and fed it until it could fly. | 兴夫用线包扎好它的断腿，一直喂到它会飞。
       The next year, it came back and dropped a seed at his feet. | 第二年，燕子飞回来，在他脚边丢下一粒种子。
-      @ farm chinese-farmer gourd gourd chinese-woman
+      @ field chinese-farmer gourd gourd chinese-woman
       By autumn, three huge gourds had grown on the roof. | 到了秋天，屋顶上结出三个大葫芦。
       "At least we can make soup," said his wife, and they sawed one open. | 妻子说：“至少能煮点汤喝。”他们锯开了一个。
-      @ farm chinese-farmer surprise gold house
+      @ field chinese-farmer surprise gold house
       Out poured white rice, more than they could ever eat. | 白花花的大米涌了出来，多得怎么也吃不完。
       The second was full of gold. | 第二个里面全是金子。
       From the third came little builders, who put up a fine new house. | 第三个里走出一群小木匠，盖起了一座漂亮的新房。
-      @ village chinese-merchant swallow tears
+      @ rice-field chinese-merchant swallow tears
       When Nolbu heard, he caught a swallow, hurt its leg and tied it up. | 孬夫听说了，就捉来一只燕子，弄伤它的腿再包扎起来。
       "There! Now bring me my seed." | “好了！快把我的种子送来。”
       It did, and he too grew three huge gourds. | 燕子果然送来了，他也种出了三个大葫芦。
-      @ farm chinese-merchant tears gourd oni
+      @ field chinese-merchant tears gourd oni
       The first was full of smelly mud. | 第一个里面全是臭泥。
       From the second came robbers, who took all his money. | 第二个里跳出强盗，抢光了他的钱。
       From the third came goblins, who knocked his house flat. | 第三个里冒出妖怪，把他的房子推倒了。
-      @ village chinese-farmer heart chinese-merchant house
+      @ rice-field chinese-farmer heart chinese-merchant house
       Nolbu was sitting in the mud when someone touched his shoulder. | 孬夫正坐在泥里，有人碰了碰他的肩膀。
       "Come home with me, brother," said Heungbu. "We have plenty of room." | 兴夫说：“哥哥，跟我回家吧，我们有的是地方。”
       Nolbu cried for shame, and from that day he was a different man. | 孬夫羞愧得哭了，从那天起，他像换了一个人。
@@ -491,7 +491,7 @@ stories:
       The older one was awake too. | 哥哥也没睡着。
       "My brother is just starting out. He needs more than I do." | “弟弟刚开始过日子，比我更需要粮食。”
       And he did the very same thing. | 他也做了同样的事。
-      @ farm chinese-young-man question sack sack
+      @ field chinese-young-man question sack sack
       In the morning, each counted his bags and scratched his head. | 早上，两人各自数了数口袋，都挠起了头。
       There were just as many as before! | 竟然一袋也没少！
       It happened again the next night. | 第二夜又是这样。

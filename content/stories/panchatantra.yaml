@@ -88,9 +88,9 @@ stories:
       @ village monkey tears log indian-man
       Snap! The log shut on his tail. | 啪！木头夹住了他的尾巴。
       He had to wait until lunch was over. | 他只好一直等到人们吃完午饭。
-  - id: crows-and-black-snake
-    title: The Crows and the Black Snake
-    translation: 乌鸦智斗黑蛇
+  - id: crows-and-necklace
+    title: The Crows and the Necklace
+    translation: 乌鸦和金项链
     level: medium
     source: Panchatantra, How the Crow-Hen Killed the Black Snake
     scenes: |

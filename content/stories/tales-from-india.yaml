@@ -114,18 +114,18 @@ stories:
     level: short
     source: Indian folk tale, The Cracked Pot
     scenes: |
-      @ river indian-man pot pot
+      @ river indian-man pitcher pitcher
       Every day, a man carried two pots home. | 一个人每天挑两罐水回家。
       One pot had a crack in it. | 有一个罐子裂了一条缝。
       It always lost half its water. | 它总要漏掉一半的水。
-      @ village indian-man pot tears
+      @ village indian-man pitcher tears
       "I'm sorry," it said. "I'm no good." | 它说：“对不起，我真没用。”
       "Look at the road tomorrow," said the man. | 那人说：“明天你看看路边吧。”
-      @ road indian-man pot flower tulip
+      @ road indian-man pitcher flower tulip
       There were flowers all along one side. | 路的一边开满了鲜花。
       "I knew about your crack," he said. | 他说：“我早知道你有裂缝。”
       "So I planted seeds on your side." | “所以在你这一边撒了花种。”
-      @ garden indian-man pot heart bouquet
+      @ garden indian-man pitcher heart bouquet
       "You have watered them every day." | “是你天天在给它们浇水呀。”
   - id: camel-and-jackal
     title: The Camel and the Jackal

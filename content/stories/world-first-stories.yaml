@@ -110,16 +110,16 @@ stories:
     level: short
     source: Indian folk tale, The Cap Seller and the Monkeys
     scenes: |
-      @ road indian-man hat basket
+      @ road indian-man straw-hat basket
       A man has a lot of hats. | 一个人有许多帽子。
       It is hot. He sleeps under a tree. | 天很热，他在树下睡着了。
-      @ jungle indian-man surprise monkey hat
+      @ jungle indian-man surprise monkey straw-hat
       He gets up. Where are his hats? | 他醒来一看，帽子哪儿去了？
       The monkeys have them! | 都被猴子拿走了！
       @ jungle indian-man anger monkey monkey
       The man jumps. The monkeys jump. | 他跳，猴子也跳。
       The man claps. The monkeys clap. | 他拍手，猴子也拍手。
-      @ jungle indian-man idea hat hat
+      @ jungle indian-man idea straw-hat straw-hat
       Then he throws his hat down. | 于是，他把自己的帽子往地上一扔。
       The monkeys throw their hats down, too! | 猴子们也把帽子扔了下来！
       "Thank you, monkeys. Goodbye!" | “谢谢啦，猴子们。再见！”
