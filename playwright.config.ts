@@ -8,6 +8,7 @@ function defineScreenshotProject(name: string, textScale: number, use: Project['
   return {
     name,
     testDir: 'e2e/screenshots',
+    testIgnore: 'readme.spec.ts',
     metadata: { textScale },
     use: { deviceScaleFactor: 2, ...use },
   };
@@ -49,5 +50,10 @@ export default defineConfig({
       colorScheme: 'dark',
       viewport: { width: 430, height: 932 },
     }),
+    {
+      ...defineScreenshotProject('readme', 1, { locale: 'zh-CN' }),
+      testIgnore: [],
+      testMatch: 'readme.spec.ts',
+    },
   ],
 });

@@ -1,17 +1,15 @@
 import bookOpen from '@iconify-icons/fluent-emoji-flat/open-book';
 import inputLatinLetters from '@iconify-icons/fluent-emoji-flat/input-latin-letters';
 import lightBulb from '@iconify-icons/fluent-emoji-flat/light-bulb';
-import speakingHead from '@iconify-icons/fluent-emoji-flat/speaking-head';
 import type { ReactNode } from 'react';
 
-import { Icon } from '@/design-system';
+import { Icon, Mascot } from '@/design-system';
 import type { CardOutline } from '@/domain/progress/deck';
 
 import { MediaImage } from './MediaImage';
 
 const kindEmoji = {
   word: inputLatinLetters,
-  sentence: speakingHead,
   paragraph: bookOpen,
   grammar: lightBulb,
 };
@@ -23,5 +21,6 @@ interface CardThumbnailProps extends Pick<CardOutline, 'kind' | 'imageUrl'> {
 /** A card's image, or a symbol of its kind when it has none. */
 export function CardThumbnail({ kind, imageUrl, size = 36 }: CardThumbnailProps): ReactNode {
   if (imageUrl) return <MediaImage url={imageUrl} size={size} />;
+  if (kind === 'sentence') return <Mascot size={size} />;
   return <Icon source={kindEmoji[kind]} size={size} />;
 }

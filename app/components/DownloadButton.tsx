@@ -1,4 +1,4 @@
-import arrowCircleDown from '@iconify-icons/fluent/arrow-circle-down-24-filled';
+import cloudCheckmark from '@iconify-icons/fluent/cloud-checkmark-24-filled';
 import arrowClockwise from '@iconify-icons/fluent/arrow-clockwise-24-filled';
 import arrowDownload from '@iconify-icons/fluent/arrow-download-24-filled';
 import deleteIcon from '@iconify-icons/fluent/delete-24-filled';
@@ -29,7 +29,7 @@ const statusIcons = {
   none: arrowDownload,
   downloading: arrowDownload,
   failed: errorCircle,
-  downloaded: arrowCircleDown,
+  downloaded: cloudCheckmark,
 };
 
 /** Starts a download. Once it has started, opens a sheet with its progress, retry and deletion. */

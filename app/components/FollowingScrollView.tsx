@@ -1,5 +1,7 @@
 import { createContext, type PropsWithChildren, type ReactNode, useCallback, useRef } from 'react';
-import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { type ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { FadingScrollView } from '@/design-system';
 
 /** Scrolls the enclosing `FollowingScrollView`, if there is one, to show a descendant. */
 export const RevealContext = createContext<(view: View) => void>(() => undefined);
@@ -28,16 +30,15 @@ export function FollowingScrollView({
   }, []);
 
   return (
-    <ScrollView
+    <FadingScrollView
       ref={scrollRef}
       nestedScrollEnabled
-      persistentScrollbar
       style={style}
       onLayout={(event) => (viewportHeightRef.current = event.nativeEvent.layout.height)}
     >
       <View ref={contentRef} collapsable={false} style={contentStyle}>
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>
-    </ScrollView>
+    </FadingScrollView>
   );
 }

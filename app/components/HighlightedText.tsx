@@ -140,7 +140,7 @@ const HighlightedWord = memo(function HighlightedWord({
   return (
     <Pressable
       ref={viewRef}
-      testID={isCurrent ? 'current-word' : undefined}
+      testID={isCurrent ? 'current-word' : 'word'}
       role={isPressable ? 'button' : undefined}
       aria-label={mask?.masked ? `${mask.prefix}…` : token.text}
       accessibilityLanguage="en"
@@ -150,7 +150,7 @@ const HighlightedWord = memo(function HighlightedWord({
       onLongPress={() => onWordLongPress?.(token, wordIndex)}
       style={({ pressed }) => [
         styles.word,
-        { paddingHorizontal: fontSize * 0.15, borderRadius: fontSize * 0.36 },
+        { paddingHorizontal: fontSize * 0.15, marginHorizontal: 1, borderRadius: fontSize * 0.36 },
         pressed && styles.pressedWord,
         isCurrent && styles.currentWord,
       ]}

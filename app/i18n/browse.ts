@@ -40,7 +40,7 @@ export const browse = defineMessages({
     typeIsbn: '输入书号',
     cameraDenied: '相机权限未开启。可以在下面浏览课本，或到设置里开启后再扫码。',
     cameraFailed: '相机无法启动，请输入书号。',
-    publishers: '按出版方浏览',
+    publishers: '按教材版本查找',
     textbookCount_other: '{{count}} 册',
     noTextbooks: '还没有课本',
     missingBook: '没找到？拍下书页就能做成跟读卡片。',
@@ -60,6 +60,6 @@ export const browse = defineMessages({
     notBookBarcodeHelp: '书号有 13 位，以 978 或 979 开头。',
     notInLibrary: '暂未收录，试试“新图片”',
     notInLibraryHelp: '拍下今天要学的书页，一样可以跟读练习。',
-    severalEditions: '哪个封面是你的课本？',
+    severalEditions: '你的课本是哪一本？',
   },
 });

@@ -68,7 +68,7 @@ export const subscription = defineMessages({
         message: 'Your plan starts when the trial ends, unless you cancel first.',
       },
       active: {
-        title: 'You are a member',
+        title: 'You are subscribed',
         summary: 'Paid until {{date}}',
         message: 'Your plan renews on that day, unless you cancel first.',
       },
@@ -96,15 +96,15 @@ export const subscription = defineMessages({
     seePlans: '查看会员方案',
     restore: '恢复购买',
     restorePurchase: '恢复购买',
-    restoreHelp: '用这个商店账号买过会员？',
+    restoreHelp: '之前买过会员？',
     manage: '到应用商店管理',
-    manageHelp: '更换方案、付款方式或取消续费',
+    manageHelp: '更换方案或取消续费',
     periods: { month: '连续包月', year: '连续包年' },
     prices: { month: '每月 {{price}}', year: '每年 {{price}}' },
     benefits: {
       lessons: '每篇课文都能跟读',
       stories: '经典故事，能看也能听',
-      photos: '拍下书页，生成学习卡片',
+      photos: '拍下书页，生成跟读卡片',
     },
     paywall: {
       title: '每天十分钟，开口说英语',
@@ -112,8 +112,8 @@ export const subscription = defineMessages({
       bestValue: '最划算',
       startTrial: '免费试用 {{dayCount}} 天',
       subscribe: '开通会员',
-      trialTerms: '试用后{{price}}，自动续费，可随时取消。',
-      renewalTerms: '{{price}}，自动续费，可随时取消。',
+      trialTerms: '试用结束后{{price}}\n自动续费，可随时取消',
+      renewalTerms: '{{price}}\n自动续费，可随时取消',
     },
     storeUnavailable: {
       title: '应用商店暂不可用',
@@ -126,9 +126,9 @@ export const subscription = defineMessages({
       message: '购买记录已保存，我们会继续确认，不需要再次付款。',
     },
     notices: {
-      confirmed: '会员已生效，全部内容都可以用啦！',
+      confirmed: '会员已开通，开始学吧！',
       cancelled: '已取消购买，没有扣费。',
-      failed: '购买没有成功，请再试一次。',
+      failed: '购买未成功，请重试。',
       unavailable: '应用商店暂不可用。',
       nothingToRestore: '这个商店账号下没有找到会员记录。',
       expired: '这份会员已过期，请选择一个方案继续使用。',
@@ -144,7 +144,7 @@ export const subscription = defineMessages({
       },
       trial: {
         title: '免费试用中',
-        summary: '免费试用至 {{date}}',
+        summary: '试用至 {{date}}',
         message: '试用结束后开始计费，在那之前可以随时取消。',
       },
       active: {
@@ -154,8 +154,8 @@ export const subscription = defineMessages({
       },
       grace: {
         title: '续费没有成功',
-        summary: '请在 {{date}}前更新付款方式',
-        message: '应用商店扣款失败。在那之前，所有功能照常使用。',
+        summary: '可用至 {{date}}',
+        message: '应用商店扣款失败，请在这之前更新付款方式。',
       },
       expired: {
         title: '会员已到期',

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 
 import {
   createStylesHook,
+  EdgeFade,
   Icon,
   radii,
   sizes,
@@ -17,6 +18,7 @@ import {
   Text,
   Touchable,
   useBottomInset,
+  useBottomPadding,
   useTheme,
 } from '@/design-system';
 import { useReviewSchedule } from '@/hooks/useProgress';
@@ -36,49 +38,53 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const bottom = useBottomInset();
+  const bottomPadding = useBottomPadding();
   const dueCardCount = useReviewSchedule().dueEntries.length;
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof typeof tabIcons;
-        const isSelected = index === state.index;
-        const color = isSelected ? colors.onAccent : colors.onToolbarSecondary;
-        const badgeCount = name === 'Review' ? dueCardCount : 0;
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-label={t(`common.tabs.${name}`)}
-            aria-selected={isSelected}
-            onPress={() => {
-              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-              navigation.navigate(route.name);
-            }}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-          >
-            <View>
-              <Icon source={tabIcons[name]} color={color} />
-              {badgeCount > 0 && (
-                <View style={styles.badge}>
-                  <Text variant="caption" color="onDanger" maxFontSizeMultiplier={1}>
-                    {Math.min(badgeCount, MAX_BADGE_COUNT)}
-                  </Text>
-                </View>
-              )}
-            </View>
-            <Text
-              variant="caption"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1}
-              style={[styles.label, { color }]}
+    <>
+      <EdgeFade edge="bottom" color={colors.background} height={bottomPadding} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof typeof tabIcons;
+          const isSelected = index === state.index;
+          const color = isSelected ? colors.onAccent : colors.onToolbarSecondary;
+          const badgeCount = name === 'Review' ? dueCardCount : 0;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={t(`common.tabs.${name}`)}
+              aria-selected={isSelected}
+              onPress={() => {
+                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                navigation.navigate(route.name);
+              }}
+              style={[styles.tab, isSelected && styles.selectedTab]}
             >
-              {t(`common.tabs.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+              <View>
+                <Icon source={tabIcons[name]} color={color} />
+                {badgeCount > 0 && (
+                  <View style={styles.badge}>
+                    <Text variant="caption" color="onDanger" maxFontSizeMultiplier={1}>
+                      {Math.min(badgeCount, MAX_BADGE_COUNT)}
+                    </Text>
+                  </View>
+                )}
+              </View>
+              <Text
+                variant="caption"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1}
+                style={[styles.label, { color }]}
+              >
+                {t(`common.tabs.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 

@@ -76,7 +76,7 @@ firefighter: 消防员 | firefighter-light
 fisherman: 渔夫 | fishing-pole
 fool: 傻瓜；愚弄
 foot: 脚 | foot-light
-friend: 朋友 | people-hugging
+friend: 朋友 | handshake
 friendship: 友谊 | handshake
 gardener: 园丁
 general: 将军
@@ -153,7 +153,7 @@ mother: 妈妈；母亲 | woman-light
 mouth: 嘴 | mouth
 mum: 妈妈 | woman-light
 musician: 乐师；音乐家
-name: 名字；取名 | name-badge
+name: 名字；取名 | identification-card
 named: 名叫；取名（过去式）
 neck: 脖子
 neighbour: 邻居

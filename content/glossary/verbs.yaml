@@ -115,7 +115,7 @@ hit: 打；撞
 hold: 拿着；抓住；装得下；举办
 hop: 单脚跳；蹦
 hope: 希望
-hug: 拥抱 | people-hugging
+hug: 拥抱 | hugging-face
 hurry: 赶快；匆忙
 hurt: 疼；弄伤
 invent: 发明

@@ -218,7 +218,7 @@ units:
           - {id: w1, kind: word, text: grandpa, translation: 爷爷；外公, image: old-man-light}
           - {id: w2, kind: word, text: grandma, translation: 奶奶；外婆, image: old-woman-light}
           - {id: w3, kind: word, text: love, translation: 爱；喜爱, image: red-heart}
-          - {id: w4, kind: word, text: hug, translation: 拥抱, image: people-hugging}
+          - {id: w4, kind: word, text: hug, translation: 拥抱, image: hugging-face}
           - {id: w5, kind: word, text: good night, translation: 晚安, image: crescent-moon}
           - {id: s1, kind: sentence, speaker: Duoduo, passage: talk, key: true, text: "I love you, Grandma.", translation: "奶奶，我爱你。"}
           - {id: s2, kind: sentence, speaker: Grandma, passage: talk, key: true, text: "I love you, too.", translation: "我也爱你。"}

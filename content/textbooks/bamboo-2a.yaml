@@ -42,7 +42,7 @@ units:
         cards:
           - {id: w1, kind: word, text: boy, translation: 男孩, image: boy-light}
           - {id: w2, kind: word, text: girl, translation: 女孩, image: girl-light}
-          - {id: w3, kind: word, text: friend, translation: 朋友, image: people-hugging}
+          - {id: w3, kind: word, text: friend, translation: 朋友, image: handshake}
           - {id: w4, kind: word, text: who, translation: 谁}
           - {id: w5, kind: word, text: little, translation: 小的}
           - {id: s1, kind: sentence, speaker: Duoduo, passage: talk, key: true, text: "Who is that girl?", translation: "那个女孩是谁？"}

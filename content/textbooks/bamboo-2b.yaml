@@ -221,7 +221,7 @@ units:
       - id: bamboo-2b-6b
         title: I'm sorry
         translation: 对不起
-        image: people-hugging
+        image: handshake
         cards:
           - {id: w1, kind: word, text: sorry, translation: 对不起}
           - {id: w2, kind: word, text: block, translation: 积木}

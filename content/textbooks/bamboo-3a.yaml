@@ -41,7 +41,7 @@ units:
       - id: bamboo-3a-1b
         title: We are different
         translation: 我们不一样
-        image: people-hugging
+        image: handshake
         cards:
           - {id: w1, kind: word, text: tall, translation: 高的}
           - {id: w2, kind: word, text: curly, translation: 卷曲的}

@@ -217,7 +217,7 @@ units:
         image: airplane-departure
         cards:
           - {id: w1, kind: word, text: goodbye, translation: 再见, image: waving-hand-light}
-          - {id: w2, kind: word, text: hug, translation: 拥抱, image: people-hugging}
+          - {id: w2, kind: word, text: hug, translation: 拥抱, image: hugging-face}
           - {id: w3, kind: word, text: forever, translation: 永远}
           - {id: w4, kind: word, text: luck, translation: 运气, image: four-leaf-clover}
           - {id: w5, kind: word, text: journey, translation: 旅程}

@@ -24,7 +24,7 @@ units:
         cards:
           - {id: w1, kind: word, text: apple, translation: 苹果, image: red-apple}
           - {id: w2, kind: word, text: hello, translation: 你好, image: waving-hand-light}
-          - {id: w3, kind: word, text: friend, translation: 朋友, image: people-hugging}
+          - {id: w3, kind: word, text: friend, translation: 朋友, image: handshake}
           - {id: w4, kind: word, text: bird, translation: 鸟, image: bird}
           - {id: s1, kind: sentence, speaker: Lele, passage: talk, key: true, text: "Hello! I'm Lele.", translation: "你好！我是乐乐。"}
           - {id: s2, kind: sentence, speaker: Mia, passage: talk, text: "Hi, Lele! I'm Mia.", translation: "嗨，乐乐！我是米娅。"}

@@ -80,7 +80,7 @@ units:
       - id: myna-4a-2b
         title: A quiet friend
         translation: 一个安静的朋友
-        image: people-hugging
+        image: handshake
         cards:
           - {id: w1, kind: word, text: quiet, translation: 安静的, image: shushing-face}
           - {id: w2, kind: word, text: friendly, translation: 友好的, image: hugging-face}

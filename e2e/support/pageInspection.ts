@@ -24,7 +24,7 @@ export function scaleText(textScale) {
   }
 }
 
-/** Describes text that leaves the screen or its own box, and controls without a name. */
+/** Describes text that leaves the screen or its own box, and unnamed or small controls. */
 export function findLayoutProblems() {
   function isInHorizontalScroller(element) {
     for (let parent = element.parentElement; parent; parent = parent.parentElement) {
@@ -49,8 +49,14 @@ export function findLayoutProblems() {
     );
   }
 
+  // A word of a sentence is as large as its type, and WCAG exempts such inline targets.
+  function isTooSmall(element) {
+    const isWord = element.dataset.testid?.endsWith('word');
+    return !isWord && Math.min(element.offsetWidth, element.offsetHeight) < 48;
+  }
+
   const controls =
-    '[role="button"], [role="tab"], [role="radio"], [role="switch"], input, textarea';
+    '[role="button"], [role="tab"], [role="radio"], [role="switch"], [role="link"], [role="slider"], input, textarea';
   return [
     ...findVisible('[dir="auto"]:not(input, textarea)')
       .filter(isOverflowing)
@@ -58,5 +64,14 @@ export function findLayoutProblems() {
     ...findVisible(controls)
       .filter((element) => !element.ariaLabel && !element.textContent.trim())
       .map((element) => `Unlabelled control: ${element.outerHTML.slice(0, 120)}`),
+    ...findVisible(controls)
+      .filter(isTooSmall)
+      .map(
+        (element) =>
+          `Target under 48 points (${element.offsetWidth}x${element.offsetHeight}): ${element.ariaLabel ?? element.textContent}`,
+      ),
+    ...findVisible('[tabindex="0"]:not([role], input, textarea, button)').map(
+      (element) => `Control without a role: ${element.textContent}`,
+    ),
   ];
 }

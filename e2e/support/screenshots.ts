@@ -6,7 +6,7 @@ import { REPOSITORY_ROOT } from '../../dev/stack/environment';
 import { findLayoutProblems, scaleText } from './pageInspection';
 import { expect, test as baseTest } from './test';
 
-const SCREENSHOT_DIRECTORY = path.join(REPOSITORY_ROOT, 'build/screenshots');
+export const SCREENSHOT_DIRECTORY = path.join(REPOSITORY_ROOT, 'build/screenshots');
 const MESSAGE_KEY = new RegExp(`\\b(${Object.keys(resources.en.translation).join('|')})\\.\\w+|{{`);
 
 function listMessages(messages) {
@@ -33,8 +33,8 @@ function findUntranslatedLines(text, language) {
 
 /**
  * A test that runs once per screenshot project. `t` translates a message key into the project's
- * language. `capture(name)` saves the screen and fails on overflow, untranslated text or an
- * unlabelled control.
+ * language. `capture(name)` saves the screen and fails on overflow, untranslated text, or a
+ * control that is unlabelled or under 48 points.
  */
 export const test = baseTest.extend({
   t: async ({ locale }, provide) => {

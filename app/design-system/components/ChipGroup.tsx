@@ -54,7 +54,11 @@ export function ChipGroup<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.chip, { backgroundColor: isSelected ? colors.textPrimary : fill }]}
           >
-            <Text variant="row" color={isSelected ? 'background' : 'textPrimary'}>
+            <Text
+              variant="row"
+              maxFontSizeMultiplier={1.15}
+              color={isSelected ? 'background' : 'textPrimary'}
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -69,8 +73,10 @@ const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   chip: {
     minHeight: sizes.touchTarget,
+    minWidth: 64,
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: 14,
     borderRadius: radii.full,
   },
 });

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    padding: spacing.lg,
+    paddingVertical: spacing.lg,
   },
   text: { gap: spacing.sm, maxWidth: '100%' },
   actions: { gap: spacing.sm, minWidth: 200, maxWidth: '100%' },

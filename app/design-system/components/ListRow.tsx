@@ -59,21 +59,29 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'lead
   onChange: (value: boolean) => void;
 }
 
+/** A row that toggles as a whole, because a switch alone is smaller than a touch target. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          thumbColor={colors.onToolbar}
-          trackColor={{ false: colors.waveformInactive, true: colors.accent }}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-label={rowProps.title}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+    >
+      <ListRow
+        {...rowProps}
+        trailing={
+          <View aria-hidden style={styles.switch}>
+            <Switch
+              value={value}
+              thumbColor={colors.onToolbar}
+              trackColor={{ false: colors.waveformInactive, true: colors.accent }}
+            />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }
 
@@ -86,5 +94,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingRight: spacing.lg,
   },
+  switch: { pointerEvents: 'none' },
   text: { flex: 1, gap: 2 },
 });

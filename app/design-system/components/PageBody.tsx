@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { useBottomInset, useBottomPadding } from '../insets';
 import { spacing } from '../primitives/scale';
+import { FadingScrollView } from './FadingScrollView';
 
 export interface PageBodyProps {
   /** Pinned under the content and above the keyboard. */
@@ -27,8 +28,10 @@ export function PageBody({
   return (
     <>
       {isScrollable ? (
-        <ScrollView
+        <FadingScrollView
           ref={scrollRef}
+          hasBottomFade={Boolean(footer)}
+          style={styles.fill}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
@@ -36,7 +39,7 @@ export function PageBody({
           ]}
         >
           {children}
-        </ScrollView>
+        </FadingScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

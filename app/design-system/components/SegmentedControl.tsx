@@ -41,10 +41,10 @@ export function SegmentedControl<Value>({
             aria-label={option.label}
             aria-checked={isSelected}
             disabled={option.isDisabled}
-            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={styles.segment}
           >
+            {isSelected && <View style={styles.selection} />}
             {option.icon && <Icon source={option.icon} size={20} />}
             <Text
               variant="label"
@@ -63,19 +63,27 @@ export function SegmentedControl<Value>({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  track: { flexDirection: 'row', padding: spacing.xs, borderRadius: radii.panel },
+  track: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radii.panel },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: sizes.touchTarget - 2 * spacing.xs,
+    minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.card,
+    padding: spacing.xs,
   },
-  selectedSegment: { backgroundColor: colors.surfaceSelected },
+  selection: {
+    position: 'absolute',
+    top: spacing.xs,
+    bottom: spacing.xs,
+    left: 0,
+    right: 0,
+    zIndex: -1,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceSelected,
+  },
   label: { flexShrink: 1 },
 }));

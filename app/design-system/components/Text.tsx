@@ -29,6 +29,9 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Both keep a last line from holding a single word or character.
+      lineBreakStrategyIOS="push-out"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       style={[getTextStyle(variant, hasChinese), { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -22,7 +22,7 @@ export function Tile({
   const { colors, tints } = useTheme();
   const { fill, text } = tint
     ? tints[tint]
-    : { fill: colors.surfaceNested, text: colors.textPrimary };
+    : { fill: colors.imageBackground, text: colors.textPrimary };
   return (
     <View
       style={[

@@ -9,6 +9,9 @@ import { useNeutralColors } from '../surface';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+/** The bar does not scroll, so larger text would take its height from the content. */
+const MAX_BAR_FONT_SCALE = 1.1;
+
 export interface TopBarProps {
   title?: string;
   subtitle?: string;
@@ -28,12 +31,23 @@ export function TopBar({ title, subtitle, onBack, onClose, actions }: TopBarProp
       {onClose && <IconButton icon={dismiss} label={labels.close} onPress={onClose} />}
       <View style={styles.titles}>
         {title ? (
-          <Text variant="heading" role="heading" numberOfLines={2} style={{ color }}>
+          <Text
+            variant="heading"
+            role="heading"
+            numberOfLines={subtitle ? 1 : 2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={{ color }}
+          >
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={1} style={{ color }}>
+          <Text
+            variant="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={{ color }}
+          >
             {subtitle}
           </Text>
         ) : null}

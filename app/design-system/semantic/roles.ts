@@ -3,6 +3,7 @@ export type ColorRole =
   | 'surface'
   | 'surfaceNested'
   | 'surfaceSelected'
+  | 'imageBackground'
   | 'control'
   | 'waveformInactive'
   | 'textPrimary'

@@ -21,6 +21,7 @@ const light: Theme = {
     surface: palette.neutral50,
     surfaceNested: palette.white,
     surfaceSelected: palette.white,
+    imageBackground: palette.white,
     control: palette.neutral100,
     waveformInactive: palette.neutral400,
     textPrimary: palette.neutral900,
@@ -51,6 +52,8 @@ const dark: Theme = {
     surface: palette.neutral800,
     surfaceNested: palette.neutral950,
     surfaceSelected: palette.neutral650,
+    // Light enough to show black hair and outlines.
+    imageBackground: palette.neutral650,
     control: palette.neutral700,
     waveformInactive: palette.neutral500,
     textPrimary: palette.white,

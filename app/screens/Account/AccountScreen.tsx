@@ -1,4 +1,3 @@
-import mail from '@iconify-icons/fluent/mail-24-filled';
 import signOutIcon from '@iconify-icons/fluent/sign-out-24-filled';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -7,17 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '@/api/account';
 import { useSubscription } from '@/api/subscription';
-import {
-  Button,
-  Card,
-  ConfirmSheet,
-  ListRow,
-  ListSkeleton,
-  Page,
-  Section,
-  spacing,
-  Tile,
-} from '@/design-system';
+import { EmailCard } from '@/components/EmailCard';
+import { Button, ConfirmSheet, ListSkeleton, Page, Section, spacing } from '@/design-system';
 import { grantsAccess } from '@/domain/subscription';
 import { useDeleteAccount } from '@/hooks/useDataDeletion';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -34,13 +24,7 @@ export function AccountScreen(): ReactNode {
     <Page title={t('account.management.title')} onBack={navigation.goBack}>
       {account.isPending && <ListSkeleton rowCount={1} />}
       {account.data && (
-        <Card isFlush>
-          <ListRow
-            title={t('account.management.signedInAs')}
-            subtitle={account.data.email}
-            leading={<Tile icon={mail} tint="blue" />}
-          />
-        </Card>
+        <EmailCard label={t('account.management.signedInAs')} email={account.data.email} />
       )}
       <Section title={t('account.passkeys.title')}>
         <PasskeyList />

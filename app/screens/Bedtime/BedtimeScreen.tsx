@@ -28,6 +28,7 @@ import type { BedtimeSession } from '@/stores/bedtime/session';
 import { useBedtimeStore } from '@/stores/bedtime/store';
 
 import { useIsShortScreen } from '../Practice/useIsShortScreen';
+import { useLocalizedTitle } from '../Stories/useLocalizedTitle';
 import { NightScene } from './NightScene';
 import { PlaylistSheet } from './PlaylistSheet';
 import { useBedtimeStatus } from './useBedtimeStatus';
@@ -48,10 +49,13 @@ function BedtimePlayer({ session }: { session: BedtimeSession }): ReactNode {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const isShortScreen = useIsShortScreen();
+  const localizeTitle = useLocalizedTitle();
   const status = useBedtimeStatus(session);
   const [isPlaylistOpen, setIsPlaylistOpen] = useState(false);
   const upNextMessage = status.nextStory
-    ? t('stories.bedtime.upNext', { title: status.nextStory.title })
+    ? t('stories.bedtime.upNext', {
+        title: localizeTitle(status.nextStory.title, status.nextStory.translation),
+      })
     : t('stories.bedtime.lastStory');
   const timerOptions = [
     { value: null, label: t('stories.bedtime.timerOff') },

@@ -5,12 +5,14 @@ import { SvgXml } from 'react-native-svg';
 import { MediaImage } from '@/components/MediaImage';
 import { Card, Mascot, spacing, Text, useTheme, type MascotPose } from '@/design-system';
 import { useDayPeriod } from '@/hooks/useClock';
+import { useLanguage } from '@/hooks/useLanguage';
 
 import { CLASSROOM_HEIGHT, CLASSROOM_WIDTH, DESK_IMAGE_FRAME, drawClassroom } from './classroom';
 
 interface HeroCardProps {
   overline?: string;
   title: string;
+  translation?: string;
   /** Stands on the desk. Without one, the mascot does. */
   imageUrl?: string | null;
   pose?: MascotPose;
@@ -20,11 +22,13 @@ interface HeroCardProps {
 export function HeroCard({
   overline,
   title,
+  translation,
   imageUrl,
   pose,
   children,
 }: PropsWithChildren<HeroCardProps>): ReactNode {
   const { scheme } = useTheme();
+  const isChinese = useLanguage() === 'zh';
   const isEvening = useDayPeriod() === 'evening';
   const xml = useMemo(() => drawClassroom(scheme, isEvening), [scheme, isEvening]);
   const sceneWidth = useWindowDimensions().width - 2 * spacing.lg;
@@ -54,6 +58,11 @@ export function HeroCard({
           <Text variant="section" role="heading">
             {title}
           </Text>
+          {isChinese && translation ? (
+            <Text variant="secondary" color="textSecondary">
+              {translation}
+            </Text>
+          ) : null}
         </View>
         {children}
       </View>
@@ -64,5 +73,5 @@ export function HeroCard({
 const styles = StyleSheet.create({
   deskImage: { position: 'absolute' },
   body: { gap: spacing.md, padding: spacing.lg },
-  titles: { gap: spacing.xs },
+  titles: { gap: 2 },
 });

@@ -37,7 +37,7 @@ function HeroSkeleton(): ReactNode {
 
 function HeroError({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
   return (
-    <Card isFlush>
+    <Card style={styles.error}>
       <ErrorState error={error} onRetry={() => void onRetry()} />
     </Card>
   );
@@ -77,5 +77,6 @@ export function HomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: spacing.md },
+  error: { paddingVertical: 0 },
   skeletonBody: { gap: spacing.lg, padding: spacing.lg },
 });

@@ -16,6 +16,7 @@ interface NextDeckCardProps {
   deck: DeckRef;
   overline: string;
   title: string;
+  translation?: string;
   imageUrl: string | null;
   cardCount: number;
 }

@@ -11,8 +11,9 @@ import { useSettingsStore } from '@/stores/settings';
 import { CheckMark } from './CheckMark';
 
 const MIN_TILE_WIDTH = 80;
+const MAX_LABEL_SCALE = 1.1;
 /** The typical width of a letter in a tile's label. A wider word stretches its tile. */
-const LETTER_WIDTH = 9;
+const LETTER_WIDTH = 8.8 * MAX_LABEL_SCALE;
 
 const KIND_SECTIONS = [
   { kind: 'word', titleKey: 'lessons.lesson.words' },
@@ -29,9 +30,9 @@ interface CardListProps {
 
 /** Uses as many columns as fit without breaking the longest word. */
 function useTileWidth(cards: StudyCard[]): number {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const words = cards.flatMap((card) => card.text.split(' '));
-  const labelWidth = Math.max(...words.map((word) => word.length)) * LETTER_WIDTH * fontScale;
+  const labelWidth = Math.max(...words.map((word) => word.length)) * LETTER_WIDTH;
   const minWidth = Math.max(MIN_TILE_WIDTH, labelWidth + 2 * spacing.xs);
   const rowWidth = width - 2 * spacing.lg + spacing.sm;
   const columnCount = Math.max(1, Math.floor(rowWidth / (minWidth + spacing.sm)));
@@ -40,6 +41,7 @@ function useTileWidth(cards: StudyCard[]): number {
 
 function WordGrid({ cards, isChecked, onCardPress }: CardListProps): ReactNode {
   const width = useTileWidth(cards);
+  const isTranslationShown = useSettingsStore((settings) => settings.isTranslationShown);
   return (
     <View style={styles.grid}>
       {cards.map((card) => (
@@ -50,9 +52,23 @@ function WordGrid({ cards, isChecked, onCardPress }: CardListProps): ReactNode {
           style={[styles.tile, card.text.includes(' ') ? { width } : { minWidth: width }]}
         >
           <CardThumbnail kind={card.kind} imageUrl={card.imageUrl} size={44} />
-          <Text variant="row" align="center">
-            {card.text}
-          </Text>
+          <View style={styles.labels}>
+            <Text variant="row" align="center" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+              {card.text}
+            </Text>
+            {isTranslationShown && card.translation ? (
+              <Text
+                variant="secondary"
+                color="textSecondary"
+                align="center"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                style={{ maxWidth: width - 2 * spacing.xs }}
+              >
+                {card.translation}
+              </Text>
+            ) : null}
+          </View>
           <View style={styles.tileCheck}>{isChecked(card) && <CheckMark />}</View>
         </Card>
       ))}
@@ -118,9 +134,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
     borderRadius: radii.tile,
   },
+  labels: { alignItems: 'center' },
   tileCheck: { position: 'absolute', top: 6, right: 6 },
 });

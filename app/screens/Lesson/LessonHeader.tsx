@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { MediaImage } from '@/components/MediaImage';
 import { createStylesHook, Icon, radii, spacing, Text } from '@/design-system';
+import { useLanguage } from '@/hooks/useLanguage';
 import type { Deck } from '@/stores/decks';
 
 const MAX_LARGE_TITLE_LENGTH = 14;
@@ -18,13 +19,16 @@ export function LessonHeader({ deck: { title, imageUrl, lesson } }: { deck: Deck
   const titleVariants = isWide
     ? (['tabTitle', 'pageTitle'] as const)
     : (['pageTitle', 'section'] as const);
+  const isChinese = useLanguage() === 'zh';
+  const lessonOverline =
+    isChinese && lesson ? `${lesson.unitLabel} · ${lesson.translation}` : lesson?.unitLabel;
   const imageSize = isWide ? 52 : 36;
 
   return (
     <View style={styles.row}>
       <View style={styles.text}>
-        <Text variant="overline" color="onAccent" maxFontSizeMultiplier={1.15}>
-          {lesson?.unitLabel ?? t('lessons.lesson.imageSet')}
+        <Text variant="overline" color="onAccent" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+          {lessonOverline ?? t('lessons.lesson.imageSet')}
         </Text>
         <Text
           variant={titleVariants[isShortTitle ? 0 : 1]}
@@ -50,5 +54,5 @@ export function LessonHeader({ deck: { title, imageUrl, lesson } }: { deck: Deck
 const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  image: { padding: 10, borderRadius: radii.card, backgroundColor: colors.background },
+  image: { padding: 10, borderRadius: radii.card, backgroundColor: colors.onToolbar },
 }));

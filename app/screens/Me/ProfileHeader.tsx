@@ -10,6 +10,7 @@ import { IconButton, radii, Skeleton, spacing, Text } from '@/design-system';
 import { useActiveChild } from '@/hooks/useActiveChild';
 
 const AVATAR_SIZE = 68;
+const MAX_LARGE_NAME_LENGTH = 4;
 
 export function ProfileHeader(): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +23,12 @@ export function ProfileHeader(): ReactNode {
         <>
           <ChildAvatar avatar={child.avatar} size={AVATAR_SIZE} />
           <View style={styles.text}>
-            <Text variant="pageTitle" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.15}>
+            <Text
+              variant={child.nickname.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'pageTitle'}
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.15}
+            >
               {child.nickname}
             </Text>
             <Text variant="secondary" color="textSecondary">

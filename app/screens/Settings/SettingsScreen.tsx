@@ -1,11 +1,11 @@
 import person from '@iconify-icons/fluent/person-24-filled';
 import phoneVibrate from '@iconify-icons/fluent/phone-vibrate-24-filled';
-import subtitles from '@iconify-icons/fluent/subtitles-24-filled';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { chineseIcon } from '@/components/chineseIcon';
 import { GuardedRow } from '@/components/GuardedRow';
 import {
   Card,
@@ -60,7 +60,7 @@ export function SettingsScreen(): ReactNode {
           />
           <SwitchRow
             title={t('me.settings.translation')}
-            leading={<Tile icon={subtitles} tint="blue" />}
+            leading={<Tile icon={chineseIcon} tint="blue" />}
             value={settings.isTranslationShown}
             onChange={(isTranslationShown) => updateSettings({ isTranslationShown })}
           />

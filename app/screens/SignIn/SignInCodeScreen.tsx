@@ -1,21 +1,11 @@
-import envelope from '@iconify-icons/fluent-emoji-flat/incoming-envelope';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EmailCard } from '@/components/EmailCard';
 import { ErrorText } from '@/components/ErrorText';
-import {
-  Button,
-  Card,
-  Icon,
-  Page,
-  showToast,
-  spacing,
-  Text,
-  TextField,
-  typography,
-} from '@/design-system';
+import { Button, Page, showToast, spacing, TextField, typography } from '@/design-system';
 import { CODE_LENGTH } from '@/domain/accountForms';
 import { extractDigits } from '@/domain/typedText';
 import { useCountdown } from '@/hooks/useCountdown';
@@ -52,13 +42,7 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
 
   return (
     <Page title={t('account.code.title')} onBack={navigation.goBack}>
-      <Card tint="blue" style={styles.notice}>
-        <Icon source={envelope} size={48} />
-        <View style={styles.noticeText}>
-          <Text variant="secondary">{t('account.code.sentTo')}</Text>
-          <Text variant="row">{email}</Text>
-        </View>
-      </Card>
+      <EmailCard label={t('account.code.sentTo')} email={email} />
       <TextField
         label={t('account.code.label')}
         hint={t('account.code.hint')}
@@ -96,8 +80,6 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  noticeText: { flex: 1 },
   code: {
     fontFamily: typography.pageTitle.fontFamily,
     fontSize: typography.pageTitle.fontSize,

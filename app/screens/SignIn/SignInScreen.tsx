@@ -14,12 +14,14 @@ import { signInSchema } from '@/domain/accountForms';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { usePasskeySignIn } from '@/hooks/usePasskeys';
 
+import { useIsShortScreen } from '../Practice/useIsShortScreen';
 import { useCodeRequest } from './useEmailCode';
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isShortScreen = useIsShortScreen();
   const codeRequest = useCodeRequest();
   const passkey = usePasskeySignIn();
   const { control, handleSubmit } = useForm({
@@ -33,9 +35,9 @@ export function SignInScreen(): ReactNode {
 
   return (
     <Page>
-      {!isKeyboardVisible && <MeadowScene heightShare={0.28} />}
+      {!isKeyboardVisible && <MeadowScene heightShare={isShortScreen ? 0.2 : 0.32} />}
       <View style={styles.heading}>
-        <Text variant="pageTitle" role="heading">
+        <Text variant="pageTitle" role="heading" maxFontSizeMultiplier={1}>
           {t('account.signIn.title')}
         </Text>
         <Text color="textSecondary">{t('account.signIn.subtitle')}</Text>

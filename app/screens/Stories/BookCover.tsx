@@ -59,11 +59,11 @@ export function BookLink({
       <BookCover book={book} width={width} />
       <View>
         {isChinese && (
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.15}>
             {book.translation}
           </Text>
         )}
-        <Text variant="secondary" color="textSecondary">
+        <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.15}>
           {countLabel}
         </Text>
       </View>

@@ -58,7 +58,7 @@ function BookSummary({ book, firstStory }: BookSummaryProps): ReactNode {
     <View style={styles.summary}>
       <BookCover book={book} width={108} />
       <View style={styles.details}>
-        <Text variant="section" role="heading" maxFontSizeMultiplier={1.15}>
+        <Text variant="section" role="heading" maxFontSizeMultiplier={1}>
           {localizeTitle(book.title, book.translation)}
         </Text>
         <Text variant="secondary" color="textSecondary">

@@ -27,7 +27,7 @@ export function TodaysPickCard({ story }: { story: StorySummary }): ReactNode {
   const { t } = useTranslation();
   const openStory = useOpenStory();
   const minutes = t('stories.minutes', { minutes: estimateMinuteCount(story.wordCount) });
-  const detail = useLanguage() === 'zh' ? story.translation : story.bookTitle;
+  const isChinese = useLanguage() === 'zh';
   return (
     <Card
       isFlush
@@ -41,10 +41,15 @@ export function TodaysPickCard({ story }: { story: StorySummary }): ReactNode {
             {t('stories.todaysPick')}
           </Text>
           <Text variant="heading">{story.title}</Text>
+          {isChinese && (
+            <Text variant="secondary" color="textSecondary">
+              {story.translation}
+            </Text>
+          )}
           <View style={styles.details}>
             <LevelBadge level={story.level} />
             <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.text}>
-              {`${minutes} · ${detail}`}
+              {isChinese ? minutes : `${minutes} · ${story.bookTitle}`}
             </Text>
           </View>
         </View>

@@ -7,6 +7,8 @@ import { MediaImage } from '@/components/MediaImage';
 import { createStylesHook, LessonFrame, radii, SegmentedProgress } from '@/design-system';
 import type { RecordedStep } from '@/domain/stories/steps';
 
+import { useIsShortScreen } from '../Practice/useIsShortScreen';
+
 interface SceneFrameProps {
   story: Story;
   step: RecordedStep;
@@ -25,6 +27,7 @@ export function SceneFrame({
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isShortScreen = useIsShortScreen();
   const progress = { number: sceneIndex + 1, total: story.scenes.length };
   const sceneLabel = t('stories.recording.scene', progress);
   return (
@@ -40,7 +43,7 @@ export function SceneFrame({
       <MediaImage
         url={story.scenes[sceneIndex]?.imageUrl ?? story.imageUrl}
         contentFit="cover"
-        style={styles.image}
+        style={[styles.image, isShortScreen && styles.shortImage]}
       />
       {children}
     </LessonFrame>
@@ -54,4 +57,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  shortImage: { width: '76%', alignSelf: 'center' },
 }));

@@ -132,7 +132,7 @@ function PurchaseButton({
         }
         onPress={() => onPurchase(product.id)}
       />
-      <Text variant="secondary" color="textSecondary" align="center">
+      <Text variant="secondary" color="textSecondary" align="center" maxFontSizeMultiplier={1.15}>
         {t(dayCount ? 'subscription.paywall.trialTerms' : 'subscription.paywall.renewalTerms', {
           price,
         })}
@@ -158,6 +158,6 @@ export function Benefits(): ReactNode {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
-  benefit: { flexDirection: 'row', gap: spacing.sm },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   benefitText: { flex: 1 },
 });

@@ -125,17 +125,19 @@ function StatusCard({ subscription }: { subscription: Subscription }): ReactNode
   return (
     <Card tint={tint}>
       <View style={styles.status}>
-        <View style={styles.statusText}>
-          <Text variant="section" role="heading" style={textStyle}>
-            {t(`subscription.states.${status}.title`)}
-          </Text>
-          <Text variant="row" style={textStyle}>
-            {summary}
-          </Text>
-        </View>
-        <Icon source={image} size={56} />
+        <Icon source={image} size={40} />
+        <Text variant="section" role="heading" style={[styles.title, textStyle]}>
+          {t(`subscription.states.${status}.title`)}
+        </Text>
       </View>
-      <Text style={textStyle}>{t(`subscription.states.${status}.message`)}</Text>
+      <View style={styles.details}>
+        <Text variant="row" style={textStyle}>
+          {summary}
+        </Text>
+        <Text variant="secondary" style={textStyle}>
+          {t(`subscription.states.${status}.message`)}
+        </Text>
+      </View>
       {hasAccess && product && (
         <Text variant="label" style={textStyle}>
           {`${t(`subscription.periods.${product.period}`)} · ${t(`subscription.prices.${product.period}`, { price: product.price })}`}
@@ -154,5 +156,6 @@ function StatusCard({ subscription }: { subscription: Subscription }): ReactNode
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  statusText: { flex: 1, gap: spacing.xs },
+  title: { flex: 1 },
+  details: { gap: spacing.xs },
 });

@@ -20,7 +20,7 @@ export function TextbookSummary({ textbook }: { textbook: Textbook }): ReactNode
         style={[styles.cover, { backgroundColor }]}
       />
       <View style={styles.details}>
-        <Text variant="section" role="heading">
+        <Text variant="section" role="heading" maxFontSizeMultiplier={1.15}>
           {textbook.title}
         </Text>
         <View style={styles.badges}>
@@ -33,7 +33,7 @@ export function TextbookSummary({ textbook }: { textbook: Textbook }): ReactNode
             tint={textbook.startGrade === 'g1' ? 'green' : 'blue'}
           />
         </View>
-        <Text variant="secondary" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.1}>
           {t('lessons.textbook.isbn', { isbn: textbook.isbn })}
         </Text>
       </View>

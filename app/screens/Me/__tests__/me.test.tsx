@@ -140,7 +140,7 @@ describe('settings', () => {
   test('the reminder is scheduled at the chosen time', async () => {
     const { reminders } = await renderRoute('Settings');
 
-    fireEvent(await screen.findByLabelText('Daily reminder'), 'valueChange', true);
+    fireEvent.press(await screen.findByRole('switch', { name: 'Daily reminder' }));
     await pressButton('Half an hour later');
 
     expect(reminders.scheduleReminder).toHaveBeenLastCalledWith(
@@ -152,7 +152,7 @@ describe('settings', () => {
     const { reminders } = await renderRoute('Settings');
     reminders.requestPermission.mockResolvedValue(false);
 
-    fireEvent(await screen.findByLabelText('Daily reminder'), 'valueChange', true);
+    fireEvent.press(await screen.findByRole('switch', { name: 'Daily reminder' }));
 
     expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeVisible();
     expect(reminders.scheduleReminder).not.toHaveBeenCalled();

@@ -43,7 +43,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderWidth: 2,
     borderRadius: radii.small + 4,
     borderColor: colors.control,
-    backgroundColor: colors.surfaceNested,
+    backgroundColor: colors.imageBackground,
   },
   line: { height: 5, borderRadius: radii.full, backgroundColor: colors.control },
   sparkles: { alignSelf: 'flex-start', marginLeft: spacing.md, marginRight: -spacing.md },
