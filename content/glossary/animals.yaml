@@ -2,10 +2,12 @@ animal: 动物 | paw-prints
 ant: 蚂蚁 | ant
 anthill: 蚁丘
 antler: 鹿角
+baboon: 狒狒
 bat: 蝙蝠；球棒
 beak: 鸟嘴
 bear: 熊；忍受 | bear
 beast: 野兽
+beaver: 河狸 | beaver
 bee: 蜜蜂 | honeybee
 beehive: 蜂箱；蜂窝
 beetle: 甲虫 | beetle
@@ -25,10 +27,12 @@ cat: 猫 | cat
 caterpillar: 毛毛虫 | bug
 centipede: 蜈蚣
 chick: 小鸡 | baby-chick
+chipmunk: 花栗鼠 | chipmunk
 cicada: 蝉；知了
 clam: 蚌；蛤蜊
 claw: 爪子；钳子
 cow: 奶牛 | cow
+coyote: 郊狼
 crab: 螃蟹 | crab
 crane: 鹤
 creature: 生物；动物
@@ -60,6 +64,7 @@ fish: 鱼；钓鱼 | fish
 flatfish: 比目鱼
 flea: 跳蚤
 fleece: 羊毛
+fowl: 禽鸟（guinea fowl：珍珠鸡）
 fox: 狐狸 | fox
 frog: 青蛙 | frog
 fur: 皮毛
@@ -70,6 +75,7 @@ goat: 山羊 | goat
 goldfish: 金鱼 | tropical-fish
 goose: 鹅 | goose
 grasshopper: 蚱蜢 | cricket
+guinea: （guinea fowl）珍珠鸡
 hamster: 仓鼠 | hamster
 hare: 野兔 | rabbit
 hawk: 鹰 | eagle
@@ -81,6 +87,7 @@ hippo: 河马 | hippopotamus
 hoopoe: 戴胜鸟
 horn: 角；号角
 horse: 马 | horse
+hyena: 鬣狗
 insect: 昆虫 | beetle
 jackal: 豺；胡狼
 kangaroo: 袋鼠 | kangaroo
@@ -94,6 +101,7 @@ lark: 云雀
 leopard: 豹 | leopard
 lion: 狮子 | lion
 lioness: 母狮子
+lizard: 蜥蜴 | lizard
 magpie: 喜鹊
 mane: 鬃毛
 mantis: 螳螂
@@ -105,6 +113,7 @@ monkey: 猴子 | monkey
 mosquito: 蚊子 | mosquito
 mouse: 老鼠；鼠标 | mouse
 mule: 骡子
+muskrat: 麝鼠
 myna: 八哥 | blackbird
 nest: 鸟窝 | nest-with-eggs
 nightingale: 夜莺
@@ -133,6 +142,7 @@ ram: 公羊 | ram
 rat: 大老鼠 | rat
 raven: 渡鸦；大乌鸦 | blackbird
 reindeer: 驯鹿 | deer
+rhino: 犀牛 | rhinoceros
 robin: 罗宾（人名）；知更鸟
 rooster: 公鸡 | rooster
 salmon: 鲑鱼

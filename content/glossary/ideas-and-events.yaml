@@ -45,6 +45,7 @@ rent: 租金；租
 reward: 奖赏
 rhyme: 押韵的诗；儿歌
 risk: 危险；冒险
+sadness: 忧愁
 sake: 缘故
 sale: 出售
 self: 自己

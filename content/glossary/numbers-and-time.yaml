@@ -111,6 +111,7 @@ thirty-six: 三十六
 thirty-three: 三十三
 thousand: 千
 three: 三 | keycap-3
+three-year: 三年的
 thursday: 星期四
 time: 时间；次；倍 | alarm-clock
 today: 今天

@@ -54,6 +54,7 @@ detective: 侦探 | detective-light
 diver: 潜水的人
 doctor: 医生 | man-health-worker-light
 doorman: 看门人
+drinker: 喝水的人
 driver: 司机；车夫
 duke: 公爵；国君
 ear: 耳朵 | ear-light
@@ -229,6 +230,7 @@ tear: 眼泪；撕
 teeth: 牙齿（复数） | tooth
 teller: 讲述的人
 thief: 小偷
+thrower: 投掷的人
 toe: 脚趾
 tongue: 舌头 | tongue
 tooth: 牙齿 | tooth
