@@ -13,6 +13,7 @@ asleep: 睡着的 | sleeping-face
 awake: 醒着的
 awful: 糟糕的；可怕的
 bad: 坏的 | thumbs-down-light
+bald: 秃的
 bare: 光秃秃的；光着的
 beautiful: 美丽的
 bent: 弯的；弯下（过去式）
@@ -148,6 +149,7 @@ hungry: 饿的
 icy: 冰冷的
 ill: 生病的 | face-with-thermometer
 important: 重要的
+impossible: 不可能的
 interesting: 有趣的
 jealous: 嫉妒的
 juicy: 多汁的
@@ -249,6 +251,7 @@ slippery: 滑的
 slow: 慢的 | snail
 small: 小的
 smart: 聪明的；智能的
+smelly: 臭的
 smoky: 烟雾弥漫的
 smooth: 光滑的；抚平
 soft: 柔软的

@@ -7,6 +7,7 @@ backwards: 向后；倒着
 badly: 糟糕地；严重地
 beautifully: 优美地
 besides: 而且；除了……还
+bitterly: 伤心地；厉害地
 bravely: 勇敢地
 brightly: 明亮地
 calmly: 平静地
@@ -20,6 +21,7 @@ eagerly: 急切地
 equally: 平均地；同样地
 especially: 尤其
 exactly: 正好；确切地
+fairly: 公平地；相当
 fiercely: 凶猛地
 forth: 向前
 fro: （to and fro）来来回回

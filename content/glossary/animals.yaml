@@ -31,6 +31,7 @@ chipmunk: 花栗鼠 | chipmunk
 cicada: 蝉；知了
 clam: 蚌；蛤蜊
 claw: 爪子；钳子
+coral: 珊瑚 | coral
 cow: 奶牛 | cow
 coyote: 郊狼
 crab: 螃蟹 | crab
@@ -128,6 +129,7 @@ paw: 爪子 | paw-prints
 peacock: 孔雀 | peacock
 penguin: 企鹅 | penguin
 pet: 宠物
+pheasant: 野鸡
 pig: 猪 | pig
 pigeon: 鸽子
 piglet: 小猪 | pig
@@ -137,6 +139,7 @@ pony: 小马 | horse
 puppy: 小狗 | dog-face
 quail: 鹌鹑
 rabbit: 兔子 | rabbit
+raccoon: 浣熊；（raccoon dog）貉、狸
 racehorse: 赛马 | horse
 ram: 公羊 | ram
 rat: 大老鼠 | rat

@@ -12,6 +12,7 @@ figure: 身影；数字
 forehead: 额头
 heel: 脚后跟
 jaw: 嘴；下巴
+joint: 关节；（竹）节
 lip: 嘴唇 | mouth
 pain: 疼痛
 sickness: 疾病

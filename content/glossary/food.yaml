@@ -82,11 +82,13 @@ onion: 洋葱 | onion
 orange: 橙子；橙色（的） | tangerine
 pan: 平底锅 | cooking
 pancake: 薄煎饼 | pancakes
+paste: 糨糊；糊
 pea: 豌豆 | pea-pod
 peach: 桃子 | peach
 peanut: 花生 | peanuts
 pear: 梨 | pear
 pepper: 辣椒；胡椒 | hot-pepper
+persimmon: 柿子
 picnic: 野餐 | basket
 pie: 馅饼 | pie
 piece: 一块；一片
@@ -126,5 +128,6 @@ water: 水；浇水 | droplet
 watermelon: 西瓜 | watermelon
 wheat: 小麦
 wine: 酒；葡萄酒 | wine-glass
+yam: 山药；薯
 yogurt: 酸奶
 zongzi: 粽子

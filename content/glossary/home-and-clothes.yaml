@@ -61,6 +61,7 @@ email: 电子邮件 | e-mail
 fan: 扇子；风扇；范（姓）
 fence: 篱笆
 firecracker: 鞭炮 | firecracker
+firewood: 柴火 | wood
 flat: 平的；公寓
 floor: 地板；楼层
 fluff: 绒毛
@@ -181,6 +182,7 @@ stripe: 条纹
 suit: 一套衣服；适合
 sunglasses: 太阳镜 | sunglasses
 sweater: 毛衣
+switch: 开关；（动物尾毛做的）拂子
 t-shirt: T恤衫 | t-shirt
 table: 桌子
 tap: 轻敲；水龙头

@@ -24,6 +24,7 @@ freedom: 自由
 fright: 惊吓
 grammar: 语法
 harvest: 收成；收割
+hat-shaking: 抖帽子的
 hunger: 饥饿
 joy: 欢乐
 kindness: 好心；善意
@@ -51,6 +52,7 @@ sale: 出售
 self: 自己
 sense: 道理；头脑
 shame: 羞愧；可惜
+silence: 安静；沉默
 skill: 本领
 somersault: 筋斗
 strength: 力气
@@ -60,6 +62,7 @@ tar: 柏油；焦油
 task: 任务
 tax: 税
 temper: 脾气
+thirst: 口渴
 trial: 审判
 trick: 诡计；把戏；捉弄
 trouble: 麻烦；打扰

@@ -15,6 +15,7 @@ leprechaun: 爱尔兰小矮妖
 magician: 魔法师 | man-mage-light
 mermaid: 美人鱼 | woman-merpeople-light
 monster: 怪物；妖怪
+ogre: 妖怪；恶鬼 | ogre
 phoenix: 凤凰 | phoenix-bird
 sirens: 塞壬（会唱歌的海妖）
 sphinx: 斯芬克斯（狮身人面的怪物）

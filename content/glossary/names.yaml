@@ -172,6 +172,7 @@ sophie: 苏菲（名字）
 spain: 西班牙
 swiss: 瑞士的
 taiwan: 台湾
+taro: 太郎（名字）；芋头
 theseus: 忒修斯（名字）
 thor: 托尔（名字）
 thrushbeard: 画眉嘴
@@ -180,6 +181,7 @@ tom: 汤姆（名字）
 trina: 特丽娜（名字）
 trishka: 特里什卡（名字）
 troy: 特洛伊
+urashima: 浦岛（名字）
 vanya: 万尼亚（名字）
 vasilisa: 瓦西丽莎（名字）
 vasya: 瓦夏（名字）

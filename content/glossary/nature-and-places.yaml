@@ -149,6 +149,7 @@ puddle: 水坑
 rain: 雨；下雨 | cloud-with-rain
 rainbow: 彩虹 | rainbow
 rainy: 下雨的 | cloud-with-rain
+ray: 光线
 restaurant: 餐馆 | fork-and-knife-with-plate
 right: 对的；右边；正好
 ripple: 波纹
@@ -164,6 +165,7 @@ seed: 种子
 shade: 阴凉处
 shadow: 影子
 shanghai: 上海
+shed: 棚屋
 shelter: 躲避的地方；躲避
 ship: 轮船 | ship
 shop: 商店；购物 | convenience-store

@@ -45,6 +45,7 @@ half: 一半
 holiday: 假期 | beach-with-umbrella
 hour: 小时
 hundred: 百 | hundred-points
+inch: 英寸；寸
 january: 一月
 july: 七月
 june: 六月

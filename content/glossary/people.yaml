@@ -39,6 +39,7 @@ clown: 小丑 | clown-face
 coach: 马车；教练
 cobbler: 鞋匠
 cough: 咳嗽
+couple: 夫妻；一对
 cousin: 堂（表）兄弟姐妹
 coward: 胆小鬼
 cowherd: 放牛的人；牛郎
@@ -72,6 +73,7 @@ father: 爸爸；父亲 | man-light
 feet: 脚（复数） | footprints
 fellow: 家伙；伙伴
 fever: 发烧 | face-with-thermometer
+fighter: 战士；斗士
 finger: 手指 | index-pointing-up-light
 firefighter: 消防员 | firefighter-light
 fisherman: 渔夫 | fishing-pole
@@ -218,6 +220,7 @@ stepmother: 继母
 stepsister: 继姐；继妹
 stomach: 胃；肚子
 stomachache: 肚子疼
+stonecutter: 石匠
 stranger: 陌生人；更奇怪的
 student: 学生 | student-light
 sultan: 苏丹（国王的称号）

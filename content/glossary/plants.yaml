@@ -1,5 +1,6 @@
 acorn: 橡果
 banyan: 榕树
+baobab: 猴面包树
 beanstalk: 豆茎
 blossom: 花；开花 | cherry-blossom
 bramble: 荆棘
@@ -13,6 +14,7 @@ fig: 无花果
 fir: 冷杉；枞树 | evergreen-tree
 flax: 亚麻
 grapevine: 葡萄藤
+gum: 树胶；口香糖
 hay: 干草
 haystack: 干草堆
 hedge: 树篱
@@ -28,6 +30,7 @@ oak: 橡树 | deciduous-tree
 palm: 棕榈树；手掌
 palm-leaf: 芭蕉叶的；棕榈叶的
 petal: 花瓣
+pine: 松树 | evergreen-tree
 red-bud: 紫荆
 reed: 芦苇
 rosebush: 玫瑰丛

@@ -55,6 +55,7 @@ cure: 治好
 curl: 蜷起来；卷
 dare: 敢
 dash: 猛冲
+deliver: 送去
 dine: 吃饭
 dip: 蘸；浸
 discover: 发现
@@ -79,6 +80,7 @@ fired: 发射（过去式）
 fit: 装得下；合身；合适的
 flap: 拍动（翅膀）
 flash: 闪光
+flatten: 压平
 flee: 逃跑
 flip: 翻转
 flow: 流动
@@ -128,6 +130,7 @@ meant: 意思是；打算（过去式）
 measure: 量
 meeting: 会议；见面
 mend: 修补
+mutter: 嘟囔
 nap: 小睡
 nibble: 一点点地啃
 noted: 记下（过去式）
@@ -145,6 +148,7 @@ pinch: 捏；一小撮
 pinned: 按住；别住（过去式）
 poisoned: 下了毒的
 poke: 戳；探出
+pound: 捣；猛敲；英镑
 praise: 称赞
 pray: 祈祷
 prepare: 准备
@@ -172,6 +176,7 @@ rub: 擦；揉
 ruled: 统治（过去式）
 rung: 敲响（过去分词）
 rush: 冲；赶快
+sawed: 锯（过去式）
 scare: 吓唬
 scold: 责骂
 scratch: 抓；挠
