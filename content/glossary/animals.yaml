@@ -139,7 +139,7 @@ pony: 小马 | horse
 puppy: 小狗 | dog-face
 quail: 鹌鹑
 rabbit: 兔子 | rabbit
-raccoon: 浣熊；（raccoon dog）貉、狸
+raccoon: 浣熊；（raccoon dog）狸猫
 racehorse: 赛马 | horse
 ram: 公羊 | ram
 rat: 大老鼠 | rat

@@ -182,7 +182,7 @@ stripe: 条纹
 suit: 一套衣服；适合
 sunglasses: 太阳镜 | sunglasses
 sweater: 毛衣
-switch: 开关；（动物尾毛做的）拂子
+switch: 开关；拂尘
 t-shirt: T恤衫 | t-shirt
 table: 桌子
 tap: 轻敲；水龙头

@@ -58,6 +58,7 @@ ganesha: 象头神
 gerda: 格尔达（名字）
 gessler: 盖斯勒（名字）
 goldilocks: 金发姑娘
+gongyi: 公仪（姓）
 greece: 希腊
 greek: 希腊的；希腊人
 gretel: 格莱特（名字）
@@ -77,6 +78,7 @@ hermes: 赫耳墨斯（众神的信使）
 heungbu: 兴夫（名字）
 holland: 荷兰
 holle: 霍勒（名字）
+huaisu: 怀素（名字）
 icarus: 伊卡洛斯（名字）
 iceland: 冰岛
 ida: 意达（名字）
@@ -103,6 +105,7 @@ kasim: 卡西姆（名字）
 kate: 凯特（名字）
 katya: 卡佳（名字）
 know-all: 万事通
+kong: 孔（姓）
 kuafu: 夸父
 kyoto: 京都
 laba: 腊八
@@ -138,6 +141,7 @@ odysseus: 奥德修斯（名字）
 oedipus: 俄狄浦斯（名字）
 oisin: 奥辛（名字）
 osaka: 大阪
+ouyang: 欧阳（姓）
 pandora: 潘多拉（名字）
 pangu: 盘古
 pegasus: 飞马
@@ -177,6 +181,7 @@ theseus: 忒修斯（名字）
 thor: 托尔（名字）
 thrushbeard: 画眉嘴
 thumbelina: 拇指姑娘
+tiying: 缇萦（名字）
 tom: 汤姆（名字）
 trina: 特丽娜（名字）
 trishka: 特里什卡（名字）
@@ -195,3 +200,4 @@ yangtze: 长江
 yunnan: 云南
 zeus: 宙斯（众神之王）
 zhuangzi: 庄子
+zilu: 子路（名字）

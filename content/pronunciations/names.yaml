@@ -18,5 +18,6 @@ raman: r aa1 m ax0 n
 rapunzel: r ax0 p ah1 n z ax0 l
 rong: r uh1 ng
 saltan: s aa0 l t aa1 n
+taro: t aa1 r ow0
 tong: t uh1 ng
 yaga: y ax0 g aa1
