@@ -13,7 +13,7 @@ stories:
       @ palace-hall arab-king anger arab-old-man
       There was once a king who trusted nobody. | 从前有个国王，他谁也不相信。
       No queen lasted more than one day in his palace. | 没有哪位王后能在他的宫里待过一天。
-      "Let me go to him," said Scheherazade. "I have a plan." | 山鲁佐德说：“让我去吧，我有办法。”
+      "Let me be his queen," said Scheherazade. "I have a plan." | 山鲁佐德说：“让我去做他的王后吧，我有办法。”
       @ night-cottage arab-woman speech arab-king arab-girl
       That night, her little sister asked her for a story. | 那天夜里，妹妹请她讲个故事。
       The king pretended not to listen, but he did. | 国王假装不听，其实一直在听。
@@ -42,7 +42,7 @@ stories:
       @ cave arab-boy lamp wizard anger
       "Wear this ring, go down and bring me the old lamp," he said. | 他说：“戴上这枚戒指，下去把那盏旧灯拿给我。”
       Aladdin found it, but he would not hand it up until he was out. | 阿拉丁找到了灯，可他要先出洞，才肯交出来。
-      The angry magician shut him in the dark. | 魔法师一气之下，把他关在了黑洞里。
+      The angry magician shut him in the dark. | 魔法师一气之下，把他关在了漆黑的山洞里。
       @ cave arab-boy surprise ring genie
       Aladdin rubbed his cold hands, and by chance he rubbed the ring. | 阿拉丁搓着冰冷的手，无意中擦到了戒指。
       A spirit appeared and carried him home. | 一个精灵出现了，把他送回了家。
@@ -58,7 +58,7 @@ stories:
       At once the palace flew far away, with her inside it. | 宫殿立刻带着她飞到了远方。
       @ palace-hall arab-man princess wizard zzz
       Aladdin still had the ring, and it took him to her window. | 阿拉丁还有戒指，戒指把他送到了公主的窗前。
-      That night she put sleeping powder in the magician's cup. | 那天晚上，公主在魔法师的杯子里放了安眠药。
+      That night she put sleeping powder in the magician's cup. | 那天晚上，公主在魔法师的杯子里放了瞌睡药粉。
       As soon as he was snoring, Aladdin took back the lamp. | 魔法师一打起呼噜，阿拉丁就拿回了神灯。
       @ palace arab-man princess lamp genie
       "Take us home," he said, "and leave him here." | 他说：“送我们回家，把他留在这儿。”
@@ -105,7 +105,7 @@ stories:
       @ beach arab-old-man net
       A poor fisherman threw his net into the sea four times each day. | 一个穷渔夫每天往海里撒四次网。
       One morning he caught some old bones, then some mud, then some broken glass. | 一天早上，他先捞到烂骨头，再捞到泥巴，又捞到碎玻璃。
-      The fourth time, he pulled up a heavy metal jar. | 第四次，他拉上来一个沉甸甸的铜瓶。
+      The fourth time, he pulled up a heavy brass jar. | 第四次，他拉上来一个沉甸甸的铜瓶。
       @ beach arab-old-man surprise vase genie
       He opened it with his knife, and black smoke poured out. | 他用小刀撬开瓶口，一股黑烟冒了出来。
       It rose to the clouds and became a huge genie. | 黑烟直冲云霄，变成了一个巨大的魔鬼。
@@ -223,7 +223,8 @@ stories:
       @ desert arab-man arab-merchant telescope arab-boy
       At the end of the year, they met at an inn, far from home. | 一年到了，他们在离家很远的一家客店碰头。
       Each was sure that he had won. | 每个人都认定自己赢了。
-      "Let me try your tube," said the eldest. "I'd like to see the princess." | 大王子说：“让我试试你的管子，我想看看公主。”
+      "Let me try your tube," said the eldest. | 大王子说：“让我试试你的管子。”
+      "I'd like to see our dear cousin, the princess." | “我想看看我们亲爱的堂妹，那位公主。”
       He looked, and his face went white. | 他一看，脸都白了。
       "She is ill! She may not live until tonight!" | “她病了！恐怕活不到今晚！”
       @ sky arab-man arab-merchant arab-boy carpet
@@ -309,7 +310,7 @@ stories:
     scenes: |
       @ palace-hall arab-man arab-merchant
       A hungry man asked a rich lord for some food. | 一个饿汉向一位富有的老爷讨吃的。
-      "You must dine with me!" said the lord. "Boy, bring the bread!" | 老爷说：“你一定要和我一起吃！来人，上面饼！”
+      "You must dine with me!" said the lord. "Boy, bring the bread!" | 老爷说：“你一定要和我一起吃！来人，把饼端上来！”
       @ palace-hall arab-man question table arab-merchant
       Nobody came, but the lord began to chew. | 没有人来，老爷却嚼了起来。
       "Isn't it good? Do try the chicken." | “味道不错吧？尝尝这只鸡。”
@@ -358,7 +359,7 @@ stories:
       "If you had one wish, what would it be?" asked his guest. | 客人问：“要是能实现一个愿望，你想要什么？”
       "To be king for a day. I'd soon deal with the bullies in this street!" | “当一天国王。我要好好治治这条街上的恶霸！”
       @ night-cottage arab-man zzz arab-king
-      The king smiled and dropped some sleeping powder into his cup. | 国王笑了笑，往他的杯子里放了点安眠药。
+      The king smiled and dropped some sleeping powder into his cup. | 国王笑了笑，往他的杯子里放了点瞌睡药粉。
       @ palace-hall arab-man surprise bed arab-old-man
       Hassan woke up in a golden bed, with servants all around. | 哈桑醒来时躺在金床上，四周站满了仆人。
       "Good morning, Your Majesty," they said. | 他们说：“早安，陛下。”
@@ -377,7 +378,7 @@ stories:
       @ palace-hall arab-man heart arab-king
       When the king heard this, he was sorry, and he explained everything. | 国王听说后很过意不去，把一切都告诉了他。
       "My joke went too far. How can I make it right?" | “我的玩笑开过头了。我该怎么补偿你？”
-      "Let me be your friend," said Hassan, "and let me pour my own drinks." | 哈桑说：“让我做您的朋友吧。还有，以后我的酒我自己倒。”
+      "Let me be your friend," said Hassan, "and let me pour my own drinks." | 哈桑说：“让我做您的朋友吧。还有，以后喝的东西我自己倒。”
   - id: abu-kasims-slippers
     title: Abu Kasim's Slippers
     translation: 扔不掉的旧鞋
@@ -507,7 +508,7 @@ stories:
       "It must cheer me when I'm sad." | “我难过时，它要能让我振作。”
       "And calm me when I'm proud." | “我得意时，它要能让我冷静。”
       @ workshop arab-old-man ring
-      A wise man wrote four words on one. | 一位智者在戒指上刻了一句话。
+      A wise man made one with four words. | 一位智者做了一枚，上面刻着一句话。
       "This too will pass." | “这也会过去。”
       @ desert arab-king tears ring
       In a bad year, the king read{red} it. | 遇到坏年头，国王读了读。

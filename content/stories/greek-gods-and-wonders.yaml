@@ -46,7 +46,7 @@ stories:
       The god Apollo once played in a music contest. | 有一次，太阳神阿波罗参加音乐比赛。
       Everyone said he was the best, except King Midas. | 大家都说他弹得最好，只有弥达斯国王不同意。
       "Your ears are the wrong shape," said Apollo. | 阿波罗说：“你的耳朵长错了样子。”
-      At once they grew long and hairy, like a donkey's. | 那对耳朵立刻变得又长又毛，像驴耳朵一样。
+      At once they grew long and hairy, like a donkey's. | 那对耳朵立刻变得长长的、毛茸茸的，像驴耳朵一样。
       @ palace-hall greek-king greek-man surprise scissors
       Midas hid them, but he could not hide them from his barber. | 弥达斯把耳朵藏了起来，却瞒不过理发师。
       "Never tell anyone!" he ordered. | 他命令道：“不许告诉任何人！”

@@ -55,7 +55,7 @@ stories:
       Theseus had not thought of that. | 忒修斯还真没想过。
       She gave him a sword and a ball of thread. | 她交给他一把剑和一个线团。
       @ cave greek-young-man thread
-      He tied one end to the door and walked into the dark. | 他把线的一头拴在门上，走进了黑暗。
+      He tied one end to the door and led the others into the dark. | 他把线的一头拴在门上，带着大家走进了黑暗。
       Left and right he turned, with the thread running out behind him. | 他左转右转，线在身后越放越长。
       At last he heard something breathing. | 终于，他听见了粗重的喘气声。
       @ cave greek-young-man sword minotaur
@@ -283,7 +283,7 @@ stories:
     source: Apollonius's Argonautica, The Golden Fleece
     scenes: |
       @ greek-temple greek-hero greek-king
-      Jason's uncle had taken the crown that should have been his. | 伊阿宋的叔叔夺走了本该属于他的王位。
+      Young Jason should have been king, but his uncle had taken the crown. | 伊阿宋的叔叔夺走了本该属于他的王位。
       "You can have it," said the uncle, "if you bring me the Golden Fleece." | 叔叔说：“你把金羊毛取来，我就还给你。”
       This was the wool of a magic sheep, and it hung far across the sea. | 那是一只神羊的毛，挂在大海遥远的另一边。
       @ sea ship dove rock

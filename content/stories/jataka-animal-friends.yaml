@@ -16,7 +16,7 @@ stories:
       "There are sweet mangoes across the river," he called. | 他喊道：“河对岸有甜甜的芒果。”
       "Jump on my back, and I'll take you there." | “跳到我背上来，我带你去。”
       @ river monkey surprise crocodile
-      In the middle of the river, he began to sink. | 到了河中央，他开始往下沉。
+      In the middle of the river, the crocodile began to sink. | 到了河中央，鳄鱼开始往下沉。
       "What are you doing?" cried the monkey. | 猴子大叫：“你在干什么？”
       "Sorry, but my wife wants your heart for dinner." | “对不起，我妻子想拿你的心当晚饭。”
       @ river monkey idea crocodile
@@ -257,7 +257,7 @@ stories:
       @ forest owl anger flying-crow
       The owl flew after the crow. | 猫头鹰朝乌鸦追了过去。
       @ pond golden-goose crown parrot
-      So the birds chose the golden goose. | 于是，鸟儿们选了金天鹅当国王。
+      So the birds chose the golden goose. | 于是，鸟儿们选了金鹅当国王。
       Owls and crows are still not friends. | 直到今天，猫头鹰和乌鸦还是对头。
   - id: two-otters-and-fish
     title: Two Otters and a Fish
@@ -361,7 +361,7 @@ stories:
       A parrot lived in a fig tree. | 一只鹦鹉住在无花果树上。
       One year, the tree dried up. | 有一年，树枯了。
       The other birds left, but he stayed. | 别的鸟都飞走了，只有他留下来。
-      @ river parrot stump goose
+      @ river parrot stump wild-goose
       A god came, dressed as a goose. | 一位天神变成大雁飞来。
       "Why stay? There is no fruit here." | “这儿没有果子了，你为什么不走？”
       "This tree fed me in good times." | “日子好的时候，是这棵树养活了我。”

@@ -110,7 +110,7 @@ stories:
     source: Jataka 55
     scenes: |
       @ forest indian-man bow sword spear
-      A young prince was walking home through a dark forest. | 一位年轻的王子穿过黑森林回家。
+      A young prince was walking home through a dark forest. | 一位年轻的王子穿过幽暗的森林回家。
       He carried five weapons, and he was afraid of nothing. | 他带着五件武器，什么都不怕。
       @ forest indian-man troll
       Out came a monster called Sticky Hair. | 一个叫“粘毛怪”的妖怪跳了出来。
@@ -319,22 +319,22 @@ stories:
       "Come on, my good friend. You can do it." | “来吧，我的好朋友，你能行。”
       And all the hundred carts began to roll. | 一百辆车全都动了起来。
   - id: grannys-blackie
-    title: Granny's Blackie
+    title: Granny's Buffalo
     translation: 奶奶的小黑
     level: medium
     source: Jataka 29
     scenes: |
       @ village indian-old-woman heart buffalo
-      An old woman had a strong young buffalo called Blackie. | 一位老奶奶有一头壮实的小水牛，名叫小黑。
+      An old woman had a strong young buffalo called Midnight. | 一位老奶奶有一头壮实的小水牛，名叫小黑。
       She fed him well, though she was very poor. | 她虽然很穷，却把他喂得好好的。
       "I wish I could help Granny," he often thought. | 小黑常想：“我要是能帮帮奶奶就好了。”
       @ river indian-merchant cart buffalo
       One day, five hundred carts got stuck at the river. | 一天，五百辆车陷在了河边。
       "Pull them across," said the merchant. "Two coins for each." | 商人说：“把它们拉过去，每辆给你两个钱。”
-      Blackie pulled all day, until the last one was over. | 小黑拉了一整天，把最后一辆也拉过了河。
+      Midnight pulled all day, until the last one was over. | 小黑拉了一整天，把最后一辆也拉过了河。
       @ road indian-merchant surprise purse buffalo
       But the merchant tied only five hundred coins round his neck. | 可商人只在他脖子上挂了五百个钱。
-      Blackie stood across the road and would not move. | 小黑横在路中间，说什么也不让开。
+      Midnight stood across the road and would not move. | 小黑横在路中间，说什么也不让开。
       "This animal can count!" said the merchant, and he paid up. | “这头牛还会算账！”商人只好如数付了钱。
       @ village indian-old-woman tears gold buffalo
       Granny saw the money, and then his tired red eyes. | 奶奶看见了钱，又看见了他累红的眼睛。
@@ -426,7 +426,7 @@ stories:
     scenes: |
       @ village golden-goose indian-woman indian-girl
       A poor woman lived with her daughters in a tiny house. | 一个穷女人带着女儿们住在一间小屋里。
-      One day, a goose with golden feathers landed at their door. | 一天，一只长着金羽毛的天鹅落在她们门前。
+      One day, a goose with golden feathers landed at their door. | 一天，一只长着金羽毛的鹅落在她们门前。
       "Take one feather and sell it," he said. "I'll come again." | 他说：“拿一根羽毛去卖吧，我还会再来的。”
       @ village indian-girl heart feather golden-goose
       He came often, and soon they had everything they needed. | 他常常飞来，不久她们就什么都不缺了。
@@ -434,9 +434,9 @@ stories:
       "What if he stops coming? Let's take them all!" | “万一他不来了呢？我们把毛全拔了吧！”
       "No, Mother, that would hurt him," said the girls. | 女儿们说：“不行，妈妈，他会疼的。”
       @ cottage indian-woman surprise feather goose
-      She did not listen, and next time she caught him. | 她不听，等天鹅再来时一把抓住了他。
+      She did not listen, and next time she caught him. | 她不听，等鹅再来时一把抓住了他。
       But each feather she pulled turned plain white in her hand. | 可她拔下的羽毛，一到手里就变成了普通的白毛。
-      They were only gold when they were given. | 只有天鹅自愿送出的，才是金的。
+      They were only gold when they were given. | 只有鹅自愿送出的，才是金的。
       @ village indian-woman tears indian-girl goose
       In time his feathers grew back, as white as snow. | 后来，他的羽毛重新长了出来，像雪一样白。
       He flew away and never returned. | 他飞走了，再也没有回来。

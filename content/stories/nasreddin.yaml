@@ -105,7 +105,7 @@ stories:
       "The cat ate it," said his wife. | 妻子说：“被猫吃了。”
       @ cottage nasreddin scales cat
       Nasreddin put the cat on the scales. | 纳斯尔丁把猫放到秤上。
-      It was just two kilos. | 正好两公斤。
+      It weighed exactly two kilos. | 正好两公斤。
       @ cottage nasreddin question cat arab-woman
       "If this is the cat, where's the meat?" | “如果这是猫，那肉在哪儿？”
       "If this is the meat, where's the cat?" | “如果这是肉，那猫又在哪儿？”

@@ -11,7 +11,7 @@ stories:
     source: Panchatantra, The Lion and the Hare
     scenes: |
       @ jungle lion hare deer
-      A fierce lion made the animals send him dinner every day. | 一头凶狮子逼着动物们每天送一个来给他吃。
+      A fierce lion made the animals send him dinner every day. | 一头凶猛的狮子逼着动物们每天轮流来当他的晚饭。
       One day, it was the little hare's turn. | 这一天，轮到了小野兔。
       He walked very slowly, thinking hard. | 他慢吞吞地走着，一路想办法。
       @ cave lion anger hare
@@ -35,7 +35,7 @@ stories:
     source: Panchatantra, The Blue Jackal
     scenes: |
       @ village jackal dog dog barrel
-      A hungry jackal went into town, and the dogs chased him. | 一只饿胡狼进了城，被狗追得乱跑。
+      A hungry jackal went into town, and the dogs chased him. | 一只饥饿的胡狼进了城，被狗追得乱跑。
       He jumped into a big pot of blue dye. | 他跳进了一大缸蓝染料里。
       When he climbed out, he was blue from nose to tail. | 爬出来时，他从鼻子到尾巴都变蓝了。
       @ jungle blue-jackal lion surprise tiger
@@ -141,7 +141,7 @@ stories:
     source: Panchatantra, The Cave That Talked
     scenes: |
       @ cave lion
-      A hungry lion hid in a jackal's cave. | 一头饿狮子躲进了胡狼的山洞。
+      A hungry lion hid in a jackal's cave. | 一头饥饿的狮子躲进了胡狼的山洞。
       @ mountain jackal question paw-prints
       The jackal came home and saw big footprints. | 胡狼回到家，看见了大脚印。
       Was someone still inside? | 里面是不是还有谁？
@@ -211,7 +211,7 @@ stories:
       @ road indian-old-man anger goat thief
       The first one met him at the bridge. | 第一个在桥边迎上他。
       "Why are you carrying that dirty dog?" | “你扛着一条脏狗干什么？”
-      "Are you blind? It's a goat!" said the man. | 那人说：“你看不见吗？这是山羊！”
+      "Can't you see? It's a goat!" said the man. | 那人说：“你看不见吗？这是山羊！”
       @ forest indian-old-man question goat thief
       The second one was waiting under a tree. | 第二个等在一棵树下。
       "What a funny way to walk a dog!" he said. | 他说：“这样遛狗可真稀奇！”
@@ -240,7 +240,7 @@ stories:
       "Then let me get outside first." | “那等我先出去再唱吧。”
       The donkey opened his mouth. Hee-haw! | 驴张开嘴：啊——呃——
       @ night-village indian-man anger donkey tears
-      The farmer tied a heavy stone on him. | 农夫赶来，给他挂上了一块大石头。
+      The farmer hung a heavy stone on him. | 农夫赶来，给他挂上了一块大石头。
       @ road donkey rock jackal
       "Is that your prize?" asked the jackal. | 胡狼问：“这就是你唱歌得的奖吗？”
   - id: lion-makers
@@ -329,7 +329,7 @@ stories:
       Together they went to the great eagle, king of all birds. | 大家一起去找百鸟之王金翅鸟。
       The eagle told his master, the god Vishnu. | 金翅鸟又告诉了自己的主人，大神毗湿奴。
       @ beach indian-king bow wave
-      Vishnu lifted an arrow of fire. | 毗湿奴搭起一支火箭。
+      Vishnu lifted an arrow of fire. | 毗湿奴搭起一支燃烧的箭。
       "Give them back, or I will turn you into sand." | “把蛋还回去，不然我就把你变成沙地。”
       @ beach snipe heart nest snipe
       One small, polite wave laid the eggs on the beach. | 一朵小浪花客客气气地把蛋送回了沙滩。
@@ -414,13 +414,14 @@ stories:
       The mongoose jumped on it and fought until he won. | 獴扑上去和它搏斗，终于赢了。
       Then he ran proudly to meet the mother. | 然后，他得意地跑去迎接女主人。
       @ village indian-woman anger pitcher mongoose
-      She saw blood on his mouth and screamed. | 她看见獴的嘴上有血，尖叫起来。
+      She saw his torn, dirty fur and screamed. | 她看见獴的毛又乱又脏，尖叫起来。
       "What have you done to my baby?" | “你把我的孩子怎么了？”
       Without thinking, she threw her heavy pot at him. | 她想也没想，就把沉重的水罐砸了过去。
       @ cottage indian-woman tears baby zzz
       Inside, the baby was sleeping, and the snake lay dead. | 屋里，宝宝睡得正香，旁边躺着一条死蛇。
-      She ran back, but it was too late for her little friend. | 她跑回门口，可她的小伙伴已经救不回来了。
+      She ran back and picked up her poor, hurt little friend. | 她跑回门口，抱起受了伤的小伙伴。
       "If only I had looked first!" she cried. | 她哭着说：“我要是先看一眼就好了！”
+      She nursed him for weeks, but he always walked with a limp. | 她照料了他好几个星期，可他从此走路总是一瘸一拐的。
   - id: crab-in-bag
     title: The Crab in the Bag
     translation: 口袋里的螃蟹

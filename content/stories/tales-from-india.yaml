@@ -16,7 +16,7 @@ stories:
       The man felt sorry for him and opened the door. | 老人觉得他可怜，就打开了笼门。
       @ jungle indian-old-man surprise tiger
       "How foolish you are!" said the tiger. "Now I'm going to eat you." | 老虎说：“你可真傻！现在我要吃了你。”
-      "That isn't fair! Let me ask three others what they think." | “这不公平！让我去问问三位过路的，请他们评评理。”
+      "That isn't fair! Let me ask three others what they think." | “这不公平！让我去找三位来评评理。”
       @ road indian-old-man tears tree buffalo
       First he asked a tree. | 他先问一棵树。
       "I give people shade, and they break my branches," it said. "Nothing is fair." | 树说：“我给人遮阴，人却折我的枝。哪有什么公平？”
@@ -54,7 +54,7 @@ stories:
       He climbed inside and rolled off down the road. | 他钻进鼓里，顺着大路滚了起来。
       @ jungle drum tiger question
       "Little drum, have you seen Lambikin?" asked the tiger. | 老虎问：“小鼓，你看见小羊了吗？”
-      "Lost in the forest! Roll on, little drum!" | “在森林里迷路啦！小鼓小鼓，快快滚！”
+      "He's lost in the forest! Roll on, little drum!" | “在森林里迷路啦！小鼓小鼓，快快滚！”
       The wolf got the same answer. | 狼听到的也是这句话。
       @ meadow drum music jackal
       Lambikin was so pleased that he began to sing. | 小羊得意极了，唱起歌来。
@@ -92,7 +92,7 @@ stories:
     source: Indian legend, The Rice and the Chessboard
     scenes: |
       @ indian-palace indian-sage indian-king heart
-      A wise man invented the game of chess for his king. | 一位智者为国王发明了象棋。
+      A wise man invented the game of chess for his king. | 一位智者为国王发明了国际象棋。
       "Wonderful!" said the king. "Ask for anything you like." | 国王说：“太妙了！你想要什么都可以。”
       "Just one grain of rice for the first square," he said. | 智者说：“只要在第一格放一粒米。”
       "Then two for the second, and four for the third." | “第二格放两粒，第三格放四粒。”
@@ -108,25 +108,6 @@ stories:
       "Sir," whispered his minister, "there isn't enough rice in the world!" | 大臣小声说：“陛下，全世界的米都不够呀！”
       The king turned to the wise man and bowed. | 国王转过身，向智者鞠了一躬。
       "Your game is clever," he said, "but your wish is cleverer." | 他说：“你的棋很妙，你的要求更妙。”
-  - id: cracked-pot
-    title: The Cracked Pot
-    translation: 有裂缝的水罐
-    level: short
-    source: Indian folk tale, The Cracked Pot
-    scenes: |
-      @ river indian-man pitcher pitcher
-      Every day, a man carried two pots home. | 一个人每天挑两罐水回家。
-      One pot had a crack in it. | 有一个罐子裂了一条缝。
-      It always lost half its water. | 它总要漏掉一半的水。
-      @ village indian-man pitcher tears
-      "I'm sorry," it said. "I'm no good." | 它说：“对不起，我真没用。”
-      "Look at the road tomorrow," said the man. | 那人说：“明天你看看路边吧。”
-      @ road indian-man pitcher flower tulip
-      There were flowers all along one side. | 路的一边开满了鲜花。
-      "I knew about your crack," he said. | 他说：“我早知道你有裂缝。”
-      "So I planted seeds on your side." | “所以在你这一边撒了花种。”
-      @ garden indian-man pitcher heart bouquet
-      "You have watered them every day." | “是你天天在给它们浇水呀。”
   - id: camel-and-jackal
     title: The Camel and the Jackal
     translation: 骆驼和胡狼
@@ -225,14 +206,14 @@ stories:
       "How many crows live in my city?" | “我的城里住着多少只乌鸦？”
       "Nine thousand and six," said Birbal at once. | 比尔巴马上回答：“九千零六只。”
       @ indian-palace indian-king question indian-man crow
-      "I'll have them counted. What if there's more?" | “我要派人去数。要是多了呢？”
+      "I'll count them. What if there are more?" | “我可要数一数。要是多了呢？”
       "Then their friends have come to visit." | “那就是有朋友来看它们了。”
       "And what if there are fewer?" | “要是少了呢？”
       @ sky flying-crow flying-crow flying-crow
       "Then some have gone on holiday." | “那就是有几只出门度假去了。”
       @ indian-palace indian-king heart indian-man
       The king laughed and laughed. | 大帝笑个不停。
-      He never did count the crows. | 他到底也没派人去数乌鸦。
+      He never did count the crows. | 他到底也没去数乌鸦。
   - id: birbal-cooks-rice
     title: Birbal Cooks Rice
     translation: 比尔巴煮饭
@@ -247,7 +228,7 @@ stories:
       "I watched a lamp, far away in your palace." | “我一直望着远处王宫里的一盏灯。”
       "Then the lamp kept you warm! No gold for you." | “那就是灯给你取了暖！金子不能给你。”
       @ indian-palace indian-king question
-      The next day, Birbal did not come to work. | 第二天，比尔巴没来上朝。
+      The next day, his minister Birbal did not come to work. | 第二天，大臣比尔巴没来上朝。
       He sent word that his rice was still cooking. | 他捎话说，他的饭还没煮熟。
       After five hours, the king went to see. | 等了五个钟头，大帝亲自去看。
       @ garden indian-king indian-man fire tree
@@ -259,7 +240,7 @@ stories:
       The poor man had his gold that same afternoon. | 当天下午，穷人就拿到了金子。
   - id: magic-sticks
     title: The Magic Sticks
-    translation: 会长长的木棍
+    translation: 会变长的木棍
     level: short
     source: Akbar and Birbal, The Thief's Stick
     scenes: |

@@ -95,14 +95,14 @@ stories:
       Three friends sit under a big tree. | 三个朋友坐在一棵大树下。
       "Who is the oldest?" they ask. | 他们问：“我们谁的年纪最大？”
       @ jungle elephant bush
-      "I remember it," says the elephant. | 大象说：“我记得它小时候的样子。”
-      "A little tree, under my tummy!" | “一棵小树，才到我的肚皮！”
+      "I remember this tree," says Elephant. | 大象说：“我记得这棵树小时候的样子。”
+      "I remember it as a little bush." | “我记得它还是一棵小矮树。”
       @ jungle monkey seedling
-      "I remember it, too," says the monkey. | 猴子说：“我也记得。”
-      "A baby tree, as short as grass!" | “一棵小苗，才像小草那么高！”
+      "I remember it, too," says Monkey. | 猴子说：“我也记得。”
+      "I remember it as short as grass!" | “我记得它才像小草那么高！”
       @ jungle quail heart monkey elephant
-      "It comes from my seed," says the bird. | 小鸟说：“它是我带来的种子长成的。”
-      She is the oldest! | 原来她的年纪最大！
+      "And it comes from my seed," says Bird. | 小鸟说：“它可是我带来的种子长成的。”
+      So Bird is the oldest! | 原来小鸟的年纪最大！
       Now her big friends listen to her. | 从此，两个大个子朋友都听她的话。
   - id: hat-seller
     title: The Hat Seller
@@ -310,6 +310,7 @@ stories:
       "Let's stand up and look!" | “我们站起来望一望吧！”
       But a frog's eyes are on top. | 可是青蛙的眼睛长在头顶上。
       They stand up, and their eyes look back! | 一站起来，眼睛就朝后看啦！
+      So each frog sees his own home. | 他们看见的都是自己的家。
       @ mountain frog question frog question
       "Oh! Your city is just like my city." | “咦！你的城市和我的一模一样。”
       @ pond frog lotus
@@ -383,11 +384,13 @@ stories:
       She says, "Sit down." He stands up. | 妈妈说“坐下”，他偏站起来。
       She says, "Stop." He goes. | 妈妈说“停下”，他偏往前走。
       @ pond frog frog
-      Mum is old. She wants the hill. | 妈妈老了，她想长眠在山上。
+      Now Mum is very old and ill. | 妈妈老了，病得很重。
+      She wants to rest on the hill. | 她想长眠在山上。
+      But she knows her boy well. | 可她知道，儿子总爱反着来。
       So she says, "Put me by the river." | 于是她故意说：“把我埋在河边吧。”
       @ river frog tears flower
       Then Mum dies, and he is sorry. | 后来妈妈去世了，他后悔极了。
-      This time, he listens. | 这一次，他听话了。
+      This time, he does what she says. | 这一次，他照妈妈的话做了。
       @ river frog tears rain
       Now he cries when it rains. | 从此，一下雨他就呱呱地哭。
       "River, do not take my mum away!" | “河水呀，别把我的妈妈冲走！”
