@@ -580,7 +580,7 @@ stories:
       @ night-forest dog jackal
       Dog and Jackal once lived together. | 从前，狗和胡狼住在一起。
       One night, they were very cold. | 一天夜里，他们冷极了。
-      "People have fire. Go for some," said Jackal. | 胡狼说：“人那里有火，你去取一点来。”
+      "People have fire. Get some," said Jackal. | 胡狼说：“人那里有火，你去取一点来。”
       @ night-village dog fire african-woman
       Dog crept into the village. | 狗悄悄溜进村子。
       The fire was lovely and warm. | 火边暖洋洋的，真舒服。
@@ -607,14 +607,14 @@ stories:
       One by one, the guests emptied their pots. | 客人们一个个把罐子倒空。
       Then the chief filled every cup. | 然后，酋长给每个人都斟满一杯。
       @ african-village african-king surprise african-man african-woman
-      They all drank, and their faces went hot. | 大家一喝，脸都发起烧来。
+      They all drank, and nobody said a word. | 大家一喝，谁也不吭声了。
       It was only water! | 全是清水！
       Everyone had thought of the same trick. | 原来人人都打了同一个主意。
   - id: eagle-among-hens
     title: The Eagle Among the Hens
     translation: 鸡群里的鹰
     level: medium
-    source: Ghanaian parable, The Eagle That Would Not Fly
+    source: James Aggrey, The Parable of the Eagle
     scenes: |
       @ farm african-farmer eagle hen
       A farmer found a baby eagle and put it with his hens. | 农夫捡到一只小鹰，把它和鸡养在一起。

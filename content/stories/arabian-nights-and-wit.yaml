@@ -46,21 +46,21 @@ stories:
       @ cave arab-boy surprise ring genie
       Aladdin rubbed his cold hands, and by chance he rubbed the ring. | 阿拉丁搓着冰冷的手，无意中擦到了戒指。
       A spirit appeared and carried him home. | 一个精灵出现了，把他送回了家。
-      @ cottage arab-boy arab-woman lamp genie
+      @ cottage arab-boy lamp genie
       When his mother began to clean the lamp, out came a far greater genie. | 妈妈刚一擦那盏灯，就冒出来一个更厉害的灯神。
       "What is your wish?" he thundered. | 灯神声如响雷：“您有什么吩咐？”
       "Dinner, please," said Aladdin. | 阿拉丁说：“请给我们一顿晚饭吧。”
-      @ palace arab-man heart princess
+      @ indian-palace arab-man heart arab-woman
       In time he had a palace too, and he married the princess. | 后来他还有了一座宫殿，并且娶了公主。
-      @ desert-town princess lamp wizard
+      @ desert-town arab-woman lamp wizard
       But one day the magician came back, calling, "New lamps for old!" | 可是有一天，魔法师回来了，一路吆喝：“旧灯换新灯！”
       The princess did not know the secret, and she gave him the lamp. | 公主不知道灯的秘密，就把灯给了他。
       At once the palace flew far away, with her inside it. | 宫殿立刻带着她飞到了远方。
-      @ palace-hall arab-man princess wizard zzz
+      @ palace-hall arab-man arab-woman wizard zzz
       Aladdin still had the ring, and it took him to her window. | 阿拉丁还有戒指，戒指把他送到了公主的窗前。
       That night she put sleeping powder in the magician's cup. | 那天晚上，公主在魔法师的杯子里放了瞌睡药粉。
       As soon as he was snoring, Aladdin took back the lamp. | 魔法师一打起呼噜，阿拉丁就拿回了神灯。
-      @ palace arab-man princess lamp genie
+      @ indian-palace arab-man arab-woman lamp genie
       "Take us home," he said, "and leave him here." | 他说：“送我们回家，把他留在这儿。”
       After that, they never threw away anything old without asking first. | 从那以后，他们扔旧东西之前总要先问一问。
   - id: ali-baba-and-forty-thieves
@@ -247,7 +247,7 @@ stories:
       @ palace-hall arab-king wooden-horse wizard
       On New Year's Day, an old inventor brought the king a wooden horse. | 新年那天，一个老工匠给国王献上一匹木马。
       "It can fly," he said, and everybody laughed. | 他说：“它会飞。”大家都笑了。
-      @ palace arab-man wooden-horse wizard
+      @ indian-palace arab-man wooden-horse wizard
       The young prince jumped on and found a little peg in its neck. | 年轻的王子跳上马背，在马脖子上摸到一个小木钮。
       "Wait, I haven't told you everything!" cried the old man. | 老人叫道：“等等，我还没讲完呢！”
       But the prince had already turned it. | 可王子已经转动了木钮。
@@ -264,7 +264,7 @@ stories:
       But the angry inventor stole the horse, with the princess on it. | 可是怀恨在心的老工匠连马带公主一起偷走了。
       They came down in a far country, whose king would not let her go. | 他们落在一个遥远的国家，那里的国王不肯放她走。
       So she pretended to be ill, and she waited. | 公主就假装生病，耐心等着。
-      @ palace arab-man arab-woman wooden-horse arab-merchant
+      @ indian-palace arab-man arab-woman wooden-horse arab-merchant
       After many months, the prince found her and came dressed as a doctor. | 几个月后，王子找到了她，扮成医生前来。
       "That horse made her ill," he said. "I must put her on it again." | 他说：“她的病是那匹马引起的，得让她再骑上去才能治。”
       He lit some smoky fires, jumped up behind her and turned the peg. | 他点起几堆浓烟，跳到她身后，转动了木钮。
@@ -513,7 +513,7 @@ stories:
       @ desert arab-king tears ring
       In a bad year, the king read{red} it. | 遇到坏年头，国王读了读。
       He found hope again. | 他又有了希望。
-      @ palace arab-king ring arab-old-man
+      @ indian-palace arab-king ring arab-old-man
       In a good year, he read{red} it too. | 遇到好年头，他也读了读。
       And he enjoyed each day more. | 他更珍惜每一天了。
   - id: kings-dream-of-teeth

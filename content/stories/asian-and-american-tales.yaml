@@ -44,26 +44,26 @@ stories:
     scenes: |
       @ desert toad sun
       Once it did not rain for three years, and every pond turned to dust. | 有一回，三年没下雨，池塘全都干成了土。
-      "I'm going to speak to the King of Heaven about this," said Toad. | 蟾蜍说：“我要去找天王评评理。”
+      "I'm going to speak to the King of Heaven about this," said Toad. | 蟾蜍说：“我要去找天帝评评理。”
       @ road toad crab bear tiger
       On the way he met Crab, Bee, Fox, Bear and Tiger. | 路上，他遇见了螃蟹、蜜蜂、狐狸、熊和老虎。
       They were all thirsty, so they all came too. | 大家都渴得要命，就都跟着去了。
       @ sky toad drum water-jar crab
       At the gate of heaven stood a drum and a jar of water. | 天门外有一面鼓和一口水缸。
-      "Crab, get in the jar," said Toad. "The rest of you, hide." | 蟾蜍说：“螃蟹，你进缸里去。其他人都藏起来。”
+      "Crab, get in the jar," said Toad. "The rest of you, hide." | 蟾蜍说：“螃蟹，你进缸里去。其余的都藏起来。”
       Then he jumped on the drum. Boom! Boom! | 然后他跳上了鼓：咚！咚！
       @ sky chinese-emperor anger rooster fox
-      "A toad?" said the king. "Send my rooster to eat him." | 天王说：“一只蟾蜍？叫我的公鸡去吃了他。”
+      "A toad?" said the king. "Send my rooster to eat him." | 天帝说：“一只蟾蜍？叫我的公鸡去吃了他。”
       But Fox jumped out and chased the rooster away. | 可狐狸跳出来，赶跑了公鸡。
-      The king sent his dog, and Bear sat on it. | 天王派出天狗，熊一屁股坐在了它身上。
+      The king sent his dog, and Bear sat on it. | 天帝派出天狗，熊一屁股坐在了它身上。
       @ sky chinese-general surprise bee tiger
       At last he sent the Thunder God, with his great axe. | 最后，他派出了手拿大斧的雷神。
       Bee stung him on the nose, so he jumped into the jar. | 蜜蜂蜇了他的鼻子，他赶紧跳进水缸。
       Crab pinched him, so he jumped out again, right in front of Tiger. | 螃蟹夹了他一下，他又跳出来，正好落在老虎面前。
       @ sky chinese-emperor toad
-      "Enough!" cried the king. "Dear Uncle Toad, what can I do for you?" | 天王叫道：“别打了！亲爱的蟾蜍舅舅，您有什么事？”
+      "Enough!" cried the king. "Dear Uncle Toad, what can I do for you?" | 天帝叫道：“别打了！亲爱的蟾蜍舅舅，您有什么事？”
       "We need rain, sir. Everything down there is dying." | “我们需要雨，下面什么都快干死了。”
-      The king looked down and was ashamed, for he had simply forgotten. | 天王往下一看，很是惭愧，原来他把这事忘了。
+      The king looked down and was ashamed, for he had simply forgotten. | 天帝往下一看，很是惭愧，原来他把这事忘了。
       "You needn't come all this way next time," he said quickly. "Just call." | 他连忙说：“下回您不用大老远跑来，叫一声就行。”
       @ rice-field toad music rain
       The friends went home through the pouring rain. | 伙伴们冒着大雨回了家。
@@ -83,7 +83,7 @@ stories:
       Then an old man appeared. "Cut a hundred pieces," he said. | 这时，一位老人出现了，说：“砍一百个竹节来。”
       "Now say, 'Stick together!' To undo it, say, 'Come apart!'" | “说‘合起来’就能接上，说‘分开’就能拆开。”
       @ rice-field chinese-young-man sticks chinese-merchant feast
-      When he got back, a wedding was starting, with another man! | 他回来时，财主正要把女儿嫁给别人！
+      When he got back, the daughter was about to marry another man! | 他回来时，财主正要把女儿嫁给别人！
       "I asked for one bamboo, not firewood," laughed the rich man. | 财主笑道：“我要的是一根竹子，不是柴火。”
       "Stick together!" said the young man, and up it rose. | 小伙子说：“合起来！”竹子一下立了起来。
       @ rice-field chinese-young-man bamboo chinese-merchant tears
@@ -270,7 +270,7 @@ stories:
       Some pieces broke off and became the moon and the stars. | 掉下来的碎片变成了月亮和星星。
       He threw the rest into the sky, and it was the first morning. | 他把剩下的抛上天空，世上有了第一个早晨。
       @ river old-man heart young-woman sun
-      The old man was cross, until he turned round and saw his daughter's face. | 老人很生气，可他一转身，头一回看见了女儿的脸。
+      The old man was cross, until he saw his daughter's face for the first time. | 老人很生气，可他一转身，头一回看见了女儿的脸，气就消了。
   - id: how-chipmunk-got-his-stripes
     title: How Chipmunk Got His Stripes
     translation: 花栗鼠的条纹
@@ -342,30 +342,6 @@ stories:
       @ night-forest spider fire bear rabbit
       One was enough, and we have had fire ever since. | 一小块就够了，从此我们就有了火。
       She still has the bowl on her back. | 那只小碗至今还在她的背上。
-  - id: rabbit-and-thorn-bush
-    title: Rabbit and the Thorn Bush
-    translation: 兔子和荆棘丛
-    level: medium
-    source: ATU 1310A
-    scenes: |
-      @ road fox sticky-doll
-      Fox could never catch Rabbit, so he made a sticky doll. | 狐狸总也捉不到兔子，就做了一个黏糊糊的假人。
-      He sat it by the road and hid. | 他把假人放在路边，自己躲了起来。
-      @ road rabbit anger sticky-doll
-      "Good morning!" said Rabbit, but the doll said nothing. | 兔子说：“早上好！”假人不吭声。
-      "How rude!" He gave it a push, and his paw stuck. | “真没礼貌！”他推了一把，爪子粘住了。
-      He kicked it, and soon he could not move at all. | 他又踢了一脚，很快就动弹不得了。
-      @ road rabbit tears fox
-      "Got you!" said Fox. "Now, shall I cook you?" | 狐狸说：“抓到你了！要不要把你煮了呢？”
-      "Cook me if you like," said Rabbit. | 兔子说：“想煮就煮吧。”
-      "But please don't throw me in that thorn bush!" | “只求你别把我扔进那片荆棘丛！”
-      "Or shall I drop you in the river?" | “要不把你丢进河里？”
-      "Do! Anything but the thorn bush!" | “丢吧！只要不是荆棘丛就行！”
-      @ meadow fox bush
-      Fox smiled and threw him right into the middle of it. | 狐狸一笑，把他扔进了荆棘丛的正中间。
-      He listened for crying, but he heard someone singing instead. | 他等着听哭声，听到的却是歌声。
-      @ meadow fox anger bush rabbit
-      "I was born in a thorn bush, Fox!" called Rabbit. | 兔子喊道：“狐狸，我就是在荆棘丛里出生的呀！”
   - id: maui-slows-sun
     title: Maui Slows the Sun
     translation: 毛伊捉太阳

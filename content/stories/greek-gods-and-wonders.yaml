@@ -73,7 +73,7 @@ stories:
       Pandora put it on a shelf and tried to forget it. | 潘多拉把盒子放在架子上，想忘掉它。
       But what could be inside? Gold? A dress? | 可里面会是什么呢？金子？裙子？
       "One little look can't hurt," she thought. | 她想：“只看一小眼，不要紧的。”
-      @ cottage greek-woman surprise bat mosquito
+      @ cottage greek-woman surprise box storm
       She lifted the lid, and out rushed a dark cloud. | 她掀开盖子，一团黑云冲了出来。
       Illness, anger, worry and pain flew off into the world. | 疾病、愤怒、忧愁和痛苦，全都飞到了人间。
       @ cottage greek-woman tears box

@@ -139,7 +139,7 @@ stories:
       He found Pegasus drinking at a spring. | 他找到了正在泉边喝水的飞马。
       This time he walked slowly and spoke softly. | 这一次，他慢慢地走，轻轻地说话。
       The horse saw the gold and lowered his head. | 飞马看见金笼头，低下了头。
-      @ mountain pegasus greek-young-man bow fire
+      @ sky pegasus greek-young-man bow flame
       Up they went, higher than the fire could reach. | 他们飞上天空，高得连火焰也够不着。
       The hero shot his arrows, and the monster fell. | 英雄连连放箭，怪兽倒下了。
       @ night-sky pegasus shining-star

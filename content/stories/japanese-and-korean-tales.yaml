@@ -131,7 +131,7 @@ stories:
       "It gives wishes," she said. "What is yours?" Then she shook it. | 她说：“它能实现愿望，你的愿望是什么？”说着摇了摇宝槌。
       @ japanese-village japanese-princess heart japanese-man
       He grew and grew, until he could look into her eyes. | 他长呀长，一直长到能平视她的眼睛。
-      He was now a tall young man, but he was no braver than before. | 他成了一个高大的青年，不过论勇敢，他从前就一点也不差。
+      He was now a tall young man, and every bit as brave as before. | 他成了一个高大的青年，还和从前一样勇敢。
   - id: cranes-gift
     title: The Crane's Gift
     translation: 仙鹤报恩
@@ -220,7 +220,7 @@ stories:
       The old man dug and found a heap of gold coins. | 老爷爷一挖，挖出了一堆金币。
       @ field japanese-man anger white-dog stones
       His greedy neighbour borrowed the dog, but he dug up only rubbish. | 贪心的邻居把狗借去，却只挖出一堆垃圾。
-      He treated it so badly that the poor animal died. | 他狠狠地对待白狗，可怜的小狗死了。
+      He treated it so badly that the poor animal died. | 他拿白狗出气，可怜的白狗死了。
       @ garden japanese-old-man tears pine-tree
       The old man buried his friend and planted a little tree there. | 老爷爷埋葬了他的朋友，在那儿种下一棵小树。
       It grew tall in just a few days. | 没过几天，小树就长得又高又大。
@@ -276,7 +276,7 @@ stories:
       @ road japanese-man wheat fly
       On the way out he fell over, and his hand closed on a straw. | 出门时他摔了一跤，手里抓到一根稻草。
       It did not look very lucky, but he kept it. | 这可不像什么好运，不过他还是拿着。
-      When a fly kept bothering him, he tied it to the end. | 一只牛虻老来烦他，他就把它拴在稻草头上。
+      When a fly kept bothering him, he tied it to the end. | 一只飞虫老来烦他，他就把它拴在稻草头上。
       @ road japanese-man orange japanese-boy japanese-woman
       A crying child saw the buzzing toy and began to laugh. | 一个正在哭的孩子看见这个嗡嗡响的玩意儿，笑了起来。
       The young man gave it to him, and the mother gave him three oranges. | 小伙子把它送给孩子，孩子的妈妈给了他三个橘子。
@@ -312,7 +312,7 @@ stories:
       So he went to the wall. | 他又去找墙。
       "Ouch!" said the wall. "Someone is biting me!" | 墙说：“哎哟！有谁在咬我！”
       @ japanese-village mouse heart brown-mouse wall
-      Out came the young mouse from next door. | 钻出来的是隔壁的小伙子老鼠。
+      Out came the young mouse from next door. | 钻出来的是隔壁的鼠小伙。
       Miss Mouse had loved him all along! | 鼠小姐早就喜欢他啦！
   - id: stonecutter
     title: The Stonecutter
@@ -381,25 +381,6 @@ stories:
       As she stepped closer, a strong god pulled the rock away. | 她刚走近一步，大力神就把巨石搬开了。
       @ rice-field japanese-princess sun rooster
       The face was her own, and the world was bright again. | 那张脸就是她自己，世界又亮了起来。
-  - id: pot-of-poison
-    title: The Pot of Poison
-    translation: 一罐“毒药”
-    level: short
-    source: Ikkyu tales, The Poison Sweets
-    scenes: |
-      @ cottage chinese-monk honey little-monk
-      An old monk had a pot of honey. | 老和尚有一罐蜜。
-      "This is poison," he told little Ikkyu. | 他对小一休说：“这是毒药。”
-      "Children must never touch it." | “小孩子千万不能碰。”
-      @ cottage little-monk heart honey vase
-      When he went out, Ikkyu ate it all. | 他一出门，一休就把蜜吃光了。
-      Then he broke his teacher's best vase. | 然后，他打碎了师父最好的花瓶。
-      @ cottage chinese-monk surprise little-monk tears
-      "Why are you crying?" asked the monk. | 老和尚问：“你哭什么？”
-      "I broke your vase. I felt so bad!" | “我打碎了您的花瓶，难过极了！”
-      "So I ate all the poison." | “所以我把毒药全吃了。”
-      @ cottage chinese-monk little-monk
-      The monk never told that lie again. | 老和尚再也不说这个谎了。
   - id: tiger-in-picture
     title: The Tiger in the Picture
     translation: 屏风上的老虎
@@ -507,7 +488,7 @@ stories:
     scenes: |
       @ mountain chinese-old-man dizzy
       An old man fell over on Three-Year Hill. | 一位老爷爷在三年坡上摔了一跤。
-      Anyone who fell there lived three more years. | 据说在那儿摔倒的人，只能再活三年。
+      Anyone who fell there had three years left. | 据说在那儿摔倒的人，只能再活三年。
       @ cottage chinese-old-man tears bed chinese-boy
       He went to bed, sick with worry. | 他愁得病倒在床上。
       "Go and fall again!" said a boy. | 一个男孩说：“再去摔一跤呀！”

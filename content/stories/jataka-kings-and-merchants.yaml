@@ -25,7 +25,7 @@ stories:
       They dug deep, until they hit a rock. | 他们挖得很深，却碰到了一块石头。
       The merchant put his ear to it and heard something moving. | 商人把耳朵贴上去，听见下面有响动。
       "Don't give up now," he told his boy. "Try the hammer." | 他对小伙计说：“现在可不能放弃，用锤子试试。”
-      @ desert indian-boy heart water-drop ox
+      @ desert indian-boy heart wave ox
       The rock broke, and water shot up as high as a tree! | 石头裂开了，水喷得像树一样高！
       They all drank, and they reached the city safely. | 大家喝了个够，平安地到了城里。
   - id: dirty-old-bowl

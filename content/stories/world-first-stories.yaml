@@ -52,10 +52,10 @@ stories:
     scenes: |
       @ forest parrot surprise tree fire
       Oh no! The trees are on fire! | 不好！树林着火了！
-      Little Parrot's friends live there. | 小鹦鹉的朋友们都住在那里。
-      @ river parrot water-drop
-      She jumps into the river. | 她跳进河里。
-      She flies back and shakes her wet wings. | 她飞回来，抖动湿湿的翅膀。
+      Little Parrot's friends are in the trees. | 小鹦鹉的朋友们都在树林里。
+      @ pond parrot water-drop
+      She jumps in the pond. | 她跳进池塘。
+      She flies back with a little water. | 她沾着一点儿水飞回来。
       She does it again and again. | 一趟又一趟。
       @ forest parrot fire cloud
       "You are too small," says the sky. | 老天说：“你太小啦。”
@@ -76,13 +76,13 @@ stories:
       "Monkeys, please water my little trees." | “猴子们，请帮我给小树浇浇水吧。”
       @ garden monkey idea monkey bucket
       "Wait!" says the big monkey. | 大猴子说：“等一等！”
-      "Long roots need a lot of water." | “根长的要多浇水。”
-      "Short roots need a little." | “根短的要少浇水。”
+      "Long roots want more water." | “根长的要多浇水。”
+      "Short roots want just a little." | “根短的要少浇水。”
       @ garden monkey seedling monkey seedling
       "Let's look at the roots!" | “我们先看看树根吧！”
       They pull up all the trees. | 他们把小树全拔了出来。
       @ garden indian-man tears wilted-flower monkey
-      The man comes home. | 园丁回来了。
+      The man comes back. | 园丁回来了。
       His little trees are not green now. | 他的小树都枯黄了。
       "Oh, you silly monkeys!" | “唉，你们这些傻猴子！”
   - id: who-is-oldest
@@ -93,12 +93,12 @@ stories:
     scenes: |
       @ jungle elephant monkey quail tree
       Three friends sit under a big tree. | 三个朋友坐在一棵大树下。
-      "Who is the oldest?" they ask. | 他们问：“我们谁的年纪最大？”
+      "Who is the oldest?" they say. | 他们问：“我们谁的年纪最大？”
       @ jungle elephant bush
-      "I remember this tree," says Elephant. | 大象说：“我记得这棵树小时候的样子。”
+      "I know this tree," says Elephant. | 大象说：“我早就认识这棵树。”
       "I remember it as a little bush." | “我记得它还是一棵小矮树。”
       @ jungle monkey seedling
-      "I remember it, too," says Monkey. | 猴子说：“我也记得。”
+      "I know it, too," says Monkey. | 猴子说：“我也早就认识它。”
       "I remember it as short as grass!" | “我记得它才像小草那么高！”
       @ jungle quail heart monkey elephant
       "And it comes from my seed," says Bird. | 小鸟说：“它可是我带来的种子长成的。”
@@ -172,7 +172,7 @@ stories:
       @ village crow rain sparrow house
       Crow has a mud house. | 乌鸦的房子是泥巴做的。
       Sparrow has a wax house. | 麻雀的房子是蜡做的。
-      It rains. Crow's house falls down! | 下雨了，乌鸦的房子塌了！
+      It rains, and down comes Crow's house! | 下雨了，乌鸦的房子塌了！
       @ village crow tears door rain
       "Sparrow, Sparrow, open the door!" | “麻雀，麻雀，开开门！”
       "Wait! I am washing my baby." | “等一等！我在给宝宝洗澡。”
@@ -181,7 +181,7 @@ stories:
       @ cottage sparrow crow fire
       Now the baby sleeps. | 宝宝终于睡着了。
       Sparrow opens the door. "Come in!" | 麻雀打开门：“进来吧！”
-      Crow sits by the fire, nice and warm. | 乌鸦坐在火边，暖和极了。
+      Now Crow is nice and warm. | 乌鸦这下暖和了。
   - id: make-it-short
     title: Make It Short
     translation: 让线变短
@@ -302,19 +302,19 @@ stories:
     source: Lang's Violet Fairy Book, The Two Frogs
     scenes: |
       @ japanese-village frog mountain frog
-      One frog lives in Osaka. | 一只青蛙住在大阪。
-      One frog lives in Kyoto. | 一只青蛙住在京都。
+      One frog is from Osaka. | 一只青蛙来自大阪。
+      One frog is from Kyoto. | 一只青蛙来自京都。
       They want to see a new city. | 他们都想去看看别的城市。
       @ mountain frog frog
       They meet on a big hill. | 他们在一座高山上相遇了。
       "Let's stand up and look!" | “我们站起来望一望吧！”
       But a frog's eyes are on top. | 可是青蛙的眼睛长在头顶上。
       They stand up, and their eyes look back! | 一站起来，眼睛就朝后看啦！
-      So each frog sees his own home. | 他们看见的都是自己的家。
+      So they see the city they come from. | 他们看见的都是自己的城市。
       @ mountain frog question frog question
       "Oh! Your city is just like my city." | “咦！你的城市和我的一模一样。”
       @ pond frog lotus
-      So they say goodbye and jump home. | 于是他们说声再见，各自跳回了家。
+      So they say goodbye and jump back. | 于是他们说声再见，各自跳回了家。
   - id: anansis-long-legs
     title: Anansi's Long Legs
     translation: 阿南西的长腿
