@@ -346,7 +346,6 @@ blossom-tree: {height: 1.3, kind: prop}
 palm-tree: {height: 1.35, kind: prop}
 baobab: {height: 1.4, kind: prop}
 straw-hat: {height: 0.16, kind: prop}
-sticky-doll: {height: 0.5, kind: prop}
 bush: {height: 0.4, kind: prop}
 reeds: {height: 0.6, kind: prop}
 bamboo: {height: 1.3, kind: prop}

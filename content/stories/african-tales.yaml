@@ -444,13 +444,13 @@ stories:
       @ african-village hen needle hawk
       Hen and Hawk were once good friends. | 母鸡和老鹰从前是好朋友。
       One day, Hen borrowed Hawk's only needle. | 一天，母鸡借走了老鹰唯一的针。
-      @ farm hen surprise chick
+      @ african-village hen surprise chick
       She sewed her dress and dropped it somewhere. | 她缝好裙子，不知把针掉在哪儿了。
       "Where is my needle?" asked Hawk. | 老鹰问：“我的针呢？”
       "I can't find it!" | “找不到了！”
-      @ farm hen chick hawk anger
+      @ african-village hen chick hawk anger
       "Find it, or I'll take a chick!" | “快找，不然我就抓走你的小鸡！”
-      @ farm hen chick chick hawk
+      @ african-village hen chick chick hawk
       So Hen scratches the ground all day. | 所以母鸡整天在地上刨呀刨。
       And Hawk goes round and round above. | 老鹰在天上转呀转。
       "Have you found it yet?" he cries. | 他叫着：“找到了没有？”
@@ -616,10 +616,10 @@ stories:
     level: medium
     source: James Aggrey, The Parable of the Eagle
     scenes: |
-      @ farm african-farmer eagle hen
+      @ african-village african-farmer eagle hen
       A farmer found a baby eagle and put it with his hens. | 农夫捡到一只小鹰，把它和鸡养在一起。
       It grew up scratching for corn, just like them. | 它和鸡一样刨食吃，渐渐长大了。
-      @ farm african-old-man eagle african-farmer
+      @ african-village african-old-man eagle african-farmer
       "That's an eagle," said a visitor. | 一位客人说：“那是一只鹰啊。”
       "Not any more," said the farmer. "It will never fly." | 农夫说：“早就不是了，它永远也不会飞。”
       The visitor held it up high. "You belong to the sky!" | 客人把它高高举起：“你是属于天空的！”

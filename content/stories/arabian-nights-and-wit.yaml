@@ -35,7 +35,7 @@ stories:
     level: long
     source: ATU 561
     scenes: |
-      @ market arab-boy wizard
+      @ desert-town arab-boy wizard
       Aladdin was a poor boy who lived with his mother. | 阿拉丁是个穷孩子，和妈妈相依为命。
       One day a stranger came and said, "I am your uncle. Come with me." | 一天，来了个陌生人，说：“我是你叔叔，跟我来。”
       He was really a magician, and he led Aladdin to a secret cave. | 他其实是个魔法师，把阿拉丁带到了一个秘密山洞前。
@@ -214,7 +214,7 @@ stories:
       A king had three sons, and each thought he was the best. | 一位国王有三个儿子，个个都觉得自己最强。
       "Travel for a year," he said, "and we'll see who finds the greatest wonder." | 国王说：“出去游历一年，看谁能找到最神奇的宝物。”
       The princess, who had grown up with them, waved goodbye from her window. | 和他们一起长大的公主在窗口挥手送别。
-      @ market arab-man carpet
+      @ desert-town arab-man carpet
       The eldest found a plain little carpet in a market in India. | 大王子在印度的集市上找到一块不起眼的小毯子。
       "Sit on it and wish," said the seller, "and it will take you anywhere." | 卖主说：“坐上去许个愿，它就能带你去任何地方。”
       @ desert-town arab-merchant telescope arab-boy apple
@@ -224,7 +224,7 @@ stories:
       At the end of the year, they met at an inn, far from home. | 一年到了，他们在离家很远的一家客店碰头。
       Each was sure that he had won. | 每个人都认定自己赢了。
       "Let me try your tube," said the eldest. | 大王子说：“让我试试你的管子。”
-      "I'd like to see our dear cousin, the princess." | “我想看看我们亲爱的堂妹，那位公主。”
+      "I'd like to see the princess." | “我想看看公主。”
       He looked, and his face went white. | 他一看，脸都白了。
       "She is ill! She may not live until tonight!" | “她病了！恐怕活不到今晚！”
       @ sky arab-man arab-merchant arab-boy carpet
@@ -331,16 +331,16 @@ stories:
     level: medium
     source: Arabian Nights, The Ox and the Donkey
     scenes: |
-      @ farm ox tears donkey
+      @ field ox tears donkey
       "I pull the plough all day," said the ox. "You just rest." | 牛说：“我整天拉犁，你却只管歇着。”
       "Lie down and don't eat," said the donkey. "They'll think you're ill." | 驴说：“你躺下别吃东西，他们就会以为你病了。”
       But the farmer understood animal talk, and he heard it all. | 可农夫听得懂动物的话，他全听见了。
-      @ farm ox zzz arab-man donkey
+      @ field ox zzz arab-man donkey
       Next morning, the ox lay still and groaned. | 第二天早上，牛躺着不动，直哼哼。
       "Poor thing," said the farmer. "The donkey can do his work." | 农夫说：“真可怜，那就让驴替他干吧。”
       @ field donkey tears arab-man
       The donkey pulled the plough until his legs shook. | 驴拉着犁，一直干到四腿发抖。
-      @ farm ox heart donkey idea
+      @ field ox heart donkey idea
       "What a lovely day!" said the ox. "I'll be ill tomorrow too." | 牛说：“今天真舒服！明天我还要生病。”
       "I wouldn't," said the donkey. "I heard the farmer talking." | 驴说：“我劝你别。我听见农夫说话了。”
       "If you aren't better, he'll sell you to the butcher." | “你要是再不好，他就把你卖给屠夫。”
@@ -385,7 +385,7 @@ stories:
     level: long
     source: Arab folk tale, Abu Kasim's Slippers
     scenes: |
-      @ market arab-merchant shoe
+      @ desert-town arab-merchant shoe
       Abu Kasim was rich, but he hated spending money. | 阿布·卡西姆很有钱，却最怕花钱。
       He had worn the same slippers for seven years, adding patch after patch. | 一双鞋他穿了七年，补丁摞着补丁。
       They were as heavy as bricks, and the whole city knew them. | 那鞋沉得像砖头，全城的人都认得。
@@ -487,14 +487,14 @@ stories:
       @ road arab-man coin greek-man arab-merchant
       Four travellers had one coin between them. | 四个旅人合有一枚钱。
       They came from four different lands. | 他们来自四个不同的国家。
-      @ market arab-man anger greek-man anger
+      @ desert-town arab-man anger greek-man anger
       Each named the food that he wanted. | 每个人都说出自己想吃的东西。
       The four words sounded nothing alike. | 四个词听起来完全不一样。
       Soon they were all shouting. | 他们很快就吵了起来。
-      @ market arab-old-man coin arab-man greek-man
+      @ desert-town arab-old-man coin arab-man greek-man
       An old man knew all four languages. | 一位老人懂得这四种语言。
       "Give me the coin," he said. | 他说：“把钱给我吧。”
-      @ market arab-old-man grape-bunch arab-man greek-man
+      @ desert-town arab-old-man grape-bunch arab-man greek-man
       He came back with some grapes. | 他买回来一串葡萄。
       "That's what I wanted!" cried all four. | 四个人一齐叫道：“我要的就是这个！”
   - id: kings-ring

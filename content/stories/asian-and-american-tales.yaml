@@ -21,7 +21,7 @@ stories:
       @ cave chinese-farmer gold gem eagle
       The next day it carried him over the sea to an island of treasure. | 第二天，大鸟驮着他飞过大海，来到一座宝岛。
       He filled his little bag and said, "Thank you. That's enough." | 他装满小口袋，说：“谢谢，这就够了。”
-      @ rice-field chinese-farmer house chinese-merchant surprise
+      @ rice-field chinese-farmer temple chinese-merchant surprise
       He built a good house and helped all his poor neighbours. | 他盖了好房子，还帮助了所有的穷邻居。
       When his brother heard the story, he could hardly breathe. | 哥哥听说了这件事，激动得气都喘不上来。
       "Take everything I own," he said. "Just give me that tree!" | 他说：“我的东西全给你，只要把那棵树给我！”
@@ -185,7 +185,7 @@ stories:
       @ cottage indian-man pot indian-woman tears
       A young man spent every day trying to turn mud into gold. | 一个年轻人整天琢磨着把泥土变成金子。
       Soon his wife had no money for food. | 很快，妻子连买米的钱都没有了。
-      @ village indian-man indian-old-man
+      @ desert-town indian-man indian-old-man
       Her father came to see him. | 岳父来找他。
       "I know the secret," he whispered. "But I need one thing." | 岳父小声说：“我知道秘诀，只是还缺一样东西。”
       "It's the silver dust from banana leaves, a whole kilo of it." | “就是香蕉叶上的银粉，要整整一公斤。”

@@ -142,22 +142,22 @@ stories:
       One snowy day, a poor old man found a crane caught in a trap. | 一个下雪天，一位穷苦的老爷爷看见一只仙鹤被夹住了。
       "Keep still," he said, and he gently set her free. | “别动。”他说着，轻轻地把她放了。
       She flew round his head three times and disappeared. | 仙鹤在他头顶盘旋了三圈，飞走了。
-      @ night-cottage japanese-old-man japanese-old-woman japanese-girl
+      @ night-chinese-room japanese-old-man japanese-old-woman japanese-girl
       That night, a girl knocked at the door. | 那天夜里，一个姑娘来敲门。
       "I have lost my way in the snow. May I stay?" | “我在雪里迷了路，可以借宿吗？”
       The old couple shared their thin soup, and soon she was like a daughter. | 老两口把稀汤分给她喝，不久她就像他们的女儿一样了。
-      @ cottage japanese-girl loom japanese-old-woman
+      @ chinese-room japanese-girl loom japanese-old-woman
       "Let me weave for you," she said. "But promise never to look while I work." | 她说：“让我为你们织布吧。不过要答应我，织布时千万别看。”
       For three days, they heard the loom behind the door. | 一连三天，门后传来织布机的声音。
       She came out with a cloth as light and bright as snow. | 她捧出一匹布，像雪一样轻，像雪一样亮。
-      @ market japanese-old-man scarf gold
+      @ japanese-village japanese-old-man scarf gold
       It sold for enough to feed them all winter. | 卖布的钱，够他们吃一整个冬天。
       She made another, but each time she looked thinner and paler. | 她又织了一匹，可每织一次，她就更瘦、更苍白。
-      @ night-cottage japanese-old-woman surprise crane loom
+      @ night-chinese-room japanese-old-woman surprise crane loom
       "I'm worried about her," said the old woman, and she opened the door a little. | “我真担心她。”老奶奶说着，把门推开了一条缝。
       There was no girl inside. | 里面没有姑娘。
       A crane stood at the loom, weaving her own feathers into the cloth. | 一只仙鹤站在织布机前，正把自己的羽毛织进布里。
-      @ cottage japanese-girl tears japanese-old-man japanese-old-woman
+      @ chinese-room japanese-girl tears japanese-old-man japanese-old-woman
       "I am the bird you saved," she said. "Now that you know, I cannot stay." | 她说：“我就是您救的那只鹤。你们知道了，我就不能再留下了。”
       "We don't want the cloth," they cried. "We only want you!" | 老两口哭着说：“我们不要布，我们只要你呀！”
       @ snow japanese-old-man japanese-old-woman crane
@@ -178,7 +178,7 @@ stories:
       "How cold you must be!" he said. | 他说：“你们一定很冷吧！”
       He brushed off the snow and gave each one a hat. | 他拂去积雪，给他们一一戴上斗笠。
       There was none for the sixth, so he gave it his own. | 第六尊没有了，他就把自己的给了它。
-      @ night-cottage japanese-old-man japanese-old-woman heart
+      @ night-chinese-room japanese-old-man japanese-old-woman heart
       "That was a good thing to do," said his wife. | 老奶奶说：“你做了件好事。”
       They drank some hot water and went to bed. | 他们喝了点热水就睡了。
       In the night, they heard heavy steps, and then a bump. | 夜里，他们听见沉重的脚步声，接着是咚的一响。
@@ -191,16 +191,16 @@ stories:
     level: medium
     source: Japanese folk tale, Bunbuku Chagama
     scenes: |
-      @ cottage chinese-monk teapot fire
+      @ chinese-room chinese-monk teapot fire
       A monk put his new teapot on the fire. | 一个和尚把新茶壶放到火上。
       "Ouch!" it cried, and out popped a head, legs and a tail. | 茶壶叫了声“好烫！”，冒出了脑袋、四条腿和尾巴。
       The frightened monk sold it to a poor man. | 和尚吓坏了，把它卖给了一个穷人。
-      @ night-cottage japanese-man surprise tanuki teapot
+      @ night-chinese-room japanese-man surprise tanuki teapot
       That night, the teapot woke its new owner. | 那天夜里，茶壶叫醒了新主人。
       "I'm really a raccoon dog, and I'm stuck in this shape." | “我其实是只狸猫，变不回去了。”
       "Keep me off the fire, and I'll help you." | “别把我放在火上，我会帮你的。”
       The man shared his last rice cake with it. | 那人把最后一块年糕分给了它。
-      @ market japanese-man tanuki music japanese-girl
+      @ japanese-village japanese-man tanuki music japanese-girl
       Next day, they put on a show. | 第二天，他们办起了表演。
       The teapot danced on a rope, holding a little umbrella. | 茶壶打着小伞，在绳子上跳舞。
       People came from far away, and the man grew rich. | 人们大老远赶来看，那人发了财。
@@ -288,11 +288,11 @@ stories:
       "I have no time for this animal," said the soldier. | 武士说：“我可没工夫管这匹马。”
       "Then take my silk, and leave him with me." | “那就把我的丝绸拿去，把马留给我吧。”
       He brought water and sat by the horse all night, and it got well. | 他打来水，守了一整夜，马好了起来。
-      @ japanese-village japanese-man horse japanese-old-man house
+      @ japanese-village japanese-man horse japanese-old-man temple
       At last he came to a big house, whose owner was leaving on a journey. | 最后他来到一座大宅子前，主人正要出远门。
       "Lend me that horse, and look after my house and fields," said the man. | 主人说：“把马借给我，你替我照看房子和田地。”
       "If I don't come back in three years, they are yours." | “我要是三年不回来，就都归你。”
-      @ rice-field japanese-man heart house wheat
+      @ rice-field japanese-man heart temple wheat
       He never came back, and the young man became a rich farmer. | 那人一直没有回来，小伙子成了富裕的农夫。
       All his life, he never threw away a single straw. | 他一辈子连一根稻草也没扔过。
   - id: husband-for-miss-mouse
@@ -406,14 +406,14 @@ stories:
     level: medium
     source: Korean folk tale, The Tiger and the Persimmon
     scenes: |
-      @ night-village tiger house
+      @ night-courtyard tiger temple
       One night, a hungry tiger crept up to a house. | 一天夜里，一只饿虎悄悄来到一户人家窗外。
       Inside, a baby was crying. | 屋里，一个娃娃正在哭。
-      @ night-cottage chinese-woman baby tears
+      @ night-chinese-room chinese-woman baby tears
       "Hush, or the tiger will come!" said the mother. | 妈妈说：“别哭，再哭老虎就来了！”
       The baby cried even louder. | 娃娃哭得更响了。
       "Look, here's a dried persimmon," she said, and he stopped at once. | 她说：“看，柿饼来了。”娃娃立刻不哭了。
-      @ night-village tiger surprise cow
+      @ night-courtyard tiger surprise cow
       "He isn't afraid of me, but he fears Persimmon!" thought the tiger. | 老虎想：“他不怕我，却怕柿饼！”
       "What a terrible monster it must be." | “那一定是个可怕的怪物。”
       He went to hide in the cow shed. | 他躲进了牛棚。
@@ -440,7 +440,7 @@ stories:
       @ field chinese-farmer gourd gourd chinese-woman
       By autumn, three huge gourds had grown on the roof. | 到了秋天，屋顶上结出三个大葫芦。
       "At least we can make soup," said his wife, and they sawed one open. | 妻子说：“至少能煮点汤喝。”他们锯开了一个。
-      @ field chinese-farmer surprise gold house
+      @ field chinese-farmer surprise gold temple
       Out poured white rice, more than they could ever eat. | 白花花的大米涌了出来，多得怎么也吃不完。
       The second was full of gold. | 第二个里面全是金子。
       From the third came little builders, who put up a fine new house. | 第三个里走出一群小木匠，盖起了一座漂亮的新房。
@@ -452,7 +452,7 @@ stories:
       The first was full of smelly mud. | 第一个里面全是臭泥。
       From the second came robbers, who took all his money. | 第二个里跳出强盗，抢光了他的钱。
       From the third came goblins, who knocked his house flat. | 第三个里冒出妖怪，把他的房子推倒了。
-      @ rice-field chinese-farmer heart chinese-merchant house
+      @ rice-field chinese-farmer heart chinese-merchant temple
       Nolbu was sitting in the mud when someone touched his shoulder. | 孬夫正坐在泥里，有人碰了碰他的肩膀。
       "Come home with me, brother," said Heungbu. "We have plenty of room." | 兴夫说：“哥哥，跟我回家吧，我们有的是地方。”
       Nolbu cried for shame, and from that day he was a different man. | 孬夫羞愧得哭了，从那天起，他像换了一个人。
@@ -466,9 +466,9 @@ stories:
       Two brothers grew rice together and shared it equally. | 兄弟俩一起种稻子，收成一人一半。
       That night, the younger one could not sleep. | 那天夜里，弟弟睡不着。
       "My brother has a big family. He needs more than I do." | “哥哥一大家子人，比我更需要粮食。”
-      @ night-village chinese-young-man sack
+      @ night-courtyard chinese-young-man sack
       He secretly carried a bag to his brother's house. | 他悄悄背了一袋送到哥哥家。
-      @ night-village chinese-farmer sack
+      @ night-courtyard chinese-farmer sack
       The older one was awake too. | 哥哥也没睡着。
       "My brother is just starting out. He needs more than I do." | “弟弟刚开始过日子，比我更需要粮食。”
       And he did the very same thing. | 他也做了同样的事。
@@ -489,7 +489,7 @@ stories:
       @ mountain chinese-old-man dizzy
       An old man fell over on Three-Year Hill. | 一位老爷爷在三年坡上摔了一跤。
       Anyone who fell there had three years left. | 据说在那儿摔倒的人，只能再活三年。
-      @ cottage chinese-old-man tears bed chinese-boy
+      @ chinese-room chinese-old-man tears bed chinese-boy
       He went to bed, sick with worry. | 他愁得病倒在床上。
       "Go and fall again!" said a boy. | 一个男孩说：“再去摔一跤呀！”
       "One fall gives you three years." | “摔一跤活三年。”

@@ -62,7 +62,7 @@ stories:
       "Look at that funny tortoise!" children shouted. | 孩子们喊：“快看那只好笑的乌龟！”
       The tortoise grew angry. | 乌龟生气了。
       "Who is funny?" he began. | 他张口就说：“谁好笑啦？”
-      @ village tortoise dizzy indian-boy indian-girl
+      @ desert-town tortoise dizzy indian-boy indian-girl
       Down he fell, all the way! | 他一下子从天上掉了下来！
       And that was the end of his flying. | 他再也飞不成了。
   - id: quails-and-net
@@ -78,7 +78,7 @@ stories:
       @ field quail net quail bush
       The next day, they lifted the net into the air. | 第二天，他们把网抬上了天。
       They dropped it on a bush and slipped out. | 他们把网丢在灌木上，从底下钻了出来。
-      @ village indian-man indian-woman question
+      @ desert-town indian-man indian-woman question
       "Where are the birds?" asked the hunter's wife. | 猎人的妻子问：“鸟呢？”
       "Just wait until they quarrel," he said. | 他说：“等他们吵起架来再看吧。”
       @ field quail anger quail anger
@@ -165,7 +165,7 @@ stories:
       A deer, a woodpecker and a turtle lived by a lake. | 鹿、啄木鸟和乌龟住在湖边。
       One night, the deer's foot was caught in a trap. | 一天夜里，鹿的脚被套住了。
       The turtle began to bite through the leather rope. | 乌龟马上去咬那根皮绳。
-      @ village woodpecker indian-man hut
+      @ desert-town woodpecker indian-man hut
       The woodpecker flew to the hunter's house. | 啄木鸟飞到了猎人家。
       When he opened the front door, she flew in his face. | 猎人一开前门，她就扑到他脸上。
       At the back door, she did it again. | 猎人走后门，她又扑了过去。
@@ -487,14 +487,14 @@ stories:
     level: short
     source: Jataka 118
     scenes: |
-      @ village quail cage indian-man
+      @ desert-town quail cage indian-man
       A man kept quails in a cage. | 一个人把鹌鹑关在笼子里。
       He fed them well and sold them. | 他把鹌鹑喂肥了再卖掉。
-      @ village quail idea cage rice
+      @ desert-town quail idea cage rice
       One quail noticed something. | 有只鹌鹑发现了一件事。
       "People only buy the fat ones." | “人们只买肥的。”
       So he stopped eating. | 于是他不吃东西了。
-      @ village quail indian-man question
+      @ desert-town quail indian-man question
       He grew thinner and thinner. | 他越来越瘦。
       "Is this bird ill?" said the man. | 那人说：“这只鸟病了吗？”
       He took him out to look. | 他把鹌鹑拿出来看。

@@ -34,14 +34,14 @@ stories:
     level: medium
     source: Jataka 3
     scenes: |
-      @ village indian-girl indian-old-woman bowl indian-merchant
+      @ desert-town indian-girl indian-old-woman bowl indian-merchant
       A poor girl wanted some beads from a street seller. | 一个穷女孩想要货郎的珠子。
       "Will you take this dirty old bowl?" asked her grandmother. | 奶奶问：“用这只又脏又旧的碗换，行吗？”
       The seller scratched it with a needle. It was gold! | 货郎用针一划，竟是金的！
-      @ village indian-merchant thought bowl
+      @ desert-town indian-merchant thought bowl
       "It's worth nothing," he said, and he threw it down. | “一文不值。”他说着，把碗扔在地上。
       He planned to come back and get it for free. | 他打算过一会儿再来，把碗白白拿走。
-      @ village indian-girl indian-old-woman bowl indian-man
+      @ desert-town indian-girl indian-old-woman bowl indian-man
       Soon a second seller came along. | 不久，又来了一个货郎。
       "Mother, this is gold!" he said. "I can't pay enough." | 他说：“老妈妈，这是金的！我可买不起。”
       "Then give us what you can," she said happily. | 奶奶高兴地说：“那你有多少就给多少吧。”
@@ -56,11 +56,11 @@ stories:
     level: long
     source: Jataka 4
     scenes: |
-      @ market indian-merchant indian-boy mouse
+      @ desert-town indian-merchant indian-boy mouse
       One morning, a rich man saw a dead mouse in the street. | 一天早上，一个富翁在街上看见一只死老鼠。
       "A clever person could start a business even with that," he said. | 他说：“聪明人就是靠它也能做起买卖来。”
       A poor boy heard him and picked it up. | 一个穷孩子听见了，就把老鼠捡了起来。
-      @ market indian-boy cat coin
+      @ desert-town indian-boy cat coin
       He sold it for one small coin to a man with a hungry cat. | 有个人的猫正饿着，他就把老鼠卖了一个小钱。
       With the coin, he bought some sugar and filled a pot with water. | 他用这个钱买了点糖，又装了一罐水。
       @ road indian-boy pitcher indian-woman bouquet
@@ -154,20 +154,20 @@ stories:
     level: medium
     source: Jataka 305
     scenes: |
-      @ village indian-sage indian-boy indian-man
+      @ desert-town indian-sage indian-boy indian-man
       An old teacher wanted to test his students. | 一位老先生想考验他的学生。
       "I am poor, and I need money," he told them. | 他对他们说：“我很穷，需要钱。”
       "Go and take some things from the town." | “你们去城里拿些东西回来。”
       "But only do it when no one is looking." | “不过，一定要在没人看见的时候拿。”
-      @ village indian-sage indian-man sack
+      @ desert-town indian-sage indian-man sack
       The students came back with rings, coats and coins. | 学生们带回了戒指、衣服和钱。
       Only one boy's hands were empty. | 只有一个男孩两手空空。
-      @ village indian-sage question indian-boy
+      @ desert-town indian-sage question indian-boy
       "Why have you brought nothing?" asked the teacher. | 先生问：“你怎么什么也没带来？”
       "I couldn't find a place where no one was looking." | “我找不到没人看见的地方。”
       "Not even an empty room?" | “连一间空屋子也找不到？”
       "I was in it, sir. I could see myself." | “先生，我在屋里呀。我自己看得见。”
-      @ village indian-sage heart indian-boy
+      @ desert-town indian-sage heart indian-boy
       The teacher's face shone with joy. | 先生高兴得满脸放光。
       "You are the only one who has understood my lessons." | “只有你真正听懂了我的课。”
       Then he sent the others to give everything back. | 然后，他让别的学生把东西全都还了回去。
@@ -181,10 +181,10 @@ stories:
       Some hungry travellers saw a fruit tree. | 几个饿着肚子的旅人看见一棵果树。
       "Mangoes!" they cried. | 他们叫道：“芒果！”
       "Don't touch them," said their leader. | 领队说：“别碰。”
-      @ village indian-merchant indian-old-man surprise
+      @ desert-town indian-merchant indian-old-man surprise
       Soon a man came from the village. | 不久，村里来了一个人。
       "That fruit is poison! How did you know?" | “那果子有毒！你是怎么知道的？”
-      @ village indian-merchant idea tree indian-boy
+      @ desert-town indian-merchant idea tree indian-boy
       "The tree is easy to climb." | “这棵树很好爬。”
       "The village is full of children." | “村子里到处是孩子。”
       "But nobody has picked a single one." | “可是果子一个也没人摘。”
@@ -196,7 +196,7 @@ stories:
     level: short
     source: Jataka 59
     scenes: |
-      @ market indian-man indian-boy drum coin
+      @ desert-town indian-man indian-boy drum coin
       A father and son played at a fair. | 父子俩在集市上打鼓。
       They earned a bag of money. | 他们挣了一袋钱。
       @ forest indian-man indian-boy music drum
@@ -215,7 +215,7 @@ stories:
     level: medium
     source: Jataka 98
     scenes: |
-      @ market indian-man gold indian-merchant
+      @ desert-town indian-man gold indian-merchant
       Two merchants, called Wise and Wisest, worked together. | 两个商人合伙做生意，一个叫“聪明”，一个叫“最聪明”。
       When they shared the money, Wisest wanted twice as much. | 分钱的时候，“最聪明”想多拿一倍。
       "My name is better than yours," he said. | 他说：“我的名字比你的好。”
@@ -300,21 +300,21 @@ stories:
     level: medium
     source: Jataka 28
     scenes: |
-      @ farm indian-man heart ox
+      @ field indian-man heart ox
       A poor man raised an ox like his own son. | 一个穷人把一头牛当儿子一样养大。
       "Let me thank you," said the ox one day. | 一天，牛说：“让我来报答你吧。”
       "Bet a thousand coins that I can pull a hundred carts." | “去跟人赌一千个钱，就说我能拉动一百辆车。”
-      @ market cart ox indian-man anger
+      @ desert-town cart ox indian-man anger
       A rich merchant took the bet, and a crowd came. | 一个富商和他打了赌，许多人都来看。
       The man felt nervous, and he waved a stick. | 主人心里一紧张，挥起了棍子。
       "Pull, you lazy beast!" he shouted. | 他大喊：“拉呀，你这懒东西！”
       The ox did not move one step. | 牛一步也不动。
-      @ farm indian-man tears ox
+      @ field indian-man tears ox
       That night, the man cried over his lost money. | 那天晚上，主人为输掉的钱哭了起来。
       "Have I ever been lazy?" asked the ox. | 牛问：“我什么时候偷过懒？”
       "Never. I'm sorry I called you that." | “从来没有。对不起，我不该那样骂你。”
       "Then try again, for two thousand." | “那就再赌一次，赌两千。”
-      @ market cart cart ox indian-man
+      @ desert-town cart cart ox indian-man
       This time, the man stroked his back. | 这一回，主人轻轻摸着牛背。
       "Come on, my good friend. You can do it." | “来吧，我的好朋友，你能行。”
       And all the hundred carts began to roll. | 一百辆车全都动了起来。
@@ -324,7 +324,7 @@ stories:
     level: medium
     source: Jataka 29
     scenes: |
-      @ village indian-old-woman heart buffalo
+      @ desert-town indian-old-woman heart buffalo
       An old woman had a strong young buffalo called Midnight. | 一位老奶奶有一头壮实的小水牛，名叫小黑。
       She fed him well, though she was very poor. | 她虽然很穷，却把他喂得好好的。
       "I wish I could help Granny," he often thought. | 小黑常想：“我要是能帮帮奶奶就好了。”
@@ -332,11 +332,11 @@ stories:
       One day, five hundred carts got stuck at the river. | 一天，五百辆车陷在了河边。
       "Pull them across," said the merchant. "Two coins for each." | 商人说：“把它们拉过去，每辆给你两个钱。”
       Midnight pulled all day, until the last one was over. | 小黑拉了一整天，把最后一辆也拉过了河。
-      @ road indian-merchant surprise purse buffalo
+      @ road indian-merchant surprise gold buffalo
       But the merchant tied only five hundred coins round his neck. | 可商人只在他脖子上挂了五百个钱。
       Midnight stood across the road and would not move. | 小黑横在路中间，说什么也不让开。
       "This animal can count!" said the merchant, and he paid up. | “这头牛还会算账！”商人只好如数付了钱。
-      @ village indian-old-woman tears gold buffalo
+      @ desert-town indian-old-woman tears gold buffalo
       Granny saw the money, and then his tired red eyes. | 奶奶看见了钱，又看见了他累红的眼睛。
       "Oh, my dear, you did this for me!" | “哎呀，好孩子，你这都是为了我呀！”
       She gave him a warm bath and his favourite dinner. | 她给他洗了个热水澡，又做了他最爱吃的晚饭。
@@ -424,11 +424,11 @@ stories:
     level: medium
     source: Jataka 136
     scenes: |
-      @ village golden-goose indian-woman indian-girl
+      @ desert-town golden-goose indian-woman indian-girl
       A poor woman lived with her daughters in a tiny house. | 一个穷女人带着女儿们住在一间小屋里。
       One day, a goose with golden feathers landed at their door. | 一天，一只长着金羽毛的鹅落在她们门前。
       "Take one feather and sell it," he said. "I'll come again." | 他说：“拿一根羽毛去卖吧，我还会再来的。”
-      @ village indian-girl heart feather golden-goose
+      @ desert-town indian-girl heart feather golden-goose
       He came often, and soon they had everything they needed. | 他常常飞来，不久她们就什么都不缺了。
       But the mother began to worry. | 可是母亲担心起来。
       "What if he stops coming? Let's take them all!" | “万一他不来了呢？我们把毛全拔了吧！”
@@ -437,7 +437,7 @@ stories:
       She did not listen, and next time she caught him. | 她不听，等鹅再来时一把抓住了他。
       But each feather she pulled turned plain white in her hand. | 可她拔下的羽毛，一到手里就变成了普通的白毛。
       They were only gold when they were given. | 只有鹅自愿送出的，才是金的。
-      @ village indian-woman tears indian-girl goose
+      @ desert-town indian-woman tears indian-girl goose
       In time his feathers grew back, as white as snow. | 后来，他的羽毛重新长了出来，像雪一样白。
       He flew away and never returned. | 他飞走了，再也没有回来。
   - id: please-take-my-other-ox
@@ -446,7 +446,7 @@ stories:
     level: medium
     source: Jataka 211
     scenes: |
-      @ farm indian-old-man ox indian-man
+      @ field indian-old-man ox indian-man
       An old farmer had two oxen, and one of them died. | 一个老农有两头牛，其中一头死了。
       "Ask the king for another," said his son. | 儿子说：“去请国王再给一头吧。”
       "Me? I never know what to say!" | “我？我可不会说话！”
@@ -462,7 +462,7 @@ stories:
       The king smiled at the son. | 国王笑着看了看他的儿子。
       "You must have a lot of oxen at home." | “你们家的牛一定很多吧。”
       "We will if you give them to us," he answered. | 儿子答道：“您要是赏给我们，就多了。”
-      @ farm indian-old-man heart ox ox
+      @ field indian-old-man heart ox ox
       The king laughed so much that he gave them sixteen. | 国王哈哈大笑，赏了他们十六头牛。
   - id: king-and-great-tree
     title: The King and the Great Tree
@@ -511,16 +511,16 @@ stories:
     level: short
     source: Jataka 546
     scenes: |
-      @ village indian-girl thread indian-woman
+      @ desert-town indian-girl thread indian-woman
       Two people were fighting over some thread. | 两个人在争一个线团。
       "I made it!" said a girl. | 女孩说：“这是我绕的！”
       "No, I did!" said a woman. | 女人说：“不，是我绕的！”
-      @ village indian-girl indian-boy idea indian-woman
+      @ desert-town indian-girl indian-boy idea indian-woman
       A clever boy heard them. | 一个聪明的男孩听见了。
       "What did you put in the middle?" | “你们在线团中间放了什么？”
       "A cotton seed," said the woman. | 女人说：“一粒棉籽。”
       "A fruit stone," said the girl. | 女孩说：“一颗果核。”
-      @ village indian-girl heart thread indian-boy
+      @ desert-town indian-girl heart thread indian-boy
       The boy pulled the thread, round and round. | 男孩一圈一圈地把线拉开。
       Out fell a fruit stone! | 掉出来的是一颗果核！
       The woman went red and hurried away. | 女人红着脸，赶紧走了。

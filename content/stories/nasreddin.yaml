@@ -55,14 +55,14 @@ stories:
     level: medium
     source: ATU 1804B
     scenes: |
-      @ market arab-old-man flatbread stew
+      @ desert-town arab-old-man flatbread stew
       A poor man had only a piece of dry bread. | 一个穷人只有一块干面饼。
       He held it over a pot of soup outside a shop. | 他把饼放在饭馆门口的汤锅上熏了熏。
       The good smell made it taste better. | 沾了香味，饼好吃多了。
-      @ market arab-old-man tears arab-merchant anger
+      @ desert-town arab-old-man tears arab-merchant anger
       "Pay me!" shouted the owner. "You have used my smell!" | 店主大喊：“付钱！你用了我的香味！”
       The man had no money, so they went to the judge. | 穷人没有钱，他们就去见法官。
-      @ desert-town arab-old-man nasreddin purse arab-merchant
+      @ desert-town arab-old-man nasreddin gold arab-merchant
       That day, the judge was Nasreddin. | 那天的法官正是纳斯尔丁。
       "It's only fair to pay," he said. "I'll do it myself." | 他说：“付钱是应该的，我来替他付。”
       He took out his purse and shook it by the owner's ear. | 他掏出钱袋，在店主耳边摇了摇。
@@ -97,7 +97,7 @@ stories:
     level: short
     source: ATU 1373
     scenes: |
-      @ market nasreddin meat
+      @ desert-town nasreddin meat
       Nasreddin bought two kilos of meat. | 纳斯尔丁买了两公斤肉。
       @ cottage arab-woman meat arab-girl
       His wife and her friends ate it all. | 妻子和她的朋友们把肉全吃了。
@@ -233,7 +233,7 @@ stories:
     level: short
     source: Nasreddin tales, A Man of His Word
     scenes: |
-      @ market nasreddin arab-man
+      @ desert-town nasreddin arab-man
       "How old are you?" a man asked Nasreddin. | 有人问纳斯尔丁：“你多大年纪了？”
       "Forty," he said. | 他说：“四十。”
       @ desert-town nasreddin arab-old-man
@@ -396,11 +396,11 @@ stories:
       He looked in Nasreddin's hat and in the donkey's ears. | 他查了纳斯尔丁的帽子，又查了驴耳朵。
       Once he even burned the straw and searched the ashes. | 有一回，他甚至把草烧了，在灰里找。
       This went on for ten years. | 就这样过了十年。
-      @ market nasreddin tea arab-old-man
+      @ desert-town nasreddin tea arab-old-man
       Long afterwards, the two old men met in a tea house. | 很久以后，两个老头在茶馆里碰见了。
       "I'm not a guard any more," said the other man. | 那人说：“我已经不当卫兵了。”
       "Please tell me, so that I can sleep. What was it?" | “求你告诉我，好让我睡个安稳觉。你运的到底是什么？”
-      @ market nasreddin donkey arab-old-man surprise
+      @ desert-town nasreddin donkey arab-old-man surprise
       Nasreddin slowly finished his tea and smiled. | 纳斯尔丁慢慢喝完茶，笑了。
       "Donkeys," he said. | 他说：“驴。”
   - id: goose-with-one-leg
@@ -488,7 +488,7 @@ stories:
       @ palace-hall nasreddin donkey arab-king
       "My donkey is so clever that he could read," said Nasreddin. | 纳斯尔丁说：“我的驴聪明得能学会读书。”
       "Show me in one month," said the king, "or else!" | 国王说：“一个月后读给我看，不然有你好瞧的！”
-      @ farm nasreddin book donkey
+      @ field nasreddin book donkey
       Nasreddin bought a big book and put oats between the pages. | 纳斯尔丁买了一本大书，在书页间夹上燕麦。
       The donkey soon learned to turn them with his tongue. | 驴很快就学会了用舌头翻书。
       On the last day, Nasreddin left the oats out. | 最后一天，纳斯尔丁没有放燕麦。
@@ -573,7 +573,7 @@ stories:
       One hot day, Afanti sat down under a rich man's tree. | 一个大热天，阿凡提坐在财主的树下乘凉。
       "Get up! That's my shade," said the rich man. | 财主说：“起来！这树荫是我的。”
       "Then sell it to me," said Afanti. | 阿凡提说：“那就把它卖给我吧。”
-      @ desert-town nasreddin purse arab-merchant heart
+      @ desert-town nasreddin gold arab-merchant heart
       The rich man thought this was very easy money. | 财主觉得这钱赚得太容易了。
       They wrote it all down on paper. | 他们立下了字据。
       @ garden nasreddin donkey tree arab-merchant
@@ -593,16 +593,16 @@ stories:
     level: short
     source: 阿凡提染布
     scenes: |
-      @ market nasreddin barrel arab-merchant
+      @ desert-town nasreddin barrel arab-merchant
       Afanti had a shop for colouring cloth. | 阿凡提开了一家染坊。
       A rich man came to make trouble. | 一个财主来找麻烦。
       "What colour would you like?" asked Afanti. | 阿凡提问：“您要染什么颜色？”
-      @ market nasreddin question arab-merchant scarf
+      @ desert-town nasreddin question arab-merchant scarf
       "Not red, not blue and not green." | “不要红的，不要蓝的，不要绿的。”
       "Not black, not white, not any colour!" | “不要黑的，不要白的，什么颜色都不要！”
       "No problem," said Afanti. | 阿凡提说：“没问题。”
       "Really? When shall I come for it?" | “真的？我哪天来取？”
-      @ market nasreddin arab-merchant surprise
+      @ desert-town nasreddin arab-merchant surprise
       "Not Monday, not Tuesday and not Wednesday." | “不是星期一，不是星期二，不是星期三。”
       "Not Thursday, Friday, Saturday or Sunday!" | “也不是星期四、五、六和星期天！”
   - id: afanti-guards-door
@@ -617,7 +617,7 @@ stories:
       @ desert-town nasreddin idea door
       Soon Afanti heard music. He wanted to go. | 不久，阿凡提听见了音乐声，他也想去。
       So he took the door off the house. | 他就把门卸了下来。
-      @ market nasreddin door arab-merchant surprise
+      @ desert-town nasreddin door arab-merchant surprise
       He carried it to the party. | 他背着门去了宴会。
       They came home to an empty house. | 等他们回到家，屋里已经被偷空了。
       @ desert-town nasreddin door arab-merchant anger

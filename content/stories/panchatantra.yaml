@@ -76,16 +76,16 @@ stories:
     level: short
     source: Panchatantra, The Wedge-Pulling Monkey
     scenes: |
-      @ village indian-man saw log
+      @ desert-town indian-man saw log
       Some men were cutting a big log. | 几个人在锯一根大木头。
       They pushed a wedge in the crack. | 他们在裂缝里塞了一个楔子。
       Then they went to lunch. | 然后就去吃午饭了。
-      @ village monkey question log
+      @ desert-town monkey question log
       A monkey sat down on the log. | 一只猴子坐到了木头上。
       His tail hung in the crack. | 他的尾巴垂在裂缝里。
       "What is this thing for?" he wondered. | 他想：“这东西是干什么用的？”
       He pulled and pulled, and out it came. | 他拔呀拔，把楔子拔了出来。
-      @ village monkey tears log indian-man
+      @ desert-town monkey tears log indian-man
       Snap! The log shut on his tail. | 啪！木头夹住了他的尾巴。
       He had to wait until lunch was over. | 他只好一直等到人们吃完午饭。
   - id: crows-and-necklace
@@ -216,7 +216,7 @@ stories:
       The second one was waiting under a tree. | 第二个等在一棵树下。
       "What a funny way to walk a dog!" he said. | 他说：“这样遛狗可真稀奇！”
       The man put it down, looked hard and picked it up again. | 那人把羊放下，仔细看了看，又扛了起来。
-      @ village indian-old-man surprise goat thief
+      @ desert-town indian-old-man surprise goat thief
       Then the third one came by. | 接着，第三个走了过来。
       "Careful, sir! That dog will bite your ear." | “小心，先生！那条狗要咬你的耳朵啦。”
       "Three people can't all be wrong," thought the man. | 那人想：“总不会三个人都看错吧。”
@@ -272,7 +272,7 @@ stories:
     level: medium
     source: Panchatantra, The Mice That Ate Iron
     scenes: |
-      @ market indian-man scales indian-merchant
+      @ desert-town indian-man scales indian-merchant
       Before a journey, a man left his iron scales with a friend. | 一个人出远门前，把铁秤寄放在朋友家。
       When he came back, he asked for them. | 回来以后，他去要秤。
       "I'm so sorry," said the friend. "The mice ate them." | 朋友说：“真对不起，秤被老鼠吃了。”
@@ -280,14 +280,14 @@ stories:
       @ river indian-man indian-boy
       He took the friend's son for a swim. | 他带朋友的儿子去游泳。
       Then he left the boy somewhere safe and came back alone. | 然后把孩子安顿好，独自回来了。
-      @ market indian-man indian-merchant anger
+      @ desert-town indian-man indian-merchant anger
       "Where is my son?" cried the friend. | 朋友叫道：“我儿子呢？”
       "I'm so sorry. A hawk carried him off." | “真对不起，他被老鹰叼走了。”
       @ indian-palace indian-man indian-old-man indian-merchant
       The friend pulled him in front of the judge. | 朋友把他拉到了法官面前。
       "A hawk can't lift a boy," said the judge. | 法官说：“老鹰叼不动一个孩子。”
       "It can in a town where mice eat iron." | “在老鼠能吃铁的地方，它就叼得动。”
-      @ market indian-man scales indian-boy indian-merchant
+      @ desert-town indian-man scales indian-boy indian-merchant
       The judge heard the whole story and laughed. | 法官听完事情的经过，笑了。
       By evening, both the scales and the boy were home. | 到了傍晚，铁秤和孩子都回了家。
   - id: bird-with-two-heads
@@ -413,7 +413,7 @@ stories:
       A snake slid towards the baby's bed. | 一条蛇朝宝宝的小床爬去。
       The mongoose jumped on it and fought until he won. | 獴扑上去和它搏斗，终于赢了。
       Then he ran proudly to meet the mother. | 然后，他得意地跑去迎接女主人。
-      @ village indian-woman anger pitcher mongoose
+      @ desert-town indian-woman anger pitcher mongoose
       She saw his torn, dirty fur and screamed. | 她看见獴的毛又乱又脏，尖叫起来。
       "What have you done to my baby?" | “你把我的孩子怎么了？”
       Without thinking, she threw her heavy pot at him. | 她想也没想，就把沉重的水罐砸了过去。
@@ -428,7 +428,7 @@ stories:
     level: short
     source: Panchatantra, The Brahman and the Crab
     scenes: |
-      @ village indian-man indian-old-woman crab
+      @ desert-town indian-man indian-old-woman crab
       "Never travel alone," said a young man's mother. | 妈妈对儿子说：“出门可别没有伴。”
       She put a crab in his bag. | 她往他的口袋里放了一只螃蟹。
       He laughed, but he took it. | 他觉得好笑，但还是带上了。
@@ -459,7 +459,7 @@ stories:
       @ forest indian-woman bell monkey banana
       She put fruit under the trees. | 她在树下放了些水果。
       The monkeys dropped the bell and ate. | 猴子们丢下铃铛，吃了起来。
-      @ village indian-woman bell indian-man heart
+      @ desert-town indian-woman bell indian-man heart
       She carried it home, and everyone cheered. | 她带回了铃铛，全城都欢呼起来。
   - id: hermit-and-mouse
     title: The Hermit and the Mouse

@@ -244,7 +244,7 @@ stories:
     level: short
     source: Akbar and Birbal, The Thief's Stick
     scenes: |
-      @ village indian-merchant tears indian-man
+      @ desert-town indian-merchant tears indian-man
       Someone had stolen a merchant's gold. | 商人的金子被偷了。
       Birbal gave each servant a stick. | 比尔巴发给每个仆人一根木棍。
       "These magic sticks are all the same." | “这些魔棍都一样长。”
@@ -252,10 +252,10 @@ stories:
       @ night-cottage thief knife sticks
       One servant could not sleep. | 有个仆人怎么也睡不着。
       He cut a little off his stick. | 他把自己的木棍削短了一截。
-      @ village indian-man sticks thief surprise
+      @ desert-town indian-man sticks thief surprise
       In the morning, one stick was shorter. | 早上，有一根木棍比别的短。
       "Here is your thief," said Birbal. | 比尔巴说：“他就是小偷。”
-      @ village indian-merchant heart gold indian-man
+      @ desert-town indian-merchant heart gold indian-man
       "The sticks weren't magic at all!" | “这些木棍根本没有魔法！”
   - id: whose-water-is-it
     title: Whose Water Is It?
@@ -263,7 +263,7 @@ stories:
     level: short
     source: Akbar and Birbal, The Farmer's Well
     scenes: |
-      @ farm indian-old-man well indian-merchant
+      @ field indian-old-man well indian-merchant
       A farmer bought a well from his neighbour. | 农夫向邻居买了一口井。
       Next day, he came for water. | 第二天，他来打水。
       "Stop!" said the neighbour. | 邻居说：“住手！”
@@ -273,7 +273,7 @@ stories:
       "So the water is yours?" Birbal asked. | 比尔巴问邻居：“这么说，水是你的？”
       "Then why is it in his well?" | “那它为什么放在人家的井里？”
       "Take it out, or pay him rent!" | “要么搬走，要么付租金！”
-      @ farm indian-old-man heart well bucket
+      @ field indian-old-man heart well bucket
       The neighbour had nothing to say. | 邻居无话可说。
       The farmer watered his fields that day. | 农夫当天就浇上了地。
   - id: cat-who-hated-milk

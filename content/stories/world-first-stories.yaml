@@ -129,17 +129,17 @@ stories:
     level: short
     source: 盲人摸象
     scenes: |
-      @ village indian-man indian-old-man elephant
+      @ desert-town indian-man indian-old-man elephant
       Four men cannot see. | 有四个人，眼睛看不见。
       They touch an elephant with their hands. | 他们用手去摸一头大象。
-      @ village indian-man snake elephant
+      @ desert-town indian-man snake elephant
       One holds its long nose. | 一个人抓住了长鼻子。
       "An elephant is like a snake!" | “大象像一条蛇！”
       One hugs its leg. "No, a tree!" | 一个人抱住了腿：“不对，像一棵树！”
-      @ village indian-old-man fan elephant rope
+      @ desert-town indian-old-man fan elephant rope
       One touches its ear. "No, a fan!" | 一个人摸到了耳朵：“不对，像扇子！”
       One holds its tail. "No, a rope!" | 一个人抓住了尾巴：“不对，像绳子！”
-      @ village indian-king indian-man indian-old-man elephant
+      @ desert-town indian-king indian-man indian-old-man elephant
       "Stop, friends," says the king. | 国王说：“别争啦，朋友们。”
       "Put them all together." | “把你们摸到的合在一起。”
       "That is an elephant!" | “那才是一头大象！”
@@ -215,7 +215,7 @@ stories:
       "Oh no! Where is number ten?" | “糟了！第十头哪儿去了？”
       He jumps down and counts. Ten! | 他跳下来一数，十头！
       He gets on and counts. Nine! | 他骑上去一数，九头！
-      @ village nasreddin idea donkey donkey
+      @ desert-town nasreddin idea donkey donkey
       "When I ride, one runs away." | “我一骑上去，就少一头。”
       "When I walk, it comes back." | “我一下来走，它就回来了。”
       So he walks all the way home. | 于是，他一路走回了家。
@@ -263,7 +263,7 @@ stories:
     level: short
     source: ATU 1242A
     scenes: |
-      @ market nasreddin sack donkey
+      @ desert-town nasreddin sack donkey
       Nasreddin has a big bag of potatoes. | 纳斯尔丁有一大袋土豆。
       He has a little donkey, too. | 他还有一头小毛驴。
       @ road nasreddin sack donkey
@@ -272,7 +272,7 @@ stories:
       @ road nasreddin donkey arab-boy question
       "Put the bag down," says a boy. | 一个男孩说：“把口袋放下吧。”
       "The donkey can carry it." | “让毛驴驮着就行啦。”
-      @ village nasreddin heart donkey tears
+      @ desert-town nasreddin heart donkey tears
       "Oh no! I love my donkey." | “那可不行！我心疼我的毛驴。”
       "He carries me, and I carry the bag." | “他驮着我，我背着口袋。”
       "We help each other!" | “我们这是互相帮忙！”
