@@ -40,7 +40,7 @@ export function DownloadButton({
 }): ReactNode {
   const { t } = useTranslation();
   const { content: ringColor } = useNeutralColors();
-  const { runWithAccess } = useSubscriptionGate();
+  const { runWithAccess, openPaywall } = useSubscriptionGate();
   const download = useDownload(source);
   const { status, fraction } = download;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -49,7 +49,8 @@ export function DownloadButton({
     setIsSheetOpen(false);
     runWithAccess(async () => {
       const result = await download.start();
-      if (result !== 'downloaded' && result !== 'cancelled')
+      if (result === 'subscription') openPaywall(startDownload);
+      else if (result !== 'downloaded' && result !== 'cancelled')
         showToast(t(`offline.failure.${result}`));
     });
   }

@@ -85,6 +85,16 @@ test('a full disk stops the download with a clear message', async () => {
   expect(await screen.findByText(/This phone is out of space/)).toBeOnTheScreen();
 });
 
+test('a download that the server refuses with 403 opens the Paywall', async () => {
+  await renderTextbook();
+  await screen.findByText('Hello!');
+  apiServer.use(http.all(`${API_URL}/*`, () => HttpResponse.json({}, { status: 403 })));
+
+  await pressButton('Download');
+
+  expect(await screen.findByRole('button', { name: 'Restore' })).toBeOnTheScreen();
+});
+
 test('a download that stopped offline resumes on reconnect', async () => {
   await renderTextbook();
   await screen.findByText('Hello!');
