@@ -1,6 +1,6 @@
 import arrowClockwise from '@iconify-icons/fluent/arrow-clockwise-24-filled';
 import imageMultiple from '@iconify-icons/fluent/image-multiple-24-filled';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useImageSetRetry } from '@/api/imageSets';
@@ -34,6 +34,11 @@ export function GenerationFailureView({
     if (credentials === null || failure === 'expired') return void startUpload(services);
     retry.mutate(credentials);
   }
+
+  const requestAccess = useEffectEvent(() => openPaywall(retryGeneration));
+  useEffect(() => {
+    if (failure === 'subscription') requestAccess();
+  }, [failure]);
 
   return (
     <EmptyState

@@ -65,7 +65,6 @@ test.each([
   [413, 'photo_too_large', 'A photo is too large'],
   [422, 'invalid_photo', 'A photo could not be read'],
   [429, 'rate_limited', 'That is a lot of pages!'],
-  [403, 'subscription_required', 'Membership is needed'],
   [500, 'internal_error', 'The cards could not be made'],
 ])('an upload refused with %i names its cause', async (status, code, title) => {
   apiServer.use(http.post(IMAGE_SETS_URL, () => createErrorResponse(status, code)));
@@ -73,6 +72,14 @@ test.each([
   await renderDraft({ credentials: null });
 
   expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+test('an upload refused with 403 opens the Paywall', async () => {
+  apiServer.use(http.post(IMAGE_SETS_URL, () => createErrorResponse(403, 'subscription_required')));
+
+  await renderDraft({ credentials: null });
+
+  expect(await screen.findByRole('button', { name: 'Restore' })).toBeOnTheScreen();
 });
 
 test('a purged photo is reported before the upload', async () => {
