@@ -55,11 +55,22 @@ export async function fetchBookStories(bookId: string): Promise<StorySummary[]> 
   return stories;
 }
 
+/** All books in shelf order. The first page is shown while the others are fetched. */
 export function useStoryBooks() {
-  return useQuery({
-    queryKey: ['storyBooks'],
-    queryFn: async () => (await listBooks({ throwOnError: true })).data,
+  const query = useInfiniteQuery({
+    queryKey: ['storyBookPages'],
+    queryFn: async ({ pageParam }) =>
+      (await listBooks({ query: { cursor: pageParam }, throwOnError: true })).data,
+    initialPageParam: 0,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
   });
+  const { data, fetchNextPage } = query;
+  const isNextPageDue = query.hasNextPage && !query.isFetching && !query.isError;
+  useEffect(() => {
+    if (isNextPageDue) void fetchNextPage({ cancelRefetch: false });
+  }, [isNextPageDue, data, fetchNextPage]);
+  return query;
 }
 
 /** The pages of a story list, flattened. A new filter keeps the old rows until its own arrive. */

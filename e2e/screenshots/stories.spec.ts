@@ -67,10 +67,10 @@ test('story lists', async ({ page, t, capture }) => {
 });
 
 test('story collection', async ({ page, t, capture }) => {
-  await page.route(/\/books$/, async (route) => {
+  await page.route(/\/books\?/, async (route) => {
     const response = await route.fetch();
-    const books = (await response.json()).map((book) => ({ ...book, collection: 'fables' }));
-    await route.fulfill({ response, json: books });
+    const books = (await response.json()).items.map((book) => ({ ...book, collection: 'fables' }));
+    await route.fulfill({ response, json: { items: books, nextCursor: null } });
   });
   await openSignedIn(page);
   await openStoriesTab(page);

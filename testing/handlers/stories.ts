@@ -32,7 +32,7 @@ export function createStoryHandler(getStory: (storyId: string) => Story) {
 }
 
 export const storiesHandlers = [
-  http.get(`${API_URL}/books`, () => HttpResponse.json(STORY_BOOKS)),
+  http.get(`${API_URL}/books`, () => HttpResponse.json({ items: STORY_BOOKS, nextCursor: null })),
   http.get(`${API_URL}/daily-pick`, ({ request }) => {
     const date = new URL(request.url).searchParams.get('date');
     return HttpResponse.json({ date, story: STORY_SUMMARIES[0] });

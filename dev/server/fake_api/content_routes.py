@@ -13,7 +13,7 @@ from myna.image_sets.schemas import CreatedImageSet, ImageSet, ImageSetCard, Ima
 from myna.library.schemas import CardSet, Lesson, Publisher, Textbook
 from myna.media.routes import get_media_file
 from myna.media.schemas import RenderResponse
-from myna.stories.schemas import DailyPick, Story, StoryBook, StoryPage
+from myna.stories.schemas import DailyPick, Story, StoryBookPage, StoryPage
 
 IMAGE_PATH = Path(__file__).parents[3] / "app/assets/icon.png"
 IMAGE_SET_ID = UUID(int=2)
@@ -71,8 +71,8 @@ def request_render() -> RenderResponse:
 
 
 @router.get("/books")
-def list_books() -> list[StoryBook]:
-    return [fixtures.BOOK]
+def list_books() -> StoryBookPage:
+    return StoryBookPage(items=[fixtures.BOOK], next_cursor=None)
 
 
 @router.get("/stories")

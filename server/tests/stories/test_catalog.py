@@ -25,24 +25,24 @@ def list_story_ids(client: TestClient, **parameters: str | list[str]) -> list[st
 
 
 def test_books_are_listed_in_collection_order_with_level_counts(signed_in_client: TestClient) -> None:
-    birds, animals = signed_in_client.get("/books").json()
+    birds, animals = signed_in_client.get("/books").json()["items"]
 
     assert (birds["collectionTitle"], birds["collectionTranslation"]) == ("Fables", "寓言")
     assert (animals["storyCount"], animals["levelCounts"]) == (2, {"short": 1, "medium": 1, "long": 0})
 
 
-def test_books_follow_a_reload(library: StoryLibrary, signed_in_client: TestClient) -> None:
-    signed_in_client.get("/books")
-    library.write_book(CROW, book_id="birds", title="Wings")
-    library.load()
+def test_books_are_paged(signed_in_client: TestClient) -> None:
+    first_page = signed_in_client.get("/books?limit=1").json()
+    last_page = signed_in_client.get(f"/books?limit=1&cursor={first_page['nextCursor']}").json()
 
-    assert signed_in_client.get("/books").json()[0]["title"] == "Wings"
+    assert [book["id"] for book in first_page["items"] + last_page["items"]] == ["birds", "animals"]
+    assert last_page["nextCursor"] is None
 
 
 def test_cover_renders_on_first_request_without_a_token(
     client: TestClient, signed_in_client: TestClient
 ) -> None:
-    response = client.get(signed_in_client.get("/books").json()[0]["coverUrl"])
+    response = client.get(signed_in_client.get("/books").json()["items"][0]["coverUrl"])
 
     assert "immutable" in response.headers["Cache-Control"]
     assert Image.open(io.BytesIO(response.content)).size == (480, 640)

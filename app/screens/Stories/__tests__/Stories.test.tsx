@@ -5,7 +5,7 @@ import { setStoryStep } from '@/stores/progress/actions';
 
 import { apiServer } from '../../../../testing/apiServer';
 import { API_URL } from '../../../../testing/apiUrl';
-import { createStorySummary } from '../../../../testing/fixtures/stories';
+import { createStorySummary, STORY_BOOKS } from '../../../../testing/fixtures/stories';
 import { createSubscriptionHandlers } from '../../../../testing/handlers/account';
 import { createStoryListHandler } from '../../../../testing/handlers/stories';
 import { renderApp } from '../../../../testing/renderApp';
@@ -46,6 +46,20 @@ it('filters the shelves by level and keeps the level inside a book', async () =>
   await pressButton('Clever Animals, 1 story');
   expect(await screen.findByText('The wind')).toBeOnTheScreen();
   expect(screen.queryByText('The crow')).toBeNull();
+});
+
+it('shows the books of every page', async () => {
+  apiServer.use(
+    http.get(`${API_URL}/books`, ({ request }) => {
+      const cursor = Number(new URL(request.url).searchParams.get('cursor'));
+      const nextCursor = cursor + 1 < STORY_BOOKS.length ? cursor + 1 : null;
+      return HttpResponse.json({ items: [STORY_BOOKS[cursor]], nextCursor });
+    }),
+  );
+  await renderApp({ routes: STORIES_TAB });
+  for (const { title } of STORY_BOOKS) {
+    expect(await screen.findByRole('button', { name: new RegExp(`^${title},`) })).toBeOnTheScreen();
+  }
 });
 
 it('says so when the shelves are unreachable', async () => {

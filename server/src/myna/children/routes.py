@@ -30,7 +30,7 @@ def create_child(body: ChildCreation, session: DatabaseSession, account: Current
 def update_child(
     child_id: ChildId, body: ChildUpdate, session: DatabaseSession, account: CurrentAccount
 ) -> Child:
-    child = service.require_child(session, account, child_id)
+    child = service.lock_child(session, account, child_id)
     service.update_child(child, body)
     return Child.model_validate(child)
 
@@ -38,4 +38,4 @@ def update_child(
 @router.delete("/{childId}", status_code=204, responses=describe_errors(ChildNotFoundError))
 def delete_child(child_id: ChildId, session: DatabaseSession, account: CurrentAccount) -> None:
     """Delete the child with all progress."""
-    session.delete(service.require_child(session, account, child_id))
+    session.delete(service.lock_child(session, account, child_id))

@@ -24,10 +24,14 @@ class ChildLimitError(MynaError):
     message = f"An account has at most {MAX_CHILD_COUNT} children."
 
 
-def require_child(session: Session, account: Account, child_id: UUID) -> ChildProfile:
-    """Return the child, or raise `ChildNotFoundError` if it is missing or belongs to another account."""
-    child = session.get(ChildProfile, child_id)
-    if child is None or child.account_id != account.id:
+def lock_child(session: Session, account: Account, child_id: UUID) -> ChildProfile:
+    """Return the child, or raise `ChildNotFoundError` if it is missing or belongs to another account.
+
+    The row lock serializes the requests that write the child's rows, and the child's deletion.
+    """
+    query = select(ChildProfile).filter_by(id=child_id, account_id=account.id).with_for_update()
+    child = session.scalar(query)
+    if child is None:
         raise ChildNotFoundError
     return child
 

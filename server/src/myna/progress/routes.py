@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from myna.accounts.dependencies import CurrentAccount
 from myna.accounts.errors import UnauthorizedError
-from myna.children.service import ChildNotFoundError, require_child
+from myna.children.service import ChildNotFoundError, lock_child
 from myna.database import DatabaseSession
 from myna.errors import describe_errors
 from myna.progress import service
@@ -17,5 +17,5 @@ def sync_progress(body: SyncRequest, session: DatabaseSession, account: CurrentA
 
     Needs no subscription. Each operation id is applied once, so a request can be repeated safely.
     """
-    require_child(session, account, body.child_id)
+    lock_child(session, account, body.child_id)
     return service.sync_progress(session, body)

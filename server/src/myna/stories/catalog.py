@@ -3,14 +3,12 @@
 from collections.abc import Sequence
 from typing import Any
 
-from pydantic import TypeAdapter
 from sqlalchemy import Select, and_, select
 from sqlalchemy.orm import Session, aliased
 
 from myna.errors import NotFoundError
-from myna.library.models import ContentLoad
 from myna.stories.models import StoryBookRecord, StoryRecord, StorySearchTerm
-from myna.stories.schemas import LevelCounts, StoryBook, StoryPage, StorySummary
+from myna.stories.schemas import StoryBook, StoryBookPage, StoryPage, StorySummary
 from myna.stories.search import create_query_terms
 from myna.stories.types import StoryLevel
 
@@ -28,7 +26,23 @@ _SUMMARY_COLUMNS = (
     StoryRecord.sort_key,
 )
 
-_books_json_cache: dict[str | None, bytes] = {}
+_BOOKS = (
+    select(
+        StoryBookRecord.id,
+        StoryBookRecord.title,
+        StoryBookRecord.translation,
+        StoryBookRecord.collection,
+        StoryBookRecord.collection_title,
+        StoryBookRecord.collection_translation,
+        StoryBookRecord.cover_url,
+        StoryBookRecord.sort_order,
+        StoryBookRecord.short_story_count,
+        StoryBookRecord.medium_story_count,
+        StoryBookRecord.long_story_count,
+    )
+    .where(StoryBookRecord.retired_at.is_(None))
+    .order_by(StoryBookRecord.sort_order)
+)
 
 
 class StoryNotFoundError(NotFoundError):
@@ -36,35 +50,12 @@ class StoryNotFoundError(NotFoundError):
     message = "The library has no such story."
 
 
-def get_books_json(session: Session) -> bytes:
-    """Return all books as JSON. The list is unpaged, so it is serialized once per content load."""
-    fingerprint = session.scalar(select(ContentLoad.fingerprint))
-    books_json = _books_json_cache.get(fingerprint)
-    if books_json is None:
-        books_json = TypeAdapter(list[StoryBook]).dump_json(_list_books(session), by_alias=True)
-        _books_json_cache.clear()
-        _books_json_cache[fingerprint] = books_json
-    return books_json
-
-
-def _list_books(session: Session) -> list[StoryBook]:
-    query = select(*StoryBookRecord.__table__.columns).where(StoryBookRecord.retired_at.is_(None))
-    return [
-        StoryBook(
-            id=book.id,
-            title=book.title,
-            translation=book.translation,
-            collection=book.collection,
-            collection_title=book.collection_title,
-            collection_translation=book.collection_translation,
-            cover_url=book.cover_url,
-            story_count=book.short_story_count + book.medium_story_count + book.long_story_count,
-            level_counts=LevelCounts(
-                short=book.short_story_count, medium=book.medium_story_count, long=book.long_story_count
-            ),
-        )
-        for book in session.execute(query.order_by(StoryBookRecord.sort_order))
-    ]
+def list_books(session: Session, cursor: int, limit: int) -> StoryBookPage:
+    rows = session.execute(_BOOKS.where(StoryBookRecord.sort_order >= cursor).limit(limit + 1)).all()
+    return StoryBookPage(
+        items=[_build_book(row._asdict()) for row in rows[:limit]],
+        next_cursor=rows[limit].sort_order if len(rows) > limit else None,
+    )
 
 
 def list_stories(
@@ -102,6 +93,11 @@ def list_stories(
 def select_summaries() -> Select[*tuple[Any, ...]]:
     """Return a query for the StorySummary fields of every story that is not retired."""
     return _join_books(select(*_SUMMARY_COLUMNS).select_from(StoryRecord))
+
+
+def _build_book(fields: dict[str, Any]) -> StoryBook:
+    level_counts = {level: fields[f"{level}_story_count"] for level in ("short", "medium", "long")}
+    return StoryBook(**fields, level_counts=level_counts, story_count=sum(level_counts.values()))
 
 
 def _select_matching_summaries(terms: Sequence[str]) -> Select[*tuple[Any, ...]]:

@@ -17,12 +17,9 @@ NO_REPEAT_PERIOD = timedelta(days=60)
 
 
 def get_daily_pick(session: Session, child: ChildProfile, local_date: date) -> DailyPick:
+    """The caller holds the row lock of `child`, so two devices that ask at once agree on one pick."""
     levels = _get_levels(child.grade)
     story = _find_stored_pick(session, child, local_date, levels)
-    if story is None:
-        # The child's row lock makes two devices that ask at once agree on one pick.
-        session.refresh(child, with_for_update=True)
-        story = _find_stored_pick(session, child, local_date, levels)
     return DailyPick(date=local_date, story=story or _create_pick(session, child, local_date, levels))
 
 

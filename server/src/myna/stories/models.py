@@ -19,7 +19,7 @@ class StoryBookRecord(ContentRecord):
     collection: Mapped[str] = mapped_column(String(64))
     collection_title: Mapped[str] = mapped_column(String(120))
     collection_translation: Mapped[str] = mapped_column(String(120))
-    sort_order: Mapped[int]
+    sort_order: Mapped[int] = mapped_column(index=True)
     cover_url: Mapped[str] = mapped_column(String(120))
     short_story_count: Mapped[int]
     medium_story_count: Mapped[int]

@@ -2,12 +2,12 @@ from datetime import date
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Query, Response
+from fastapi import APIRouter, Depends, Path, Query
 from fastapi.responses import FileResponse
 
 from myna.accounts.dependencies import CurrentAccount, require_account
 from myna.accounts.errors import UnauthorizedError
-from myna.children.service import ChildNotFoundError, require_child
+from myna.children.service import ChildNotFoundError, lock_child
 from myna.database import DatabaseSession
 from myna.errors import NotFoundError, describe_errors
 from myna.etags import ETagRoute
@@ -16,7 +16,7 @@ from myna.media.storage import get_storage
 from myna.stories import catalog, daily_picks, service
 from myna.stories.catalog import StoryNotFoundError
 from myna.stories.images import ImageSize, render_story_image
-from myna.stories.schemas import DailyPick, Story, StoryBook, StoryPage
+from myna.stories.schemas import DailyPick, Story, StoryBookPage, StoryPage
 from myna.stories.types import StoryLevel
 from myna.subscriptions.dependencies import HasAccess
 
@@ -31,10 +31,14 @@ library_router = APIRouter(
 )
 
 
-@library_router.get("/books", response_model=list[StoryBook])
-def list_books(session: DatabaseSession) -> Response:
+@library_router.get("/books")
+def list_books(
+    session: DatabaseSession,
+    cursor: Annotated[int, Query(ge=0, description="The `nextCursor` of the previous page.")] = 0,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = 30,
+) -> StoryBookPage:
     """List books in shelf order: the books of one collection are adjacent."""
-    return Response(catalog.get_books_json(session), media_type="application/json")
+    return catalog.list_books(session, cursor, limit)
 
 
 @library_router.get("/stories")
@@ -68,7 +72,7 @@ def get_daily_pick(
     session: DatabaseSession,
     account: CurrentAccount,
 ) -> DailyPick:
-    return daily_picks.get_daily_pick(session, require_child(session, account, child_id), local_date)
+    return daily_picks.get_daily_pick(session, lock_child(session, account, child_id), local_date)
 
 
 router = APIRouter()

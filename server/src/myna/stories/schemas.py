@@ -27,6 +27,11 @@ class StoryBook(ApiModel):
     level_counts: LevelCounts
 
 
+class StoryBookPage(ApiModel):
+    items: list[StoryBook]
+    next_cursor: int | None
+
+
 class StorySummary(ApiModel):
     id: str
     book_id: str

@@ -31,7 +31,7 @@ def upgrade() -> None:
         sa.Column("collection", sa.String(64), nullable=False),
         sa.Column("collection_title", sa.String(120), nullable=False),
         sa.Column("collection_translation", sa.String(120), nullable=False),
-        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False, index=True),
         sa.Column("cover_url", sa.String(120), nullable=False),
         sa.Column("short_story_count", sa.Integer(), nullable=False),
         sa.Column("medium_story_count", sa.Integer(), nullable=False),
