@@ -11,7 +11,7 @@ from uuid import uuid4
 import pytest
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
-from sqlalchemy import make_url, text
+from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from myna.accounts.models import Account
@@ -21,22 +21,21 @@ from myna.main import create_app
 from myna.migrations.commands import create_database, upgrade_database
 from myna.models import metadata
 from myna.redis_client import build_redis_key, get_redis
+from myna.settings import get_settings
+from tests.accounts.mailbox import Mailbox, serve_mailbox
+from tests.addresses import get_database_url, get_redis_url
 from tests.factories import create_account, create_child, create_purchase, create_signed_in_client
 from tests.sample_content import SampleContent
 from tests.task_queue import TaskQueue
 
-DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/"
-DEFAULT_REDIS_URL = "redis://127.0.0.1:6379/0"
-
 
 def pytest_configure(config: pytest.Config) -> None:
     name = f"myna_test_{uuid4().hex[:12]}"
-    database_url = make_url(os.environ.get("MYNA_TEST_DATABASE_URL", DEFAULT_DATABASE_URL)).set(database=name)
     media_directory = tempfile.mkdtemp(prefix=name)
     config.add_cleanup(lambda: shutil.rmtree(media_directory, ignore_errors=True))
     os.environ.update(
-        MYNA_DATABASE_URL=database_url.render_as_string(hide_password=False),
-        MYNA_REDIS_URL=os.environ.get("MYNA_TEST_REDIS_URL", DEFAULT_REDIS_URL),
+        MYNA_DATABASE_URL=get_database_url(name).render_as_string(hide_password=False),
+        MYNA_REDIS_URL=get_redis_url(),
         MYNA_REDIS_PREFIX=name,
         MYNA_SECRET_KEY=secrets.token_hex(32),
         MYNA_MEDIA_DIRECTORY=media_directory,
@@ -122,3 +121,12 @@ def task_queue(database: None) -> TaskQueue:
 @pytest.fixture
 def sample_content(tmp_path: Path) -> SampleContent:
     return SampleContent(tmp_path / "content")
+
+
+@pytest.fixture
+def mailbox(monkeypatch: pytest.MonkeyPatch) -> Iterator[Mailbox]:
+    with serve_mailbox() as mailbox:
+        monkeypatch.setattr(get_settings(), "smtp_host", "127.0.0.1")
+        monkeypatch.setattr(get_settings(), "smtp_port", mailbox.port)
+        monkeypatch.setattr(get_settings(), "smtp_security", "none")
+        yield mailbox

@@ -1,6 +1,8 @@
 import pytest
 from fastapi.testclient import TestClient
+from pydantic import ValidationError
 
+from myna.accounts.settings import get_account_settings
 from myna.main import MAX_BODY_BYTES
 
 
@@ -23,3 +25,13 @@ def test_body_size_is_limited(client: TestClient) -> None:
 
 def test_large_response_is_compressed(client: TestClient) -> None:
     assert client.get("/openapi.json").headers["Content-Encoding"] == "gzip"
+
+
+def test_invalid_domain_setting_stops_the_start_up(
+    client: TestClient, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setenv("MYNA_CODE_LIMIT_PER_CLIENT", "sixty")
+    get_account_settings.cache_clear()
+
+    with pytest.raises(ValidationError), client:
+        pass

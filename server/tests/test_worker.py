@@ -1,3 +1,4 @@
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
@@ -31,14 +32,25 @@ def test_failed_transaction_sends_no_task(task_queue: TaskQueue) -> None:
     assert task_queue.discard_tasks() == []
 
 
-def test_broker_outage_does_not_fail_the_request(
-    signed_in_client: TestClient, monkeypatch: pytest.MonkeyPatch
-) -> None:
-    def refuse_task(receipt_id: str) -> None:
-        raise OperationalError
+@pytest.fixture
+def failing_delay(monkeypatch: pytest.MonkeyPatch) -> Mock:
+    delay = Mock(side_effect=OperationalError)
+    monkeypatch.setattr(verify_receipt, "delay", delay)
+    monkeypatch.setattr(worker, "task_sender", worker.TaskSender())
+    return delay
 
-    monkeypatch.setattr(verify_receipt, "delay", refuse_task)
 
+@pytest.mark.usefixtures("database")
+def test_unavailable_broker_is_tried_once_for_several_tasks(failing_delay: Mock) -> None:
+    with open_session() as session:
+        for _ in range(3):
+            worker.enqueue_after_commit(session, verify_receipt, str(uuid4()))
+
+    assert failing_delay.call_count == 1
+
+
+@pytest.mark.usefixtures("failing_delay")
+def test_broker_outage_does_not_fail_the_request(signed_in_client: TestClient) -> None:
     assert signed_in_client.post("/subscription/receipts", json={"receipt": "a"}).status_code == 202
 
 

@@ -17,6 +17,8 @@ from myna.settings import get_settings
 POOL_SIZE = 15
 # Connections for work that opens its own session while requests occupy the pool.
 POOL_OVERFLOW = 10
+# Longer than InnoDB's 50 s lock wait. Without it, a server that vanishes blocks a process indefinitely.
+SOCKET_TIMEOUT_SECONDS = 60
 AFTER_COMMIT_KEY = "after_commit_callbacks"
 
 
@@ -52,8 +54,7 @@ class Base(DeclarativeBase):
     type_annotation_map: ClassVar[dict[Any, Any]] = {datetime: UtcDateTime, UUID: Uuid(native_uuid=False)}
 
 
-@cache
-def get_engine() -> Engine:
+def create_database_engine(socket_timeout_seconds: float | None) -> Engine:
     return create_engine(
         get_settings().database_url,
         isolation_level="READ COMMITTED",
@@ -61,8 +62,18 @@ def get_engine() -> Engine:
         max_overflow=POOL_OVERFLOW,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"charset": "utf8mb4", "init_command": "SET time_zone = '+00:00'"},
+        connect_args={
+            "charset": "utf8mb4",
+            "init_command": "SET time_zone = '+00:00'",
+            "read_timeout": socket_timeout_seconds,
+            "write_timeout": socket_timeout_seconds,
+        },
     )
+
+
+@cache
+def get_engine() -> Engine:
+    return create_database_engine(SOCKET_TIMEOUT_SECONDS)
 
 
 @contextmanager

@@ -10,12 +10,14 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from redis import RedisError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import InterfaceError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from myna.schemas import ApiModel
 
 MAX_REPORTED_VALIDATION_ERRORS = 5
+OUTAGE_ERRORS = (OperationalError, InterfaceError, PoolTimeoutError, RedisError)
 
 logger = structlog.get_logger()
 
@@ -72,6 +74,16 @@ def create_error_response(error: MynaError) -> JSONResponse:
     return JSONResponse({"code": error.code, "message": error.message}, error.status_code, error.headers)
 
 
+def describe_outage(error: Exception) -> dict[str, object]:
+    """Return log fields without the message of `error`, which can quote the values of a statement."""
+    return {
+        "error_type": f"{type(error).__module__}.{type(error).__name__}",
+        "mysql_error_number": error.orig.args[0]
+        if isinstance(error, OperationalError) and error.orig
+        else None,
+    }
+
+
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(MynaError)
     async def handle_domain_error(request: Request, error: MynaError) -> JSONResponse:
@@ -92,11 +104,12 @@ def add_error_handlers(app: FastAPI) -> None:
         code = HTTPStatus(error.status_code).name.lower()
         return JSONResponse({"code": code, "message": error.detail}, error.status_code, error.headers)
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(RedisError)
     async def handle_outage(request: Request, error: Exception) -> JSONResponse:
-        logger.error("dependency_unavailable", error=str(error))
+        logger.error("dependency_unavailable", **describe_outage(error))
         return create_error_response(ServiceUnavailableError())
+
+    for error_type in OUTAGE_ERRORS:
+        app.add_exception_handler(error_type, handle_outage)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:

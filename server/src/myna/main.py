@@ -1,20 +1,21 @@
 """The API process: `uvicorn myna.main:create_app --factory`."""
 
-import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from myna.accounts.routes import router as accounts_router
+from myna.accounts.settings import get_account_settings
 from myna.children.routes import router as children_router
 from myna.errors import InvalidRequestError, add_error_handlers, describe_errors
-from myna.events.hub import EventHub
+from myna.events.hub import EventHub, run_event_hub
 from myna.events.routes import router as events_router
 from myna.feedback.routes import router as feedback_router
 from myna.image_sets.routes import router as image_sets_router
+from myna.image_sets.settings import get_image_set_settings
 from myna.library.routes import router as library_router
 from myna.media.routes import router as media_router
 from myna.operations.logs import configure_logging
@@ -22,6 +23,7 @@ from myna.operations.request_logging import RequestLoggingMiddleware
 from myna.operations.routes import router as operations_router
 from myna.passkeys.browser_routes import router as passkey_browser_router
 from myna.passkeys.routes import router as passkeys_router
+from myna.passkeys.settings import get_passkey_settings
 from myna.progress.routes import router as progress_router
 from myna.settings import get_settings
 from myna.stories.routes import router as stories_router
@@ -50,14 +52,11 @@ ROUTERS = (
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[dict[str, EventHub]]:
-    get_settings()  # Invalid settings stop the process at start-up.
+    for read_settings in (get_settings, get_account_settings, get_image_set_settings, get_passkey_settings):
+        read_settings()  # An invalid value stops the process now, instead of failing requests later.
     configure_logging()
-    event_hub = EventHub()
-    relay = asyncio.create_task(event_hub.relay_events())
-    yield {"event_hub": event_hub}
-    relay.cancel()
-    with suppress(asyncio.CancelledError):
-        await relay
+    async with run_event_hub() as event_hub:
+        yield {"event_hub": event_hub}
 
 
 def create_app() -> FastAPI:

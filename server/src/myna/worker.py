@@ -1,7 +1,9 @@
 """The Celery application: `celery -A myna.worker worker --queues interactive` (or `bulk`), and `beat`."""
 
+import time
 from collections.abc import Callable
 from datetime import timedelta
+from functools import partial
 from typing import Any, ParamSpec
 
 import structlog
@@ -18,7 +20,9 @@ from myna.settings import get_settings
 # Work that a user is waiting for. Separate workers serve the queues, so it never waits behind bulk work.
 INTERACTIVE_QUEUE = "interactive"
 BULK_QUEUE = "bulk"
-REQUEUE_INTERVAL = timedelta(minutes=1)
+# Short enough that an image set whose worker died finishes within its 90 s timeout.
+REQUEUE_INTERVAL = timedelta(seconds=30)
+BROKER_RETRY_DELAY_SECONDS = 5
 
 Parameters = ParamSpec("Parameters")
 RequeueHandler = Callable[[Session], None]
@@ -66,6 +70,28 @@ def configure_worker_logging(**signal_arguments: object) -> None:
     configure_logging()
 
 
+class TaskSender:
+    """A circuit breaker. While Redis is unresponsive, each attempt blocks a request for seconds."""
+
+    def __init__(self) -> None:
+        self._next_attempt_time = 0.0
+
+    def send_task(
+        self, task: "Task[Parameters, Any]", *args: Parameters.args, **kwargs: Parameters.kwargs
+    ) -> None:
+        if time.monotonic() < self._next_attempt_time:
+            logger.warning("task_not_enqueued", task=task.name)
+            return
+        try:
+            task.delay(*args, **kwargs)
+        except OperationalError as error:
+            self._next_attempt_time = time.monotonic() + BROKER_RETRY_DELAY_SECONDS
+            logger.warning("task_not_enqueued", task=task.name, error=str(error))
+
+
+task_sender = TaskSender()
+
+
 def enqueue_after_commit(
     session: Session, task: "Task[Parameters, Any]", *args: Parameters.args, **kwargs: Parameters.kwargs
 ) -> None:
@@ -74,14 +100,7 @@ def enqueue_after_commit(
     A broker failure is only logged: the committed row records the pending work, and the domain's
     requeue handler sends the task again.
     """
-
-    def send_task() -> None:
-        try:
-            task.delay(*args, **kwargs)
-        except OperationalError as error:
-            logger.warning("task_not_enqueued", task=task.name, error=str(error))
-
-    run_after_commit(session, send_task)
+    run_after_commit(session, partial(task_sender.send_task, task, *args, **kwargs))
 
 
 def register_periodic_task(interval: timedelta) -> Callable[[Callable[[], None]], Callable[[], None]]:

@@ -5,6 +5,7 @@ import pytest
 import time_machine
 from fastapi.testclient import TestClient
 from httpx2 import Response
+from limits import parse
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -160,6 +161,15 @@ def test_smtp_failure_is_reported(client: TestClient, mailbox: Mailbox) -> None:
     response = request_code(client)
 
     assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
+
+
+def test_smtp_failures_do_not_use_up_the_limit_of_the_address(client: TestClient, mailbox: Mailbox) -> None:
+    mailbox.is_accepting = False
+    for _ in range(parse(get_account_settings().code_limit_per_address).amount):
+        request_code(client)
+    mailbox.is_accepting = True
+
+    assert request_code(client).status_code == 204
 
 
 def test_code_is_not_sent_when_starttls_is_required_but_unsupported(

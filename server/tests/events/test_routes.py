@@ -1,4 +1,6 @@
+import asyncio
 from collections.abc import Iterator
+from contextlib import suppress
 
 import pytest
 from fastapi import WebSocketDisconnect
@@ -6,6 +8,7 @@ from fastapi.testclient import TestClient
 from starlette.testclient import WebSocketTestSession
 
 from myna.events import publish_event
+from myna.events.hub import EventHub, run_event_hub
 from myna.events.routes import MAX_TOPIC_COUNT
 
 
@@ -68,3 +71,19 @@ def test_invalid_token_closes_the_connection(client: TestClient) -> None:
             websocket.receive_json()
 
     assert disconnect.value.code == 4401
+
+
+def test_hub_stops_although_its_first_cancellation_is_lost(monkeypatch: pytest.MonkeyPatch) -> None:
+    async def ignore_first_cancellation(hub: EventHub) -> None:
+        hub.is_listening.set()
+        with suppress(asyncio.CancelledError):
+            await asyncio.Future()
+        await asyncio.Future()
+
+    async def start_and_stop_hub() -> None:
+        async with asyncio.timeout(30), run_event_hub() as hub:
+            await hub.is_listening.wait()
+
+    monkeypatch.setattr(EventHub, "relay_events", ignore_first_cancellation)
+
+    asyncio.run(start_and_stop_hub())

@@ -4,8 +4,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID, uuid4
 
-from fastapi.testclient import TestClient
-from httpx2 import Response
+from httpx2 import Client, Response
 from PIL import Image
 
 from tests.image_sets.pages import compose_lines, encode_image
@@ -17,7 +16,7 @@ def create_photo(*lines: str) -> bytes:
     return encode_image(compose_lines(*lines))
 
 
-def post_photos(client: TestClient, *photos: bytes, idempotency_key: UUID | None = None) -> Response:
+def post_photos(client: Client, *photos: bytes, idempotency_key: UUID | None = None) -> Response:
     return client.post(
         "/image-sets",
         files=[("photos", ("page.jpg", photo, "image/jpeg")) for photo in photos],
@@ -38,7 +37,7 @@ def create_card(text: str, **fields: object) -> dict[str, object]:
 
 @dataclass
 class Upload:
-    client: TestClient
+    client: Client
     id: str
     secret: str
 
@@ -53,7 +52,7 @@ class Upload:
         return self.send("PUT", "/cards", {"cards": cards})
 
 
-def upload_photos(client: TestClient, *photos: bytes) -> Upload:
+def upload_photos(client: Client, *photos: bytes) -> Upload:
     response = post_photos(client, *photos)
     assert response.status_code == 202, response.text
     return Upload(client, **response.json())

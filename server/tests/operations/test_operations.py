@@ -6,6 +6,7 @@ from redis import ConnectionError as RedisConnectionError
 
 from myna.operations.logs import configure_logging
 from myna.redis_client import get_redis
+from myna.worker import celery_app
 
 
 @pytest.fixture(autouse=True)
@@ -55,6 +56,20 @@ def test_exception_log_omits_the_exception_message(capsys):
         raise ValueError("parent@example.com")
     except ValueError:
         structlog.get_logger().exception("task_failed")
+
+    [event] = read_log_events(capsys)
+    assert event["error_type"] == "ValueError"
+    assert "parent@example.com" not in json.dumps(event)
+
+
+def test_task_failure_log_omits_the_exception_message(capsys):
+    @celery_app.task
+    def raise_private_error():
+        raise ValueError("parent@example.com")
+
+    # The handler keeps the standard error stream that was current when it was created.
+    configure_logging()
+    raise_private_error.apply()
 
     [event] = read_log_events(capsys)
     assert event["error_type"] == "ValueError"

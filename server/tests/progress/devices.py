@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID, uuid4
 
-from fastapi.testclient import TestClient
+from httpx2 import Client
 
 Json = dict[str, Any]
 
@@ -50,7 +50,7 @@ def get_record_key(record: Json) -> tuple[object, ...]:
 
 @dataclass
 class Device:
-    client: TestClient
+    client: Client
     child_id: UUID
     cursor: int = 0
     records: dict[tuple[object, ...], Json] = field(default_factory=dict)

@@ -9,7 +9,12 @@ from fastapi.testclient import TestClient
 from myna.database import get_current_time
 from myna.subscriptions.schemas import SubscriptionStatus
 from myna.subscriptions.service import compute_next_check_time
-from myna.subscriptions.verifier import CONFIGURATION_KEY, InvalidReceiptError, StoreSubscription
+from myna.subscriptions.verifier import (
+    CONFIGURATION_KEY,
+    InvalidReceiptError,
+    RejectingReceiptVerifier,
+    StoreSubscription,
+)
 from myna.worker import celery_app, requeue_pending_work
 from tests.task_queue import TaskQueue
 
@@ -171,6 +176,16 @@ def test_refund_ends_access_within_a_day(
     store.subscriptions.clear()
 
     assert get_status_after_requeue(signed_in_client, task_queue, timedelta(days=1)) == "expired"
+
+
+def test_worker_without_a_verifier_does_not_revoke_a_purchase(
+    signed_in_client: TestClient, task_queue: TaskQueue, store: FakeStore, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    store.set_subscription("a", "active", remaining_days=365)
+    redeem_receipt(signed_in_client, task_queue, "a")
+    monkeypatch.setitem(celery_app.conf, CONFIGURATION_KEY, RejectingReceiptVerifier())
+
+    assert get_status_after_requeue(signed_in_client, task_queue, timedelta(days=1)) == "active"
 
 
 @pytest.mark.parametrize(

@@ -13,7 +13,7 @@ from myna.accounts.schemas import AccountResponse, CodeRequest, CodeVerification
 from myna.accounts.settings import get_account_settings
 from myna.database import DatabaseSession
 from myna.errors import describe_errors
-from myna.rate_limits import ClientAddress, RateLimitedError, enforce_rate_limit
+from myna.rate_limits import ClientAddress, RateLimitedError, enforce_rate_limit, reset_rate_limit
 
 router = APIRouter(tags=["accounts"])
 
@@ -24,7 +24,12 @@ def request_code(body: CodeRequest, client_address: ClientAddress) -> None:
     settings = get_account_settings()
     enforce_rate_limit("code-client", client_address, settings.code_limit_per_client)
     enforce_rate_limit("code-address", body.email, settings.code_limit_per_address)
-    send_email_code(body.email)
+    try:
+        send_email_code(body.email)
+    except MailUnavailableError:
+        # A parent who retries during a mail outage must not be locked out once it ends.
+        reset_rate_limit("code-address", body.email, settings.code_limit_per_address)
+        raise
 
 
 @router.post(

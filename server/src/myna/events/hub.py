@@ -1,6 +1,8 @@
 """Fans one Redis subscription per process out to that process's WebSocket connections."""
 
 import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 
 import structlog
 from redis import RedisError
@@ -11,6 +13,7 @@ from myna.settings import get_settings
 
 RECONNECT_DELAY_SECONDS = 1
 HEALTH_CHECK_INTERVAL_SECONDS = 30
+CANCELLATION_INTERVAL_SECONDS = 0.1
 
 logger = structlog.get_logger()
 
@@ -67,3 +70,15 @@ class EventHub:
                 elif message["type"] == "message":
                     for subscriber in self.subscribers:
                         subscriber.notify(message["data"])
+
+
+@asynccontextmanager
+async def run_event_hub() -> AsyncIterator[EventHub]:
+    hub = EventHub()
+    relay = asyncio.create_task(hub.relay_events())
+    try:
+        yield hub
+    finally:
+        # A cancellation that arrives while redis-py is connecting can be lost, so it is repeated.
+        while relay.cancel():
+            await asyncio.wait([relay], timeout=CANCELLATION_INTERVAL_SECONDS)

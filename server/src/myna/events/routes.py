@@ -15,6 +15,7 @@ from pydantic import BaseModel, StringConstraints, ValidationError
 from myna.accounts.errors import UnauthorizedError
 from myna.accounts.sessions import authenticate_token
 from myna.database import open_session
+from myna.errors import OUTAGE_ERRORS, ServiceUnavailableError
 from myna.events.hub import EventHub, Subscriber
 
 HANDSHAKE_TIMEOUT_SECONDS = 10
@@ -64,6 +65,8 @@ async def complete_handshake(websocket: WebSocket, hub: EventHub) -> None:
         raise WebSocketException(UNAUTHORIZED_CLOSE_CODE, error.code) from error
     except TimeoutError as error:
         raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, "handshake_timeout") from error
+    except OUTAGE_ERRORS as error:
+        raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, ServiceUnavailableError.code) from error
 
 
 def verify_token(token: str) -> None:

@@ -2,6 +2,7 @@ from datetime import timedelta
 from functools import partial
 
 import structlog
+from celery.signals import worker_init
 from sqlalchemy import and_, or_, select
 from sqlalchemy.orm import Session
 
@@ -23,6 +24,14 @@ REQUEUE_BATCH_SIZE = 500
 REQUEUE_DELAYS = {INTERACTIVE_QUEUE: timedelta(seconds=30), BULK_QUEUE: timedelta(minutes=5)}
 
 logger = structlog.get_logger()
+
+
+@worker_init.connect
+def preload_renderers(**signal_arguments: object) -> None:
+    """Load the libraries, the dictionary and the voices before the pool forks, so no first render waits."""
+    from myna.media.renderers import warm_up_renderers
+
+    warm_up_renderers()
 
 
 @celery_app.task

@@ -2,7 +2,7 @@ from typing import Literal
 
 from alembic import context
 
-from myna.database import UtcDateTime, get_engine
+from myna.database import UtcDateTime, create_database_engine
 from myna.models import metadata
 
 
@@ -11,7 +11,10 @@ def render_item(item_type: str, item: object, autogenerate_context: object) -> s
     return "mysql.DATETIME(fsp=6)" if isinstance(item, UtcDateTime) else False
 
 
-with get_engine().connect() as connection:
+# A migration of a large table can outlast any socket timeout.
+engine = create_database_engine(socket_timeout_seconds=None)
+with engine.connect() as connection:
     context.configure(connection=connection, target_metadata=metadata, render_item=render_item)
     with context.begin_transaction():
         context.run_migrations()
+engine.dispose()

@@ -21,6 +21,15 @@ def describe_exception(logger: WrappedLogger, method_name: str, event: EventDict
     return event
 
 
+def redact_task_failure(logger: WrappedLogger, method_name: str, event: EventDict) -> EventDict:
+    """Replace the text of Celery's record of a failed task, which quotes the exception's message."""
+    record = event["_record"]
+    task_details = getattr(record, "data", {}) if record.name == "celery.app.trace" else {}
+    if "exc" in task_details:
+        event.update(event="task_failed", task=task_details["name"])
+    return event
+
+
 def configure_logging() -> None:
     """Send structlog's and the standard library's records through one JSON formatter."""
     processors: list[Processor] = [
@@ -37,7 +46,8 @@ def configure_logging() -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(
-            foreign_pre_chain=processors, processor=structlog.processors.JSONRenderer()
+            foreign_pre_chain=[*processors, redact_task_failure],
+            processor=structlog.processors.JSONRenderer(),
         )
     )
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)

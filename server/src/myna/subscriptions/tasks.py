@@ -1,6 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
+import structlog
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
@@ -8,9 +9,8 @@ from myna.database import get_current_time, open_session
 from myna.subscriptions import service
 from myna.subscriptions.models import Purchase, Receipt
 from myna.subscriptions.schemas import ReceiptStatus, RejectionReason
-from myna.subscriptions.verifier import InvalidReceiptError, get_receipt_verifier
+from myna.subscriptions.verifier import InvalidReceiptError, VerifierNotInstalledError, get_receipt_verifier
 from myna.worker import (
-    REQUEUE_INTERVAL,
     celery_app,
     enqueue_after_commit,
     register_periodic_task,
@@ -18,8 +18,12 @@ from myna.worker import (
 )
 
 BATCH_SIZE = 500
+# How long a receipt may be pending before its task is presumed lost.
+REQUEUE_DELAY = timedelta(seconds=30)
 CHECK_RETRY_DELAY = timedelta(minutes=15)
 RECEIPT_RETENTION = timedelta(days=30)
+
+logger = structlog.get_logger()
 
 
 @celery_app.task
@@ -46,6 +50,8 @@ def check_purchase(transaction_id: str) -> None:
             return
         try:
             service.update_purchase(purchase, get_receipt_verifier().verify_receipt(purchase.receipt_payload))
+        except VerifierNotInstalledError:
+            logger.error("purchase_not_checked", reason="no receipt verifier is installed")
         except InvalidReceiptError:
             service.revoke_purchase(purchase)
 
@@ -53,7 +59,7 @@ def check_purchase(transaction_id: str) -> None:
 @register_requeue_handler
 def requeue_pending_receipts(session: Session) -> None:
     query = select(Receipt.id).where(
-        Receipt.status == ReceiptStatus.PENDING, Receipt.created_at <= get_current_time() - REQUEUE_INTERVAL
+        Receipt.status == ReceiptStatus.PENDING, Receipt.created_at <= get_current_time() - REQUEUE_DELAY
     )
     for receipt_id in session.scalars(query.order_by(Receipt.created_at).limit(BATCH_SIZE)):
         enqueue_after_commit(session, verify_receipt, str(receipt_id))

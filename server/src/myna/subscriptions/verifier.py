@@ -24,6 +24,10 @@ class InvalidReceiptError(Exception):
     """The store does not recognize the receipt, or has revoked the purchase."""
 
 
+class VerifierNotInstalledError(InvalidReceiptError):
+    """The worker cannot ask the store, so it grants nothing and revokes nothing."""
+
+
 class ReceiptVerifier(Protocol):
     def verify_receipt(self, payload: str) -> StoreSubscription:
         """Return the store's current state, or raise `InvalidReceiptError`.
@@ -36,7 +40,7 @@ class RejectingReceiptVerifier:
     """The default, which grants nothing until a worker entry installs a store's verifier."""
 
     def verify_receipt(self, payload: str) -> StoreSubscription:
-        raise InvalidReceiptError("No store verifier is installed")
+        raise VerifierNotInstalledError
 
 
 def install_receipt_verifier(verifier: ReceiptVerifier) -> None:
