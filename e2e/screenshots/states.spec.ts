@@ -141,7 +141,7 @@ const EMPTY_STATES = [
   [
     'stories-tab-empty',
     { ...SCREENS['stories-tab'], path: '/books' },
-    { json: [] },
+    { json: { items: [], nextCursor: null } },
     'stories.empty.library',
   ],
   ['story-player-removed', SCREENS['story-player'], NOT_FOUND, 'stories.player.removed'],
@@ -199,7 +199,9 @@ test('ISBN lookup loading and offline', async ({ page, t, capture }) => {
 });
 
 test('a rendering error', async ({ page, t, capture }) => {
-  await page.route(matchApiPath('/books'), (route) => route.fulfill({ json: [null] }));
+  await page.route(matchApiPath('/books'), (route) =>
+    route.fulfill({ json: { items: [null], nextCursor: null } }),
+  );
   await openSignedIn(page);
   await openStoriesTab(page);
   await waitForText(page, t('common.crashHelp'));
