@@ -286,7 +286,7 @@ three-storey: 三层的
 tidy: 整洁的；整理
 tight: 紧的；紧紧地
 tiny: 极小的
-tired: 累的 | tired-face
+tired: 累的
 tiring: 累人的
 torn: 撕破的
 "true": 真实的

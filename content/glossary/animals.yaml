@@ -73,7 +73,7 @@ giraffe: 长颈鹿 | giraffe
 glow-worm: 萤火虫
 gnat: 小飞虫；蚊子
 goat: 山羊 | goat
-goldfish: 金鱼 | tropical-fish
+goldfish: 金鱼
 goose: 鹅 | goose
 grasshopper: 蚱蜢 | cricket
 guinea: （guinea fowl）珍珠鸡

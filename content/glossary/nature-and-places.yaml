@@ -142,7 +142,7 @@ plant: 种植；植物 | potted-plant
 pond: 池塘
 pool: 水池；游泳池
 port: 港口
-post office: 邮局 | post-office
+post office: 邮局
 prison: 监狱
 province: 省；州
 puddle: 水坑

@@ -156,7 +156,7 @@ mother: 妈妈；母亲 | woman-light
 mouth: 嘴 | mouth
 mum: 妈妈 | woman-light
 musician: 乐师；音乐家
-name: 名字；取名 | identification-card
+name: 名字；取名
 named: 名叫；取名（过去式）
 neck: 脖子
 neighbour: 邻居

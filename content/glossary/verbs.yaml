@@ -238,7 +238,7 @@ start: 开始
 stay: 留下；待着；保持
 step: 脚步；台阶；踩
 stood: 站（过去式）
-stop: 停下 | stop-sign
+stop: 停下
 study: 学习；书房
 succeed: 成功
 swam: 游泳（过去式）
