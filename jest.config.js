@@ -11,14 +11,22 @@ const transformedPackages = [
   '@open-draft',
 ];
 
-function createProject(platform) {
+const commonOptions = {
+  testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/$1' },
+};
+
+// The domain imports nothing native, so its tests run once and without React Native's setup.
+const domainProject = { ...commonOptions, displayName: 'domain', roots: ['<rootDir>/app/domain'] };
+
+function createPlatformProject(platform) {
   return {
+    ...commonOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/app', '<rootDir>/dev', '<rootDir>/testing'],
-    testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: ['<rootDir>/app/domain/'],
     resolver: 'react-native-worklets/jest/resolver',
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/$1' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
@@ -26,4 +34,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: [domainProject, ...['ios', 'android'].map(createPlatformProject)],
+  // The default leaves one core idle, which on two cores runs everything in one process.
+  maxWorkers: '100%',
+  testTimeout: 60_000,
+};

@@ -33,7 +33,7 @@ export async function answerParentCheck(error = 0) {
 
 export async function passParentCheck() {
   await answerParentCheck();
-  await waitFor(() => expect(screen.queryByText(MULTIPLICATION)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(MULTIPLICATION)).not.toBeOnTheScreen());
 }
 
 /** Answers a route with `respond`, and returns the list to which request bodies are appended. */

@@ -72,7 +72,7 @@ it('searches by Chinese title', async () => {
   await renderApp({ routes: SEARCH });
   await screen.findByText('The crow');
   fireEvent.changeText(screen.getByLabelText(SEARCH_FIELD), ' 狐狸 ');
-  await waitFor(() => expect(screen.queryByText('The crow')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('The crow')).not.toBeOnTheScreen());
   expect(screen.getByText('The fox')).toBeOnTheScreen();
 });
 
@@ -83,7 +83,7 @@ it('sends search text with URL syntax as text', async () => {
   await renderApp({ routes: SEARCH });
   await screen.findByText('The ab');
   fireEvent.changeText(screen.getByLabelText(SEARCH_FIELD), 'a&level=#%');
-  await waitFor(() => expect(screen.queryByText('The ab')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('The ab')).not.toBeOnTheScreen());
   expect(screen.getByText('The a&level=#%')).toBeOnTheScreen();
 });
 
