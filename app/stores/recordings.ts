@@ -58,8 +58,12 @@ function updateRecordings(
   return result;
 }
 
+function listFileNames(recordings: readonly Recording[]): string[] {
+  return recordings.flatMap(({ segments }) => segments.map(({ fileName }) => fileName));
+}
+
 function deleteFiles(recordings: readonly Recording[], files: RecordingFiles) {
-  recordings.forEach(({ segments }) => segments.forEach(({ fileName }) => files.delete(fileName)));
+  listFileNames(recordings).forEach((fileName) => files.delete(fileName));
 }
 
 /** Reads a target's recordings, dropping those with a file that the system has purged. */
@@ -100,12 +104,18 @@ export async function listRecordedTargetIds(): Promise<string[]> {
   return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
 }
 
-/** Deletes every recording, with its files, stored under an account's or a child's key prefix. */
+/**
+ * Deletes every recording stored under an account's or a child's key prefix. Files that belong to
+ * no recording, which a kill leaves behind, are deleted too.
+ */
 export async function deleteRecordingFiles(ownerKeyPrefix: string, files: RecordingFiles) {
-  const keys = (await AsyncStorage.getAllKeys()).filter(
-    (key) => key.startsWith(ownerKeyPrefix) && key.includes(`/${KEY_SEGMENT}`),
-  );
-  for (const key of keys) deleteFiles((await readStoredValue(key, format)) ?? [], files);
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes(`/${KEY_SEGMENT}`));
+  const keptFileNames = new Set<string>();
+  for (const key of keys.filter((key) => !key.startsWith(ownerKeyPrefix))) {
+    const recordings = (await readStoredValue(key, format)) ?? [];
+    listFileNames(recordings).forEach((fileName) => keptFileNames.add(fileName));
+  }
+  files.deleteAllExcept(keptFileNames);
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(ownerKeyPrefix)));
   if (keyPrefix?.startsWith(ownerKeyPrefix)) useRecordingsStore.setState({}, true);
 }

@@ -45,6 +45,9 @@ const browserNativeAudio: NativeAudio = {
 /** Keeps blob URLs, which a page reload invalidates as if the system had purged the files. */
 function createBrowserRecordingFiles(): RecordingFiles {
   const sizesByUrl = new Map<string, number>();
+  function deleteFile(url: string): void {
+    if (sizesByUrl.delete(url)) URL.revokeObjectURL(url);
+  }
   return {
     async save(uri) {
       const blob = await (await fetch(uri)).blob();
@@ -52,8 +55,9 @@ function createBrowserRecordingFiles(): RecordingFiles {
       return uri;
     },
     getUri: (fileName) => (sizesByUrl.has(fileName) ? fileName : null),
-    delete(fileName) {
-      if (sizesByUrl.delete(fileName)) URL.revokeObjectURL(fileName);
+    delete: deleteFile,
+    deleteAllExcept(keptFileNames) {
+      [...sizesByUrl.keys()].filter((url) => !keptFileNames.has(url)).forEach(deleteFile);
     },
     getTotalSizeBytes: () => [...sizesByUrl.values()].reduce((total, size) => total + size, 0),
   };

@@ -76,6 +76,8 @@ export class BrowserAudioPlayer implements NativePlayer {
     this.setActiveForLockScreen(true, metadata);
   }
 
+  remove() {}
+
   release() {
     this.pause();
     this.listeners.clear();

@@ -115,6 +115,10 @@ export class FakeRecordingFiles implements RecordingFiles {
     this.fileNames.delete(fileName);
   }
 
+  deleteAllExcept(keptFileNames: ReadonlySet<string>) {
+    this.fileNames.forEach((fileName) => keptFileNames.has(fileName) || this.delete(fileName));
+  }
+
   getTotalSizeBytes() {
     return this.fileNames.size * FILE_SIZE_BYTES;
   }

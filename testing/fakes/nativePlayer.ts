@@ -13,6 +13,7 @@ export class FakeNativePlayer implements NativePlayer {
   rate = 1;
   volume = 1;
   lockScreenMetadata: AudioMetadata | null = null;
+  isRemoved = false;
   isReleased = false;
   private readonly listeners = new Set<(status: NativePlayerStatus) => void>();
 
@@ -58,6 +59,10 @@ export class FakeNativePlayer implements NativePlayer {
 
   updateLockScreenMetadata(metadata: AudioMetadata) {
     this.lockScreenMetadata = metadata;
+  }
+
+  remove() {
+    this.isRemoved = true;
   }
 
   release() {

@@ -11,8 +11,9 @@ export function createAudioServices(
   recordingFiles: RecordingFiles,
 ): AudioServices {
   const audioFocus = createAudioFocus();
+  const lockScreenFocus = createAudioFocus();
   return {
-    createAudioPlayer: () => new ExpoAudioPlayer(native, audioFocus),
+    createAudioPlayer: () => new ExpoAudioPlayer(native, audioFocus, lockScreenFocus),
     audioFocus,
     recorder: new ExpoRecorder(native, audioFocus, recordingFiles),
     recordingFiles,

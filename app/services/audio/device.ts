@@ -61,6 +61,9 @@ export const deviceNativeAudio: NativeAudio = {
     }),
 };
 
+/** Where expo-audio writes a recording in progress, in the cache directory. */
+const RECORDER_DIRECTORY_NAME = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
+
 function getRecordingsDirectory() {
   return new Directory(Paths.cache, 'recordings');
 }
@@ -81,6 +84,12 @@ const deviceRecordingFiles: RecordingFiles = {
   delete(fileName) {
     const file = new File(getRecordingsDirectory(), fileName);
     if (file.exists) file.delete();
+  },
+  deleteAllExcept(keptFileNames) {
+    [getRecordingsDirectory(), new Directory(Paths.cache, RECORDER_DIRECTORY_NAME)]
+      .flatMap((directory) => (directory.exists ? directory.list() : []))
+      .filter((file) => !keptFileNames.has(file.name))
+      .forEach((file) => file.delete());
   },
   getTotalSizeBytes() {
     const directory = getRecordingsDirectory();

@@ -25,6 +25,7 @@ export class ExpoAudioPlayer implements AudioPlayer {
   /** True from `play` or `seekTo` until the native player reports that it is playing. */
   private isStarting = false;
   private pendingSeek: { positionMs: number } | null = null;
+  private lockScreenMetadata: LockScreenMetadata | null = null;
   private isOnLockScreen = false;
   private isReleased = false;
 
@@ -34,6 +35,8 @@ export class ExpoAudioPlayer implements AudioPlayer {
       'addInactiveListener' | 'createPlayer' | 'setAudioMode'
     >,
     private readonly focus: AudioFocus,
+    /** Held by the one player that has the lock-screen controls. */
+    private readonly lockScreenFocus: AudioFocus,
   ) {
     this.player = native.createPlayer({
       updateInterval: STATUS_INTERVAL_MS,
@@ -73,6 +76,7 @@ export class ExpoAudioPlayer implements AudioPlayer {
     if (this.status.hasError) this.load(this.source);
     if (this.hasEnded) this.seekTo(0);
     this.isStarting = true;
+    this.enterLockScreen();
     const handover = this.focus.acquire(this.pause);
     this.publish({ isPlaying: true, isBuffering: true });
     handover
@@ -109,13 +113,11 @@ export class ExpoAudioPlayer implements AudioPlayer {
 
   setLockScreenMetadata(metadata: LockScreenMetadata | null) {
     if (this.isReleased) return;
-    if (metadata && this.isOnLockScreen) {
-      // Activating again would start Android's foreground service, possibly from the background.
-      this.player.updateLockScreenMetadata(metadata);
-    } else if (metadata || this.isOnLockScreen) {
-      this.isOnLockScreen = metadata !== null;
-      this.player.setActiveForLockScreen(this.isOnLockScreen, metadata ?? undefined);
-    }
+    this.lockScreenMetadata = metadata;
+    if (metadata === null) this.leaveLockScreen();
+    // Activating again would start Android's foreground service, possibly from the background.
+    else if (this.isOnLockScreen) this.player.updateLockScreenMetadata(metadata);
+    else this.enterLockScreen();
   }
 
   release() {
@@ -125,8 +127,25 @@ export class ExpoAudioPlayer implements AudioPlayer {
     this.isReleased = true;
     this.focus.release(this.pause);
     this.subscriptions.forEach((subscription) => subscription.remove());
+    // Android's module keeps a reference to every player until it is removed.
+    this.player.remove();
     this.player.release();
   }
+
+  /** Both platforms drop the previous player from the lock screen without an event. */
+  private enterLockScreen() {
+    if (this.lockScreenMetadata === null || this.isOnLockScreen) return;
+    void this.lockScreenFocus.acquire(this.leaveLockScreen);
+    this.isOnLockScreen = true;
+    this.player.setActiveForLockScreen(true, this.lockScreenMetadata);
+  }
+
+  private leaveLockScreen = () => {
+    if (!this.isOnLockScreen) return;
+    this.isOnLockScreen = false;
+    this.lockScreenFocus.release(this.leaveLockScreen);
+    this.player.setActiveForLockScreen(false);
+  };
 
   private applyRate() {
     // iOS corrects the pitch only with this quality argument, and only for the current source.

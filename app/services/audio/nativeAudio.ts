@@ -30,6 +30,7 @@ export interface NativePlayer extends Pick<
   | 'play'
   | 'playing'
   | 'release'
+  | 'remove'
   | 'replace'
   | 'seekTo'
   | 'setActiveForLockScreen'

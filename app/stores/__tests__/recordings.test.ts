@@ -60,6 +60,12 @@ describe('the recordings store', () => {
     expect([await loadIds(), await listRecordedTargetIds()]).toEqual([[], []]);
   });
 
+  it('deletes a file that a kill left without a recording', async () => {
+    await files.save('file:///cache/scene.m4a');
+    await deleteRecordingFiles(getChildKeyPrefix('account', 'lele'), files);
+    expect(files.fileNames.size).toBe(0);
+  });
+
   it("deletes one child's files and leaves the other's", async () => {
     await record('1');
     await selectChild('mia');

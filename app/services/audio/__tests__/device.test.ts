@@ -1,5 +1,5 @@
 import { AudioModule } from 'expo-audio';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { AppState, type AppStateStatus, Platform } from 'react-native';
 
 import { createDeviceAudioServices, deviceNativeAudio } from '../device';
@@ -70,4 +70,14 @@ describe('the inactive listener', () => {
     addEventListener.mock.lastCall?.[1](state);
     expect(listener).toHaveBeenCalledTimes(expectedCount);
   });
+});
+
+it('deletes the partial file of a recording that a kill interrupted', () => {
+  const directory = new Directory(Paths.cache, Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio');
+  directory.create();
+  new File(directory, 'partial.m4a').create();
+
+  createDeviceAudioServices().recordingFiles.deleteAllExcept(new Set());
+
+  expect(directory.list()).toEqual([]);
 });

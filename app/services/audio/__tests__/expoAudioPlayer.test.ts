@@ -30,6 +30,12 @@ describe('the native player', () => {
     });
   });
 
+  it('is removed from the native module on release', () => {
+    const { player, native } = createPlayer();
+    player.release();
+    expect(native).toMatchObject({ isRemoved: true, isReleased: true });
+  });
+
   it('plays in a complete mode: loudspeaker, silent switch ignored, no mixing', async () => {
     const { services } = await startPlayer();
     expect(services.nativeAudio.modes).toEqual([
@@ -212,6 +218,19 @@ describe('in the background', () => {
     player.setLockScreenMetadata({ title: 'Two' });
     expect(setActive).toHaveBeenCalledTimes(1);
     expect(native.lockScreenMetadata).toEqual({ title: 'Two' });
+  });
+
+  it('returns to the lock screen on play, after another player has taken it', async () => {
+    const bedtime = await startPlayer();
+    bedtime.player.setLockScreenMetadata({ title: 'Story' });
+    const lesson = await startPlayer(bedtime.services);
+    lesson.player.setLockScreenMetadata({ title: 'Lesson' });
+    expect(bedtime.native.lockScreenMetadata).toBeNull();
+
+    bedtime.player.play();
+
+    expect(bedtime.native.lockScreenMetadata).toEqual({ title: 'Story' });
+    expect(lesson.native.lockScreenMetadata).toBeNull();
   });
 
   it('starts the next clip without any JS timer', async () => {
