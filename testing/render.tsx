@@ -45,11 +45,12 @@ export async function renderWithProviders(
 
 const Stack = createNativeStackNavigator();
 
-/** Renders `element` as the only screen of a stack. Use `renderApp` to follow navigation. */
+/** Renders `element` on top of an empty screen. Use `renderApp` to follow navigation. */
 export function renderScreen(element, options = undefined) {
   return renderWithProviders(
-    <NavigationContainer>
+    <NavigationContainer initialState={{ routes: [{ name: 'Previous' }, { name: 'Screen' }] }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Previous">{() => null}</Stack.Screen>
         <Stack.Screen name="Screen">{() => element}</Stack.Screen>
       </Stack.Navigator>
     </NavigationContainer>,

@@ -7,8 +7,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Card as CardData } from '@/api/generated';
+import { DiscardGuard } from '@/components/DiscardGuard';
 import { MascotMessage } from '@/components/MascotMessage';
-import { Button, Card, ConfirmSheet, IconButton } from '@/design-system';
+import { Button, Card, IconButton } from '@/design-system';
 import type { MarkResult } from '@/domain/progress/records';
 import { useAbortableTask } from '@/hooks/useAbortableTask';
 
@@ -41,7 +42,6 @@ export function HandsFreeMarking({
   const task = useAbortableTask();
   const [marks, setMarks] = useState<Marks>({});
   const [playingId, setPlayingId] = useState<string | null>(null);
-  const [isLeaving, setIsLeaving] = useState(false);
   const hasMarks = Object.keys(marks).length > 0;
   const saveMarks = useSaveOnExit(() => onSave(marks));
 
@@ -66,7 +66,7 @@ export function HandsFreeMarking({
     <PracticeFrame
       title={title}
       subtitle={t('practice.activities.handsFree')}
-      onClose={() => (hasMarks ? submit() : setIsLeaving(true))}
+      onClose={hasMarks ? submit : onClose}
       footer={
         <ButtonRow>
           <Button
@@ -115,13 +115,13 @@ export function HandsFreeMarking({
           </MarkRow>
         ))}
       </Card>
-      <ConfirmSheet
-        isOpen={isLeaving}
-        title={t('practice.handsFree.leaveTitle')}
-        message={t('practice.handsFree.leaveMessage')}
-        confirmLabel={t('practice.handsFree.leave')}
-        onConfirm={submit}
-        onClose={() => setIsLeaving(false)}
+      <DiscardGuard
+        hasUnsavedInput={!hasMarks}
+        texts={{
+          title: t('practice.handsFree.leaveTitle'),
+          message: t('practice.handsFree.leaveMessage'),
+          confirmLabel: t('practice.handsFree.leave'),
+        }}
       />
     </PracticeFrame>
   );

@@ -1,5 +1,6 @@
 import flag from '@iconify-icons/fluent/flag-24-filled';
 import play from '@iconify-icons/fluent/play-24-filled';
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -63,6 +64,9 @@ export function HandsFreeSession<Item extends PracticeItem>({
   const recordedItems = items.filter(
     ({ card }) => card.audio && getSteps(card.id).every(({ unit }) => attempts[unit.id]),
   );
+
+  // Like Close, the system's back leads to the marking of what has been read.
+  usePreventRemove(recordedItems.length > 0 && sequence.status !== 'finished', sequence.finish);
 
   async function playCard(cardId: string, signal: AbortSignal) {
     for (const { unit, audio: clips } of getSteps(cardId)) {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { CARDS } from '../../../../testing/fixtures/practice';
+import { pressSystemBack } from '../../../../testing/navigation';
 import {
   advanceTime,
   finishOutputs,
@@ -179,6 +180,22 @@ describe('hands-free reading', () => {
       ['s1', 'checked'],
       ['s2', 'again'],
     ]);
+  });
+
+  it('offers the marking when the back button is pressed midway', async () => {
+    const { nativeAudio } = await startRecording();
+    await finishTurn(nativeAudio);
+    pressSystemBack();
+    await advanceTime();
+    expect(screen.getByRole('button', { name: 'Check all' })).toBeVisible();
+  });
+
+  it('asks before the back button leaves the cards unmarked', async () => {
+    const { nativeAudio } = await startRecording();
+    await finishTurn(nativeAudio);
+    await press('Finish');
+    pressSystemBack();
+    expect(screen.getByText('Leave without marking?')).toBeOnTheScreen();
   });
 
   it('offers only the cards that were read when finished early', async () => {
