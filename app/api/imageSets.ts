@@ -6,6 +6,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 
+import { waitForDuration } from '@/domain/delay';
 import { GENERATION_TIMEOUT_MS } from '@/domain/imageSets/generation';
 
 import { http, resolveApiUrl } from './client';
@@ -120,7 +121,7 @@ export async function waitForCardSet(
   let { data: imageSet } = await getImageSet(request);
   if (imageSet.mediaStatus === 'failed') imageSet = (await retryImageSet(request)).data;
   while (imageSet.mediaStatus === 'pending') {
-    await new Promise((resolve) => setTimeout(resolve, AUDIO_POLL_INTERVAL_MS));
+    await waitForDuration(AUDIO_POLL_INTERVAL_MS);
     imageSet = (await getImageSet(request)).data;
   }
   return imageSet.cardSet;

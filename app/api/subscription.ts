@@ -1,5 +1,7 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
+import { waitForDuration } from '@/domain/delay';
+
 import { getReceipt, getSubscription, submitReceipt, type ReceiptResponse } from './generated';
 
 const RECEIPT_POLL_INTERVAL_MS = 600;
@@ -19,7 +21,7 @@ export async function verifyReceipt(receipt: string): Promise<ReceiptResponse> {
   const deadline = Date.now() + RECEIPT_TIMEOUT_MS;
   let { data: result } = await submitReceipt({ body: { receipt } });
   while (result.status === 'pending' && Date.now() < deadline) {
-    await new Promise((resolve) => setTimeout(resolve, RECEIPT_POLL_INTERVAL_MS));
+    await waitForDuration(RECEIPT_POLL_INTERVAL_MS);
     result = (await getReceipt({ path: { receiptId: result.id } })).data;
   }
   return result;

@@ -4,7 +4,7 @@ export function getCardImageUrl(card: Card): string | null {
   return card.imageUrl ?? card.speaker?.imageUrl ?? null;
 }
 
-function listClipUrls({ audio }: { audio: VoiceClips | null }): string[] {
+export function listClipUrls({ audio }: { audio: VoiceClips | null }): string[] {
   return audio ? [audio.female.url, audio.male.url] : [];
 }
 

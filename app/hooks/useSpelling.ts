@@ -2,13 +2,14 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { LetterClips, VoiceClips, Word } from '@/api/generated';
 import { useLetterClipsFetcher } from '@/api/letters';
+import { waitForDuration } from '@/domain/delay';
 import { getLetterUtterance, splitSpelling } from '@/domain/spelling';
 import { useServices } from '@/services';
 import { playClip } from '@/services/audio/playClip';
 import { keepLetterClips } from '@/stores/letterDownload';
 import { useSettingsStore } from '@/stores/settings';
 
-import { useAbortableTask, waitFor } from './useAbortableTask';
+import { useAbortableTask } from './useAbortableTask';
 import { useAudioPlayer } from './useAudioPlayer';
 import { useMediaResolver } from './useMediaResolver';
 
@@ -36,7 +37,7 @@ export function useSpelling(word: Word, isActive: boolean) {
       const clips = await fetchLetterClips().catch(() => null);
       if (clips?.mediaStatus === 'ready') keepLetterClips(fileStore, clips);
       if (clips?.mediaStatus !== 'pending') return clips?.letters ?? {};
-      await waitFor(LETTER_POLL_INTERVAL_MS, signal);
+      await waitForDuration(LETTER_POLL_INTERVAL_MS, signal);
     }
     return {};
   }
@@ -74,7 +75,7 @@ export function useSpelling(word: Word, isActive: boolean) {
       if (outcome === 'interrupted') break;
       if (outcome === 'failed') {
         setIsSoundMissing(true);
-        await waitFor(SILENT_LETTER_MS, signal);
+        await waitForDuration(SILENT_LETTER_MS, signal);
       }
     }
     if (!signal.aborted) setPosition(null);

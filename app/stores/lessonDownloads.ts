@@ -1,6 +1,7 @@
 import type { Lesson, RenderRequest } from '@/api/generated';
 import { fetchLessonContent, postRenderRequest, type LessonContent } from '@/api/library';
 import { listCardSetMediaUrls } from '@/domain/cardSet';
+import { waitForDuration } from '@/domain/delay';
 import { getDeckKey } from '@/domain/progress/deck';
 
 import type { DownloadContent, DownloadSource } from './downloads/store';
@@ -29,7 +30,7 @@ export async function loadLessonDownload(
     content = await fetchLessonContent(lessonId, signal);
     if (content.cardSet.mediaStatus === 'ready') return toDownloadContent(content);
     if (content.cardSet.mediaStatus !== 'pending') break;
-    await new Promise((resolve) => setTimeout(resolve, RENDER_POLL_INTERVAL_MS));
+    await waitForDuration(RENDER_POLL_INTERVAL_MS);
   }
   throw new Error(`Render of lessonId=${lessonId} ended as ${content.cardSet.mediaStatus}`);
 }

@@ -1,6 +1,7 @@
 import type { Story, StorySummary } from '@/api/generated';
 import { postRenderRequest } from '@/api/library';
 import { fetchStory } from '@/api/stories';
+import { waitForDuration } from '@/domain/delay';
 import {
   isFullyRendered,
   isRendering,
@@ -37,7 +38,7 @@ export async function loadStoryDownload(
 ): Promise<DownloadContent> {
   let story = await fetchAndRequestMedia(storyId, undefined, signal);
   for (let count = 0; isRendering(story) && count < MAX_RENDER_POLL_COUNT; count += 1) {
-    await new Promise((resolve) => setTimeout(resolve, RENDER_POLL_INTERVAL_MS));
+    await waitForDuration(RENDER_POLL_INTERVAL_MS);
     story = await fetchAndRequestMedia(storyId, story, signal);
   }
   // Without a subscription this request fails with the 403 that the download reports.

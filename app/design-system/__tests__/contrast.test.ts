@@ -15,7 +15,7 @@ function getContrastRatio(first, second) {
 const textRoles = [
   'textPrimary',
   'textSecondary',
-  'accentText',
+  'accentForeground',
   'successText',
   'dangerText',
   'recordingAccent',

@@ -10,7 +10,7 @@ export type ColorRole =
   | 'textSecondary'
   | 'accent'
   | 'accentControl'
-  | 'accentText'
+  | 'accentForeground'
   | 'onAccent'
   | 'recordingAccent'
   | 'onRecordingAccent'

@@ -1,4 +1,6 @@
-import type { Card, CardSet, Passage, Story, VoiceClips } from '@/api/generated';
+import type { Card, CardSet, Passage, Story } from '@/api/generated';
+
+import { listClipUrls } from '../cardSet';
 
 function listStatuses({ mediaStatus, clipStatus, videoStatus }: Story) {
   return [mediaStatus, clipStatus, videoStatus];
@@ -24,8 +26,6 @@ export function markRenderRequested(story: Story): Story {
 }
 
 export function listStoryMediaUrls(story: Story): string[] {
-  const listClipUrls = ({ audio }: { audio: VoiceClips | null }) =>
-    audio ? [audio.female.url, audio.male.url] : [];
   const urls = [
     story.thumbnailUrl,
     ...Object.values(story.narrations).flatMap((item) => [item?.audioUrl, item?.videoUrl]),

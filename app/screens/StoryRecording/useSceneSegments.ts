@@ -1,9 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { RecordingSegment } from '@/domain/recording';
 import { detectSpeech } from '@/domain/speechDetection';
 import { useProgressActions } from '@/hooks/useProgress';
 import { useRecorder } from '@/hooks/useRecorder';
+import { useTemporaryRecordings } from '@/hooks/useTemporaryRecordings';
 import { useServices } from '@/services';
 
 /** Records one segment per scene. Their files are deleted on unmount unless `keepSegments` ran. */
@@ -13,35 +14,25 @@ export function useSceneSegments() {
   const recorder = useRecorder();
   const [segments, setSegments] = useState<RecordingSegment[]>([]);
   const [wasSilent, setWasSilent] = useState(false);
-  const temporaryFileNamesRef = useRef<Set<string> | null>(null);
-
-  useEffect(() => {
-    const fileNames = new Set<string>();
-    temporaryFileNamesRef.current = fileNames;
-    return () => {
-      temporaryFileNamesRef.current = null;
-      fileNames.forEach((fileName) => recordingFiles.delete(fileName));
-    };
-  }, [recordingFiles]);
+  const { addFile, keepFile } = useTemporaryRecordings();
 
   async function recordScene(sceneIndex: number): Promise<void> {
     setWasSilent(false);
     const outcome = await recorder.record();
     if (outcome.type !== 'recorded') return;
     const { segment } = outcome;
-    const temporaryFileNames = temporaryFileNamesRef.current;
-    if (temporaryFileNames === null || detectSpeech(segment.levelsDb).ranges.length === 0) {
+    if (detectSpeech(segment.levelsDb).ranges.length === 0) {
       recordingFiles.delete(segment.fileName);
       setWasSilent(true);
       return;
     }
-    temporaryFileNames.add(segment.fileName);
+    addFile(segment.fileName);
     addPracticeTime(segment.durationMs);
     setSegments((current) => [...current.slice(0, sceneIndex), segment]);
   }
 
   function keepSegments(): RecordingSegment[] {
-    segments.forEach(({ fileName }) => temporaryFileNamesRef.current?.delete(fileName));
+    segments.forEach(({ fileName }) => keepFile(fileName));
     return segments;
   }
 

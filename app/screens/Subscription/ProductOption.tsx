@@ -36,7 +36,7 @@ export function ProductOption({ product, isSelected, onSelect }: ProductOptionPr
     >
       <Icon
         source={isSelected ? checkmarkCircle : circle}
-        color={isSelected ? colors.accentText : colors.waveformInactive}
+        color={isSelected ? colors.accentForeground : colors.waveformInactive}
       />
       <View style={styles.description}>
         <View style={styles.title}>

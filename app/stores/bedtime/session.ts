@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Narration, Story, StorySummary } from '@/api/generated';
 import { fetchBookStories } from '@/api/stories';
+import { waitForDuration } from '@/domain/delay';
 import type { PlaybackStatus } from '@/domain/playback';
 import {
   getSleepVolume,
@@ -140,8 +141,7 @@ export class BedtimeSession {
         if (!narration && story.mediaStatus !== 'pending') {
           throw new Error(`Narration of storyId=${storyId} is ${story.mediaStatus}`);
         }
-        if (!narration)
-          await new Promise((resolve) => setTimeout(resolve, RENDER_POLL_INTERVAL_MS));
+        if (!narration) await waitForDuration(RENDER_POLL_INTERVAL_MS);
         if (!isSelected()) return;
       }
       this.player.load(this.dependencies.resolveMediaUri(narration.audioUrl));

@@ -26,7 +26,7 @@ function StepStatus({ status }: Pick<RunningGeneration['pages'][number], 'status
   const { colors } = useTheme();
   const label = t(`imageSets.generation.pageStatus.${status}`);
   if (status === 'pending')
-    return <ActivityIndicator aria-label={label} color={colors.accentText} />;
+    return <ActivityIndicator aria-label={label} color={colors.accentForeground} />;
   const tint = ({ waiting: undefined, ready: 'green', blank: 'yellow', failed: 'coral' } as const)[
     status
   ];

@@ -55,7 +55,7 @@ export function TrackRow({
         <Waveform
           {...waveformProps}
           label={t(`practice.compare.waveform.${track}`)}
-          color={isModel ? colors.accentText : colors.recordingAccent}
+          color={isModel ? colors.accentForeground : colors.recordingAccent}
         />
       </View>
     </View>

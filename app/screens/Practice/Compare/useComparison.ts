@@ -8,10 +8,11 @@ import {
   planWordComparison,
   type Track,
 } from '@/domain/comparison';
+import { waitForDuration } from '@/domain/delay';
 import { getSentenceStarts, type UnitSentence } from '@/domain/practiceUnits';
 import type { RecordingSegment } from '@/domain/recording';
 import { snapToWord } from '@/domain/wordTiming';
-import { useAbortableTask, waitFor } from '@/hooks/useAbortableTask';
+import { useAbortableTask } from '@/hooks/useAbortableTask';
 import {
   createWordHighlight,
   useWordHighlight,
@@ -90,7 +91,7 @@ export function useComparison({ audio, clip, rate, sentences, segment }: Compari
         const outcome = await playClip(players[track], { ...requests[track], ...range }, signal);
         if (outcome !== 'finished') break;
         players[track].seekTo(0);
-        await waitFor(STEP_GAP_MS, signal);
+        await waitForDuration(STEP_GAP_MS, signal);
         if (signal.aborted) return;
       }
       if (!signal.aborted) setFixedHighlight(null);

@@ -9,7 +9,7 @@ import { AppState } from 'react-native';
 import type { Card } from '@/api/generated';
 import { Button } from '@/design-system';
 import { findDictationCards, getWritingDurationMs } from '@/domain/activities';
-import { waitFor } from '@/hooks/useAbortableTask';
+import { waitForDuration } from '@/domain/delay';
 import { playClip } from '@/services/audio/playClip';
 
 import { ActivityIntro } from '../ActivityIntro';
@@ -52,10 +52,10 @@ export function Dictation({
     const card = cards[index]!;
     setPhase('listen');
     if (!(await playWord(card, signal))) return false;
-    await waitFor(REPEAT_GAP_MS, signal);
+    await waitForDuration(REPEAT_GAP_MS, signal);
     if (!(await playWord(card, signal))) return false;
     setPhase('write');
-    await waitFor(getWritingDurationMs(card.text), signal);
+    await waitForDuration(getWritingDurationMs(card.text), signal);
     return true;
   }
   const sequence = useSequence(cards.length, dictateWord, { status: 'ready', index: 0 });
