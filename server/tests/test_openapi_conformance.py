@@ -27,7 +27,10 @@ from tests.task_queue import TaskQueue
 
 EXAMPLE_COUNT = 20
 OPENAPI = json.loads((Path(__file__).parents[1] / "openapi.json").read_bytes())
-OPERATIONS = [result.ok() for result in schemathesis.openapi.from_dict(OPENAPI).get_all_operations()]
+# Requests keep their token, since `test_access_control` covers those without one.
+CONFIG = schemathesis.Config.from_dict({"generation": {"with-security-parameters": False}})
+SCHEMA = schemathesis.openapi.from_dict(OPENAPI, config=CONFIG)
+OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 CONTENT_TAGS = {"library", "media", "stories"}
 
 

@@ -54,6 +54,16 @@ def list_timings(speech: Speech) -> list[list[int]]:
     return [[timing.start_ms, timing.end_ms] for timing in speech.timings]
 
 
+def test_rendered_story_has_exactly_the_published_fields(
+    library: StoryLibrary, subscribed_client: TestClient, task_queue: TaskQueue
+) -> None:
+    load_story(library)
+
+    story = render_story(subscribed_client, task_queue, INTERACTIVE_QUEUE)
+
+    assert subscribed_client.get("/stories/cats").json() == story.model_dump(mode="json", by_alias=True)
+
+
 def test_unrendered_story_has_its_text_and_scene_images(
     library: StoryLibrary, subscribed_client: TestClient
 ) -> None:

@@ -1,9 +1,8 @@
 """One story per child and local date. Picks are stored, so a content load cannot change today's."""
 
-import random
 from datetime import date, timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
@@ -50,18 +49,22 @@ def _create_pick(
     session.execute(
         delete(DailyPickRecord).where(is_own_pick, DailyPickRecord.local_date < local_date - NO_REPEAT_PERIOD)
     )
-    picks = select(DailyPickRecord.story_id, DailyPickRecord.local_date).where(is_own_pick)
-    last_pick_dates = dict(session.execute(picks.order_by(DailyPickRecord.local_date)).all())
-    eligible_ids = session.scalars(
-        select(StoryRecord.id).where(StoryRecord.retired_at.is_(None), StoryRecord.level.in_(levels))
-    ).all()
-    if not eligible_ids:
+    last_picks = (
+        select(DailyPickRecord.story_id, func.max(DailyPickRecord.local_date).label("local_date"))
+        .where(is_own_pick)
+        .group_by(DailyPickRecord.story_id)
+        .subquery()
+    )
+    # NULL sorts first, so a story that was never picked precedes the least recent pick.
+    story_id = session.scalar(
+        select(StoryRecord.id)
+        .outerjoin(last_picks, last_picks.c.story_id == StoryRecord.id)
+        .where(StoryRecord.retired_at.is_(None), StoryRecord.level.in_(levels))
+        .order_by(last_picks.c.local_date, func.rand())
+        .limit(1)
+    )
+    if story_id is None:
         raise StoryNotFoundError(f"The library has no story for grade {child.grade}.")
-
-    if unused_ids := [story_id for story_id in eligible_ids if story_id not in last_pick_dates]:
-        story_id = random.choice(unused_ids)
-    else:
-        story_id = min(eligible_ids, key=last_pick_dates.__getitem__)
     statement = insert(DailyPickRecord).values(child_id=child.id, local_date=local_date, story_id=story_id)
     session.execute(statement.on_duplicate_key_update(story_id=story_id))
     row = session.execute(select_summaries().where(StoryRecord.id == story_id)).one()

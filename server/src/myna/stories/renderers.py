@@ -49,7 +49,7 @@ def render_story_clips(inputs: str, storage: MediaStorage) -> str:
                 audio=builder.render_audio(utterances),
             )
         )
-    return ClipsResult(scenes=scenes, words=builder.build_words()).model_dump_json()
+    return ClipsResult(scenes=scenes, words=builder.build_words()).model_dump_json(by_alias=True)
 
 
 def render_story_video(inputs: str, storage: MediaStorage) -> str:

@@ -2,7 +2,7 @@ from datetime import date
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Query
+from fastapi import APIRouter, Depends, Path, Query, Response
 from fastapi.responses import FileResponse
 
 from myna.accounts.dependencies import CurrentAccount, require_account
@@ -57,12 +57,12 @@ def list_stories(
     )
 
 
-@library_router.get("/stories/{storyId}", responses=describe_errors(StoryNotFoundError))
+@library_router.get("/stories/{storyId}", response_model=Story, responses=describe_errors(StoryNotFoundError))
 def get_story(
     story_id: Annotated[str, Path(alias="storyId")], session: DatabaseSession, has_access: HasAccess
-) -> Story:
+) -> Response:
     """Get a story. If one of its statuses is pending or failed, call `POST /media/renders`."""
-    return service.get_story(session, story_id, has_access)
+    return Response(service.get_story_json(session, story_id, has_access), media_type="application/json")
 
 
 @library_router.get("/daily-pick", responses=describe_errors(ChildNotFoundError, StoryNotFoundError))

@@ -43,7 +43,8 @@ class _Renders:
         return "pending" if "pending" in statuses else "ready"
 
 
-def get_story(session: Session, story_id: str, has_access: bool) -> Story:
+def get_story_json(session: Session, story_id: str, has_access: bool) -> str:
+    """Return a Story. Its clips are most of its size, so their stored JSON is included without parsing."""
     columns = (
         StoryRecord.source,
         StoryRecord.render_inputs,
@@ -56,15 +57,12 @@ def get_story(session: Session, story_id: str, has_access: bool) -> Story:
     jobs = create_story_jobs(row.id, inputs)
     renders = _Renders(session, jobs, has_access)
 
-    if clips_result := renders.get_result(jobs.clips):
-        clips = ClipsResult.model_validate_json(clips_result)
-    else:
-        clips = ClipsResult(scenes=[_build_silent_scene(scene) for scene in inputs.scenes], words=[])
+    clips_json = renders.get_result(jobs.clips) or _build_silent_clips(inputs).model_dump_json(by_alias=True)
     video_urls = _get_video_urls(inputs, renders.get_result(jobs.video))
-    return Story(
+    story = Story(
         **row._asdict(),
-        scenes=clips.scenes,
-        words=clips.words,
+        scenes=[],
+        words=[],
         narrations=Narrations(
             male=_parse_narration(renders.get_result(jobs.male_narration), video_urls.get("male")),
             female=_parse_narration(renders.get_result(jobs.female_narration), video_urls.get("female")),
@@ -74,6 +72,13 @@ def get_story(session: Session, story_id: str, has_access: bool) -> Story:
         clip_status=renders.get_status([jobs.clips]),
         video_status=renders.get_status(jobs.video_jobs),
     )
+    story_json = story.model_dump_json(by_alias=True, exclude=set(ClipsResult.model_fields))
+    return _merge_json_objects(story_json, clips_json)
+
+
+def _merge_json_objects(left: str, right: str) -> str:
+    """Both objects must be non-empty and have no key in common."""
+    return f"{left.removesuffix('}')},{right.removeprefix('{')}"
 
 
 def _get_video_urls(inputs: StoryInputs, video_result: str | None) -> dict[Voice, str]:
@@ -86,6 +91,10 @@ def _parse_narration(result: str | None, video_url: str | None) -> Narration | N
     if result is None:
         return None
     return Narration.model_validate_json(result).model_copy(update={"video_url": video_url})
+
+
+def _build_silent_clips(inputs: StoryInputs) -> ClipsResult:
+    return ClipsResult(scenes=[_build_silent_scene(scene) for scene in inputs.scenes], words=[])
 
 
 def _build_silent_scene(scene: SceneInputs) -> StoryScene:

@@ -1,4 +1,4 @@
-"""Scene images: separate layers for the video, or one composed picture."""
+"""Scene images: separate layers for the video, or one composed image."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -48,7 +48,7 @@ def render_layers(background: Background, sprites: Sequence[Sprite], width: int 
 
 
 def render_scene(background: Background, sprites: Sequence[Sprite], width: int = SCENE_WIDTH) -> Image.Image:
-    """Return the composed 16:9 RGB picture."""
+    """Return the composed 16:9 RGB image."""
     layers = render_layers(background, sprites, width)
     for layer in layers.sprites:
         layers.background.paste(layer.image, (layer.left, layer.top), layer.image)
