@@ -31,7 +31,8 @@ from myna.subscriptions.routes import router as subscriptions_router
 
 # A route that accepts uploads sets its own `max_body_size`.
 MAX_BODY_BYTES = 1024 * 1024
-GZIP_LEVEL = 5
+# Level 5 makes a rendered story 13% smaller, and takes more than twice as long.
+GZIP_LEVEL = 2
 
 ROUTERS = (
     accounts_router,
