@@ -1,9 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { CreatedImageSet } from '@/api/generated';
 import { waitForCardSet } from '@/api/imageSets';
 import { getDeckKey, type DeckRef } from '@/domain/progress/deck';
+import { useAbortableTask } from '@/hooks/useAbortableTask';
 import { useSavedImageSets } from '@/hooks/useSavedImageSets';
 import { useServices } from '@/services';
 import { cancelDownloads } from '@/stores/downloads/actions';
@@ -19,7 +20,8 @@ export function useDraftSaving(credentials: CreatedImageSet) {
   const { fileStore, photoStore } = useServices();
   const { saveImageSet } = useSavedImageSets();
   const [state, setState] = useState<SaveState>('idle');
-  const controller = useRef<AbortController | null>(null);
+  // Unmounting aborts the save, which would otherwise finish for whichever child is selected next.
+  const task = useAbortableTask();
   const deck: DeckRef = { kind: 'imageSet', id: credentials.id };
   const fraction = useDownloadTasksStore((tasks) => tasks[getDeckKey(deck)]?.fraction ?? 0);
 
@@ -35,10 +37,7 @@ export function useDraftSaving(credentials: CreatedImageSet) {
     return 'idle';
   }
 
-  async function startSaving(title: string): Promise<void> {
-    controller.current?.abort();
-    controller.current = new AbortController();
-    const { signal } = controller.current;
+  async function runSaving(title: string, signal: AbortSignal): Promise<void> {
     setState('preparing');
     const nextState = await saveDraft(title, signal).catch((error) =>
       classifyFailure(error) === 'offline' ? 'offline' : 'error',
@@ -46,8 +45,12 @@ export function useDraftSaving(credentials: CreatedImageSet) {
     if (!signal.aborted) setState(nextState);
   }
 
+  function startSaving(title: string): void {
+    task.start((signal) => runSaving(title, signal));
+  }
+
   function cancelSaving(): void {
-    controller.current?.abort();
+    task.abort();
     void cancelDownloads(fileStore, [getDeckKey(deck)]);
     setState('idle');
   }
