@@ -7,20 +7,18 @@ import { useReminderStore } from '@/stores/reminder';
 
 import { apiServer } from './apiServer';
 import { API_URL } from './apiUrl';
+import { flushUpdates, pressButton, pressElement } from './interactions';
 
 const MULTIPLICATION = /(\d+) × (\d+) = \?/;
 
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 /** Presses the confirming button of a sheet that was opened by a button of the same name. */
 export async function pressLastButton(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  await pressElement((await screen.findAllByRole('button', { name })).at(-1));
 }
 
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushUpdates();
 }
 
 /** A non-zero `error` makes the answer wrong. */

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -35,3 +35,6 @@ beforeEach(async () => {
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });
+
+// The library's own cleanup first yields to timers, which then update the tree outside `act`.
+afterEach(cleanupAsync);

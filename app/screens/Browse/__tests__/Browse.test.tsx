@@ -5,6 +5,7 @@ import { apiServer } from '../../../../testing/apiServer';
 import { API_URL } from '../../../../testing/apiUrl';
 import { createFakeScannerServices } from '../../../../testing/fakes/scanner';
 import { NEXT_TEXTBOOK, TEXTBOOK } from '../../../../testing/fixtures/lessons';
+import { pressButton } from '../../../../testing/interactions';
 import { renderApp } from '../../../../testing/renderApp';
 
 const PUBLISHER = { id: 'myna', name: 'Myna Books', translation: '八哥', textbookCount: 2 };
@@ -24,10 +25,6 @@ function answerLookups(createResponse) {
 }
 
 const createNotFoundResponse = () => HttpResponse.json({ code: 'not_found' }, { status: 404 });
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function scanCodes(...codes) {
   const { barcodeScanner } = await renderApp({ routes: [{ name: 'Scan' }] });

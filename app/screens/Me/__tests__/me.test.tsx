@@ -14,7 +14,6 @@ import { loadStorageScope } from '@/stores/storageScope';
 import {
   answerParentCheck,
   passParentCheck,
-  pressButton,
   pressLastButton,
   respondWithError,
   serveRoute,
@@ -27,6 +26,7 @@ import {
   TEST_ACCOUNT,
   TEST_CHILD,
 } from '../../../../testing/handlers/account';
+import { pressButton } from '../../../../testing/interactions';
 import { HELLO_DECK, studyLesson } from '../../../../testing/progress';
 import { TEST_SESSION } from '../../../../testing/render';
 import { renderApp } from '../../../../testing/renderApp';

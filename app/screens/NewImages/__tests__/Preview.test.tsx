@@ -1,16 +1,15 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
+import * as imageSetsApi from '@/api/imageSets';
 import { DiskFullError } from '@/services/files';
+import { selectChild } from '@/stores/session';
 
+import { typeText } from '../../../../testing/account';
 import { apiServer } from '../../../../testing/apiServer';
 import { createImageSetCard, IMAGE_SET_URL } from '../../../../testing/handlers/imageSets';
 import { renderDraft, serveImageSet } from '../../../../testing/imageSets';
 import { pressButton } from '../../../../testing/interactions';
-
-async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function openPreview(fields) {
   const server = serveImageSet(fields);
@@ -142,12 +141,24 @@ describe('saving', () => {
   test('Save waits for the audio, then opens the set as a lesson and drops the photos', async () => {
     const { imageSet, photoStore } = await openPreview({ mediaStatus: 'pending' });
     await saveSet();
-    await screen.findByText('Preparing the voices…');
+    await screen.findByText('Getting the sound ready…');
 
     imageSet.mediaStatus = 'ready';
 
     expect(await screen.findByRole('heading', { name: 'My pet' })).toBeOnTheScreen();
     expect(photoStore.fileNames.size).toBe(0);
+  });
+
+  test('a change of child while the audio is prepared cancels the save', async () => {
+    const waitForCardSet = jest.spyOn(imageSetsApi, 'waitForCardSet');
+    await openPreview({ mediaStatus: 'pending' });
+    await saveSet();
+    await screen.findByText('Getting the sound ready…');
+
+    act(() => selectChild(null));
+
+    await waitFor(() => expect(waitForCardSet.mock.lastCall[1].aborted).toBe(true));
+    waitForCardSet.mockRestore();
   });
 
   test('a full disk is reported, and the cards stay', async () => {

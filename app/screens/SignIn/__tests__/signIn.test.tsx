@@ -3,7 +3,7 @@ import { HttpResponse } from 'msw';
 
 import { useSessionStore } from '@/stores/session';
 
-import { pressButton, respondWithError, serveRoute, typeText } from '../../../../testing/account';
+import { respondWithError, serveRoute, typeText } from '../../../../testing/account';
 import { apiServer } from '../../../../testing/apiServer';
 import { TEST_CREDENTIAL } from '../../../../testing/fakes/account';
 import {
@@ -11,6 +11,7 @@ import {
   TEST_ACCOUNT,
   TEST_CHILD,
 } from '../../../../testing/handlers/account';
+import { pressButton } from '../../../../testing/interactions';
 import { renderApp } from '../../../../testing/renderApp';
 
 const SIGNED_OUT = { accountId: null, childId: null };

@@ -8,6 +8,7 @@ import { API_URL } from '../../../../testing/apiUrl';
 import { createStorySummary, STORY_BOOKS } from '../../../../testing/fixtures/stories';
 import { createSubscriptionHandlers } from '../../../../testing/handlers/account';
 import { createStoryListHandler } from '../../../../testing/handlers/stories';
+import { pressButton } from '../../../../testing/interactions';
 import { renderApp } from '../../../../testing/renderApp';
 
 const STORIES_TAB = [{ name: 'Tabs', params: { screen: 'Stories' } }];
@@ -15,10 +16,6 @@ const SEARCH = [{ name: 'StorySearch' }];
 const SEARCH_FIELD = 'Title in English or Chinese';
 const ROW_HEIGHT = 72;
 const MAX_MOUNTED_ROW_COUNT = 40;
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 it("opens today's pick in the player", async () => {
   await renderApp({ routes: STORIES_TAB });

@@ -11,16 +11,13 @@ import { apiServer } from '../../../../testing/apiServer';
 import { API_URL } from '../../../../testing/apiUrl';
 import { createStory, createUnrenderedStory } from '../../../../testing/fixtures/stories';
 import { createStoryHandler } from '../../../../testing/handlers/stories';
+import { pressButton } from '../../../../testing/interactions';
 import { renderApp } from '../../../../testing/renderApp';
 
 const routes = [{ name: 'StoryPlayer', params: { storyId: 'fox' } }];
 
 const getProgress = () => useProgressStore.getState().progress.stories.fox;
 const getSubtitles = () => within(screen.getByTestId('subtitles'));
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderPlayingStory(options = {}) {
   const services = await renderApp({ routes, ...options });

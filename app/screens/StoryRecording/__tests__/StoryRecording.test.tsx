@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { useRecordingsStore } from '@/stores/recordings';
 
+import { pressButton } from '../../../../testing/interactions';
 import { pressSystemBack } from '../../../../testing/navigation';
 import { renderApp } from '../../../../testing/renderApp';
 
@@ -13,10 +14,6 @@ function renderRecording(step = 'retell') {
       { name: 'StoryRecording', params },
     ],
   });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function recordScene() {

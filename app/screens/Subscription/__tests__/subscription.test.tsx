@@ -7,10 +7,11 @@ import { BillingError } from '@/services/account/billing';
 import { createUnavailableBilling } from '@/services/account/unavailableBilling';
 import { usePendingReceipts } from '@/stores/purchases';
 
-import { passParentCheck, pressButton, serveRoute } from '../../../../testing/account';
+import { passParentCheck, serveRoute } from '../../../../testing/account';
 import { apiServer } from '../../../../testing/apiServer';
 import { TEST_PURCHASE } from '../../../../testing/fakes/account';
 import { createSubscriptionHandlers } from '../../../../testing/handlers/account';
+import { pressButton } from '../../../../testing/interactions';
 import { renderApp } from '../../../../testing/renderApp';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => undefined) }));
@@ -127,7 +128,7 @@ describe('Subscription', () => {
   test.each([
     ['none', 'Unlock Myna'],
     ['trial', 'Free trial'],
-    ['active', 'You are a member'],
+    ['active', 'You are subscribed'],
     ['grace', 'Payment problem'],
     ['expired', 'Subscription ended'],
   ])('status %s is shown as %j', async (status, expectedTitle) => {
