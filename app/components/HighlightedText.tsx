@@ -20,6 +20,7 @@ const LETTER_WIDTH_RATIO = 0.62;
 /** The page gutters and the padding of a card. */
 const HORIZONTAL_INSET = 4 * spacing.lg;
 const MAX_FONT_SCALE = 1.3;
+const MAX_UNGROUPED_WORD_COUNT = 3;
 const NO_HIGHLIGHT = createWordHighlight();
 
 export type ReadingSize = keyof typeof TEXT_STYLES;
@@ -61,29 +62,35 @@ export function HighlightedText({
   // A word is never broken, so the text shrinks until its longest word fits on a line.
   const scale = Math.min(1, (width - HORIZONTAL_INSET) / longestWidth);
 
+  const words = tokens.map((token, index) => (
+    <View key={index} style={styles.column}>
+      <HighlightedWord
+        token={token}
+        wordIndex={firstWordIndex + index}
+        fontSize={Math.round(fontSize * scale)}
+        lineHeight={Math.round(lineHeight * scale)}
+        {...wordProps}
+      />
+      {glosses && (
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          aria-hidden={wordProps.isMasked}
+          style={[styles.gloss, wordProps.isMasked && styles.invisible]}
+        >
+          {glosses.get(token.wordId)}
+        </Text>
+      )}
+    </View>
+  ));
+  const lineStyle = [styles.text, align === 'center' ? styles.centered : styles.leading];
+  // The last two words wrap together, so that the last line never holds a single word.
+  const tailIndex = words.length > MAX_UNGROUPED_WORD_COUNT ? words.length - 2 : words.length;
+
   return (
-    <View style={[styles.text, align === 'center' ? styles.centered : styles.leading]}>
-      {tokens.map((token, index) => (
-        <View key={index} style={styles.column}>
-          <HighlightedWord
-            token={token}
-            wordIndex={firstWordIndex + index}
-            fontSize={Math.round(fontSize * scale)}
-            lineHeight={Math.round(lineHeight * scale)}
-            {...wordProps}
-          />
-          {glosses && (
-            <Text
-              variant="secondary"
-              color="textSecondary"
-              aria-hidden={wordProps.isMasked}
-              style={[styles.gloss, wordProps.isMasked && styles.invisible]}
-            >
-              {glosses.get(token.wordId)}
-            </Text>
-          )}
-        </View>
-      ))}
+    <View style={lineStyle}>
+      {words.slice(0, tailIndex)}
+      <View style={[lineStyle, styles.tail]}>{words.slice(tailIndex)}</View>
     </View>
   );
 }
@@ -174,6 +181,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   text: { flexDirection: 'row', flexWrap: 'wrap' },
   centered: { justifyContent: 'center' },
   leading: { justifyContent: 'flex-start' },
+  tail: { maxWidth: '100%' },
   column: { alignItems: 'center' },
   gloss: { paddingHorizontal: spacing.xs, marginBottom: spacing.xs },
   word: { flexDirection: 'row' },

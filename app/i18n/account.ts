@@ -126,7 +126,7 @@ export const account = defineMessages({
       email: '家长邮箱',
       sendCode: '获取验证码',
       usePasskey: '用通行密钥登录',
-      consent: '首次登录会自动创建账号，登录即表示同意',
+      consent: '首次登录即注册，表示您同意',
     },
     code: {
       title: '请查收邮件',

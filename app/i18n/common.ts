@@ -47,7 +47,7 @@ export const common = defineMessages({
     error: '出了点问题',
     errorHelp: '请稍后再试一次。',
     tooManyRequests: '操作太频繁，请稍后再试。',
-    crashHelp: '学习进度已保存，点下面的按钮继续。',
+    crashHelp: '别担心，学习进度都还在。',
     storageFailed: '无法保存到手机，请清理一些存储空间。',
     tabs: { Preview: '预习', Review: '复习', Stories: '故事', NewImages: '新图片', Me: '我的' },
   },

@@ -235,7 +235,7 @@ export const me = defineMessages({
       replyHint: '反馈不会与您的账号关联。',
       send: '发送',
       sent: { title: '谢谢您！', message: '我们已经收到您的反馈。' },
-      queued: { title: '已保存', message: '现在没有网络，联网后会自动发送。' },
+      queued: { title: '已保存', message: '联网后会自动发送。' },
     },
     about: {
       title: '关于',

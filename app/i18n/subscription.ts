@@ -117,7 +117,7 @@ export const subscription = defineMessages({
     },
     storeUnavailable: {
       title: '应用商店暂不可用',
-      message: '暂时无法开通会员，课本和故事仍可浏览。',
+      message: '暂时无法开通会员，\n课本和故事仍可浏览。',
     },
     waitingForStore: { title: '正在等待应用商店', message: '请按应用商店的提示操作。' },
     confirming: { title: '正在确认会员', message: '通常只需要几秒钟。' },
@@ -140,17 +140,17 @@ export const subscription = defineMessages({
       none: {
         title: '开通八哥会员',
         summary: '尚未开通',
-        message: '一份会员，账号里的每个孩子都能用。',
+        message: '一份会员，家里的孩子都能用。',
       },
       trial: {
         title: '免费试用中',
         summary: '试用至 {{date}}',
-        message: '试用结束后开始计费，在那之前可以随时取消。',
+        message: '试用结束后扣费，可随时取消。',
       },
       active: {
         title: '您已是会员',
         summary: '有效期至 {{date}}',
-        message: '到期当天自动续费，在那之前可以随时取消。',
+        message: '到期自动续费，可随时取消。',
       },
       grace: {
         title: '续费没有成功',
@@ -160,7 +160,7 @@ export const subscription = defineMessages({
       expired: {
         title: '会员已到期',
         summary: '已于 {{date}}到期',
-        message: '学习进度都还在，重新开通就能继续。',
+        message: '进度都还在，续费就能接着学。',
       },
     },
     cancelling: {

@@ -220,7 +220,7 @@ test('settings and account', async ({ page, t, capture }) => {
   await openSignedIn(page);
   await openAccountPage(page);
   await press(page, t('account.passkeys.add'));
-  await waitForText(page, 'Browser');
+  await waitForText(page, t('account.passkeys.added'));
   await expect(page.getByText(t('account.passkeys.added'))).toBeHidden();
   await capture('account');
   await press(page, t('account.management.delete'));

@@ -41,6 +41,10 @@ test('a typical day', async ({ page, t, capture }) => {
   await capture('review');
   await page.getByRole('radio', { name: t('review.all') }).click();
   await capture('review-all');
+  await getButton(page, t('review.start')).click();
+  await expect(getButton(page, t('practice.myTurn'))).toBeVisible();
+  await capture('review-practice');
+  await getButton(page, t('common.close')).click();
 
   await page.getByRole('tab', { name: t('common.tabs.Preview'), exact: true }).click();
   await openNextLesson(page);

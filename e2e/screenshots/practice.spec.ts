@@ -87,8 +87,13 @@ test('practice without audio or a microphone', async ({ page, t, context, captur
   await expect(page.getByText(t('common.offline')).last()).toBeVisible();
   await capture('practice-offline');
 
-  mediaStatus = 'ready';
+  mediaStatus = 'failed';
   await context.setOffline(false);
+  await expect(page.getByText(t('practice.media.failed'))).toBeVisible();
+  await capture('practice-failed');
+
+  mediaStatus = 'ready';
+  await page.getByRole('button', { name: t('common.retry') }).click();
   await expect(page.getByText(t('practice.microphone.title'))).toBeVisible();
   await capture('practice-microphone-denied');
 });

@@ -107,6 +107,15 @@ test('story player', async ({ page, t, capture }) => {
   await capture('bedtime-mini-player');
 });
 
+test('story practice', async ({ page, t, capture }) => {
+  await openWithProgress(page, { 'fox-and-grapes': 2 });
+  await expect(page.getByText(t('stories.continueReading'))).toBeVisible();
+  await openStory(page);
+  await tapButton(page, t('stories.steps.readAlong.action'));
+  await expect(page.getByRole('button', { name: t('practice.myTurn') })).toBeVisible();
+  await capture('story-practice');
+});
+
 test('story player states', async ({ page, t, capture }) => {
   await openSignedIn(page);
   await openStoriesTab(page);

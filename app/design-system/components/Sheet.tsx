@@ -21,7 +21,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useBottomInset } from '../insets';
 import { useControlLabels } from '../labels';
-import { durations, radii, spacing } from '../primitives/scale';
+import { durations, radii, sizes, spacing } from '../primitives/scale';
 import { SurfaceContext } from '../surface';
 import { createStylesHook } from '../theme';
 import { Text } from './Text';
@@ -111,7 +111,7 @@ function SheetPanel({
           role="button"
           aria-label={labels.close}
           onPress={onClose}
-          style={[styles.fill, { minHeight: top + spacing.xl }]}
+          style={[styles.fill, { minHeight: top + sizes.touchTarget }]}
         />
         <Animated.View style={[styles.panel, panelStyle]}>
           <GestureDetector gesture={drag}>

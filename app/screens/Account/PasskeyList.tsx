@@ -90,7 +90,7 @@ function PasskeyRow({
 }): ReactNode {
   const { t } = useTranslation();
   const locale = useDateLocale();
-  const date = format(passkey.lastUsedAt ?? passkey.createdAt, 'P', { locale });
+  const date = format(passkey.lastUsedAt ?? passkey.createdAt, 'PP', { locale });
   return (
     <ListRow
       title={passkey.name}

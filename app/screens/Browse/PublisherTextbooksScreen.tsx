@@ -5,12 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { usePublisherTextbooks } from '@/api/catalog';
 import type { Textbook } from '@/api/generated';
 import { QueryState } from '@/components/QueryState';
-import { ChipGroup, EmptyState, Page, Skeleton } from '@/design-system';
+import {
+  Button,
+  ChipGroup,
+  EmptyState,
+  ListSkeleton,
+  Page,
+  sizes,
+  Skeleton,
+} from '@/design-system';
 import { useActiveChild } from '@/hooks/useActiveChild';
 
 import { TextbookRow } from './TextbookRow';
-
-const ROW_HEIGHT = 136;
+import { useOpenNewImages } from './useOpenNewImages';
 
 export function PublisherTextbooksScreen({
   route,
@@ -21,9 +28,12 @@ export function PublisherTextbooksScreen({
     <Page title={route.params.title} onBack={navigation.goBack}>
       <QueryState
         query={textbooks}
-        skeleton={[0, 1, 2].map((index) => (
-          <Skeleton key={index} height={ROW_HEIGHT} />
-        ))}
+        skeleton={
+          <>
+            <Skeleton height={sizes.touchTarget} />
+            <ListSkeleton />
+          </>
+        }
       >
         {(data) => <TextbooksByGrade textbooks={data} />}
       </QueryState>
@@ -34,13 +44,20 @@ export function PublisherTextbooksScreen({
 function TextbooksByGrade({ textbooks }: { textbooks: Textbook[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openNewImages = useOpenNewImages();
   const child = useActiveChild();
   const grades = [...new Set(textbooks.map((textbook) => textbook.grade))].sort();
   const [selectedGrade, setSelectedGrade] = useState(
     grades.find((grade) => grade === child?.grade) ?? null,
   );
 
-  if (textbooks.length === 0) return <EmptyState title={t('browse.noTextbooks')} />;
+  if (textbooks.length === 0) {
+    return (
+      <EmptyState title={t('browse.noTextbooks')} message={t('browse.missingBook')}>
+        <Button label={t('common.tabs.NewImages')} onPress={openNewImages} />
+      </EmptyState>
+    );
+  }
   return (
     <>
       <ChipGroup

@@ -77,6 +77,6 @@ export function HomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: spacing.md },
-  error: { paddingVertical: 0 },
+  error: { paddingVertical: 0, paddingHorizontal: spacing.sm },
   skeletonBody: { gap: spacing.lg, padding: spacing.lg },
 });

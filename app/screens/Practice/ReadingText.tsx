@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FollowingScrollView } from '@/components/FollowingScrollView';
@@ -24,13 +24,17 @@ function getReadingSize(tokenCount: number, isCompact: boolean): ReadingSize {
   return tokenCount > (isCompact ? 4 : 9) ? 'subtitle' : 'sentence';
 }
 
-/** The text of a unit, sized to its length. A dialogue is set turn by turn under speaker names. */
+/**
+ * The text of a unit, sized to its length. A dialogue is set turn by turn under speaker names.
+ * `children` scroll with the text.
+ */
 export function ReadingText({
   sentences,
   maxHeight,
   isCompact = false,
+  children,
   ...textProps
-}: ReadingTextProps): ReactNode {
+}: PropsWithChildren<ReadingTextProps>): ReactNode {
   const isShortScreen = useIsShortScreen();
   const turns = groupIntoTurns(sentences);
   const isDialogue = turns.length > 1;
@@ -56,6 +60,7 @@ export function ReadingText({
           />
         </View>
       ))}
+      {children}
     </FollowingScrollView>
   );
 }

@@ -49,6 +49,17 @@ export function UnitContent({
     ) : (
       <RevealButton isHeld={isHeld} onChange={setIsHeld} />
     );
+  const translation = unit.translation && (isTranslationShown || isHidden) && (
+    <Text
+      variant={isHidden ? 'heading' : 'body'}
+      color={isHidden ? 'textPrimary' : 'textSecondary'}
+      align={isLong ? 'left' : 'center'}
+    >
+      {unit.translation}
+    </Text>
+  );
+  // Under a long text, the translation would take half of the text's height.
+  const isTranslationInText = isLong && !isHidden;
 
   return (
     <>
@@ -61,10 +72,12 @@ export function UnitContent({
               sentences={unit.sentences}
               highlight={highlight}
               glosses={isTranslationShown ? unit.glosses : undefined}
-              maxHeight={height * 0.28}
+              maxHeight={height * (isTranslationInText ? 0.34 : 0.28)}
               isMasked={visibility !== 'full' && !isHeld}
               onWordPress={isCovered ? undefined : onWordPress}
-            />
+            >
+              {isTranslationInText && translation}
+            </ReadingText>
           </View>
           {isCovered && (
             <View style={styles.cover}>
@@ -74,15 +87,7 @@ export function UnitContent({
             </View>
           )}
         </View>
-        {unit.translation && (isTranslationShown || isHidden) && (
-          <Text
-            variant={isHidden ? 'heading' : 'body'}
-            color={isHidden ? 'textPrimary' : 'textSecondary'}
-            align={isLong ? 'left' : 'center'}
-          >
-            {unit.translation}
-          </Text>
-        )}
+        {!isTranslationInText && translation}
       </View>
       {(navigation ?? footer) && (
         <View style={styles.footer}>

@@ -83,7 +83,7 @@ export function StepCard({ stepNumber, reachedStepNumber, onSelect }: StepCardPr
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.sm },
-  markers: { flexDirection: 'row', marginHorizontal: -spacing.md },
+  markers: { flexDirection: 'row', marginHorizontal: -spacing.lg },
   target: { flex: 1, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   pressed: { opacity: 0.7 },
   connector: { position: 'absolute', left: -3, width: 6, height: 3, borderRadius: radii.full },

@@ -7,7 +7,9 @@ import { Tile } from '@/design-system';
 
 export function SpeakerAvatar({ speaker, size }: { speaker: Speaker; size: number }): ReactNode {
   return speaker.imageUrl ? (
-    <MediaImage url={speaker.imageUrl} size={size} />
+    <Tile size={size}>
+      <MediaImage url={speaker.imageUrl} size={size * 0.85} />
+    </Tile>
   ) : (
     <Tile icon={person} tint="yellow" size={size} />
   );
