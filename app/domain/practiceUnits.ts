@@ -19,6 +19,8 @@ export interface PracticeUnit {
   /** Short meanings by word id, shown under the words of a photo card that has no translation. */
   glosses?: ReadonlyMap<string | null, string>;
   imageUrl: string | null;
+  /** True when `imageUrl` is a story's 16:9 scene. Other images are square. */
+  hasSceneImage?: boolean;
   audio: VoiceClips | null;
   /** True for one word of a longer card: its attempts are not kept and do not mark the card. */
   isTemporary: boolean;
@@ -26,7 +28,8 @@ export interface PracticeUnit {
 
 export function getCardUnit(card: Card): PracticeUnit {
   const { id, sentences, translation, imageUrl, audio } = card;
-  return { id, sentences, translation, imageUrl, audio, isTemporary: false };
+  const hasSceneImage = card.lessonId === null && card.imageSetId === null;
+  return { id, sentences, translation, imageUrl, hasSceneImage, audio, isTemporary: false };
 }
 
 export function findWord(cardSet: CardSet, token: Token): Word | null {

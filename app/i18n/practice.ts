@@ -65,7 +65,7 @@ export const practice = defineMessages({
       waveform: { model: "Teacher's waveform", recording: 'My waveform' },
       hearBoth: 'Hear both',
       recordAgain: 'Record again',
-      tapWord: 'Tap a word to compare just that word.',
+      tapWord: 'Tap a word to compare it.',
       question: 'Did you sound like the teacher?',
       tryAgain: 'Tap Record again and have another go.',
     },

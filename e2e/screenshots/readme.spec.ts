@@ -43,7 +43,11 @@ function holdHighlight(page, word) {
     };
     const observer = new MutationObserver(() => {
       if (document.querySelector('[data-testid="current-word"]')?.textContent !== text) return;
-      mediaElements.forEach((element) => (element.playbackRate = 0));
+      for (const element of mediaElements) {
+        element.playbackRate = 0;
+        // Makes the player report the new rate at once.
+        element.dispatchEvent(new Event('seeked'));
+      }
       observer.disconnect();
     });
     observer.observe(document, { subtree: true, childList: true, attributes: true });
@@ -89,8 +93,13 @@ test('lessons.png', async ({ page, browser, t, capture }) => {
   await tapButton(page, t('practice.listen'));
   await expect(page.getByTestId('current-word')).toHaveText('book');
   await capture('practice');
+  await expect(page.getByTestId('current-word')).toHaveText('book');
 
   await recordAttempt(page, { seconds: 2 });
+  await page
+    .getByRole('slider')
+    .last()
+    .click({ position: { x: 60, y: 20 } });
   await capture('compare');
   await writeStrip(browser, 'lessons.png', ['home', 'lesson', 'practice', 'compare']);
 });

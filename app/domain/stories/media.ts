@@ -49,16 +49,16 @@ export function createStoryCardSet(story: Story, unit: 'sentence' | 'scene'): Ca
     lessonId: null,
     imageSetId: null,
     explanation: null,
-    imageUrl: null,
     speaker: null,
     isKeySentence: false,
     mediaStatus: story.clipStatus,
   };
-  const cards = passages.flatMap((passage): Card[] =>
-    unit === 'scene'
-      ? [{ ...commonFields, ...passage, kind: 'paragraph', passageId: null }]
+  const cards = passages.flatMap((passage, sceneIndex): Card[] => {
+    const sceneFields = { ...commonFields, imageUrl: story.scenes[sceneIndex]?.imageUrl ?? null };
+    return unit === 'scene'
+      ? [{ ...sceneFields, ...passage, kind: 'paragraph', passageId: null }]
       : passage.sentences.map((sentence, index) => ({
-          ...commonFields,
+          ...sceneFields,
           id: `${passage.id}.sentence-${index + 1}`,
           kind: 'sentence',
           text: sentence.text,
@@ -66,8 +66,8 @@ export function createStoryCardSet(story: Story, unit: 'sentence' | 'scene'): Ca
           passageId: passage.id,
           sentences: [sentence],
           audio: sentence.audio,
-        })),
-  );
+        }));
+  });
   const { words, clipStatus, contentVersion } = story;
   return { cards, passages, words, mediaStatus: clipStatus, contentVersion };
 }

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MediaImage } from '@/components/MediaImage';
-import { spacing, Text, Tile } from '@/design-system';
+import { radii, spacing, Text, Tile } from '@/design-system';
 import { groupIntoTurns, type PracticeUnit } from '@/domain/practiceUnits';
 
 import { useIsShortScreen } from './useIsShortScreen';
+
+const SCENE_HEIGHT_RATIO = 1.3;
 
 /** The unit's image, or else its one speaker. Renders nothing if it has neither. */
 export function UnitImage({ unit, size }: { unit: PracticeUnit; size: number }): ReactNode {
@@ -16,7 +18,16 @@ export function UnitImage({ unit, size }: { unit: PracticeUnit; size: number }):
 
   return (
     <View style={styles.container}>
-      {unit.imageUrl && <MediaImage url={unit.imageUrl} size={size} />}
+      {unit.imageUrl &&
+        (unit.hasSceneImage ? (
+          <MediaImage
+            url={unit.imageUrl}
+            contentFit="cover"
+            style={[styles.scene, { height: size * SCENE_HEIGHT_RATIO }]}
+          />
+        ) : (
+          <MediaImage url={unit.imageUrl} size={size} />
+        ))}
       {!unit.imageUrl && !isShortScreen && speaker?.imageUrl && (
         // The tile keeps dark hair visible in the dark scheme.
         <Tile tint="blue" size={size * 0.9}>
@@ -32,4 +43,7 @@ export function UnitImage({ unit, size }: { unit: PracticeUnit; size: number }):
   );
 }
 
-const styles = StyleSheet.create({ container: { alignItems: 'center', gap: spacing.xs } });
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', gap: spacing.xs },
+  scene: { aspectRatio: 16 / 9, borderRadius: radii.tile },
+});
