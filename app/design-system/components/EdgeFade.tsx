@@ -18,7 +18,7 @@ export function EdgeFade({
   const gradientId = useId();
   const isTop = edge === 'top';
   return (
-    <View aria-hidden style={[styles.fade, { [edge]: 0, height }]}>
+    <View aria-hidden testID={`${edge}-fade`} style={[styles.fade, { [edge]: 0, height }]}>
       <Svg width="100%" height={height} style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id={gradientId} x1={0} x2={0} y1={isTop ? 1 : 0} y2={isTop ? 0 : 1}>
