@@ -63,6 +63,19 @@ def test_sentences_of_a_page_form_one_passage(ready_upload: Upload, task_queue: 
     assert [passage["text"] for passage in ready_upload.get_body()["cardSet"]["passages"]] == ["Hi! Bye!"]
 
 
+def test_dialogue_lines_of_any_kind_form_one_passage(ready_upload: Upload, task_queue: TaskQueue) -> None:
+    ready_upload.put_cards(
+        create_card("Hello!", speaker="Mia"),
+        create_card("Hi! I am Tom.", speaker="Tom"),
+        create_card("Bye", speaker="Mia"),
+    )
+
+    task_queue.run_tasks()
+
+    passages = ready_upload.get_body()["cardSet"]["passages"]
+    assert [passage["text"] for passage in passages] == ["Hello! Hi! I am Tom. Bye"]
+
+
 def test_word_takes_the_glossary_meaning_unless_it_has_a_translation(
     ready_upload: Upload, task_queue: TaskQueue, sample_content: SampleContent
 ) -> None:

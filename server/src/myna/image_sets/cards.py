@@ -28,12 +28,11 @@ def complete_card(card: CardInput, glossary: Mapping[str, Definition]) -> ImageS
 
 
 def create_card_sources(image_set_id: UUID, cards: Sequence[ImageSetCard]) -> list[CardSource]:
-    """A paragraph card is a passage, and so is each run of sentence cards from one page."""
+    """Each run of sentence cards or dialogue lines from one page is a passage, as is any other paragraph."""
     sources = []
     passage_start = 0
     for index, card in enumerate(cards):
-        first = cards[passage_start]
-        is_same_run = card.kind == first.kind == "sentence" and card.page_index == first.page_index
+        is_same_run = index > 0 and _is_same_passage(cards[index - 1], card)
         if not is_same_run or index - passage_start == MAX_PASSAGE_CARD_COUNT:
             passage_start = index
         sources.append(
@@ -44,12 +43,20 @@ def create_card_sources(image_set_id: UUID, cards: Sequence[ImageSetCard]) -> li
                 text=card.text,
                 translation=card.translation,
                 speaker=Speaker(name=card.speaker, image_url=None) if card.speaker else None,
-                passage_id=None if card.kind == "word" else f"{image_set_id}.p{passage_start}",
+                passage_id=f"{image_set_id}.p{passage_start}"
+                if card.kind != "word" or card.speaker
+                else None,
                 # Consolidation recites the key sentences, and a photo does not say which they are.
                 is_key_sentence=card.kind == "sentence",
             )
         )
     return sources
+
+
+def _is_same_passage(previous: ImageSetCard, card: ImageSetCard) -> bool:
+    is_dialogue = bool(previous.speaker and card.speaker)
+    is_sentence_run = previous.kind == card.kind == "sentence"
+    return previous.page_index == card.page_index and (is_dialogue or is_sentence_run)
 
 
 def _find_definition(text: str | None, glossary: Mapping[str, Definition]) -> Definition | None:
