@@ -3,8 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useChildDeletion, useChildren } from '@/api/children';
 import { deleteAccount } from '@/api/generated';
+import { deleteServerImageSet } from '@/api/imageSets';
 import { showToast } from '@/design-system';
 import { useServices } from '@/services';
+import {
+  deleteDraftPhotos,
+  listOwnedImageSets,
+  queueServerDeletion,
+} from '@/stores/imageSets/deletions';
 import { deleteRecordingFiles } from '@/stores/recordings';
 import { useReminderStore } from '@/stores/reminder';
 import { endSession, selectChild, useSessionStore } from '@/stores/session';
@@ -17,13 +23,14 @@ import {
 
 import { useDownloadStorage } from './useDownload';
 
-/** Returns a function that erases the stored values and recordings of an owner no longer in use. */
+/** Returns a function that erases the stored values and files of an owner no longer in use. */
 function useOwnerErasure(): (ownerKeyPrefix: string) => Promise<void> {
-  const { recordingFiles } = useServices();
+  const { photoStore, recordingFiles } = useServices();
   return async (ownerKeyPrefix) => {
     // Once the stores have left the owner, none of them writes its keys again.
     await loadStorageScope(useSessionStore.getState());
     await deleteRecordingFiles(ownerKeyPrefix, recordingFiles);
+    await deleteDraftPhotos(ownerKeyPrefix, photoStore);
     await removeStoredKeys(ownerKeyPrefix);
   };
 }
@@ -38,7 +45,11 @@ export function useDeleteChild(childId: string) {
       const session = useSessionStore.getState();
       await deleteOnServer();
       if (session.childId === childId) selectChild(null);
-      if (session.accountId) await eraseOwner(getChildKeyPrefix(session.accountId, childId));
+      if (session.accountId) {
+        const keyPrefix = getChildKeyPrefix(session.accountId, childId);
+        queueServerDeletion(...(await listOwnedImageSets(keyPrefix)));
+        await eraseOwner(keyPrefix);
+      }
       await removeChildFiles(childId);
     },
   });
@@ -54,6 +65,9 @@ export function useDeleteAccount() {
   return useMutation({
     mutationFn: async () => {
       const { accountId } = useSessionStore.getState();
+      // The server does not link sets to accounts, and deleting one needs a valid token.
+      const imageSets = accountId ? await listOwnedImageSets(getAccountKeyPrefix(accountId)) : [];
+      await Promise.all(imageSets.map(deleteServerImageSet));
       await deleteAccount();
       await endSession(tokenStore);
       if (accountId) await eraseOwner(getAccountKeyPrefix(accountId));

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
 import {
@@ -17,6 +18,11 @@ interface PersistedStoreOptions<State> extends StoredFormat<State> {
   initialState: NoInfer<State>;
 }
 
+type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
+  /** Reads the stored state of every owner under `ownerKeyPrefix`, current or not. */
+  readStates: (ownerKeyPrefix: string) => Promise<State[]>;
+};
+
 function getKeyPrefix(owner: Owner, { accountId, childId }: StorageScope): string | null {
   if (owner === 'device') return DEVICE_KEY_PREFIX;
   if (accountId === null) return null;
@@ -30,7 +36,7 @@ function getKeyPrefix(owner: Owner, { accountId, childId }: StorageScope): strin
  */
 export function createPersistedStore<State extends object>(
   options: PersistedStoreOptions<State>,
-): UseBoundStore<StoreApi<State>> {
+): PersistedStore<State> {
   const store = create<State>(() => options.initialState);
   let storageKey: string | null = null;
 
@@ -49,5 +55,13 @@ export function createPersistedStore<State extends object>(
     storageKey = nextKey;
   });
 
-  return store;
+  async function readStates(ownerKeyPrefix: string): Promise<State[]> {
+    const keys = (await AsyncStorage.getAllKeys()).filter(
+      (key) => key.startsWith(ownerKeyPrefix) && key.endsWith(`/${options.name}`),
+    );
+    const states = await Promise.all(keys.map((key) => readStoredValue(key, options)));
+    return states.filter((state) => state !== null);
+  }
+
+  return Object.assign(store, { readStates });
 }

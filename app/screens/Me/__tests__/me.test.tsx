@@ -5,9 +5,11 @@ import { HttpResponse } from 'msw';
 
 import { createRecording } from '@/hooks/useRecordings';
 import { useFeedbackQueue } from '@/stores/feedbackQueue';
+import { useDraftStore } from '@/stores/imageSets/draft';
 import { addPracticeTime, markCard } from '@/stores/progress/actions';
 import { addRecording } from '@/stores/recordings';
 import { useReminderStore } from '@/stores/reminder';
+import { useSavedImageSetsStore } from '@/stores/savedImageSets';
 import { useSessionStore } from '@/stores/session';
 import { loadStorageScope } from '@/stores/storageScope';
 
@@ -49,6 +51,16 @@ async function saveRecording({ recordingFiles }, name = 'first') {
 
 async function listStoredKeys(ownerId) {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.includes(ownerId));
+}
+
+async function saveDraftAndImageSet({ photoStore }) {
+  const photos = [await photoStore.importPhoto('page-1')];
+  useDraftStore.setState({ photos, credentials: { id: 'draft', secret: 'a' } });
+  useSavedImageSetsStore.setState({
+    imageSets: [
+      { id: 'saved', secret: 'b', title: 'Pets', cardCount: 1, imageUrl: null, savedAt: 0 },
+    ],
+  });
 }
 
 describe('parent check', () => {
@@ -120,6 +132,19 @@ describe('children', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Mimi')).toBeVisible();
+  });
+
+  test('deleting a child deletes their draft photos and image sets', async () => {
+    const setDeletions = serveRoute('delete', '/image-sets/:id');
+    const { photoStore } = await renderRoute('Children', { arrange: saveDraftAndImageSet });
+    await pressButton('Edit Lele');
+    await passParentCheck();
+
+    await pressButton('Delete this profile');
+    await pressButton('Delete');
+
+    await waitFor(() => expect(setDeletions).toHaveLength(2));
+    await waitFor(() => expect(photoStore.fileNames.size).toBe(0));
   });
 
   test('deleting the active child erases their data and selects the other', async () => {
@@ -259,6 +284,23 @@ describe('account', () => {
     await screen.findByText('Your account has been deleted.');
     expect(await listStoredKeys(TEST_ACCOUNT.id)).toEqual([]);
     expect(recordingFiles.fileNames.size).toBe(0);
+  });
+
+  test('deletion erases the draft photos, and deletes the image sets before the account', async () => {
+    const setDeletions = serveRoute('delete', '/image-sets/:id');
+    let deletedSetCount = 0;
+    serveRoute('delete', '/account', () => {
+      deletedSetCount = setDeletions.length;
+      return new HttpResponse(null, { status: 204 });
+    });
+    const { photoStore } = await renderRoute('Account', { arrange: saveDraftAndImageSet });
+
+    await pressButton('Delete account');
+    await pressButton('Delete for good');
+
+    await screen.findByText('Your account has been deleted.');
+    expect(deletedSetCount).toBe(2);
+    expect(photoStore.fileNames.size).toBe(0);
   });
 
   test('a failed deletion erases nothing', async () => {
