@@ -111,6 +111,8 @@ test('story practice', async ({ page, t, capture }) => {
   await openWithProgress(page, { 'fox-and-grapes': 2 });
   await expect(page.getByText(t('stories.continueReading'))).toBeVisible();
   await openStory(page);
+  await expect(page.getByRole('button', { name: t('stories.player.play') })).toBeEnabled();
+  await capture('story-player-read-along');
   await tapButton(page, t('stories.steps.readAlong.action'));
   await expect(page.getByRole('button', { name: t('practice.myTurn') })).toBeVisible();
   await capture('story-practice');

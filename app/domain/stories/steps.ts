@@ -15,13 +15,14 @@ export function isTextHidden(step: StoryStep): boolean {
   return step === 'retell';
 }
 
-/** Returns the ids of the latest stories that the child has begun and not taken to the last step. */
+/** Returns the ids of the latest stories that the child has begun and not yet recited. */
 export function listUnfinishedStoryIds(
-  progress: Readonly<Record<string, { step: number; updatedAt: number }>>,
+  progress: Readonly<Record<string, { updatedAt: number }>>,
+  recitedStoryIds: readonly string[],
   maxCount: number,
 ): string[] {
   return Object.entries(progress)
-    .filter(([, { step }]) => step < STORY_STEPS.length)
+    .filter(([storyId]) => !recitedStoryIds.includes(storyId))
     .sort(([, left], [, right]) => right.updatedAt - left.updatedAt)
     .slice(0, maxCount)
     .map(([storyId]) => storyId);

@@ -7,6 +7,7 @@ import { Section, spacing, Text, Touchable } from '@/design-system';
 import { listUnfinishedStoryIds } from '@/domain/stories/steps';
 import { useAllStoryProgress } from '@/hooks/useProgress';
 import { getContentId, useDownloadsStore } from '@/stores/downloads/store';
+import { useRecitedStoriesStore } from '@/stores/recitedStories';
 
 import { StoryRow } from './StoryRow';
 import { StoryThumbnail } from './StoryThumbnail';
@@ -18,7 +19,12 @@ const DOWNLOAD_TILE_WIDTH = 144;
 export function ContinueReadingSection(): ReactNode {
   const { t } = useTranslation();
   const openStory = useOpenStory();
-  const storyIds = listUnfinishedStoryIds(useAllStoryProgress(), MAX_UNFINISHED_STORY_COUNT);
+  const recitedStoryIds = useRecitedStoriesStore((state) => state.storyIds);
+  const storyIds = listUnfinishedStoryIds(
+    useAllStoryProgress(),
+    recitedStoryIds,
+    MAX_UNFINISHED_STORY_COUNT,
+  );
   const stories = useStorySummaries(storyIds);
   if (stories.length === 0) return null;
   return (

@@ -1,6 +1,7 @@
 import bookOpen from '@iconify-icons/fluent/book-open-24-filled';
 import chat from '@iconify-icons/fluent/chat-24-filled';
 import checkmark from '@iconify-icons/fluent/checkmark-24-filled';
+import headset from '@iconify-icons/fluent/headset-24-filled';
 import library from '@iconify-icons/fluent/library-24-filled';
 import mic from '@iconify-icons/fluent/mic-24-filled';
 import play from '@iconify-icons/fluent/play-24-filled';
@@ -11,9 +12,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Story } from '@/api/generated';
-import { Button, spacing } from '@/design-system';
+import { Button, IconButton, spacing } from '@/design-system';
 import { getStoryStep, STORY_STEPS } from '@/domain/stories/steps';
 import type { VideoPlayer } from '@/services/video';
+
+import { useIsShortScreen } from '../Practice/useIsShortScreen';
 
 const STEP_ICONS = {
   watch: play,
@@ -44,6 +47,7 @@ export function StepActions({
 }: StepActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isShortScreen = useIsShortScreen();
   const [completedStepNumber, setCompletedStepNumber] = useState<number | null>(null);
   const step = getStoryStep(stepNumber);
   const isVideoStep = step === 'watch' || step === 'follow';
@@ -74,31 +78,55 @@ export function StepActions({
     }
   }
 
+  function startHandsFree(): void {
+    setCompletedStepNumber(stepNumber);
+    navigation.navigate('StoryPractice', {
+      storyId: story.id,
+      unit: 'sentence',
+      isHandsFree: true,
+    });
+  }
+
   const openBook = () =>
     navigation.dispatch(StackActions.popTo('StoryBook', { bookId: story.bookId }));
 
+  const handsFreeProps = {
+    label: t('practice.activities.handsFree'),
+    icon: headset,
+    onPress: startHandsFree,
+  };
+  // A short screen has no height for a second row, so an icon button replaces the buttons' icons.
+  const isHandsFreeInline = step === 'readAlong' && isShortScreen;
+  const nextIcon = isLastStep ? library : checkmark;
+
   return (
-    <View style={styles.row}>
-      <Button
-        label={t(`stories.steps.${step}.action`)}
-        icon={STEP_ICONS[step]}
-        variant={isCompleted ? 'neutral' : 'primary'}
-        isDisabled={isVideoStep && !isPlayable}
-        onPress={startStep}
-        style={styles.button}
-      />
-      <Button
-        label={t(isLastStep ? 'stories.steps.moreStories' : 'stories.steps.next')}
-        icon={isLastStep ? library : checkmark}
-        variant={isCompleted ? 'primary' : 'neutral'}
-        onPress={isLastStep ? openBook : onAdvance}
-        style={styles.button}
-      />
-    </View>
+    <>
+      {step === 'readAlong' && !isShortScreen && (
+        <Button {...handsFreeProps} variant="neutral" isCompact />
+      )}
+      <View style={styles.row}>
+        {isHandsFreeInline && <IconButton {...handsFreeProps} />}
+        <Button
+          label={t(`stories.steps.${step}.action`)}
+          icon={isHandsFreeInline ? undefined : STEP_ICONS[step]}
+          variant={isCompleted ? 'neutral' : 'primary'}
+          isDisabled={isVideoStep && !isPlayable}
+          onPress={startStep}
+          style={styles.button}
+        />
+        <Button
+          label={t(isLastStep ? 'stories.steps.moreStories' : 'stories.steps.next')}
+          icon={isHandsFreeInline ? undefined : nextIcon}
+          variant={isCompleted ? 'primary' : 'neutral'}
+          onPress={isLastStep ? openBook : onAdvance}
+          style={styles.button}
+        />
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   button: { flex: 1, paddingHorizontal: spacing.sm },
 });

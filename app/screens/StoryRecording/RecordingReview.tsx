@@ -19,6 +19,7 @@ import { useAudioPlayer } from '@/hooks/useAudioPlayer';
 import { useProgressActions } from '@/hooks/useProgress';
 import { useServices } from '@/services';
 import { playClip } from '@/services/audio/playClip';
+import { markStoryRecited } from '@/stores/recitedStories';
 
 import { SceneFrame } from './SceneFrame';
 import { SceneStrip } from './SceneStrip';
@@ -63,6 +64,7 @@ export function RecordingReview({
     onMark(result);
     countMark();
     if (result === 'again') return onRestart();
+    if (step === 'recite') markStoryRecited(story.id);
     playHaptic('success');
     navigation.goBack();
   }

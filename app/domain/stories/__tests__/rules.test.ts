@@ -47,14 +47,14 @@ it('fades the volume over the last 30 seconds of the sleep timer', () => {
   expect(volumes).toEqual([1, 1, 0.5, 0]);
 });
 
-it('lists the latest stories that have not reached the last step', () => {
+it('lists the latest stories that have not been recited', () => {
   const progress = {
     oldest: { step: 1, updatedAt: 1 },
     older: { step: 2, updatedAt: 2 },
     finished: { step: 6, updatedAt: 4 },
-    newest: { step: 5, updatedAt: 3 },
+    newest: { step: 6, updatedAt: 3 },
   };
-  expect(listUnfinishedStoryIds(progress, 2)).toEqual(['newest', 'older']);
+  expect(listUnfinishedStoryIds(progress, ['finished'], 2)).toEqual(['newest', 'older']);
 });
 
 it('gives each sentence card its own clip and its scene as the passage', () => {

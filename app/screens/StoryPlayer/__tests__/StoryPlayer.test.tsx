@@ -121,6 +121,15 @@ describe('steps', () => {
     expect(await screen.findByText('Card 1 of 3')).toBeOnTheScreen();
   });
 
+  it('reads hands-free in step 2', async () => {
+    const { nativeAudio } = await renderApp({ routes, arrange: () => setStoryStep('fox', 2) });
+    await pressButton('Hands-free');
+    await pressButton('Start');
+    await waitFor(() =>
+      expect(nativeAudio.outputs).toEqual([`${API_URL}/media/sentence-0-0-female.m4a`]),
+    );
+  });
+
   it('follows at full speed in step 3', async () => {
     const { nativeVideo } = await renderApp({ routes, arrange: () => setStoryStep('fox', 3) });
     await pressButton('Speed: Normal');

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { useRecitedStoriesStore } from '@/stores/recitedStories';
 import { useRecordingsStore } from '@/stores/recordings';
 
 import { pressButton } from '../../../../testing/interactions';
@@ -43,6 +44,14 @@ it('saves the scenes as the segments of one recording', async () => {
       { result: 'checked', segments: [{}, {}] },
     ]),
   );
+});
+
+it('finishes the story when its recitation is checked', async () => {
+  await renderRecording('recite');
+  await recordStory();
+  await pressButton('Checked');
+
+  expect(useRecitedStoriesStore.getState().storyIds).toEqual(['fox']);
 });
 
 it('plays the segments back as one story', async () => {
