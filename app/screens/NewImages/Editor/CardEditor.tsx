@@ -7,6 +7,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorStatus } from '@/api/errors';
 import type { CardInput, CreatedImageSet, ImageSet } from '@/api/generated';
 import { useCardReplacement } from '@/api/imageSets';
 import { DiscardGuard } from '@/components/DiscardGuard';
@@ -22,6 +23,7 @@ import {
   type CardFields,
 } from '@/domain/imageSets/cards';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useSubscriptionGate } from '@/hooks/useSubscriptionGate';
 
 import { PagePhoto } from '../PagePhoto';
 import { CardFormFields } from './CardFormFields';
@@ -43,6 +45,7 @@ export function CardEditor({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
+  const { openPaywall } = useSubscriptionGate();
   const replacement = useCardReplacement(credentials);
   // The indexes refer to the cards as they were on opening, also if a request is repeated.
   const [cards] = useState(imageSet.cards);
@@ -63,8 +66,29 @@ export function CardEditor({
     if (replacement.isSuccess) navigation.goBack();
   }, [replacement.isSuccess, navigation]);
 
+  function requestAccess(refusedCards: CardInput[]): void {
+    replacement.reset();
+    openPaywall(() => replacement.mutate(refusedCards));
+  }
+
+  function saveCards(nextCards: CardInput[]): void {
+    replacement.mutate(nextCards, {
+      onError(error) {
+        if (getErrorStatus(error) !== 403) return;
+        // The sheet is a modal that would cover the Paywall, which opens once it is hidden.
+        if (isDeleteOpen) setIsDeleteOpen(false);
+        else requestAccess(nextCards);
+      },
+    });
+  }
+
+  function openPaywallIfRefused(): void {
+    if (replacement.isError && getErrorStatus(replacement.error) === 403)
+      requestAccess(replacement.variables);
+  }
+
   const submitCard = form.handleSubmit((fields) =>
-    replacement.mutate(replaceCards(cards, index, replacedCount, [createCard(fields, pageIndex)])),
+    saveCards(replaceCards(cards, index, replacedCount, [createCard(fields, pageIndex)])),
   );
 
   function mergeCard(mergedCard: CardInput): void {
@@ -120,8 +144,9 @@ export function CardEditor({
         confirmLabel={t('common.delete')}
         isLoading={replacement.isPending}
         error={errorMessage}
-        onConfirm={() => replacement.mutate(replaceCards(cards, index, 1, []))}
+        onConfirm={() => saveCards(replaceCards(cards, index, 1, []))}
         onClose={() => setIsDeleteOpen(false)}
+        onHidden={openPaywallIfRefused}
       />
       <DiscardGuard
         hasUnsavedInput={form.formState.isDirty && !replacement.isSuccess}

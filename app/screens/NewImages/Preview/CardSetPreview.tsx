@@ -76,6 +76,7 @@ export function CardSetPreview({
       </View>
       <SaveSheet
         isOpen={openSheet === 'save'}
+        onOpen={() => setOpenSheet('save')}
         imageSet={imageSet}
         credentials={credentials}
         onClose={() => setOpenSheet(null)}

@@ -12,7 +12,14 @@ import { useDownloadTasksStore } from '@/stores/downloads/store';
 import { classifyFailure, clearDraft } from '@/stores/imageSets/generation';
 
 type SaveState =
-  'idle' | 'preparing' | 'downloading' | 'offline' | 'diskFull' | 'audioFailed' | 'error';
+  | 'idle'
+  | 'preparing'
+  | 'downloading'
+  | 'offline'
+  | 'diskFull'
+  | 'audioFailed'
+  | 'subscription'
+  | 'error';
 
 /** Waits for the set's audio, stores everything on the device, and opens the set as a lesson. */
 export function useDraftSaving(credentials: CreatedImageSet) {
@@ -30,7 +37,7 @@ export function useDraftSaving(credentials: CreatedImageSet) {
     if (cardSet === null) return 'audioFailed';
     setState('downloading');
     const result = await saveImageSet({ ...credentials, title, cardSet });
-    if (result === 'offline' || result === 'diskFull') return result;
+    if (result === 'offline' || result === 'diskFull' || result === 'subscription') return result;
     if (result !== 'downloaded') return 'error';
     navigation.dispatch(StackActions.replace('Lesson', { deck }));
     clearDraft(photoStore);
@@ -39,9 +46,10 @@ export function useDraftSaving(credentials: CreatedImageSet) {
 
   async function runSaving(title: string, signal: AbortSignal): Promise<void> {
     setState('preparing');
-    const nextState = await saveDraft(title, signal).catch((error) =>
-      classifyFailure(error) === 'offline' ? 'offline' : 'error',
-    );
+    const nextState = await saveDraft(title, signal).catch((error) => {
+      const failure = classifyFailure(error);
+      return failure === 'offline' || failure === 'subscription' ? failure : 'error';
+    });
     if (!signal.aborted) setState(nextState);
   }
 

@@ -7,6 +7,7 @@ import { selectChild } from '@/stores/session';
 
 import { typeText } from '../../../../testing/account';
 import { apiServer } from '../../../../testing/apiServer';
+import { createSubscriptionHandlers } from '../../../../testing/handlers/account';
 import { createImageSetCard, IMAGE_SET_URL } from '../../../../testing/handlers/imageSets';
 import { renderDraft, serveImageSet } from '../../../../testing/imageSets';
 import { pressButton } from '../../../../testing/interactions';
@@ -169,6 +170,40 @@ describe('saving', () => {
 
     expect(await screen.findByText(/free up some space/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'I have a dog.' })).toBeOnTheScreen();
+  });
+});
+
+describe('a 403 opens the Paywall', () => {
+  beforeEach(async () => {
+    await openPreview();
+    await screen.findByText('Check your cards');
+    apiServer.use(
+      ...createSubscriptionHandlers('expired'),
+      http.all(`${IMAGE_SET_URL}*`, () =>
+        HttpResponse.json({ code: 'subscription_required', message: '' }, { status: 403 }),
+      ),
+    );
+  });
+
+  test('on saving the set', async () => {
+    await saveSet();
+
+    expect(await screen.findByRole('button', { name: /Restore/ })).toBeOnTheScreen();
+  });
+
+  test('on editing a card', async () => {
+    await pressButton('I have a dog.');
+    await pressButton('Done');
+
+    expect(await screen.findByRole('button', { name: /Restore/ })).toBeOnTheScreen();
+  });
+
+  test('on deleting a card', async () => {
+    await pressButton('I have a dog.');
+    await pressButton('Delete card');
+    await pressButton('Delete');
+
+    expect(await screen.findByRole('button', { name: /Restore/ })).toBeOnTheScreen();
   });
 });
 
