@@ -73,15 +73,20 @@ function getParagraphUnits(card: Card, cardSet: CardSet): PracticeUnit[] {
   return card.kind === 'paragraph' ? [getCardUnit(card)] : [];
 }
 
+const UNIT_GETTERS = {
+  word: getWordUnits,
+  sentence: getSentenceUnits,
+  paragraph: getParagraphUnits,
+};
+
 /** Returns the units that `mode` steps through. A mode with none is disabled. */
 export function getUnits(card: Card, cardSet: CardSet, mode: PracticeMode): PracticeUnit[] {
-  if (mode === 'word') return getWordUnits(card, cardSet);
-  const units = mode === 'sentence' ? getSentenceUnits(card) : getParagraphUnits(card, cardSet);
+  const units = UNIT_GETTERS[mode](card, cardSet);
   if (card.imageSetId === null) return units;
   const glosses = new Map(
     cardSet.words.map(({ id, meaning }) => [id, shortenMeaning(meaning ?? '')]),
   );
-  return units.map((unit) => (unit.translation ? unit : { ...unit, glosses }));
+  return units.map((unit) => (unit.translation || unit.isTemporary ? unit : { ...unit, glosses }));
 }
 
 /** A paragraph is previewed sentence by sentence, and recited whole afterwards. */

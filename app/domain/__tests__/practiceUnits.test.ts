@@ -12,6 +12,11 @@ describe('getUnits', () => {
     expect(PRACTICE_MODES.map((mode) => getUnits(card, cardSet, mode).length)).toEqual(expected);
   });
 
+  it('glosses a photographed word card that has no translation', () => {
+    const card = { ...CARDS.apple, imageSetId: 'set-1', translation: null };
+    expect(getUnits(card, cardSet, 'word')[0]?.glosses?.get('apple')).toBe('苹果');
+  });
+
   it('lists a repeated word once', () => {
     const card = {
       ...CARDS.thanks,

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ErrorState } from '@/components/QueryState';
 import { LessonFrame, Skeleton } from '@/design-system';
 import { getDeckKey, type CardRef } from '@/domain/progress/deck';
 import type { LessonStage } from '@/domain/progress/records';
-import { useSubscriptionGate } from '@/hooks/useSubscriptionGate';
+import { usePaywallOnRefusal } from '@/hooks/usePaywallOnRefusal';
 import { PracticeSession } from '@/screens/Practice/PracticeSession';
 import type { Deck } from '@/stores/decks';
 import { addPracticeTime, markCard } from '@/stores/progress/actions';
@@ -51,19 +51,8 @@ export function DeckPractice({
   ...session
 }: DeckPracticeProps): ReactNode {
   const navigation = useNavigation();
-  const { openPaywall } = useSubscriptionGate();
-
-  // The server withholds audio without a subscription, whatever the device last knew of it.
   const hasLockedDeck = decks.some(({ cardSet }) => cardSet.mediaStatus === 'locked');
-  const isAccessRefused = hasLockedDeck && !isFetching;
-  const hasOpenedPaywall = useRef(false);
-  const requestAccess = useEffectEvent(() => {
-    if (!hasOpenedPaywall.current) openPaywall(onRetry);
-    hasOpenedPaywall.current = true;
-  });
-  useEffect(() => {
-    if (isAccessRefused) requestAccess();
-  }, [isAccessRefused]);
+  usePaywallOnRefusal(hasLockedDeck && !isFetching, onRetry);
   if (hasLockedDeck && isFetching) return <PracticeLoading onRetry={onRetry} />;
 
   const items = cards.flatMap(({ deck, cardId }) => {

@@ -7,6 +7,7 @@ import { ErrorState } from '@/components/QueryState';
 import { radii, sizes, Skeleton, spacing } from '@/design-system';
 import type { DeckRef } from '@/domain/progress/deck';
 import { useDeck } from '@/hooks/useDeck';
+import { usePaywallOnRefusal } from '@/hooks/usePaywallOnRefusal';
 import { useDeckProgress, useProgressActions } from '@/hooks/useProgress';
 
 import { Dictation } from './Dictation/Dictation';
@@ -31,10 +32,12 @@ export function LessonActivityScreen({
 }: StaticScreenProps<{ deck: DeckRef; activity: ActivityName }>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { deck, error, refetch } = useDeck(params.deck);
+  const { deck, error, isFetching, refetch } = useDeck(params.deck);
   const { stage } = useDeckProgress(params.deck).lesson;
   const { markCard, addPracticeTime } = useProgressActions();
   const close = () => navigation.goBack();
+  const isLocked = deck?.cardSet.mediaStatus === 'locked';
+  usePaywallOnRefusal(isLocked && !isFetching, () => void refetch());
 
   if (deck?.cardSet.mediaStatus === 'ready') {
     const Activity = ACTIVITIES[params.activity];
@@ -44,7 +47,7 @@ export function LessonActivityScreen({
         cardSet={deck.cardSet}
         stage={stage}
         onMark={(card, result) =>
-          markCard(params.deck, card.id, result, { isFromMemory: stage === 'consolidate' })
+          markCard(params.deck, card.id, result, { hasRecording: params.activity !== 'dictation' })
         }
         onActiveTime={addPracticeTime}
         onClose={close}
@@ -53,7 +56,7 @@ export function LessonActivityScreen({
   }
 
   function renderState() {
-    if (deck)
+    if (deck && !(isLocked && isFetching))
       return <MediaState status={deck.cardSet.mediaStatus} onRetry={() => void refetch()} />;
     if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
     return (

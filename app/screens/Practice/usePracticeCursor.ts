@@ -7,6 +7,7 @@ import {
   type PracticeMode,
 } from '@/domain/practiceUnits';
 import type { MarkResult } from '@/domain/progress/records';
+import { getCheckedUnitIds, setCheckedUnitIds } from '@/stores/checkedUnits';
 
 import type { PracticeItem, PracticeSessionProps } from './types';
 
@@ -33,7 +34,6 @@ export function usePracticeCursor<Item extends PracticeItem>({
   }
 
   const [position, setPosition] = useState(() => getItemStart(Math.max(initialIndex, 0), false));
-  const [checkedUnitIds, setCheckedUnitIds] = useState<string[]>([]);
   const [checkedCardIds, setCheckedCardIds] = useState<string[]>([]);
   const { itemIndex, mode } = position;
   const item = items[itemIndex];
@@ -74,21 +74,25 @@ export function usePracticeCursor<Item extends PracticeItem>({
       // After its last word the child reads the card itself.
       return unitIndex < units.length - 1 ? moveBy(1) : moveToItem(itemIndex);
     }
+    const itemStage = item.stage ?? stage;
+    const otherCheckedIds = getCheckedUnitIds(item.card.id, itemStage).filter(
+      (id) => id !== unit.id,
+    );
     if (result === 'again') {
-      setCheckedUnitIds(checkedUnitIds.filter((id) => id !== unit.id));
+      setCheckedUnitIds(item.card.id, itemStage, otherCheckedIds);
       return onMark(item, 'again');
     }
 
-    const checkedIds = [...checkedUnitIds, unit.id];
+    const checkedIds = [...otherCheckedIds, unit.id];
     const uncheckedIndexes = [...units.keys()].filter(
       (index) => !checkedIds.includes(units[index]!.id),
     );
     const nextIndex = uncheckedIndexes.find((index) => index > unitIndex) ?? uncheckedIndexes[0];
     if (nextIndex !== undefined) {
-      setCheckedUnitIds(checkedIds);
+      setCheckedUnitIds(item.card.id, itemStage, checkedIds);
       return setPosition({ ...position, unitIndex: nextIndex, hasMoved: true });
     }
-    setCheckedUnitIds([]);
+    setCheckedUnitIds(item.card.id, itemStage, []);
     setCheckedCardIds([...new Set([...checkedCardIds, item.card.id])]);
     onMark(item, 'checked');
     moveToItem(itemIndex + 1);

@@ -41,13 +41,13 @@ export function markCard(
   deck: DeckRef,
   cardId: string,
   result: MarkResult,
-  { isFromMemory = false } = {},
+  { isFromMemory = false, hasRecording = true } = {},
 ): void {
   const { progress, outlines } = useProgressStore.getState();
   const cards = outlines[getDeckKey(deck)]?.cards ?? [];
   const mark = { cardId, result, isFromMemory };
   commitRuleRecords(applyMark(getDeckProgress(progress, deck), cards, mark, Date.now()));
-  countMark();
+  if (hasRecording) countMark();
 }
 
 export function markDeckOpened(deck: DeckRef): void {

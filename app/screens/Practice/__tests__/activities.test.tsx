@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { CARDS } from '../../../../testing/fixtures/practice';
 import { pressSystemBack } from '../../../../testing/navigation';
@@ -53,6 +54,17 @@ describe('listen to all', () => {
       title: 'pen',
       artist: 'Hello!',
     });
+  });
+
+  it('counts no practice time with the screen locked', async () => {
+    const { nativeAudio, onActiveTime } = await renderActivity(ListenToAll, cards);
+    const { currentState } = AppState;
+    AppState.currentState = 'background';
+    await advanceTime(400);
+    await finishOutputs(nativeAudio, 2);
+    screen.unmount();
+    AppState.currentState = currentState;
+    expect(onActiveTime).not.toHaveBeenCalled();
   });
 
   it('continues from the same word in the other voice', async () => {
