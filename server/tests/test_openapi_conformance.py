@@ -19,6 +19,7 @@ from schemathesis.specs.openapi.checks import response_schema_conformance
 from myna.accounts.settings import get_account_settings
 from myna.children.models import ChildProfile
 from myna.passkeys.settings import get_passkey_settings
+from tests.accounts.mailbox import Mailbox
 from tests.image_sets.uploads import create_photo, upload_photos
 from tests.passkeys.authenticator import RP_ID
 from tests.sample_content import ISBN, SampleContent
@@ -62,7 +63,7 @@ def known_values(
 
 
 @pytest.fixture
-def api_client(app: FastAPI, mailbox: object, monkeypatch: pytest.MonkeyPatch) -> Iterator[ASGIClient]:
+def api_client(app: FastAPI, mailbox: Mailbox, monkeypatch: pytest.MonkeyPatch) -> Iterator[ASGIClient]:
     monkeypatch.setattr(get_passkey_settings(), "rp_id", RP_ID)
     monkeypatch.setattr(get_account_settings(), "feedback_limit_per_account", "1000 per hour")
     with get_client(app) as client:

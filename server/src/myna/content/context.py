@@ -1,5 +1,6 @@
 """The state that all content kinds share while a content directory is read and checked."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from difflib import get_close_matches
 from pathlib import Path
@@ -97,6 +98,10 @@ class ContentContext:
 
     def check_image(self, name: str, location: Location) -> None:
         if name not in self.emoji:
-            suggestions = get_close_matches(name, self.emoji.list_names())
+            self.check_name("image", name, self.emoji.list_names(), location)
+
+    def check_name(self, kind: str, name: str, known_names: Collection[str], location: Location) -> None:
+        if name not in known_names:
+            suggestions = get_close_matches(name, known_names)
             hint = f"; similar names: {', '.join(suggestions)}" if suggestions else ""
-            self.add_error(location, f"Unknown image {name!r}{hint}")
+            self.add_error(location, f"Unknown {kind} {name!r}{hint}")

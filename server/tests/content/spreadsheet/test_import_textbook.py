@@ -172,6 +172,14 @@ def test_reimport_keeps_the_edited_cover(directory: Path) -> None:
     assert import_csv(directory, SAMPLE).cover.color == "green"
 
 
+def test_reimport_keeps_the_series(directory: Path) -> None:
+    import_csv(directory, SAMPLE)
+    path = directory / "textbooks/sample-3a.yaml"
+    path.write_text(f"series: starter\n{path.read_text('utf-8')}", "utf-8")
+
+    assert import_csv(directory, SAMPLE).series == "starter"
+
+
 @settings(derandomize=True, deadline=None)
 @given(st.permutations(["cat", "cats", "hat", "Hi!", "Hi, Tom!"]))
 def test_reordered_cards_match_their_own_entries(texts: list[str]) -> None:

@@ -21,7 +21,7 @@ _MAX_PASSAGE_ID_LENGTH = 24
 
 
 def build_textbook(draft: TextbookDraft, content_directory: Path) -> tuple[TextbookEntry, Path]:
-    """Return the entry and its file. Ids, recordings, the cover and speaker images in that file are kept."""
+    """Return the entry and its file, keeping that file's ids and the fields that a sheet cannot hold."""
     publisher_id = _find_publisher_id(draft.publisher, content_directory)
     textbook_id = draft.id or f"{publisher_id}-{draft.isbn}"
     if not re.fullmatch(r"[a-z0-9]+(-[a-z0-9]+)*", textbook_id):
@@ -43,6 +43,7 @@ def build_textbook(draft: TextbookDraft, content_directory: Path) -> tuple[Textb
     fields = {
         "id": textbook_id,
         "publisher": publisher_id,
+        "series": previous.series if previous else None,
         "title": draft.title,
         "grade": draft.grade,
         "term": draft.term,

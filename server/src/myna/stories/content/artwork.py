@@ -1,8 +1,7 @@
 """Reads the sprite and background indexes with their SVG sources."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
-from difflib import get_close_matches
 from xml.etree import ElementTree
 
 from myna.content.context import ContentContext
@@ -28,7 +27,7 @@ def read_artwork(context: ContentContext) -> Artwork:
 def check_scene_artwork(
     context: ContentContext, artwork: Artwork, scene: ScriptScene, location: Location
 ) -> None:
-    _check_name(context, "background", scene.background, artwork.backgrounds, location)
+    context.check_name("background", scene.background, artwork.backgrounds, location)
     check_sprite_names(context, artwork, scene.sprites, location)
     if len(scene.sprites) > MAX_SPRITE_COUNT:
         context.add_error(
@@ -40,16 +39,7 @@ def check_sprite_names(
     context: ContentContext, artwork: Artwork, names: Sequence[str], location: Location
 ) -> None:
     for name in names:
-        _check_name(context, "sprite", name, artwork.sprites, location)
-
-
-def _check_name(
-    context: ContentContext, kind: str, name: str, known_names: Collection[str], location: Location
-) -> None:
-    if name not in known_names:
-        suggestions = get_close_matches(name, known_names)
-        hint = f"; similar names: {', '.join(suggestions)}" if suggestions else ""
-        context.add_error(location, f"Unknown {kind} {name!r}{hint}")
+        context.check_name("sprite", name, artwork.sprites, location)
 
 
 def _read_backgrounds(context: ContentContext) -> dict[str, Background]:
