@@ -9,7 +9,9 @@ async function scanBarcode(page, code) {
   await page.getByRole('button', { name: 'Scan' }).click();
 }
 
-test('acceptance 3: scanning the barcode of a library book opens its contents', async ({ page }) => {
+test('acceptance 3: scanning the barcode of a library book opens its contents', async ({
+  page,
+}) => {
   await scanBarcode(page, '9799000003012');
 
   await expect(page.getByRole('heading', { name: 'Myna English 3A' })).toBeVisible();
