@@ -5,9 +5,18 @@ import { loadStorageScope } from '@/stores/storageScope';
 
 import { pressLastButton, serveRoute } from '../../../../testing/account';
 import { apiServer } from '../../../../testing/apiServer';
-import { createChildHandlers, TEST_ACCOUNT, TEST_CHILD } from '../../../../testing/handlers/account';
+import {
+  createChildHandlers,
+  TEST_ACCOUNT,
+  TEST_CHILD,
+} from '../../../../testing/handlers/account';
 import { pressButton } from '../../../../testing/interactions';
-import { listStoredKeys, renderRoute, saveDraftAndImageSet, saveRecording } from '../../../../testing/parentScreens';
+import {
+  listStoredKeys,
+  renderRoute,
+  saveDraftAndImageSet,
+  saveRecording,
+} from '../../../../testing/parentScreens';
 import { studyLesson } from '../../../../testing/progress';
 import { TEST_SESSION } from '../../../../testing/render';
 

@@ -6,7 +6,12 @@ import { passParentCheck, serveRoute, typeText } from '../../../../testing/accou
 import { apiServer } from '../../../../testing/apiServer';
 import { createChildHandlers, TEST_CHILD } from '../../../../testing/handlers/account';
 import { pressButton } from '../../../../testing/interactions';
-import { listStoredKeys, renderRoute, saveDraftAndImageSet, saveRecording } from '../../../../testing/parentScreens';
+import {
+  listStoredKeys,
+  renderRoute,
+  saveDraftAndImageSet,
+  saveRecording,
+} from '../../../../testing/parentScreens';
 
 describe('children', () => {
   beforeEach(() => apiServer.use(...createChildHandlers({}, { id: 'mia', nickname: 'Mia' })));
@@ -48,4 +53,3 @@ describe('children', () => {
     expect(recordingFiles.fileNames.size).toBe(0);
   });
 });
-

@@ -45,4 +45,3 @@ describe('feedback', () => {
     expect(await screen.findByText('Privacy policy')).toBeVisible();
   });
 });
-

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-
 import { answerParentCheck, passParentCheck } from '../../../../testing/account';
 import { pressButton } from '../../../../testing/interactions';
 import { renderApp } from '../../../../testing/renderApp';
@@ -36,4 +35,3 @@ describe('parent check', () => {
     clock.mockRestore();
   });
 });
-

@@ -34,4 +34,3 @@ describe('report', () => {
     expect(nativeAudio.getActivePlayer().source).toContain('first.m4a');
   });
 });
-

@@ -50,4 +50,3 @@ describe('settings', () => {
     expect(recordingFiles.fileNames.size).toBe(0);
   });
 });
-
