@@ -20,6 +20,7 @@ speakers:
 units:
   - label: Unit 1
     title: "Hello!"
+    translation: 你好！
     lessons:
       - id: bamboo-1a-1a
         title: "Hi, Dumpling!"
@@ -55,6 +56,7 @@ units:
           - {id: g1, kind: grammar, text: "Good afternoon!", translation: "下午好！", explanation: "上午见面说 Good morning，下午见面说 Good afternoon，睡觉前才说 Good night。"}
   - label: Unit 2
     title: My school things
+    translation: 我的学习用品
     lessons:
       - id: bamboo-1a-2a
         title: A book and a pencil
@@ -88,6 +90,7 @@ units:
           - {id: g1, kind: grammar, text: "Listen, please.", translation: "请听。", explanation: "please 是“请”。请别人做事时说 please，就是有礼貌的好孩子。"}
   - label: Unit 3
     title: My face
+    translation: 我的脸
     lessons:
       - id: bamboo-1a-3a
         title: Eyes and ears
@@ -122,6 +125,7 @@ units:
           - {id: g1, kind: grammar, text: "Clap your hands.", translation: "拍拍你的手。", explanation: "一只手是 hand，两只手是 hands。多出来的 s 表示不止一个。"}
   - label: Unit 4
     title: Let's count
+    translation: 一起数一数
     lessons:
       - id: bamboo-1a-4a
         title: "One, two, three"
@@ -159,6 +163,7 @@ units:
           - {id: g1, kind: grammar, text: "I'm seven.", translation: "我七岁。", explanation: "I'm 后面加上数字，就能告诉别人你几岁。"}
   - label: Unit 5
     title: Colours
+    translation: 颜色
     lessons:
       - id: bamboo-1a-5a
         title: A red balloon
@@ -193,6 +198,7 @@ units:
           - {id: g1, kind: grammar, text: "I see a black cat.", translation: "我看见一只黑猫。", explanation: "先说颜色，再说东西：black cat 就是“黑猫”。"}
   - label: Unit 6
     title: My family
+    translation: 我的家人
     lessons:
       - id: bamboo-1a-6a
         title: Mum and Dad

@@ -19,6 +19,7 @@ speakers:
 units:
   - label: Unit 1
     title: My toys
+    translation: 我的玩具
     lessons:
       - id: bamboo-1b-1a
         title: I have a ball
@@ -53,6 +54,7 @@ units:
           - {id: g1, kind: grammar, text: "Let's go!", translation: "我们走吧！", explanation: "想叫朋友一起做一件事，就用 Let's 开头。"}
   - label: Unit 2
     title: Animals
+    translation: 动物
     lessons:
       - id: bamboo-1b-2a
         title: "What's this?"
@@ -87,6 +89,7 @@ units:
           - {id: g1, kind: grammar, text: "Yes, it is.", translation: "是的，它是。", explanation: "别人猜对了，就说 Yes；猜错了，就说 No。"}
   - label: Unit 3
     title: Yummy fruit
+    translation: 好吃的水果
     lessons:
       - id: bamboo-1b-3a
         title: I like apples
@@ -121,6 +124,7 @@ units:
           - {id: g1, kind: grammar, text: "Water, please.", translation: "请给我水。", explanation: "想要什么，就说出它的名字，再加上 please。拿到以后别忘了说 Thank you。"}
   - label: Unit 4
     title: My room
+    translation: 我的房间
     lessons:
       - id: bamboo-1b-4a
         title: "Where is Dumpling?"
@@ -156,6 +160,7 @@ units:
           - {id: g1, kind: grammar, text: "Put the book on the desk.", translation: "把书放在书桌上。", explanation: "put 是“放”。先说放什么，再说放在哪儿。"}
   - label: Unit 5
     title: I can do it
+    translation: 我能行
     lessons:
       - id: bamboo-1b-5a
         title: I can jump
@@ -190,6 +195,7 @@ units:
           - {id: g1, kind: grammar, text: "Can you draw?", translation: "你会画画吗？", explanation: "问别人会不会，用 Can you 开头。会就说“Yes, I can.”，不会就说“No, I can't.”。"}
   - label: Unit 6
     title: Summer is here
+    translation: 夏天到了
     lessons:
       - id: bamboo-1b-6a
         title: "It's hot!"

@@ -19,6 +19,7 @@ speakers:
 units:
   - label: Unit 1
     title: Friends again
+    translation: 朋友又见面了
     lessons:
       - id: bamboo-2a-1a
         title: "How are you?"
@@ -53,6 +54,7 @@ units:
           - {id: g1, kind: grammar, text: "He is my friend.", translation: "他是我的朋友。", explanation: "说男孩用 he（他），说女孩用 she（她）。"}
   - label: Unit 2
     title: Big and small
+    translation: 大和小
     lessons:
       - id: bamboo-2a-2a
         title: At the zoo
@@ -87,6 +89,7 @@ units:
           - {id: g1, kind: grammar, text: "It has big eyes.", translation: "它有大大的眼睛。", explanation: "“我有”说 I have，“它有”要说 It has。"}
   - label: Unit 3
     title: In the park
+    translation: 在公园
     lessons:
       - id: bamboo-2a-3a
         title: On the swing
@@ -122,6 +125,7 @@ units:
           - {id: g1, kind: grammar, text: "Don't pick the flowers.", translation: "不要摘花。", explanation: "Don't 是“不要”，放在一句话的最前面。"}
   - label: Unit 4
     title: Time for lunch
+    translation: 午饭时间
     lessons:
       - id: bamboo-2a-4a
         title: "Do you like noodles?"
@@ -159,6 +163,7 @@ units:
           - {id: g1, kind: grammar, text: "I don't like tomatoes.", translation: "我不喜欢西红柿。", explanation: "在 like 前面加上 don't，就变成了“不喜欢”。"}
   - label: Unit 5
     title: Shapes and numbers
+    translation: 形状与数字
     lessons:
       - id: bamboo-2a-5a
         title: Draw a circle
@@ -196,6 +201,7 @@ units:
           - {id: g1, kind: grammar, text: "Ten and two is twelve.", translation: "十加二等于十二。", explanation: "and 是“和”，做加法时也可以表示“加”。"}
   - label: Unit 6
     title: Winter fun
+    translation: 冬天的乐趣
     lessons:
       - id: bamboo-2a-6a
         title: It's cold outside

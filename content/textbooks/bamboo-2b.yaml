@@ -20,6 +20,7 @@ speakers:
 units:
   - label: Unit 1
     title: Spring is coming
+    translation: 春天来了
     lessons:
       - id: bamboo-2b-1a
         title: "How is the weather?"
@@ -55,6 +56,7 @@ units:
           - {id: g1, kind: grammar, text: "They have four legs.", translation: "它们有四条腿。", explanation: "they 是“它们”或“他们”。“它们有”说 They have。"}
   - label: Unit 2
     title: My day
+    translation: 我的一天
     lessons:
       - id: bamboo-2b-2a
         title: Time to get up
@@ -90,6 +92,7 @@ units:
           - {id: g1, kind: grammar, text: "It's three o'clock.", translation: "三点了。", explanation: "说整点，在数字后面加上 o'clock。"}
   - label: Unit 3
     title: On the way
+    translation: 在路上
     lessons:
       - id: bamboo-2b-3a
         title: Here comes the bus
@@ -126,6 +129,7 @@ units:
           - {id: g1, kind: grammar, text: "Don't play in the road.", translation: "不要在马路上玩。", explanation: "提醒别人不要做危险的事，用 Don't 开头。"}
   - label: Unit 4
     title: People who help us
+    translation: 帮助我们的人
     lessons:
       - id: bamboo-2b-4a
         title: She is a doctor
@@ -164,6 +168,7 @@ units:
           - {id: g1, kind: grammar, text: "You are kind.", translation: "你真好。", explanation: "I 和 am 是好朋友，you 和 are 是好朋友：I am，you are。"}
   - label: Unit 5
     title: My week
+    translation: 我的一周
     lessons:
       - id: bamboo-2b-5a
         title: "What day is it?"
@@ -199,6 +204,7 @@ units:
           - {id: g1, kind: grammar, text: "I swim on Saturday.", translation: "我星期六游泳。", explanation: "说“在星期几”，前面要加 on。"}
   - label: Unit 6
     title: Party time
+    translation: 聚会时间
     lessons:
       - id: bamboo-2b-6a
         title: "Happy birthday, Kai!"

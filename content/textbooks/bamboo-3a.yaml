@@ -20,6 +20,7 @@ speakers:
 units:
   - label: Unit 1
     title: All about me
+    translation: 介绍我自己
     lessons:
       - id: bamboo-3a-1a
         title: Bolt goes to school
@@ -55,6 +56,7 @@ units:
           - {id: g1, kind: grammar, text: "I like cats, but he likes dogs.", translation: "我喜欢猫，但是他喜欢狗。", explanation: "and 连接意思相近的话，but 表示“但是”，后面的意思会转个弯。"}
   - label: Unit 2
     title: Things we use
+    translation: 日常用品
     lessons:
       - id: bamboo-3a-2a
         title: "Is this yours?"
@@ -93,6 +95,7 @@ units:
           - {id: g1, kind: grammar, text: "Let's make a paper plane.", translation: "我们来做一架纸飞机吧。", explanation: "把材料放在物品前面，可以说明它是用什么做的：paper boat（纸船）、paper plane（纸飞机）。"}
   - label: Unit 3
     title: Pets
+    translation: 宠物
     lessons:
       - id: bamboo-3a-3a
         title: "Do you have a pet?"
@@ -127,6 +130,7 @@ units:
           - {id: g1, kind: grammar, text: "The cat sleeps all day.", translation: "这只猫整天睡觉。", explanation: "说一个人或一只动物经常做的事，动词后面一般要加 s。"}
   - label: Unit 4
     title: At home
+    translation: 在家里
     lessons:
       - id: bamboo-3a-4a
         title: Hide-and-seek
@@ -162,6 +166,7 @@ units:
           - {id: g1, kind: grammar, text: "There are two eggs in the nest.", translation: "鸟窝里有两个蛋。", explanation: "说某个地方有什么：一个用 There is，两个或更多用 There are。"}
   - label: Unit 5
     title: At the market
+    translation: 在市场
     lessons:
       - id: bamboo-3a-5a
         title: "Some peaches, please"
@@ -199,6 +204,7 @@ units:
           - {id: g1, kind: grammar, text: "It's twenty-five yuan.", translation: "二十五元。", explanation: "说“几十几”，先说整十，再说个位，中间加一条短横线：twenty-five。"}
   - label: Unit 6
     title: Autumn days
+    translation: 秋天的日子
     lessons:
       - id: bamboo-3a-6a
         title: Falling leaves

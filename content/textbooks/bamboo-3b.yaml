@@ -19,6 +19,7 @@ speakers:
 units:
   - label: Unit 1
     title: School subjects
+    translation: 学校的课程
     lessons:
       - id: bamboo-3b-1a
         title: I like music best
@@ -56,6 +57,7 @@ units:
           - {id: g1, kind: grammar, text: "May I ask a question?", translation: "我可以问一个问题吗？", explanation: "“May I...?”是很有礼貌的问法，对老师和长辈说很合适。"}
   - label: Unit 2
     title: Sports
+    translation: 运动
     lessons:
       - id: bamboo-3b-2a
         title: "Pass the ball!"
@@ -92,6 +94,7 @@ units:
           - {id: g1, kind: grammar, text: "He swims very well.", translation: "他游泳游得很好。", explanation: "说人或东西“好”用 good，说一件事“做得好”用 well。"}
   - label: Unit 3
     title: What we wear
+    translation: 我们的穿着
     lessons:
       - id: bamboo-3b-3a
         title: "Where is my shirt?"
@@ -127,6 +130,7 @@ units:
           - {id: g1, kind: grammar, text: "It's Ruby's hat.", translation: "这是露比的帽子。", explanation: "在名字后面加 's，就表示“某人的”。问“谁的”用 whose。"}
   - label: Unit 4
     title: My body
+    translation: 我的身体
     lessons:
       - id: bamboo-3b-4a
         title: My tooth hurts
@@ -162,6 +166,7 @@ units:
           - {id: g1, kind: grammar, text: "I write with my right hand.", translation: "我用右手写字。", explanation: "with 除了表示“和”，还可以表示“用”。"}
   - label: Unit 5
     title: Months and birthdays
+    translation: 月份与生日
     lessons:
       - id: bamboo-3b-5a
         title: My birthday is in May
@@ -197,6 +202,7 @@ units:
           - {id: g1, kind: grammar, text: "I need a bucket of water.", translation: "我需要一桶水。", explanation: "水不能一个一个地数，要借助容器：a bucket of water（一桶水）、a cup of tea（一杯茶）。"}
   - label: Unit 6
     title: A day out
+    translation: 出游的一天
     lessons:
       - id: bamboo-3b-6a
         title: On the beach

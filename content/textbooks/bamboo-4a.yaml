@@ -18,6 +18,7 @@ speakers:
 units:
   - label: Unit 1
     title: After school
+    translation: 放学后
     lessons:
       - id: bamboo-4a-1a
         title: Join our club
@@ -54,6 +55,7 @@ units:
           - {id: g1, kind: grammar, text: "Hello, this is Ruby.", translation: "你好，我是露比。", explanation: "打电话时介绍自己，习惯说“This is...”，一般不说“I am...”。"}
   - label: Unit 2
     title: Our neighbourhood
+    translation: 我们的街区
     lessons:
       - id: bamboo-4a-2a
         title: "Is there a bookshop?"
@@ -88,6 +90,7 @@ units:
           - {id: g1, kind: grammar, text: "The cat is as round as a ball.", translation: "这只猫圆得像个球。", explanation: "“as + 形容词 + as”表示“和……一样”。"}
   - label: Unit 3
     title: Eating out
+    translation: 外出就餐
     lessons:
       - id: bamboo-4a-3a
         title: "May I have the menu?"
@@ -124,6 +127,7 @@ units:
           - {id: g1, kind: grammar, text: "There is too much rice in my bowl.", translation: "我碗里的米饭太多了。", explanation: "rice、water 这类不能数的东西，“太多”说 too much；能数的东西说 too many。"}
   - label: Unit 4
     title: Feelings
+    translation: 心情
     lessons:
       - id: bamboo-4a-4a
         title: "Why are you angry?"
@@ -158,6 +162,7 @@ units:
           - {id: g1, kind: grammar, text: "Are you afraid of the dark?", translation: "你怕黑吗？", explanation: "说“害怕某样东西”，用 be afraid of，不要漏掉 of。"}
   - label: Unit 5
     title: Jobs
+    translation: 职业
     lessons:
       - id: bamboo-4a-5a
         title: "What does she do?"
@@ -192,6 +197,7 @@ units:
           - {id: g1, kind: grammar, text: "He washes the bus and goes home.", translation: "他洗好公交车就回家。", explanation: "主语是 he 或 she 时，go、wash、finish、watch 这些动词后面要加 es。"}
   - label: Unit 6
     title: Winter holidays
+    translation: 寒假
     lessons:
       - id: bamboo-4a-6a
         title: Let's go skating

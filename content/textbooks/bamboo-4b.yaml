@@ -23,6 +23,7 @@ speakers:
 units:
   - label: Unit 1
     title: Good habits
+    translation: 好习惯
     lessons:
       - id: bamboo-4b-1a
         title: "How often?"
@@ -58,6 +59,7 @@ units:
           - {id: g1, kind: grammar, text: "You should rest your eyes.", translation: "你应该让眼睛休息一下。", explanation: "should 表示“应该”，用来给别人提建议，后面跟动词原形。"}
   - label: Unit 2
     title: Time and plans
+    translation: 时间与计划
     lessons:
       - id: bamboo-4b-2a
         title: Half past three
@@ -93,6 +95,7 @@ units:
           - {id: g1, kind: grammar, text: "Sorry, I have to do my homework.", translation: "对不起，我得做作业。", explanation: "have to 表示“不得不、必须”。主语是 he 或 she 时用 has to。"}
   - label: Unit 3
     title: Amazing animals
+    translation: 神奇的动物
     lessons:
       - id: bamboo-4b-3a
         title: "Where do pandas live?"
@@ -127,6 +130,7 @@ units:
           - {id: g1, kind: grammar, text: "The bird opens its wings.", translation: "鸟儿张开它的翅膀。", explanation: "its 是“它的”，their 是“它们的”，后面都要跟名词。"}
   - label: Unit 4
     title: Finding the way
+    translation: 问路
     lessons:
       - id: bamboo-4b-4a
         title: "Turn left, Bolt!"
@@ -162,6 +166,7 @@ units:
           - {id: g1, kind: grammar, text: "Shanghai is in the east of China.", translation: "上海在中国的东部。", explanation: "说位置用“in the + 方向 + of + 地方”。"}
   - label: Unit 5
     title: Being kind
+    translation: 友善待人
     lessons:
       - id: bamboo-4b-5a
         title: Take my seat
@@ -196,6 +201,7 @@ units:
           - {id: g1, kind: grammar, text: "We send them some books.", translation: "我们给他们寄一些书。", explanation: "send 和 give 一样，后面可以先说给谁，再说给什么。"}
   - label: Unit 6
     title: Summer camp
+    translation: 夏令营
     lessons:
       - id: bamboo-4b-6a
         title: "What will you take?"

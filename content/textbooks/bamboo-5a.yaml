@@ -18,6 +18,7 @@ speakers:
 units:
   - label: Unit 1
     title: "New term, new goals"
+    translation: 新学期，新目标
     lessons:
       - id: bamboo-5a-1a
         title: "How was your summer?"
@@ -52,6 +53,7 @@ units:
           - {id: g1, kind: grammar, text: "Mum tells me to get up early.", translation: "妈妈叫我早点起床。", explanation: "“tell + 某人 + to + 动词”表示“叫某人做某事”。"}
   - label: Unit 2
     title: Little scientists
+    translation: 小小科学家
     lessons:
       - id: bamboo-5a-2a
         title: "Will it float?"
@@ -86,6 +88,7 @@ units:
           - {id: g1, kind: grammar, text: "When it is very cold, water becomes ice.", translation: "天很冷的时候，水会变成冰。", explanation: "说自然规律用一般现在时。when 在这里表示“当……的时候”。"}
   - label: Unit 3
     title: "Which is better?"
+    translation: 哪个更好？
     lessons:
       - id: bamboo-5a-3a
         title: Two schoolbags
@@ -121,6 +124,7 @@ units:
           - {id: g1, kind: grammar, text: "This one is good, but that one is better.", translation: "这个不错，但那个更好。", explanation: "good 的变化很特别：“更好”是 better，“最好”是 the best。"}
   - label: Unit 4
     title: Last weekend
+    translation: 上个周末
     lessons:
       - id: bamboo-5a-4a
         title: "What did you cook?"
@@ -157,6 +161,7 @@ units:
           - {id: g1, kind: grammar, text: "I went to the park and saw a squirrel.", translation: "我去了公园，看见了一只松鼠。", explanation: "有些动词的过去式不加 ed：go 变 went，see 变 saw，have 变 had。"}
   - label: Unit 5
     title: Staying in touch
+    translation: 保持联系
     lessons:
       - id: bamboo-5a-5a
         title: An email from far away
@@ -193,6 +198,7 @@ units:
           - {id: g1, kind: grammar, text: "You must ask your parents first.", translation: "你必须先问问父母。", explanation: "must 表示“必须”，语气比 should 强。mustn't 表示“绝对不可以”。"}
   - label: Unit 6
     title: Chinese arts
+    translation: 中国艺术
     lessons:
       - id: bamboo-5a-6a
         title: Writing with a brush

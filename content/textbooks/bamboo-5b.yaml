@@ -19,6 +19,7 @@ speakers:
 units:
   - label: Unit 1
     title: Travel plans
+    translation: 旅行计划
     lessons:
       - id: bamboo-5b-1a
         title: "Where shall we go?"
@@ -55,6 +56,7 @@ units:
           - {id: g1, kind: grammar, text: "It takes me ten minutes to walk to school.", translation: "我走路上学要花十分钟。", explanation: "“It takes + 某人 + 时间 + to + 动词”表示做某事要花多长时间。"}
   - label: Unit 2
     title: Lost and found
+    translation: 失物招领
     lessons:
       - id: bamboo-5b-2a
         title: "What does it look like?"
@@ -91,6 +93,7 @@ units:
           - {id: g1, kind: grammar, text: "I heard something, but I didn't see anything.", translation: "我听见了动静，但是什么也没看见。", explanation: "肯定句里一般用 something，否定句和问句里一般用 anything。"}
   - label: Unit 3
     title: Health first
+    translation: 健康第一
     lessons:
       - id: bamboo-5b-3a
         title: "What happened to you?"
@@ -127,6 +130,7 @@ units:
           - {id: g1, kind: grammar, text: "I was tired, so I went to bed early.", translation: "我累了，所以早早就睡了。", explanation: "so 表示“所以”，前面说原因，后面说结果。"}
   - label: Unit 4
     title: Festivals and dates
+    translation: 节日与日期
     lessons:
       - id: bamboo-5b-4a
         title: "What's the date today?"
@@ -162,6 +166,7 @@ units:
           - {id: g1, kind: grammar, text: "Grandma taught me to cook.", translation: "奶奶教我做饭。", explanation: "“teach + 某人 + to + 动词”表示“教某人做某事”。teach 的过去式是 taught。"}
   - label: Unit 5
     title: Caring for nature
+    translation: 爱护大自然
     lessons:
       - id: bamboo-5b-5a
         title: "Which bin?"
@@ -198,6 +203,7 @@ units:
           - {id: g1, kind: grammar, text: "The water is getting cleaner and cleaner.", translation: "水变得越来越干净了。", explanation: "“比较级 + and + 比较级”表示“越来越……”。"}
   - label: Unit 6
     title: Story time
+    translation: 故事时间
     lessons:
       - id: bamboo-5b-6a
         title: Our class play

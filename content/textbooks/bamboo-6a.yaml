@@ -18,6 +18,7 @@ speakers:
 units:
   - label: Unit 1
     title: Growing up
+    translation: 成长
     lessons:
       - id: bamboo-6a-1a
         title: "Is that really you?"
@@ -54,6 +55,7 @@ units:
           - {id: g1, kind: grammar, text: "She made the cake by herself.", translation: "她自己做了这个蛋糕。", explanation: "by myself、by herself、by himself 表示“独自”，要和做事的人一致。"}
   - label: Unit 2
     title: Great people
+    translation: 了不起的人
     lessons:
       - id: bamboo-6a-2a
         title: "Who was he?"
@@ -89,6 +91,7 @@ units:
           - {id: g1, kind: grammar, text: "She tried hard and studied many books.", translation: "她努力尝试，钻研了许多书。", explanation: "try、study 这类动词变过去式时，要把 y 变成 i，再加 ed。"}
   - label: Unit 3
     title: A visitor from Canada
+    translation: 加拿大来的客人
     lessons:
       - id: bamboo-6a-3a
         title: Welcome to China
@@ -125,6 +128,7 @@ units:
           - {id: g1, kind: grammar, text: "They were dancing when we arrived.", translation: "我们到的时候，她们正在跳舞。", explanation: "“was 或 were + 动词的 ing 形式”表示过去某个时候正在进行的事。"}
   - label: Unit 4
     title: Weather and safety
+    translation: 天气与安全
     lessons:
       - id: bamboo-6a-4a
         title: The weather report
@@ -160,6 +164,7 @@ units:
           - {id: g1, kind: grammar, text: "Do you know what to do?", translation: "你知道该做什么吗？", explanation: "what、where、how 后面可以跟“to + 动词”：what to do（做什么）、where to go（去哪儿）。"}
   - label: Unit 5
     title: Science and the future
+    translation: 科学与未来
     lessons:
       - id: bamboo-6a-5a
         title: "Can robots do everything?"
@@ -196,6 +201,7 @@ units:
           - {id: g1, kind: grammar, text: "We will be able to travel in space.", translation: "我们将能够在太空旅行。", explanation: "will 和 can 不能连用。说“将来能够”，要用 will be able to。"}
   - label: Unit 6
     title: Our community
+    translation: 我们的社区
     lessons:
       - id: bamboo-6a-6a
         title: A visit to the old people's home

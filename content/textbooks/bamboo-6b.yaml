@@ -17,6 +17,7 @@ speakers:
 units:
   - label: Unit 1
     title: Learning to learn
+    translation: 学会学习
     lessons:
       - id: bamboo-6b-1a
         title: "How do you remember words?"
@@ -53,6 +54,7 @@ units:
           - {id: g1, kind: grammar, text: "This is the most difficult question.", translation: "这是最难的一道题。", explanation: "较长的形容词表示“最……”时，不加 est，而是在前面加 the most。"}
   - label: Unit 2
     title: Friendship
+    translation: 友谊
     lessons:
       - id: bamboo-6b-2a
         title: Ruby's news
@@ -89,6 +91,7 @@ units:
           - {id: g1, kind: grammar, text: "He said he was sorry.", translation: "他说他很抱歉。", explanation: "转述别人过去说的话时，前面用 said，后面的动词通常也变成过去式。"}
   - label: Unit 3
     title: The wide world
+    translation: 广阔的世界
     lessons:
       - id: bamboo-6b-3a
         title: "Have you been there?"
@@ -123,6 +126,7 @@ units:
           - {id: g1, kind: grammar, text: "We walked across the bridge and through the forest.", translation: "我们走过桥，穿过森林。", explanation: "across 是从表面“横过”，through 是从里面“穿过”。"}
   - label: Unit 4
     title: Dreams and jobs
+    translation: 梦想与职业
     lessons:
       - id: bamboo-6b-4a
         title: Twenty years from now
@@ -159,6 +163,7 @@ units:
           - {id: g1, kind: grammar, text: "The box is so heavy that I can't carry it.", translation: "这个箱子太重了，我搬不动。", explanation: "“so... that...”表示“太……以至于……”，that 后面说的是结果。"}
   - label: Unit 5
     title: Looking back
+    translation: 回顾过去
     lessons:
       - id: bamboo-6b-5a
         title: "Do you remember?"
@@ -195,6 +200,7 @@ units:
           - {id: g1, kind: grammar, text: "The tree was small, but it will be very tall.", translation: "这棵树以前很小，但将来会很高。", explanation: "先看清句子说的是什么时候：过去用 was，现在用 is，将来用 will be。"}
   - label: Unit 6
     title: Goodbye for now
+    translation: 暂时说再见
     lessons:
       - id: bamboo-6b-6a
         title: Dear Mr Lu

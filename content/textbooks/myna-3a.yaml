@@ -16,6 +16,7 @@ speakers:
 units:
   - label: Unit 1
     title: "Hello, friends"
+    translation: 你好，朋友们
     lessons:
       - id: myna-3a-1a
         title: "Hello!"
@@ -50,6 +51,7 @@ units:
           - {id: g1, kind: grammar, text: "My name is Oscar.", translation: "我叫奥斯卡。", explanation: "my 是“我的”，your 是“你的”。别人问“What's your name?”时，用“My name is + 名字”回答。"}
   - label: Unit 2
     title: At school
+    translation: 在学校
     lessons:
       - id: myna-3a-2a
         title: My schoolbag
@@ -85,6 +87,7 @@ units:
           - {id: g1, kind: grammar, text: "Open your book, please.", translation: "请打开你的书。", explanation: "请别人做事，直接用动词开头。加上 please（请）更有礼貌。"}
   - label: Unit 3
     title: Colours around us
+    translation: 身边的颜色
     lessons:
       - id: myna-3a-3a
         title: "What colour is it?"
@@ -119,6 +122,7 @@ units:
           - {id: g1, kind: grammar, text: "It's a brown bag.", translation: "这是一个棕色的包。", explanation: "表示颜色的词放在物品前面，顺序和中文一样：a brown bag（一个棕色的包）。"}
   - label: Unit 4
     title: This is me
+    translation: 这就是我
     lessons:
       - id: myna-3a-4a
         title: My face
@@ -154,6 +158,7 @@ units:
           - {id: g1, kind: grammar, text: "How are you?", translation: "你好吗？", explanation: "这是熟人见面时的问候语。可以回答“I'm fine, thanks.”，再用“And you?”问候对方。"}
   - label: Unit 5
     title: Animal friends
+    translation: 动物朋友
     lessons:
       - id: myna-3a-5a
         title: "What's this?"
@@ -189,6 +194,7 @@ units:
           - {id: g1, kind: grammar, text: "It's an elephant.", translation: "它是一头大象。", explanation: "a 和 an 都表示“一个”。后面的词读音以元音开头时用 an，如 an elephant、an apple。"}
   - label: Unit 6
     title: Numbers and birthdays
+    translation: 数字与生日
     lessons:
       - id: myna-3a-6a
         title: "How many?"

@@ -20,6 +20,7 @@ speakers:
 units:
   - label: Unit 1
     title: Welcome back
+    translation: 欢迎回来
     lessons:
       - id: myna-3b-1a
         title: "Where are you from?"
@@ -56,6 +57,7 @@ units:
           - {id: g1, kind: grammar, text: "He's my friend.", translation: "他是我的朋友。", explanation: "说男孩用 he，说女孩用 she。He's 是 He is 的缩写，She's 是 She is 的缩写。"}
   - label: Unit 2
     title: My family
+    translation: 我的家人
     lessons:
       - id: myna-3b-2a
         title: A family photo
@@ -93,6 +95,7 @@ units:
           - {id: g1, kind: grammar, text: "This is Grandma's cup.", translation: "这是奶奶的杯子。", explanation: "在人名或称呼后面加 's，表示“某人的”：Grandma's（奶奶的）、Lele's（乐乐的）。"}
   - label: Unit 3
     title: "Where is it?"
+    translation: 它在哪儿？
     lessons:
       - id: myna-3b-3a
         title: Under the desk
@@ -131,6 +134,7 @@ units:
           - {id: g1, kind: grammar, text: "Where are the toys?", translation: "玩具在哪儿？", explanation: "问一件东西在哪儿用 Where is，问几件东西用 Where are，回答时说 They're。"}
   - label: Unit 4
     title: Time to eat
+    translation: 开饭啦
     lessons:
       - id: myna-3b-4a
         title: Breakfast time
@@ -169,6 +173,7 @@ units:
           - {id: g1, kind: grammar, text: "I don't like lemons.", translation: "我不喜欢柠檬。", explanation: "说“不喜欢”，在 like 前面加 don't。说喜欢某一类水果时，常用复数，如 pears、bananas。"}
   - label: Unit 5
     title: On the farm
+    translation: 在农场
     lessons:
       - id: myna-3b-5a
         title: "What are these?"
@@ -207,6 +212,7 @@ units:
           - {id: g1, kind: grammar, text: "I have fifteen eggs.", translation: "我有十五个鸡蛋。", explanation: "十三到十九都以 teen 结尾。注意 thirteen 和 fifteen 的拼写，不能直接在 three、five 后面加 teen。"}
   - label: Unit 6
     title: Play outside
+    translation: 去户外玩
     lessons:
       - id: myna-3b-6a
         title: I can fly a kite

@@ -21,6 +21,7 @@ speakers:
 units:
   - label: Unit 1
     title: Our classroom
+    translation: 我们的教室
     lessons:
       - id: myna-4a-1a
         title: A new classroom
@@ -59,6 +60,7 @@ units:
           - {id: g1, kind: grammar, text: "Let me open the door.", translation: "我来开门。", explanation: "主动帮忙时说“Let me + 动词”，意思是“让我来……”。Let's 则是“我们一起……”。"}
   - label: Unit 2
     title: My friends
+    translation: 我的朋友
     lessons:
       - id: myna-4a-2a
         title: She has long hair
@@ -95,6 +97,7 @@ units:
           - {id: g1, kind: grammar, text: "His name is Oscar, and her name is Coco.", translation: "他叫奥斯卡，她叫可可。", explanation: "his 是“他的”，her 是“她的”，后面要跟名词。"}
   - label: Unit 3
     title: My home
+    translation: 我的家
     lessons:
       - id: myna-4a-3a
         title: "Is he in the kitchen?"
@@ -131,6 +134,7 @@ units:
           - {id: g1, kind: grammar, text: "There are two chairs in my room.", translation: "我的房间里有两把椅子。", explanation: "有一个东西用 There is，有两个或更多用 There are。"}
   - label: Unit 4
     title: Dinner is ready
+    translation: 晚饭好了
     lessons:
       - id: myna-4a-4a
         title: "What would you like?"
@@ -168,6 +172,7 @@ units:
           - {id: g1, kind: grammar, text: "Would you like a spoon?", translation: "你想要一把勺子吗？", explanation: "问别人要不要，用“Would you like...?”。要就说“Yes, please.”，不要就说“No, thanks.”。"}
   - label: Unit 5
     title: People at work
+    translation: 工作中的人们
     lessons:
       - id: myna-4a-5a
         title: "What's her job?"
@@ -204,6 +209,7 @@ units:
           - {id: g1, kind: grammar, text: "They are workers.", translation: "他们是工人。", explanation: "they 是“他们”，后面用 are，表示职业的词也要变成复数。"}
   - label: Unit 6
     title: Weather and clothes
+    translation: 天气与衣服
     lessons:
       - id: myna-4a-6a
         title: "What's the weather like?"

@@ -23,6 +23,7 @@ speakers:
 units:
   - label: Unit 1
     title: My day
+    translation: 我的一天
     lessons:
       - id: myna-4b-1a
         title: "What time is it?"
@@ -57,6 +58,7 @@ units:
           - {id: g1, kind: grammar, text: "I have dinner at six.", translation: "我六点吃晚饭。", explanation: "说“在几点”，时间前面用 at。先说小时，再说分钟，如 at seven thirty（在七点半）。"}
   - label: Unit 2
     title: School life
+    translation: 校园生活
     lessons:
       - id: myna-4b-2a
         title: "Where is the library?"
@@ -96,6 +98,7 @@ units:
           - {id: g1, kind: grammar, text: "Don't eat in the library.", translation: "不要在图书馆里吃东西。", explanation: "叫别人不要做某事，用“Don't + 动词”。"}
   - label: Unit 3
     title: Going shopping
+    translation: 去购物
     lessons:
       - id: myna-4b-3a
         title: "How much is it?"
@@ -134,6 +137,7 @@ units:
           - {id: g1, kind: grammar, text: "These trousers are too long.", translation: "这条裤子太长了。", explanation: "too 放在形容词前面，表示“太……了”。trousers 和 shoes 是复数，要用 are。"}
   - label: Unit 4
     title: The four seasons
+    translation: 四季
     lessons:
       - id: myna-4b-4a
         title: My favourite season
@@ -168,6 +172,7 @@ units:
           - {id: g1, kind: grammar, text: "She waters the flowers.", translation: "她给花浇水。", explanation: "说他、她或它经常做的事，动词后面一般要加 s：I water，she waters。"}
   - label: Unit 5
     title: Feeling well
+    translation: 身体健康
     lessons:
       - id: myna-4b-5a
         title: "What's the matter?"
@@ -205,6 +210,7 @@ units:
           - {id: g1, kind: grammar, text: "He looks worried.", translation: "他看起来很担心。", explanation: "look（看起来）和 feel（感觉）后面可以直接跟表示心情的词。"}
   - label: Unit 6
     title: Free time
+    translation: 课余时间
     lessons:
       - id: myna-4b-6a
         title: "What are you doing?"

@@ -19,6 +19,7 @@ speakers:
 units:
   - label: Unit 1
     title: People around me
+    translation: 我身边的人
     lessons:
       - id: myna-5a-1a
         title: "What's he like?"
@@ -57,6 +58,7 @@ units:
           - {id: g1, kind: grammar, text: "I am good at drawing.", translation: "我擅长画画。", explanation: "be good at 表示“擅长”，后面跟名词或动词的 ing 形式。"}
   - label: Unit 2
     title: My week
+    translation: 我的一周
     lessons:
       - id: myna-5a-2a
         title: "What do you have on Mondays?"
@@ -95,6 +97,7 @@ units:
           - {id: g1, kind: grammar, text: "I always get up early.", translation: "我总是早起。", explanation: "always（总是）、usually（通常）、sometimes（有时）、never（从不）一般放在动作的前面。"}
   - label: Unit 3
     title: Healthy food
+    translation: 健康的食物
     lessons:
       - id: myna-5a-3a
         title: My favourite dish
@@ -132,6 +135,7 @@ units:
           - {id: g1, kind: grammar, text: "I eat a few nuts and drink a little milk.", translation: "我吃几颗坚果，喝一点儿牛奶。", explanation: "能一个个数的东西用 a few 和 many；不能数的东西，如 milk、sugar，用 a little 和 much。"}
   - label: Unit 4
     title: Hobbies
+    translation: 爱好
     lessons:
       - id: myna-5a-4a
         title: The school show
@@ -169,6 +173,7 @@ units:
           - {id: g1, kind: grammar, text: "Does he like reading?", translation: "他喜欢读书吗？", explanation: "问他或她的习惯和爱好，用 Does 开头，后面的动词不再加 s。回答用“Yes, he does.”或“No, he doesn't.”。"}
   - label: Unit 5
     title: Out in nature
+    translation: 走进大自然
     lessons:
       - id: myna-5a-5a
         title: "Is there a lake?"
@@ -204,6 +209,7 @@ units:
           - {id: g1, kind: grammar, text: "The house is between the river and the hill.", translation: "房子在河和小山之间。", explanation: "“between... and...”表示“在两者之间”。in front of 是“在前面”，behind 是“在后面”。"}
   - label: Unit 6
     title: Festivals
+    translation: 节日
     lessons:
       - id: myna-5a-6a
         title: "When is your birthday?"

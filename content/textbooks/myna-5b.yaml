@@ -21,6 +21,7 @@ speakers:
 units:
   - label: Unit 1
     title: Getting around
+    translation: 出行
     lessons:
       - id: myna-5b-1a
         title: "How do you come to school?"
@@ -58,6 +59,7 @@ units:
           - {id: g1, kind: grammar, text: "Turn right at the bookshop.", translation: "在书店那儿右转。", explanation: "指路时直接用动词开头。在哪里转弯，用“at + 地点”。"}
   - label: Unit 2
     title: Staying safe
+    translation: 注意安全
     lessons:
       - id: myna-5b-2a
         title: Stop at the red light
@@ -94,6 +96,7 @@ units:
           - {id: g1, kind: grammar, text: "We shouldn't play with fire.", translation: "我们不应该玩火。", explanation: "给建议用 should（应该）和 shouldn't（不应该），后面跟动词原形。"}
   - label: Unit 3
     title: Bigger and better
+    translation: 更大更好
     lessons:
       - id: myna-5b-3a
         title: "Who is taller?"
@@ -130,6 +133,7 @@ units:
           - {id: g1, kind: grammar, text: "He is the tallest boy in our class.", translation: "他是我们班最高的男孩。", explanation: "三个或更多放在一起比，用“the + 形容词加 est”表示“最……”。"}
   - label: Unit 4
     title: Helping at home
+    translation: 帮忙做家务
     lessons:
       - id: myna-5b-4a
         title: "Whose turn is it?"
@@ -166,6 +170,7 @@ units:
           - {id: g1, kind: grammar, text: "First wash your hands, and then start cooking.", translation: "先洗手，然后开始做饭。", explanation: "说步骤时，用 first（首先）、next（接着）、then（然后）、finally（最后），别人就容易听明白。"}
   - label: Unit 5
     title: Yesterday
+    translation: 昨天
     lessons:
       - id: myna-5b-5a
         title: "Where were you?"
@@ -201,6 +206,7 @@ units:
           - {id: g1, kind: grammar, text: "I played football yesterday.", translation: "我昨天踢了足球。", explanation: "说过去做的事，大多数动词后面加 ed；以 e 结尾的只加 d，如 danced。"}
   - label: Unit 6
     title: Summer plans
+    translation: 暑假计划
     lessons:
       - id: myna-5b-6a
         title: "What are you going to do?"

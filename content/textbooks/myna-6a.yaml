@@ -20,6 +20,7 @@ speakers:
 units:
   - label: Unit 1
     title: Back from the holidays
+    translation: 假期归来
     lessons:
       - id: myna-6a-1a
         title: "What did you do?"
@@ -56,6 +57,7 @@ units:
           - {id: g1, kind: grammar, text: "I didn't buy a hat.", translation: "我没有买帽子。", explanation: "说过去没做某事，用“didn't + 动词原形”。有些动词的过去式不加 ed，要单独记：buy 变 bought，eat 变 ate。"}
   - label: Unit 2
     title: Then and now
+    translation: 过去与现在
     lessons:
       - id: myna-6a-2a
         title: When Grandpa was young
@@ -92,6 +94,7 @@ units:
           - {id: g1, kind: grammar, text: "I couldn't ride a bike last year.", translation: "去年我还不会骑自行车。", explanation: "could 是 can 的过去式。说“以前不会”用 couldn't，后面跟动词原形。"}
   - label: Unit 3
     title: Amazing China
+    translation: 神奇的中国
     lessons:
       - id: myna-6a-3a
         title: On the Great Wall
@@ -128,6 +131,7 @@ units:
           - {id: g1, kind: grammar, text: "Paper is lighter and more useful than bamboo.", translation: "纸比竹简更轻，也更好用。", explanation: "较长的形容词比较时不加 er，而是在前面加 more，如 more useful、more expensive。"}
   - label: Unit 4
     title: Managing myself
+    translation: 管好自己
     lessons:
       - id: myna-6a-4a
         title: Just five more minutes
@@ -163,6 +167,7 @@ units:
           - {id: g1, kind: grammar, text: "I spent five yuan on a notebook.", translation: "我花五元钱买了一个笔记本。", explanation: "“spend + 钱 + on + 东西”表示花钱买某物。spend 的过去式是 spent。"}
   - label: Unit 5
     title: Our green Earth
+    translation: 我们的绿色地球
     lessons:
       - id: myna-6a-5a
         title: Don't throw it away
@@ -198,6 +203,7 @@ units:
           - {id: g1, kind: grammar, text: "We plant trees to stop the sand.", translation: "我们种树来挡住风沙。", explanation: "“to + 动词原形”可以放在句子后面，说明做这件事的目的。"}
   - label: Unit 6
     title: Dreams
+    translation: 梦想
     lessons:
       - id: myna-6a-6a
         title: "What do you want to be?"

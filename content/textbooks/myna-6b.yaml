@@ -18,6 +18,7 @@ speakers:
 units:
   - label: Unit 1
     title: Inky is missing
+    translation: 墨墨不见了
     lessons:
       - id: myna-6b-1a
         title: The open window
@@ -54,6 +55,7 @@ units:
           - {id: g1, kind: grammar, text: "When Inky saw Lele, he flew down.", translation: "墨墨一看见乐乐，就飞了下来。", explanation: "when 在这里表示“当……的时候”，把两件事连在一起。讲过去的故事，两个动词都用过去式。"}
   - label: Unit 2
     title: Working together
+    translation: 一起合作
     lessons:
       - id: myna-6b-2a
         title: The last runner
@@ -91,6 +93,7 @@ units:
           - {id: g1, kind: grammar, text: "It's not easy to say sorry.", translation: "说对不起并不容易。", explanation: "“It's + 形容词 + to + 动词”表示“做某事怎么样”。这里的 it 不用翻译出来。"}
   - label: Unit 3
     title: Around the world
+    translation: 世界各地
     lessons:
       - id: myna-6b-3a
         title: International Day
@@ -129,6 +132,7 @@ units:
           - {id: g1, kind: grammar, text: "Could you help me, please?", translation: "请你帮帮我好吗？", explanation: "请别人帮忙时，“Could you...?”比“Can you...?”更客气。这里的 could 不表示过去。"}
   - label: Unit 4
     title: Books and ideas
+    translation: 读书与思考
     lessons:
       - id: myna-6b-4a
         title: A book I love
@@ -165,6 +169,7 @@ units:
           - {id: g1, kind: grammar, text: "What a clever idea!", translation: "多么巧妙的主意啊！", explanation: "表示赞叹，可以说“What a + 形容词 + 名词”，也可以说“How + 形容词”，如“How clever!”。"}
   - label: Unit 5
     title: A new start
+    translation: 新的开始
     lessons:
       - id: myna-6b-5a
         title: "What will middle school be like?"
@@ -200,6 +205,7 @@ units:
           - {id: g1, kind: grammar, text: "Don't forget to write to me.", translation: "别忘了给我写信。", explanation: "forget to do 是“忘记去做”，remember to do 是“记得去做”，说的都是还没有做的事。"}
   - label: Unit 6
     title: "Goodbye, primary school"
+    translation: 再见，小学
     lessons:
       - id: myna-6b-6a
         title: Planning the party

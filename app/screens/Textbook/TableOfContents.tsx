@@ -9,7 +9,7 @@ import { MediaImage } from '@/components/MediaImage';
 import { Card, EmptyState, ListRow, spacing, Text, Tile } from '@/design-system';
 import { useTextbookProgress } from '@/hooks/useTextbookProgress';
 
-import { groupByUnit } from './units';
+import { formatUnitLabel, groupByUnit } from './units';
 
 interface TableOfContentsProps {
   lessons: Lesson[];
@@ -46,7 +46,7 @@ export function TableOfContents({ lessons, isCurrentTextbook }: TableOfContentsP
     <View key={unit.firstLesson.id} style={styles.unit}>
       <View>
         <Text variant="overline" color="textSecondary">
-          {unit.firstLesson.unitLabel}
+          {formatUnitLabel(unit.firstLesson)}
         </Text>
         <Text variant="heading" role="heading">
           {unit.firstLesson.unitTitle}

@@ -6,7 +6,7 @@ import { MediaImage } from '@/components/MediaImage';
 import { Card, ListRow, Sheet, Tile } from '@/design-system';
 import { selectCurrentLesson } from '@/stores/progress/actions';
 
-import { groupByUnit } from './units';
+import { formatUnitLabel, groupByUnit } from './units';
 
 interface UnitSheetProps {
   lessons: Lesson[];
@@ -24,7 +24,7 @@ export function UnitSheet({ lessons, ...sheetProps }: UnitSheetProps): ReactNode
         {groupByUnit(lessons).map(({ firstLesson }) => (
           <ListRow
             key={firstLesson.id}
-            title={firstLesson.unitLabel}
+            title={formatUnitLabel(firstLesson)}
             subtitle={firstLesson.unitTitle}
             leading={
               <Tile>

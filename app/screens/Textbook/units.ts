@@ -15,3 +15,7 @@ export function groupByUnit(lessons: Lesson[]): Unit[] {
   }
   return units;
 }
+
+export function formatUnitLabel({ unitLabel, unitTranslation }: Lesson): string {
+  return unitTranslation ? `${unitLabel} · ${unitTranslation}` : unitLabel;
+}

@@ -94,6 +94,7 @@ def create_lesson() -> Lesson:
         unit_no=1,
         unit_label="Unit 1",
         unit_title="Fruit",
+        unit_translation="水果",
         title="My apple",
         translation="我的苹果",
         order=1,

@@ -22,7 +22,7 @@ PATHS = [
 def load_library(sample_content: SampleContent, database: None) -> None:
     sample_content.publishers.append({"id": "elm", "name": "Elm Press", "translation": "榆树出版社"})
     sample_content.textbook["units"].append(
-        {"label": "Revision", "title": "Again", "lessons": [create_lesson("again")]}
+        {"label": "Revision", "title": "Again", "translation": "复习", "lessons": [create_lesson("again")]}
     )
     sample_content.textbooks += [
         create_textbook("a-4a", grade=4, isbn="9799000003029"),
@@ -73,6 +73,12 @@ def test_lessons_are_numbered_across_units(signed_in_client: TestClient) -> None
         ("hello", 1, 1, "Unit 1"),
         ("again", 2, 2, "Revision"),
     ]
+
+
+def test_unit_translation_is_optional(signed_in_client: TestClient) -> None:
+    lessons = signed_in_client.get("/lessons?textbookId=oak-3a").json()
+
+    assert [item["unitTranslation"] for item in lessons] == [None, "复习"]
 
 
 def test_card_text_needs_no_subscription(signed_in_client: TestClient) -> None:

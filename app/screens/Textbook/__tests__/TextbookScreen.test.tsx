@@ -29,6 +29,12 @@ test('each lesson has a stage badge', async () => {
   expect(screen.getAllByText('Not started')).toHaveLength(2);
 });
 
+test('a unit is headed by its label and its Chinese title', async () => {
+  await renderTextbook();
+
+  expect(await screen.findByText('Unit 2 · 在学校')).toBeOnTheScreen();
+});
+
 test('the unit that the class is on becomes the next lesson on Home', async () => {
   apiServer.use(...createChildHandlers({}));
   await renderTextbook();

@@ -54,6 +54,7 @@ class LessonEntry(ContentModel):
 class UnitEntry(ContentModel):
     label: Title
     title: Title
+    translation: Title | None = None
     lessons: Annotated[list[LessonEntry], Field(min_length=1)]
 
 

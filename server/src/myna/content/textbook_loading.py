@@ -93,6 +93,7 @@ def _build_lesson_rows(context: LoadContext, library: TextbookLibrary, textbook:
                     "unit_no": unit_no,
                     "unit_label": unit.label,
                     "unit_title": unit.title,
+                    "unit_translation": unit.translation,
                     "title": lesson.title,
                     "translation": lesson.translation,
                     "order": len(rows) + 1,

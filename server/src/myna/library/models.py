@@ -47,6 +47,7 @@ class LessonRecord(ContentRecord):
     unit_no: Mapped[int]
     unit_label: Mapped[str] = mapped_column(String(120))
     unit_title: Mapped[str] = mapped_column(String(120))
+    unit_translation: Mapped[str | None] = mapped_column(String(120))
     title: Mapped[str] = mapped_column(String(120))
     translation: Mapped[str] = mapped_column(String(120))
     order: Mapped[int]

@@ -33,6 +33,7 @@ class Lesson(ApiModel):
     unit_no: int
     unit_label: str
     unit_title: str
+    unit_translation: str | None
     title: str
     translation: str
     order: int = Field(description="The position in the textbook, from 1.")

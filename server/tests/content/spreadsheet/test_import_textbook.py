@@ -18,7 +18,7 @@ from myna.content.yaml_files import read_yaml_file
 SAMPLE = (Path(__file__).parents[4] / "docs/samples/textbook.csv").read_text(encoding="utf-8")
 HEADER, *SAMPLE_LINES = SAMPLE.splitlines(keepends=True)
 CHINESE_HEADER = (
-    "教材编号,出版社,教材,年级,学期,起点,书号,单元,单元标题,课文,课文译名,"
+    "教材编号,出版社,教材,年级,学期,起点,书号,单元,单元标题,单元译名,课文,课文译名,"
     "类型,英文,中文,讲解,图片,角色,篇章,重点句\n"
 )
 
@@ -99,7 +99,7 @@ def test_workbook_with_merged_cells_and_a_numeric_isbn(directory: Path) -> None:
     workbook = create_workbook()
     workbook.worksheets[0]["G2"] = 9799000099015.0
     workbook.worksheets[0].merge_cells("H5:H10")
-    workbook.worksheets[0].merge_cells("R3:R4")
+    workbook.worksheets[0].merge_cells("S3:S4")
     workbook.save(directory / "sheet.xlsx")
 
     result = run_import(directory / "sheet.xlsx", "--dry-run")
@@ -116,7 +116,7 @@ def test_workbook_with_merged_cells_and_a_numeric_isbn(directory: Path) -> None:
         (",word,cat,", ",noun,cat,", "Row 9, Kind 'noun'"),
         ("cat,猫", "猫,cat", "Row 9, English '猫': expected English text"),
         (",myna,", ",Other Press,", "Publisher 'Other Press' is not in"),
-        ("Revision,Look back,Let's review", "Revision,,", "Row 11: the card has no Lesson"),
+        ("Look back,回顾,Let's review", ",,", "Row 11: the card has no Lesson"),
         ("sample-3a", "../sample", "Textbook ID"),
     ],
 )
@@ -129,7 +129,7 @@ def test_error_names_its_cause(directory: Path, old: str, new: str, expected: st
 
 def test_text_converted_to_a_time_is_rejected(directory: Path) -> None:
     workbook = create_workbook()
-    workbook.worksheets[0]["M2"] = time(7, 30)
+    workbook.worksheets[0]["N2"] = time(7, 30)
     workbook.save(directory / "sheet.xlsx")
 
     assert "Row 2, English: the spreadsheet turned" in run_import(directory / "sheet.xlsx").stderr
@@ -170,6 +170,12 @@ def test_reimport_keeps_the_edited_cover(directory: Path) -> None:
     path.write_text(path.read_text("utf-8").replace("color: blue", "color: green"), "utf-8")
 
     assert import_csv(directory, SAMPLE).cover.color == "green"
+
+
+def test_reimport_keeps_a_unit_translation_that_the_sheet_lacks(directory: Path) -> None:
+    import_csv(directory, SAMPLE)
+
+    assert import_csv(directory, SAMPLE.replace("欢迎", "")).units[0].translation == "欢迎"
 
 
 def test_reimport_keeps_the_series(directory: Path) -> None:

@@ -7,10 +7,10 @@ from typing import TypeVar
 import yaml
 from pydantic import BaseModel, ValidationError
 
-from myna.content.schemas import CardEntry, LessonEntry, PublisherList, TextbookEntry
+from myna.content.schemas import CardEntry, LessonEntry, PublisherList, TextbookEntry, UnitEntry
 from myna.content.spreadsheet.errors import SpreadsheetError
 from myna.content.spreadsheet.matching import create_id, match_cards, match_lessons
-from myna.content.spreadsheet.parsing import CardDraft, LessonDraft, TextbookDraft
+from myna.content.spreadsheet.parsing import CardDraft, LessonDraft, TextbookDraft, UnitDraft
 from myna.content.yaml_files import read_yaml_file
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
@@ -51,14 +51,7 @@ def build_textbook(draft: TextbookDraft, content_directory: Path) -> tuple[Textb
         "isbn": draft.isbn,
         "cover": previous.cover if previous else {},
         "speakers": {name: speaker_images.get(name, _DEFAULT_SPEAKER_IMAGE) for name in speakers},
-        "units": [
-            {
-                "label": unit.label,
-                "title": unit.title or unit.lessons[0].title,
-                "lessons": [next(lessons) for _ in unit.lessons],
-            }
-            for unit in draft.units
-        ],
+        "units": [_build_unit(unit, [next(lessons) for _ in unit.lessons], previous) for unit in draft.units],
     }
     return _validate_fields(TextbookEntry, fields, "Textbook"), content_directory / file
 
@@ -71,6 +64,18 @@ def format_textbook(textbook: TextbookEntry) -> str:
     return yaml.safe_dump(
         document, allow_unicode=True, sort_keys=False, default_flow_style=None, width=10_000
     )
+
+
+def _build_unit(draft: UnitDraft, lessons: list[LessonEntry], previous: TextbookEntry | None) -> UnitEntry:
+    title = draft.title or lessons[0].title
+    previous_translations = {unit.title: unit.translation for unit in previous.units} if previous else {}
+    fields = {
+        "label": draft.label,
+        "title": title,
+        "translation": draft.translation or previous_translations.get(title),
+        "lessons": lessons,
+    }
+    return _validate_fields(UnitEntry, fields, f"Unit {draft.label!r}")
 
 
 def _create_lesson_id(textbook_id: str, draft: LessonDraft, used_ids: set[str]) -> str:

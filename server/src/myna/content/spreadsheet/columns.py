@@ -15,6 +15,7 @@ class Column(StrEnum):
     ISBN = "ISBN"
     UNIT = "Unit"
     UNIT_TITLE = "Unit title"
+    UNIT_TRANSLATION = "Unit translation"
     LESSON = "Lesson"
     LESSON_TRANSLATION = "Lesson translation"
     LESSON_IMAGE = "Lesson image"
@@ -38,6 +39,7 @@ _ALIASES = {
     Column.ISBN: ("isbn13", "书号"),
     Column.UNIT: ("module", "单元", "模块"),
     Column.UNIT_TITLE: ("单元标题", "单元名称"),
+    Column.UNIT_TRANSLATION: ("单元译名", "单元中文"),
     Column.LESSON: ("lesson title", "课", "课文", "课时", "课文标题"),
     Column.LESSON_TRANSLATION: ("课文译名", "课文中文"),
     Column.LESSON_IMAGE: ("课文图片",),

@@ -38,6 +38,7 @@ class LessonDraft:
 class UnitDraft:
     label: str
     title: str = ""
+    translation: str = ""
     lessons: list[LessonDraft] = field(default_factory=list)
 
 
@@ -109,6 +110,7 @@ def _parse_units(rows: Sequence[Row]) -> list[UnitDraft]:
             lesson = lesson if unit is previous_unit else None
         if unit:
             unit.title = unit.title or row[Column.UNIT_TITLE]
+            unit.translation = unit.translation or row[Column.UNIT_TRANSLATION]
             lesson = _find_or_add_lesson(unit, row[Column.LESSON]) if row[Column.LESSON] else lesson
         if lesson:
             lesson.translation = lesson.translation or row[Column.LESSON_TRANSLATION]

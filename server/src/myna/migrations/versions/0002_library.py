@@ -49,6 +49,7 @@ def upgrade() -> None:
         sa.Column("unit_no", sa.Integer(), nullable=False),
         sa.Column("unit_label", sa.String(120), nullable=False),
         sa.Column("unit_title", sa.String(120), nullable=False),
+        sa.Column("unit_translation", sa.String(120)),
         sa.Column("title", sa.String(120), nullable=False),
         sa.Column("translation", sa.String(120), nullable=False),
         sa.Column("order", sa.Integer(), nullable=False),
