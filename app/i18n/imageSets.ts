@@ -43,13 +43,12 @@ export const imageSets = defineMessages({
       open: 'See progress',
       readyTitle: 'Your cards are ready',
       check: 'Check cards',
-      retry: 'Retry',
       changePhotos: 'Change photos',
     },
     failures: {
       offline: {
         title: 'Offline, try later',
-        help: 'Your photos are kept. Retry when you are connected again.',
+        help: 'Your photos are kept. Try again when you are connected again.',
       },
       timeout: {
         title: 'That took too long',
@@ -81,7 +80,7 @@ export const imageSets = defineMessages({
       },
       expired: {
         title: 'These cards have expired',
-        help: 'Unsaved cards are deleted after 30 days. Retry to make them again.',
+        help: 'Unsaved cards are deleted after 30 days. Try again to make new ones.',
       },
       error: {
         title: 'The cards could not be made',
@@ -192,7 +191,6 @@ export const imageSets = defineMessages({
       open: '查看进度',
       readyTitle: '卡片做好啦',
       check: '检查卡片',
-      retry: '重试',
       changePhotos: '更换照片',
     },
     failures: {

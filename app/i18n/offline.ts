@@ -21,7 +21,7 @@ export const offline = defineMessages({
     delete: 'Delete download',
     deleteNamed: 'Delete {{title}}',
     cancelNamed: 'Cancel {{title}}',
-    retryNamed: 'Retry {{title}}',
+    retryNamed: 'Try {{title}} again',
     title: 'Downloads',
     usage: '{{size}} on this phone',
     usageHelp: 'Lessons that your child opens are kept here, so reviews work without a connection.',

@@ -3,8 +3,8 @@ import { defineMessages } from './defineMessages';
 export const stories = defineMessages({
   en: {
     title: 'Stories',
-    todaysPick: "Today's pick",
-    todaysStory: "Today's story",
+    todaysPick: 'Today’s pick',
+    todaysStory: 'Today’s story',
     chooseStory: 'Choose a story',
     continueReading: 'Continue reading',
     downloaded: 'Downloaded',
@@ -103,9 +103,9 @@ export const stories = defineMessages({
       showWords: 'Show the words',
       hideWords: 'Hide the words',
       stop: 'Stop',
-      listening: "I'm listening!",
+      listening: 'I’m listening!',
       listeningHelp: 'Tap Stop when you have finished this scene.',
-      nothingHeard: "I couldn't hear you.",
+      nothingHeard: 'I couldn’t hear you.',
       nothingHeardHelp: 'Come a little closer and try again.',
       recorded: 'Got it!',
       recordedHelp: 'Go on, or record this scene again.',

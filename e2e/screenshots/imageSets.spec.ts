@@ -60,10 +60,10 @@ test('generation', async ({ page, browser, t, capture }) => {
   await capture('images-uploading');
 
   await (await upload).abort();
-  await page.getByRole('button', { name: t('imageSets.generation.retry') }).waitFor();
+  await page.getByRole('button', { name: t('common.retry') }).waitFor();
   await capture('images-upload-offline');
 
-  await pressButton(page, t('imageSets.generation.retry'));
+  await pressButton(page, t('common.retry'));
   await page.getByText(t('imageSets.generation.pageStatus.blank')).waitFor();
   await capture('images-reading');
 

@@ -7,7 +7,7 @@ const draftSchema = z.object({
   photos: z.array(z.string()),
   /** Stays the same until the photos change, so that repeating an upload creates one set. */
   idempotencyKey: z.string().nullable(),
-  /** When Generate or Retry was last tapped. Null while photos are being chosen. */
+  /** When Generate or Try again was last tapped. Null while photos are being chosen. */
   startedAt: z.number().nullable(),
   /** Null until the upload has finished. */
   credentials: z.object({ id: z.string(), secret: z.string() }).nullable(),

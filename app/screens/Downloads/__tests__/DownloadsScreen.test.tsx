@@ -31,7 +31,7 @@ test('deleting the only download frees its files and shows the empty state', asy
 test('a failed download can be retried', async () => {
   await renderDownloads([lessonSource], new Error('Connection reset'));
 
-  await pressButton('Retry Hello!');
+  await pressButton('Try Hello! again');
 
   expect(await screen.findByRole('button', { name: 'Delete Hello!' })).toBeOnTheScreen();
 });

@@ -51,7 +51,7 @@ export function GenerationFailureView({
       />
       {canRetry && (
         <Button
-          label={t('imageSets.generation.retry')}
+          label={t('common.retry')}
           icon={arrowClockwise}
           isLoading={retry.isPending}
           onPress={

@@ -32,14 +32,14 @@ test('the tab leads back to a generation in progress', async () => {
   expect(await screen.findByText('Reading your pages…')).toBeOnTheScreen();
 });
 
-test('after 90 s the set fails, and Retry finishes it without another upload', async () => {
+test('after 90 s the set fails, and Try again finishes it without another upload', async () => {
   serveImageSet(PROCESSING);
   const { photoUploader } = await renderDraft({
     startedAt: Date.now() - GENERATION_TIMEOUT_MS + 200,
   });
   await screen.findByText('That took too long');
 
-  await pressButton('Retry');
+  await pressButton('Try again');
 
   expect(await screen.findByText('Check your cards')).toBeOnTheScreen();
   expect(photoUploader.uploads).toEqual([]);
@@ -55,7 +55,7 @@ test('an interrupted upload is repeated with the same idempotency key', async ()
   apiServer.use(http.post(IMAGE_SETS_URL, () => HttpResponse.error(), { once: true }));
   const { photoUploader } = await renderDraft({ credentials: null, idempotencyKey: 'key-1' });
 
-  await pressButton('Retry');
+  await pressButton('Try again');
 
   await screen.findByText('Check your cards');
   expect(photoUploader.uploads.map((upload) => upload.idempotencyKey)).toEqual(['key-1', 'key-1']);
@@ -104,7 +104,7 @@ test('an expired set is uploaded again from the kept photos', async () => {
   apiServer.use(http.get(IMAGE_SET_URL, () => createErrorResponse(404, 'not_found')));
   const { photoUploader } = await renderDraft();
 
-  await pressButton('Retry');
+  await pressButton('Try again');
 
   await waitFor(() => expect(photoUploader.uploads).toHaveLength(1));
 });

@@ -161,7 +161,7 @@ describe('hands-free reading', () => {
     const { nativeAudio, recordingFiles } = await startRecording();
     nativeAudio.speechRanges = [];
     await advanceTime(8000);
-    expect(screen.getByText("I couldn't hear you.")).toBeVisible();
+    expect(screen.getByText('I couldn’t hear you.')).toBeVisible();
     expect(recordingFiles.fileNames.size).toBe(0);
   });
 

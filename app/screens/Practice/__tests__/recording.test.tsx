@@ -139,7 +139,7 @@ describe('Compare', () => {
 
   it("plays from a tap on the model's waveform", async () => {
     const { nativeAudio } = await openCompare();
-    await tapWaveform("Teacher's waveform", 0.3);
+    await tapWaveform('Teacher’s waveform', 0.3);
     expect(listOutputs(nativeAudio)).toEqual(['s1-female']);
     expect(screen.getByTestId('current-word')).toHaveTextContent('is');
   });
@@ -180,7 +180,7 @@ describe('Compare', () => {
     const { nativeAudio } = await renderPractice([CARDS.offer]);
     nativeAudio.speechRanges = [];
     await recordAttempt();
-    expect(screen.getByText("I couldn't hear you.")).toBeVisible();
+    expect(screen.getByText('I couldn’t hear you.')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Checked' })).toBeEnabled();
   });
 

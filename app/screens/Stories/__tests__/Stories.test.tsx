@@ -19,14 +19,14 @@ const MAX_MOUNTED_ROW_COUNT = 40;
 
 it("opens today's pick in the player", async () => {
   await renderApp({ routes: STORIES_TAB });
-  await pressButton("Today's pick: The fox");
+  await pressButton('Today’s pick: The fox');
   expect(await screen.findByText('Watch the story')).toBeOnTheScreen();
 });
 
 it('opens the Paywall for a story without a subscription', async () => {
   apiServer.use(...createSubscriptionHandlers('none'));
   await renderApp({ routes: STORIES_TAB });
-  await pressButton("Today's pick: The fox");
+  await pressButton('Today’s pick: The fox');
   expect(await screen.findByRole('button', { name: /Restore/ })).toBeOnTheScreen();
 });
 
@@ -107,7 +107,7 @@ it('keeps a bounded number of rows mounted in a list of 1,000', async () => {
 
 it('keeps bedtime playing in a mini player until it is stopped', async () => {
   const { nativeAudio } = await renderApp({ routes: STORIES_TAB });
-  await screen.findByText("Today's pick");
+  await screen.findByText('Today’s pick');
   await pressButton('Bedtime');
   await screen.findByText('Next: The crow');
   await pressButton('Minimise');
@@ -120,12 +120,12 @@ it('keeps bedtime playing in a mini player until it is stopped', async () => {
 
 it('pauses bedtime when a video starts', async () => {
   const { nativeAudio, nativeVideo } = await renderApp({ routes: STORIES_TAB });
-  await screen.findByText("Today's pick");
+  await screen.findByText('Today’s pick');
   await pressButton('Bedtime');
   await waitFor(() => expect(nativeAudio.getActivePlayer().playing).toBe(true));
   await pressButton('Minimise');
 
-  await pressButton("Today's pick: The fox");
+  await pressButton('Today’s pick: The fox');
 
   await waitFor(() => expect(nativeVideo.getLatestPlayer().playing).toBe(true));
   expect(nativeAudio.players[0]?.playing).toBe(false);

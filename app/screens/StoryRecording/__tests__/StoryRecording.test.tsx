@@ -75,7 +75,7 @@ it('asks for another try after silence', async () => {
   nativeAudio.speechRanges = [];
   await recordScene();
 
-  expect(await screen.findByText("I couldn't hear you.")).toBeOnTheScreen();
+  expect(await screen.findByText('I couldn’t hear you.')).toBeOnTheScreen();
   expect(recordingFiles.fileNames.size).toBe(0);
 });
 
