@@ -1,6 +1,5 @@
 import flashlight from '@iconify-icons/fluent/flashlight-24-filled';
 import keyboard from '@iconify-icons/fluent/keyboard-24-filled';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,6 +16,7 @@ import {
   Text,
   ThemeProvider,
 } from '@/design-system';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useServices } from '@/services';
 
 import { LookupSheet } from './LookupSheet';
@@ -38,11 +38,11 @@ export function ScanScreen(): ReactNode {
 function Viewfinder({ lookup }: { lookup: BookLookup }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useStackNavigation();
   const { ScannerView } = useServices().barcodeScanner;
   const [isTorchOn, setIsTorchOn] = useState(false);
 
-  const openIsbnEntry = () => navigation.dispatch(StackActions.replace('IsbnEntry'));
+  const openIsbnEntry = () => navigation.replace('IsbnEntry');
 
   function handleCameraError(): void {
     showToast(t('browse.cameraFailed'));

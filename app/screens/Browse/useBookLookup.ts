@@ -1,10 +1,10 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { useIsbnSearch } from '@/api/catalog';
 import type { Textbook } from '@/api/generated';
 import { parseIsbn } from '@/domain/isbn';
 import { playHaptic } from '@/hooks/haptics';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
 
 /** Every result of a lookup except a single match, which opens the textbook. */
 export type LookupOutcome =
@@ -23,14 +23,14 @@ export interface BookLookup {
 }
 
 export function useBookLookup(): BookLookup {
-  const navigation = useNavigation();
+  const navigation = useStackNavigation();
   const search = useIsbnSearch();
   const [outcome, setOutcome] = useState<LookupOutcome | null>(null);
   // A ref, because repeated scans arrive before the next render.
   const isBusy = useRef(false);
 
   function openTextbook(textbookId: string): void {
-    navigation.dispatch(StackActions.replace('Textbook', { textbookId }));
+    navigation.replace('Textbook', { textbookId });
   }
 
   function showMatches(textbooks: Textbook[]): void {

@@ -1,6 +1,6 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
 
 export function useOpenNewImages(): () => void {
-  const navigation = useNavigation();
-  return () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'NewImages' }));
+  const navigation = useStackNavigation();
+  return () => navigation.popTo('Tabs', { screen: 'NewImages' });
 }

@@ -1,6 +1,6 @@
 import bookOpen from '@iconify-icons/fluent/book-open-24-filled';
 import checkmark from '@iconify-icons/fluent/checkmark-24-filled';
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +12,7 @@ import { ErrorState } from '@/components/QueryState';
 import { Banner, Button, EmptyState, Page, showToast } from '@/design-system';
 import { useActiveChild, useUpdateChild } from '@/hooks/useActiveChild';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { createLessonSource } from '@/stores/lessonDownloads';
 
 import { CurrentTextbookCard } from './CurrentTextbookCard';
@@ -21,7 +22,7 @@ import { UnitSheet } from './UnitSheet';
 
 function TextbookPage({ textbook, lessons }: { textbook: Textbook; lessons: Lesson[] }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useStackNavigation();
   const getErrorMessage = useErrorMessage();
   const child = useActiveChild();
   const updateChild = useUpdateChild();
@@ -40,8 +41,7 @@ function TextbookPage({ textbook, lessons }: { textbook: Textbook; lessons: Less
   }
 
   function returnHomeAfterSelection(): void {
-    if (updateChild.isSuccess)
-      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Preview' }));
+    if (updateChild.isSuccess) navigation.popTo('Tabs', { screen: 'Preview' });
   }
 
   const selectButton = (

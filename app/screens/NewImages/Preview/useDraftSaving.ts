@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { CreatedImageSet } from '@/api/generated';
@@ -6,6 +5,7 @@ import { waitForCardSet } from '@/api/imageSets';
 import { getDeckKey, type DeckRef } from '@/domain/progress/deck';
 import { useAbortableTask } from '@/hooks/useAbortableTask';
 import { useSavedImageSets } from '@/hooks/useSavedImageSets';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useServices } from '@/services';
 import { cancelDownloads } from '@/stores/downloads/actions';
 import { useDownloadTasksStore } from '@/stores/downloads/store';
@@ -23,7 +23,7 @@ type SaveState =
 
 /** Waits for the set's audio, stores everything on the device, and opens the set as a lesson. */
 export function useDraftSaving(credentials: CreatedImageSet) {
-  const navigation = useNavigation();
+  const navigation = useStackNavigation();
   const { fileStore, photoStore } = useServices();
   const { saveImageSet } = useSavedImageSets();
   const [state, setState] = useState<SaveState>('idle');
@@ -39,7 +39,7 @@ export function useDraftSaving(credentials: CreatedImageSet) {
     const result = await saveImageSet({ ...credentials, title, cardSet });
     if (result === 'offline' || result === 'diskFull' || result === 'subscription') return result;
     if (result !== 'downloaded') return 'error';
-    navigation.dispatch(StackActions.replace('Lesson', { deck }));
+    navigation.replace('Lesson', { deck });
     clearDraft(photoStore);
     return 'idle';
   }
