@@ -6,6 +6,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { showToast } from '@/design-system';
 import { useServices } from '@/services';
 import type { RecordingOutcome } from '@/services/audio/recorder';
+import { setIsRecording } from '@/stores/unsavedRecordings';
 
 import { playHaptic } from './haptics';
 
@@ -52,11 +53,13 @@ export function useRecorder(): RecorderControls {
     const outcome = await recorder.record((levelsDb) => {
       levels.setState({ levelsDb: [...levelsDb] });
       setState('recording');
+      setIsRecording(true);
       if (shouldStop?.(levelsDb)) recorder.stop();
     });
     activeCountRef.current -= 1;
     if (activeCountRef.current === 0) {
       setState('idle');
+      setIsRecording(false);
       levels.setState({ levelsDb: [] });
     }
     if (outcome.type !== 'cancelled') setIsDenied(outcome.type === 'denied');

@@ -20,21 +20,18 @@ export function createRecording(segments: RecordingSegment[]): Recording {
 /** The current child's recordings of one card, story sentence or story step, newest first. */
 export function useRecordings(targetId: string) {
   const { recordingFiles } = useServices();
-  const recordings = useRecordingsStore((state) => state[targetId] ?? NO_RECORDINGS);
+  const recordings = useRecordingsStore((state) => state[targetId]);
 
   useEffect(() => {
     void loadRecordings(targetId, recordingFiles);
   }, [targetId, recordingFiles]);
 
   return {
-    recordings,
-    add(segments: RecordingSegment[]): Recording {
-      const recording = createRecording(segments);
-      void addRecording(targetId, recording, recordingFiles);
-      return recording;
-    },
-    mark(id: string, result: MarkResult): void {
-      void markRecording(targetId, id, result);
-    },
+    recordings: recordings ?? NO_RECORDINGS,
+    isLoaded: recordings !== undefined,
+    save: (recording: Recording) => void addRecording(targetId, recording, recordingFiles),
+    mark: (id: string, result: MarkResult) => void markRecording(targetId, id, result),
   };
 }
+
+export type TargetRecordings = ReturnType<typeof useRecordings>;

@@ -42,6 +42,7 @@ export const practice = defineMessages({
     checked: 'Checked',
     speakMessage: 'Read this aloud',
     recordingFailed: 'That did not record. Please try once more.',
+    recordingLost: 'Your last recording was cut off. Never mind, just read it again!',
     playbackFailed: 'The sound did not load. Please try again.',
     recordingPurged: 'This recording is no longer on the phone.',
     microphone: {
@@ -138,6 +139,7 @@ export const practice = defineMessages({
     checked: '过关',
     speakMessage: '读给我听',
     recordingFailed: '没有录上，请再试一次。',
+    recordingLost: '上次录到一半中断了。没关系，再读一遍就好！',
     playbackFailed: '声音没有加载出来，请再点一次。',
     recordingPurged: '这条录音已不在手机上了。',
     microphone: {

@@ -62,31 +62,44 @@ function listFileNames(recordings: readonly Recording[]): string[] {
   return recordings.flatMap(({ segments }) => segments.map(({ fileName }) => fileName));
 }
 
-function deleteFiles(recordings: readonly Recording[], files: RecordingFiles) {
-  listFileNames(recordings).forEach((fileName) => files.delete(fileName));
+/** Like `updateRecordings`, and deletes each file that the update leaves without a recording. */
+function replaceRecordings(
+  targetId: string,
+  files: RecordingFiles,
+  update: (recordings: Recording[]) => Recording[],
+): Promise<void> {
+  return updateRecordings(targetId, (previous) => {
+    const recordings = update(previous);
+    const keptFileNames = listFileNames(recordings);
+    for (const fileName of listFileNames(previous)) {
+      if (!keptFileNames.includes(fileName)) files.delete(fileName);
+    }
+    return recordings;
+  });
 }
 
 /** Reads a target's recordings, dropping those with a file that the system has purged. */
 export function loadRecordings(targetId: string, files: RecordingFiles): Promise<void> {
-  return updateRecordings(targetId, (recordings) => {
-    const purged = recordings.filter(({ segments }) =>
-      segments.some(({ fileName }) => files.getUri(fileName) === null),
+  return replaceRecordings(targetId, files, (recordings) => {
+    const intact = recordings.filter(({ segments }) =>
+      segments.every(({ fileName }) => files.getUri(fileName) !== null),
     );
-    deleteFiles(purged, files);
-    return purged.length > 0 ? recordings.filter((item) => !purged.includes(item)) : recordings;
+    return intact.length < recordings.length ? intact : recordings;
   });
 }
 
-/** Adds `recording`, and deletes the oldest ones beyond `MAX_RECORDINGS_PER_TARGET`. */
+/**
+ * Adds `recording`, in place of an earlier version with its id, and deletes the oldest ones beyond
+ * `MAX_RECORDINGS_PER_TARGET`.
+ */
 export function addRecording(
   targetId: string,
   recording: Recording,
   files: RecordingFiles,
 ): Promise<void> {
-  return updateRecordings(targetId, (previous) => {
-    const recordings = [recording, ...previous];
-    deleteFiles(recordings.slice(MAX_RECORDINGS_PER_TARGET), files);
-    return recordings.slice(0, MAX_RECORDINGS_PER_TARGET);
+  return replaceRecordings(targetId, files, (previous) => {
+    const others = previous.filter(({ id }) => id !== recording.id);
+    return [recording, ...others].slice(0, MAX_RECORDINGS_PER_TARGET);
   });
 }
 
@@ -116,6 +129,7 @@ export async function deleteRecordingFiles(ownerKeyPrefix: string, files: Record
     listFileNames(recordings).forEach((fileName) => keptFileNames.add(fileName));
   }
   files.deleteAllExcept(keptFileNames);
+  files.deletePartialFiles();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(ownerKeyPrefix)));
   if (keyPrefix?.startsWith(ownerKeyPrefix)) useRecordingsStore.setState({}, true);
 }

@@ -59,6 +59,8 @@ function createBrowserRecordingFiles(): RecordingFiles {
     deleteAllExcept(keptFileNames) {
       [...sizesByUrl.keys()].filter((url) => !keptFileNames.has(url)).forEach(deleteFile);
     },
+    // The browser's recorder holds its data in memory.
+    deletePartialFiles: () => undefined,
     getTotalSizeBytes: () => [...sizesByUrl.values()].reduce((total, size) => total + size, 0),
   };
 }

@@ -100,6 +100,7 @@ export class FakeNativeAudio implements NativeAudio {
 
 export class FakeRecordingFiles implements RecordingFiles {
   readonly fileNames = new Set<string>();
+  readonly partialFileNames = new Set<string>();
 
   async save(uri: string) {
     const fileName = uri.slice(uri.lastIndexOf('/') + 1);
@@ -117,6 +118,10 @@ export class FakeRecordingFiles implements RecordingFiles {
 
   deleteAllExcept(keptFileNames: ReadonlySet<string>) {
     this.fileNames.forEach((fileName) => keptFileNames.has(fileName) || this.delete(fileName));
+  }
+
+  deletePartialFiles() {
+    this.partialFileNames.clear();
   }
 
   getTotalSizeBytes() {

@@ -9,17 +9,17 @@ import { useTemporaryRecordings } from '@/hooks/useTemporaryRecordings';
 
 /** Records attempts at `unit`, and holds the one that is open in Compare. */
 export function useAttempts(unit: PracticeUnit, recorder: RecorderControls) {
-  const { recordings, add, mark } = useRecordings(unit.id);
+  const { recordings, save, mark } = useRecordings(unit.id);
   const [attempt, setAttempt] = useState<Recording | null>(null);
   const { addFile } = useTemporaryRecordings();
 
   async function record() {
     const outcome = await recorder.record();
     if (outcome.type !== 'recorded') return;
-    const { segment } = outcome;
-    if (!unit.isTemporary) return setAttempt(add([segment]));
-    addFile(segment.fileName);
-    setAttempt(createRecording([segment]));
+    const recording = createRecording([outcome.segment]);
+    if (unit.isTemporary) addFile(outcome.segment.fileName);
+    else save(recording);
+    setAttempt(recording);
   }
 
   const attemptIndex = recordings.findIndex(({ id }) => id === attempt?.id);

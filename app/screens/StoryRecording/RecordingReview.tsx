@@ -1,15 +1,12 @@
-import arrowCounterclockwise from '@iconify-icons/fluent/arrow-counterclockwise-24-filled';
-import checkmark from '@iconify-icons/fluent/checkmark-24-filled';
 import play from '@iconify-icons/fluent/play-24-filled';
 import stop from '@iconify-icons/fluent/stop-24-filled';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { Story } from '@/api/generated';
 import { MascotMessage } from '@/components/MascotMessage';
-import { Button, showToast, spacing } from '@/design-system';
+import { Button, showToast } from '@/design-system';
 import type { MarkResult } from '@/domain/progress/records';
 import type { RecordingSegment } from '@/domain/recording';
 import type { RecordedStep } from '@/domain/stories/steps';
@@ -21,6 +18,7 @@ import { useServices } from '@/services';
 import { playClip } from '@/services/audio/playClip';
 import { markStoryRecited } from '@/stores/recitedStories';
 
+import { MarkButtons } from '../Practice/MarkButtons';
 import { SceneFrame } from './SceneFrame';
 import { SceneStrip } from './SceneStrip';
 
@@ -28,8 +26,10 @@ interface RecordingReviewProps {
   story: Story;
   step: RecordedStep;
   segments: RecordingSegment[];
-  onMark: (result: MarkResult) => void;
-  onRestart: () => void;
+  /** Null for an earlier recording that has its mark already. */
+  onMark: ((result: MarkResult) => void) | null;
+  /** Returns to the first scene. */
+  onBack: () => void;
 }
 
 /** Plays the segments back as one story, each with its scene, and lets the child mark it. */
@@ -38,7 +38,7 @@ export function RecordingReview({
   step,
   segments,
   onMark,
-  onRestart,
+  onBack,
 }: RecordingReviewProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -54,16 +54,16 @@ export function RecordingReview({
       setPlayingIndex(index);
       const source = recordingFiles.getUri(fileName);
       const outcome = source === null ? 'failed' : await playClip(player, { source }, signal);
-      if (outcome === 'failed') showToast(t('stories.recording.purged'));
+      if (outcome === 'failed') showToast(t('practice.recordingPurged'));
       if (outcome !== 'finished') break;
     }
     setPlayingIndex(null);
   }
 
   function markRecording(result: MarkResult): void {
-    onMark(result);
+    onMark?.(result);
     countMark();
-    if (result === 'again') return onRestart();
+    if (result === 'again') return onBack();
     if (step === 'recite') markStoryRecited(story.id);
     playHaptic('success');
     navigation.goBack();
@@ -77,22 +77,7 @@ export function RecordingReview({
         variant="recording"
         onPress={() => (isPlaying ? playback.abort() : playback.start(playSegments))}
       />
-      <View style={styles.marks}>
-        <Button
-          label={t('stories.recording.again')}
-          icon={arrowCounterclockwise}
-          variant="neutral"
-          onPress={() => markRecording('again')}
-          style={styles.button}
-        />
-        <Button
-          label={t('stories.recording.checked')}
-          icon={checkmark}
-          variant="success"
-          onPress={() => markRecording('checked')}
-          style={styles.button}
-        />
-      </View>
+      <MarkButtons onMark={onMark && markRecording} onBack={onBack} />
     </>
   );
 
@@ -116,8 +101,3 @@ export function RecordingReview({
     </SceneFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  marks: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1, paddingHorizontal: spacing.sm },
-});

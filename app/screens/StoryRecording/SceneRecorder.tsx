@@ -1,13 +1,13 @@
 import arrowCounterclockwise from '@iconify-icons/fluent/arrow-counterclockwise-24-filled';
+import arrowLeft from '@iconify-icons/fluent/arrow-left-24-filled';
 import arrowRight from '@iconify-icons/fluent/arrow-right-24-filled';
 import checkmark from '@iconify-icons/fluent/checkmark-24-filled';
 import mic from '@iconify-icons/fluent/mic-24-filled';
 import play from '@iconify-icons/fluent/play-24-filled';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Story } from '@/api/generated';
-import { DiscardGuard } from '@/components/DiscardGuard';
 import { MascotMessage } from '@/components/MascotMessage';
 import { MicrophoneBanner } from '@/components/MicrophoneBanner';
 import type { RecordingSegment } from '@/domain/recording';
@@ -18,49 +18,58 @@ import { useIsShortScreen } from '../Practice/useIsShortScreen';
 import { RecitationHint } from './RecitationHint';
 import { SceneFrame } from './SceneFrame';
 import { SceneStrip } from './SceneStrip';
-import { useSceneSegments } from './useSceneSegments';
+import { useSceneRecorder } from './useSceneRecorder';
 
-const POSES = { listening: 'listening', nothingHeard: 'puzzled', recorded: 'cheer' } as const;
+const POSES = {
+  resumed: 'cheer',
+  listening: 'listening',
+  nothingHeard: 'puzzled',
+  recorded: 'cheer',
+} as const;
 
 interface SceneRecorderProps {
   story: Story;
   step: RecordedStep;
-  onFinish: (segments: RecordingSegment[]) => void;
+  /** One for each scene that is recorded so far. */
+  segments: readonly RecordingSegment[];
+  onSegmentsChange: (segments: RecordingSegment[]) => void;
+  onFinish: () => void;
   onOpenLastRecording?: () => void;
 }
 
 export function SceneRecorder({
   story,
   step,
+  segments,
+  onSegmentsChange,
   onFinish,
   onOpenLastRecording,
 }: SceneRecorderProps): ReactNode {
   const { t } = useTranslation();
-  const { recorder, segments, wasSilent, recordScene, keepSegments } = useSceneSegments();
+  const { recorder, sceneIndex, notice, recordScene, moveBy } = useSceneRecorder(
+    segments,
+    onSegmentsChange,
+  );
   const isShortScreen = useIsShortScreen();
-  const [sceneIndex, setSceneIndex] = useState(0);
   const isRecording = recorder.state !== 'idle';
   const isSceneRecorded = segments.length > sceneIndex;
   const isLastScene = sceneIndex === story.scenes.length - 1;
-  const record = () => void recordScene(sceneIndex);
+  const record = () => void recordScene();
+
+  function getPhase(): keyof typeof POSES | null {
+    if (isRecording) return 'listening';
+    return notice ?? (isSceneRecorded ? 'recorded' : null);
+  }
 
   function renderMessage(): ReactNode {
     if (recorder.isDenied) return <MicrophoneBanner />;
-    if (!isRecording && !wasSilent && !isSceneRecorded) {
-      return (
-        <MascotMessage
-          title={t(`stories.recording.${step}.prompt`)}
-          message={t(`stories.recording.${step}.promptHelp`)}
-        />
-      );
-    }
-    const outcome = wasSilent ? 'nothingHeard' : 'recorded';
-    const phase = isRecording ? 'listening' : outcome;
+    const phase = getPhase();
+    const messageKey = phase ?? (`${step}.prompt` as const);
     return (
       <MascotMessage
-        pose={POSES[phase]}
-        title={t(`stories.recording.${phase}`)}
-        message={t(`stories.recording.${phase}Help`)}
+        pose={phase ? POSES[phase] : 'idle'}
+        title={t(`stories.recording.${messageKey}`)}
+        message={t(`stories.recording.${messageKey}Help`)}
         canSpeak={!isRecording}
       />
     );
@@ -68,21 +77,33 @@ export function SceneRecorder({
 
   function renderToolbar(): ReactNode {
     if (isRecording) return <RecorderToolbar recorder={recorder} />;
+    const previousButton = (
+      <ToolbarButton
+        label={t('stories.recording.previousScene')}
+        icon={arrowLeft}
+        isDisabled={sceneIndex === 0}
+        onPress={() => moveBy(-1)}
+      />
+    );
     if (!isSceneRecorded) {
       return (
         <Toolbar>
-          <ToolbarButton
-            label={t('stories.recording.lastRecording')}
-            icon={play}
-            isDisabled={!onOpenLastRecording || segments.length > 0}
-            onPress={() => onOpenLastRecording?.()}
-          />
+          {sceneIndex === 0 && onOpenLastRecording ? (
+            <ToolbarButton
+              label={t('stories.recording.lastRecording')}
+              icon={play}
+              onPress={onOpenLastRecording}
+            />
+          ) : (
+            previousButton
+          )}
           <ToolbarMainButton label={t('practice.myTurn')} icon={mic} onPress={record} />
         </Toolbar>
       );
     }
     return (
       <Toolbar>
+        {previousButton}
         <ToolbarButton
           label={t('stories.recording.recordAgain')}
           icon={arrowCounterclockwise}
@@ -91,7 +112,7 @@ export function SceneRecorder({
         <ToolbarMainButton
           label={t(isLastScene ? 'stories.recording.finish' : 'stories.recording.nextScene')}
           icon={isLastScene ? checkmark : arrowRight}
-          onPress={() => (isLastScene ? onFinish(keepSegments()) : setSceneIndex(sceneIndex + 1))}
+          onPress={isLastScene ? onFinish : () => moveBy(1)}
         />
       </Toolbar>
     );
@@ -107,14 +128,6 @@ export function SceneRecorder({
       {renderMessage()}
       {!isShortScreen && hint}
       <SceneStrip scenes={story.scenes} currentIndex={sceneIndex} recordedCount={segments.length} />
-      <DiscardGuard
-        hasUnsavedInput={isRecording || segments.length > 0}
-        texts={{
-          title: t('stories.recording.discardTitle'),
-          message: t('stories.recording.discardMessage'),
-          confirmLabel: t('stories.recording.discard'),
-        }}
-      />
     </SceneFrame>
   );
 }

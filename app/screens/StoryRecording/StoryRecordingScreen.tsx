@@ -1,15 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import type { Recording } from '@/domain/recording';
 import type { RecordedStep } from '@/domain/stories/steps';
 import { useRecordings } from '@/hooks/useRecordings';
 import { useStory } from '@/hooks/useStory';
 
 import { StoryPlaceholder } from '../StoryPlayer/StoryPlaceholder';
-import { RecordingReview } from './RecordingReview';
-import { SceneRecorder } from './SceneRecorder';
+import { StoryAttempt } from './StoryAttempt';
 
 type StoryRecordingProps = StaticScreenProps<{ storyId: string; step: RecordedStep }>;
 
@@ -18,28 +16,8 @@ export function StoryRecordingScreen({ route }: StoryRecordingProps): ReactNode 
   const { storyId, step } = route.params;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { story, error, retry } = useStory(storyId);
-  const { recordings, add, mark } = useRecordings(`${storyId}.${step}`);
-  const [reviewedRecording, setReviewedRecording] = useState<Recording | null>(null);
-  const [lastRecording] = recordings;
+  const target = useRecordings(`${storyId}.${step}`);
 
-  if (!story) return <StoryPlaceholder error={error} onRetry={retry} />;
-  if (reviewedRecording) {
-    return (
-      <RecordingReview
-        story={story}
-        step={step}
-        segments={reviewedRecording.segments}
-        onMark={(result) => mark(reviewedRecording.id, result)}
-        onRestart={() => setReviewedRecording(null)}
-      />
-    );
-  }
-  return (
-    <SceneRecorder
-      story={story}
-      step={step}
-      onFinish={(segments) => setReviewedRecording(add(segments))}
-      onOpenLastRecording={lastRecording && (() => setReviewedRecording(lastRecording))}
-    />
-  );
+  if (!story || !target.isLoaded) return <StoryPlaceholder error={error} onRetry={retry} />;
+  return <StoryAttempt story={story} step={step} target={target} />;
 }

@@ -68,6 +68,10 @@ function getRecordingsDirectory() {
   return new Directory(Paths.cache, 'recordings');
 }
 
+function listFiles(directory: Directory) {
+  return directory.exists ? directory.list() : [];
+}
+
 const deviceRecordingFiles: RecordingFiles = {
   async save(uri) {
     const directory = getRecordingsDirectory();
@@ -86,10 +90,12 @@ const deviceRecordingFiles: RecordingFiles = {
     if (file.exists) file.delete();
   },
   deleteAllExcept(keptFileNames) {
-    [getRecordingsDirectory(), new Directory(Paths.cache, RECORDER_DIRECTORY_NAME)]
-      .flatMap((directory) => (directory.exists ? directory.list() : []))
+    listFiles(getRecordingsDirectory())
       .filter((file) => !keptFileNames.has(file.name))
       .forEach((file) => file.delete());
+  },
+  deletePartialFiles() {
+    listFiles(new Directory(Paths.cache, RECORDER_DIRECTORY_NAME)).forEach((file) => file.delete());
   },
   getTotalSizeBytes() {
     const directory = getRecordingsDirectory();

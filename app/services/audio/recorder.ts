@@ -29,8 +29,9 @@ export interface RecordingFiles {
   /** Returns null if the system has purged the file. */
   getUri(fileName: string): string | null;
   delete(fileName: string): void;
-  /** Also deletes partial files of the recorder. Do not call it during a recording. */
   deleteAllExcept(keptFileNames: ReadonlySet<string>): void;
+  /** Deletes the recorder's files that were never saved. Do not call it during a recording. */
+  deletePartialFiles(): void;
   /** Covers the recordings of every child on the device. */
   getTotalSizeBytes(): number;
 }

@@ -1,7 +1,4 @@
-import arrowCounterclockwise from '@iconify-icons/fluent/arrow-counterclockwise-24-filled';
 import arrowSwap from '@iconify-icons/fluent/arrow-swap-24-filled';
-import checkmark from '@iconify-icons/fluent/checkmark-24-filled';
-import chevronLeft from '@iconify-icons/fluent/chevron-left-24-filled';
 import mic from '@iconify-icons/fluent/mic-24-filled';
 import speakerOff from '@iconify-icons/fluent/speaker-off-24-filled';
 import { type ReactNode, useMemo } from 'react';
@@ -20,6 +17,7 @@ import { convertLevelsToPeaks } from '@/domain/waveform';
 import { useActiveChild } from '@/hooks/useActiveChild';
 
 import { ButtonRow } from '../ButtonRow';
+import { MarkButtons } from '../MarkButtons';
 import { PlaybackErrorBanner } from '../PlaybackErrorBanner';
 import { VOICE_IMAGES } from '../PlaybackOptions';
 import { PracticeFrame, type PracticeFrameProps } from '../PracticeFrame';
@@ -92,27 +90,9 @@ export function CompareView({
       pose={shouldRetry ? 'puzzled' : restingPose}
     />
   );
-  const footer = onMark ? (
-    <ButtonRow>
-      <Button
-        label={t('practice.again')}
-        icon={arrowCounterclockwise}
-        variant="neutral"
-        onPress={() => onMark('again')}
-      />
-      <Button
-        label={t('practice.checked')}
-        icon={checkmark}
-        variant="success"
-        onPress={() => onMark('checked')}
-      />
-    </ButtonRow>
-  ) : (
-    <Button label={t('common.back')} icon={chevronLeft} variant="neutral" onPress={onBack} />
-  );
 
   return (
-    <PracticeFrame {...frame} footer={footer}>
+    <PracticeFrame {...frame} footer={<MarkButtons onMark={onMark} onBack={onBack} />}>
       <PracticeSteps step={comparison.hasHeardRecording ? 'check' : 'compare'} />
       {shouldRetry && hintMessage}
       <PlaybackErrorBanner source={audio.modelPlayer} />

@@ -77,7 +77,7 @@ it('deletes the partial file of a recording that a kill interrupted', () => {
   directory.create();
   new File(directory, 'partial.m4a').create();
 
-  createDeviceAudioServices().recordingFiles.deleteAllExcept(new Set());
+  createDeviceAudioServices().recordingFiles.deletePartialFiles();
 
   expect(directory.list()).toEqual([]);
 });
