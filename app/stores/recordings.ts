@@ -51,7 +51,9 @@ function updateRecordings(
     const stored = (await readStoredValue(prefix + targetId, format)) ?? [];
     const recordings = update(stored);
     if (prefix === keyPrefix) useRecordingsStore.setState({ [targetId]: recordings });
-    if (recordings !== stored) await writeStoredValue(prefix + targetId, format, recordings);
+    if (recordings === stored) return;
+    if (recordings.length === 0) await AsyncStorage.removeItem(prefix + targetId);
+    else await writeStoredValue(prefix + targetId, format, recordings);
   }
   const result = lastUpdate.then(run, run);
   lastUpdate = result;
@@ -101,6 +103,11 @@ export function addRecording(
     const others = previous.filter(({ id }) => id !== recording.id);
     return [recording, ...others].slice(0, MAX_RECORDINGS_PER_TARGET);
   });
+}
+
+/** Deletes a target's recordings, with their files. */
+export function deleteRecordings(targetId: string, files: RecordingFiles): Promise<void> {
+  return replaceRecordings(targetId, files, () => []);
 }
 
 export function markRecording(targetId: string, id: string, result: MarkResult): Promise<void> {

@@ -2,6 +2,7 @@ import { FakeRecordingFiles } from '../../../testing/fakes/audio';
 import {
   addRecording,
   deleteRecordingFiles,
+  deleteRecordings,
   listRecordedTargetIds,
   loadRecordings,
   markRecording,
@@ -58,6 +59,12 @@ describe('the recordings store', () => {
     await record('1');
     await selectChild('mia');
     expect([await loadIds(), await listRecordedTargetIds()]).toEqual([[], []]);
+  });
+
+  it("deletes one target's files and its stored value", async () => {
+    await Promise.all([record('1'), record('2', 'other')]);
+    await deleteRecordings('card', files);
+    expect([[...files.fileNames], await listRecordedTargetIds()]).toEqual([['2'], ['other']]);
   });
 
   it('deletes a file that a kill left without a recording', async () => {
