@@ -188,7 +188,11 @@ export class ExpoAudioPlayer implements AudioPlayer {
 
     if (event.playing) this.isStarting = false;
     const isPlaying = this.resolveIsPlaying(event);
-    if (isPlaying && !this.status.isPlaying) void this.focus.acquire(this.pause);
+    if (isPlaying && !this.status.isPlaying) {
+      // Both platforms resume after a call, even in the background. Only a lock-screen player may.
+      if (!this.isOnLockScreen) return this.player.pause();
+      void this.focus.acquire(this.pause);
+    }
     // iOS resumes at rate 1 after a call.
     if (event.playing && Math.abs(event.playbackRate - this.rate) > 0.01) this.applyRate();
     this.publish({

@@ -22,6 +22,7 @@ interface Session {
 }
 
 export class ExpoRecorder implements Recorder {
+  private wasPromptRefused = false;
   private session: Session | null = null;
   private completion: Promise<unknown> = Promise.resolve();
 
@@ -32,8 +33,9 @@ export class ExpoRecorder implements Recorder {
   ) {}
 
   async isPermissionDenied() {
-    const { status } = await this.native.getRecordingPermission();
-    return status === 'denied';
+    const { status, canAskAgain } = await this.native.getRecordingPermission();
+    // Android reports an expired "Only this time" grant as denied, although it prompts again.
+    return status === 'denied' && (!canAskAgain || this.wasPromptRefused);
   }
 
   async record(onLevels: LevelListener): Promise<RecordingOutcome> {
@@ -91,7 +93,9 @@ export class ExpoRecorder implements Recorder {
 
   private async ensurePermission(): Promise<boolean> {
     if ((await this.native.getRecordingPermission()).granted) return true;
-    return (await this.native.requestRecordingPermission()).granted;
+    const { granted } = await this.native.requestRecordingPermission();
+    this.wasPromptRefused = !granted;
+    return granted;
   }
 
   private capture(recorder: NativeRecorder, session: Session, onLevels: LevelListener) {

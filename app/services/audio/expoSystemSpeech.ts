@@ -5,7 +5,7 @@ import { PLAYBACK_MODE } from './audioModes';
 import type { NativeAudio } from './nativeAudio';
 import type { SpeechLanguage, SpeechOutcome, SystemSpeech } from './systemSpeech';
 
-/** Android never answers the voice query when its engine fails to start. */
+/** Android answers the voice query only once its engine reports that it has started or failed. */
 const VOICE_QUERY_TIMEOUT_MS = 2000;
 const UTTERANCE_BASE_TIMEOUT_MS = 3000;
 const UTTERANCE_TIMEOUT_PER_CHARACTER_MS = 400;

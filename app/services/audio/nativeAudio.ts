@@ -59,6 +59,7 @@ export interface NativeRecorder extends Pick<
 interface Permission {
   granted: boolean;
   status: string;
+  canAskAgain?: boolean;
 }
 
 /** The parts of expo-audio, expo-speech and AppState that the audio services are built on. */

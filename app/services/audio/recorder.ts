@@ -12,7 +12,7 @@ export type RecordingOutcome =
 export type LevelListener = (levelsDb: readonly number[]) => void;
 
 export interface Recorder {
-  /** Does not prompt. False while the user has not been asked. */
+  /** Does not prompt. True if the system will not prompt, or the user has just refused its prompt. */
   isPermissionDenied(): Promise<boolean>;
   /**
    * Asks for permission if needed, stops all playback, and records one segment until `stop`,

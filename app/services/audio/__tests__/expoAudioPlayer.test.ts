@@ -190,6 +190,7 @@ describe('play', () => {
 
   it('takes the focus when resumed from the lock screen', async () => {
     const first = await startPlayer();
+    first.player.setLockScreenMetadata({ title: 'A story' });
     const second = await startPlayer(first.services);
     first.native.play();
     await flushPromises();
@@ -202,6 +203,15 @@ describe('in the background', () => {
     const { services, native } = await startPlayer();
     services.nativeAudio.enterBackground();
     expect(native.playing).toBe(false);
+  });
+
+  it('stays paused when the system resumes it after a call', async () => {
+    const { player, native } = await startPlayer();
+    native.pause();
+    native.emit();
+    native.play();
+    await flushPromises();
+    expect([player.getStatus().isPlaying, native.playing]).toEqual([false, false]);
   });
 
   it('continues with lock-screen metadata', async () => {

@@ -157,6 +157,25 @@ describe('permission', () => {
     expect(native.isRecording).toBe(true);
   });
 
+  describe('that Android reports as denied but would prompt for', () => {
+    function createServices() {
+      const services = createFakeAudioServices();
+      jest
+        .spyOn(services.nativeAudio, 'getRecordingPermission')
+        .mockResolvedValue({ granted: false, status: 'denied', canAskAgain: true });
+      return services;
+    }
+
+    it('is not denied before the prompt, as after "Only this time"', async () => {
+      expect(await createServices().recorder.isPermissionDenied()).toBe(false);
+    });
+
+    it('is denied once the prompt is refused', async () => {
+      const { recorder } = await recordFor(0, createServices());
+      expect(await recorder.isPermissionDenied()).toBe(true);
+    });
+  });
+
   it('when denied leaves the audio session alone', async () => {
     const services = createFakeAudioServices();
     services.nativeAudio.permission = 'denied';
