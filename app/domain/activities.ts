@@ -32,6 +32,13 @@ export function findDictationCards(cards: readonly Card[]): Card[] {
   return cards.filter(({ kind }) => kind === 'word');
 }
 
+export type ActivityName = 'listenToAll' | 'handsFree' | 'rolePlay' | 'dictation';
+
+export function isActivityAvailable(activity: ActivityName, cards: readonly Card[]): boolean {
+  if (activity === 'rolePlay') return findDialogues(cards).length > 0;
+  return (activity === 'dictation' ? findDictationCards(cards) : cards).length > 0;
+}
+
 /** Returns the time that a young child needs to write `text` on paper. */
 export function getWritingDurationMs(text: string): number {
   return BASE_WRITING_MS + WRITING_MS_PER_LETTER * text.replaceAll(' ', '').length;

@@ -27,6 +27,11 @@ const SLOW_RATIO = 1.8;
 /** A try that takes at most this fraction of the previous one's time is an improvement. */
 const IMPROVEMENT_RATIO = 0.85;
 
+/** True for the hints about a recording that is hardly worth comparing. */
+export function isRetryHint(hint: Hint): boolean {
+  return hint === 'nothingHeard' || hint === 'tooShort' || hint === 'tooQuiet';
+}
+
 function getSpanMs(ranges: readonly TimeRange[]): number {
   return (ranges.at(-1)?.endMs ?? 0) - (ranges[0]?.startMs ?? 0);
 }

@@ -56,7 +56,9 @@ export const practice = defineMessages({
       failed: 'The sound is not ready',
       locked: 'Practice needs a subscription',
       lockedHelp: 'Ask a parent to help.',
+      unlock: 'See plans',
       empty: 'Nothing to practise here yet',
+      emptyHelp: 'Go back and pick something else.',
     },
     compare: {
       teacher: 'Teacher',
@@ -152,7 +154,9 @@ export const practice = defineMessages({
       failed: '声音还没准备好',
       locked: '开通会员后才能练习',
       lockedHelp: '请家长来帮忙吧。',
-      empty: '这里还没有可以练习的内容',
+      unlock: '查看会员方案',
+      empty: '这里还没有卡片',
+      emptyHelp: '回去选别的练一练吧。',
     },
     compare: {
       teacher: '老师',

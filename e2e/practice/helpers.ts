@@ -73,6 +73,10 @@ export async function traceAudio(page) {
   });
 }
 
+export function clearTrace(page) {
+  return page.evaluate(() => Object.assign(window.audioTrace, { plays: [], highlights: [] }));
+}
+
 export function readTrace(page) {
   return page.evaluate(() => window.audioTrace);
 }

@@ -17,14 +17,14 @@ interface CompletionProps {
   title: string;
   checkedCount: number;
   onRestart: () => void;
-  onFinish: () => void;
+  onClose: () => void;
 }
 
 export function Completion({
   title,
   checkedCount,
   onRestart,
-  onFinish,
+  onClose,
 }: CompletionProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -33,7 +33,7 @@ export function Completion({
   return (
     <PracticeFrame
       title={title}
-      onClose={onFinish}
+      onClose={onClose}
       footer={
         <View style={styles.actions}>
           <Button
@@ -42,7 +42,7 @@ export function Completion({
             variant="neutral"
             onPress={onRestart}
           />
-          <Button label={t('common.done')} icon={checkmark} onPress={onFinish} />
+          <Button label={t('common.done')} icon={checkmark} onPress={onClose} />
         </View>
       }
     >

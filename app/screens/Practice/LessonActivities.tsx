@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Section, spacing, Text, useTheme } from '@/design-system';
-import { findDialogues, findDictationCards } from '@/domain/activities';
+import { isActivityAvailable } from '@/domain/activities';
 import { useSubscriptionGate } from '@/hooks/useSubscriptionGate';
 import type { Deck } from '@/stores/decks';
 
@@ -28,16 +28,11 @@ export function LessonActivities({ deck }: { deck: Deck }): ReactNode {
   const { cards } = deck.cardSet;
   if (cards.length === 0) return null;
 
-  const isAvailable = {
-    listenToAll: true,
-    handsFree: true,
-    rolePlay: findDialogues(cards).length > 0,
-    dictation: findDictationCards(cards).length > 0,
-  };
+  const tiles = TILES.filter(({ activity }) => isActivityAvailable(activity, cards));
   return (
     <Section title={t('practice.activities.title')}>
       <View style={styles.tiles}>
-        {TILES.filter(({ activity }) => isAvailable[activity]).map(({ activity, image, tint }) => (
+        {tiles.map(({ activity, image, tint }) => (
           <Card
             key={activity}
             tint={tint}

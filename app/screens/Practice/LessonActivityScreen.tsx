@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/QueryState';
 import { radii, sizes, Skeleton, spacing } from '@/design-system';
+import { type ActivityName, isActivityAvailable } from '@/domain/activities';
 import type { DeckRef } from '@/domain/progress/deck';
 import { useDeck } from '@/hooks/useDeck';
 import { usePaywallOnRefusal } from '@/hooks/usePaywallOnRefusal';
@@ -24,8 +25,6 @@ const ACTIVITIES = {
   dictation: Dictation,
 };
 
-type ActivityName = keyof typeof ACTIVITIES;
-
 /** Loads a deck, and runs one activity on it once its audio is ready. */
 export function LessonActivityScreen({
   route: { params },
@@ -39,7 +38,10 @@ export function LessonActivityScreen({
   const isLocked = deck?.cardSet.mediaStatus === 'locked';
   usePaywallOnRefusal(isLocked && !isFetching, () => void refetch());
 
-  if (deck?.cardSet.mediaStatus === 'ready') {
+  // A content update can remove an activity's cards after its tile was shown.
+  const isEmpty = deck && !isActivityAvailable(params.activity, deck.cardSet.cards);
+
+  if (deck?.cardSet.mediaStatus === 'ready' && !isEmpty) {
     const Activity = ACTIVITIES[params.activity];
     return (
       <Activity
@@ -56,6 +58,7 @@ export function LessonActivityScreen({
   }
 
   function renderState() {
+    if (isEmpty) return <MediaState status={undefined} />;
     if (deck && !(isLocked && isFetching))
       return <MediaState status={deck.cardSet.mediaStatus} onRetry={() => void refetch()} />;
     if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;

@@ -20,6 +20,7 @@ import { PracticeFrame, type PracticeFrameProps } from './PracticeFrame';
 import { PracticeSteps } from './PracticeSteps';
 import { ReadingCard } from './ReadingCard';
 import { RecorderToolbar, Toolbar, ToolbarButton, ToolbarMainButton } from './Toolbar';
+import { useIsShortScreen } from './useIsShortScreen';
 import type { PracticeAudio } from './usePracticeAudio';
 import type { PracticeCursor } from './usePracticeCursor';
 import type { PracticeOptions } from './usePracticeOptions';
@@ -60,6 +61,8 @@ export function ListenView({
   );
   const isRecording = recorder.state === 'recording';
   const isLocked = recorder.state !== 'idle';
+  // On a short screen the page scrolls, so the options are pinned unless the banner needs the space.
+  const areOptionsPinned = useIsShortScreen() && !recorder.isDenied;
   const explanation = unit.isTemporary ? null : cursor.item?.card.explanation;
 
   const visibility = limitVisibility(options.visibility, hasPrompt(unit));
@@ -93,7 +96,12 @@ export function ListenView({
   return (
     <PracticeFrame
       {...frame}
-      footer={isRecording ? <RecorderToolbar recorder={recorder} /> : toolbar}
+      footer={
+        <>
+          {areOptionsPinned && <PlaybackOptions options={options} />}
+          {isRecording ? <RecorderToolbar recorder={recorder} /> : toolbar}
+        </>
+      }
     >
       {recorder.isDenied ? (
         <MicrophoneBanner />
@@ -112,7 +120,7 @@ export function ListenView({
       {explanation && visibility === 'full' ? (
         <Banner icon={lightbulb} tint="blue" message={explanation} />
       ) : null}
-      <PlaybackOptions options={options} />
+      {!areOptionsPinned && <PlaybackOptions options={options} />}
       <MascotMessage
         title={t(`practice.instructions.${instruction}`)}
         message={t(`practice.instructions.${instruction}Help`)}

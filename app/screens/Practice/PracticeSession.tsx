@@ -10,18 +10,16 @@ import { usePracticeAudio } from './usePracticeAudio';
 import { usePracticeCursor } from './usePracticeCursor';
 import { usePracticeOptions } from './usePracticeOptions';
 
-export type { PracticeItem };
-
 /** The one Practice screen, for lesson cards, review cards, story sentences and image cards. */
 export function PracticeSession<Item extends PracticeItem>(
   props: PracticeSessionProps<Item>,
 ): ReactNode {
-  const { title, items, stage, onActiveTime, onRetryMedia, onClose, onFinish = onClose } = props;
+  const { title, items, stage, onActiveTime, onRetryMedia, onClose } = props;
   const { t } = useTranslation();
   const audio = usePracticeAudio(onActiveTime);
   const cursor = usePracticeCursor(props);
   const { item, itemIndex, unit } = cursor;
-  const options = usePracticeOptions(item?.stage ?? stage);
+  const options = usePracticeOptions(stage);
 
   if (!item && cursor.checkedCount > 0) {
     return (
@@ -29,7 +27,7 @@ export function PracticeSession<Item extends PracticeItem>(
         title={title}
         checkedCount={cursor.checkedCount}
         onRestart={() => cursor.moveToItem(0)}
-        onFinish={onFinish}
+        onClose={onClose}
       />
     );
   }

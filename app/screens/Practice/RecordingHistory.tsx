@@ -1,6 +1,6 @@
 import history from '@iconify-icons/fluent/history-24-filled';
 import play from '@iconify-icons/fluent/play-24-filled';
-import { format } from 'date-fns';
+import { format, isToday } from 'date-fns';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,6 +23,7 @@ export function RecordingHistory({
   const { t } = useTranslation();
   const locale = useDateLocale();
   const [isOpen, setIsOpen] = useState(false);
+  const formatTime = (time: number) => format(time, isToday(time) ? 'HH:mm' : 'MMM do', { locale });
   if (recordings.length === 0) return null;
 
   return (
@@ -38,7 +39,7 @@ export function RecordingHistory({
           {recordings.map((recording) => (
             <ListRow
               key={recording.id}
-              title={format(recording.createdAt, 'MMM do HH:mm', { locale })}
+              title={formatTime(recording.createdAt)}
               subtitle={t('practice.seconds', {
                 seconds: formatSeconds(recording.segments[0]?.durationMs ?? 0),
               })}

@@ -58,8 +58,9 @@ export function UnitContent({
       {unit.translation}
     </Text>
   );
-  // Under a long text, the translation would take half of the text's height.
-  const isTranslationInText = isLong && !isHidden;
+  // Where the text may overflow, the translation scrolls with it instead of taking its height.
+  const isTranslationInText = (isLong || isShortScreen) && !isHidden;
+  const maxTextHeight = height * (isTranslationInText && !isShortScreen ? 0.34 : 0.28);
 
   return (
     <>
@@ -72,7 +73,7 @@ export function UnitContent({
               sentences={unit.sentences}
               highlight={highlight}
               glosses={isTranslationShown ? unit.glosses : undefined}
-              maxHeight={height * (isTranslationInText ? 0.34 : 0.28)}
+              maxHeight={maxTextHeight}
               isMasked={visibility !== 'full' && !isHeld}
               onWordPress={isCovered ? undefined : onWordPress}
             >

@@ -9,11 +9,11 @@ import { useIsShortScreen } from './useIsShortScreen';
 
 const SCENE_HEIGHT_RATIO = 1.3;
 
-/** The unit's image, or else its one speaker. Renders nothing if it has neither. */
+/** The unit's image, or else its one speaker, for whom a short screen has no space. */
 export function UnitImage({ unit, size }: { unit: PracticeUnit; size: number }): ReactNode {
   const isShortScreen = useIsShortScreen();
   const [turn, ...otherTurns] = groupIntoTurns(unit.sentences);
-  const speaker = otherTurns.length === 0 ? turn?.speaker : null;
+  const speaker = otherTurns.length === 0 && !isShortScreen ? turn?.speaker : null;
   if (!unit.imageUrl && !speaker) return null;
 
   return (
@@ -28,7 +28,7 @@ export function UnitImage({ unit, size }: { unit: PracticeUnit; size: number }):
         ) : (
           <MediaImage url={unit.imageUrl} size={size} />
         ))}
-      {!unit.imageUrl && !isShortScreen && speaker?.imageUrl && (
+      {!unit.imageUrl && speaker?.imageUrl && (
         // The tile keeps dark hair visible in the dark scheme.
         <Tile tint="blue" size={size * 0.9}>
           <MediaImage url={speaker.imageUrl} size={size * 0.7} />

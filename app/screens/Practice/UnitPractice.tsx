@@ -47,7 +47,7 @@ export function UnitPractice({
   const [spelledWord, setSpelledWord] = useState<Word | null>(null);
   const [hasListened, setHasListened] = useState(false);
   // Playing the model would give away a text that the child is to recite.
-  const shouldAutoPlay = cursor.hasMoved && options.visibility === 'full';
+  const shouldAutoPlay = options.visibility === 'full';
   const togglePlayback = useModelClip(audio, clip, options.rate, shouldAutoPlay);
 
   useEffect(

@@ -5,8 +5,6 @@ export interface PracticeItem {
   card: Card;
   /** The set that holds the card's passage and words. */
   cardSet: CardSet;
-  /** Overrides the session's stage for this card. */
-  stage?: LessonStage;
 }
 
 export interface PracticeSessionProps<Item extends PracticeItem = PracticeItem> {
@@ -18,12 +16,9 @@ export interface PracticeSessionProps<Item extends PracticeItem = PracticeItem> 
   onMark: (item: Item, result: MarkResult) => void;
   /** Reports, in parts, the time spent listening and recording. */
   onActiveTime: (durationMs: number) => void;
-  onIndexChange?: (index: number) => void;
   /** Requests the audio again after its render failed or could not be fetched. */
   onRetryMedia?: () => void;
   onClose: () => void;
-  /** Called when the child leaves after the last card. Defaults to `onClose`. */
-  onFinish?: () => void;
 }
 
 /** The props of an activity that covers a whole lesson or image set, whose audio is ready. */

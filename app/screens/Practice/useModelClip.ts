@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { AppState } from 'react-native';
 
 import type { Clip } from '@/api/generated';
 import { mapToSameWord } from '@/domain/wordTiming';
@@ -29,7 +30,9 @@ export function useModelClip(
     } else if (positionMs > 0 && positionMs < (previousClip.timings.at(-1)?.endMs ?? 0)) {
       player.seekTo(mapToSameWord(previousClip.timings, clip.timings, positionMs));
     }
-    if (previousClip ? isPlaying : shouldAutoPlay) player.play();
+    // A clip may finish rendering after the app has gone to the background.
+    const canAutoPlay = shouldAutoPlay && AppState.currentState !== 'background';
+    if (previousClip ? isPlaying : canAutoPlay) player.play();
   });
 
   useEffect(() => player.setRate(rate), [player, rate]);

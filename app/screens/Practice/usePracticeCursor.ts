@@ -15,8 +15,6 @@ interface Position {
   itemIndex: number;
   mode: PracticeMode;
   unitIndex: number;
-  /** False until the child has moved from where the session opened. */
-  hasMoved: boolean;
 }
 
 /** Moves through a session's cards and each card's units, and applies the child's marks. */
@@ -25,15 +23,14 @@ export function usePracticeCursor<Item extends PracticeItem>({
   initialIndex = 0,
   stage,
   onMark,
-  onIndexChange,
 }: PracticeSessionProps<Item>) {
-  function getItemStart(itemIndex: number, hasMoved: boolean): Position {
+  function getItemStart(itemIndex: number): Position {
     const item = items[itemIndex];
-    const mode = item ? getDefaultMode(item.card, item.stage ?? stage) : 'sentence';
-    return { itemIndex, mode, unitIndex: 0, hasMoved };
+    const mode = item ? getDefaultMode(item.card, stage) : 'sentence';
+    return { itemIndex, mode, unitIndex: 0 };
   }
 
-  const [position, setPosition] = useState(() => getItemStart(Math.max(initialIndex, 0), false));
+  const [position, setPosition] = useState(() => getItemStart(initialIndex));
   const [checkedCardIds, setCheckedCardIds] = useState<string[]>([]);
   const { itemIndex, mode } = position;
   const item = items[itemIndex];
@@ -53,13 +50,11 @@ export function usePracticeCursor<Item extends PracticeItem>({
   const unit = units[unitIndex];
 
   function moveToItem(index: number) {
-    setPosition(getItemStart(index, true));
-    if (index < items.length) onIndexChange?.(index);
+    setPosition(getItemStart(index));
   }
 
   function moveBy(offset: 1 | -1) {
-    if (units[unitIndex + offset])
-      setPosition({ ...position, unitIndex: unitIndex + offset, hasMoved: true });
+    if (units[unitIndex + offset]) setPosition({ ...position, unitIndex: unitIndex + offset });
     else moveToItem(itemIndex + offset);
   }
 
@@ -74,12 +69,9 @@ export function usePracticeCursor<Item extends PracticeItem>({
       // After its last word the child reads the card itself.
       return unitIndex < units.length - 1 ? moveBy(1) : moveToItem(itemIndex);
     }
-    const itemStage = item.stage ?? stage;
-    const otherCheckedIds = getCheckedUnitIds(item.card.id, itemStage).filter(
-      (id) => id !== unit.id,
-    );
+    const otherCheckedIds = getCheckedUnitIds(item.card.id, stage).filter((id) => id !== unit.id);
     if (result === 'again') {
-      setCheckedUnitIds(item.card.id, itemStage, otherCheckedIds);
+      setCheckedUnitIds(item.card.id, stage, otherCheckedIds);
       return onMark(item, 'again');
     }
 
@@ -89,10 +81,10 @@ export function usePracticeCursor<Item extends PracticeItem>({
     );
     const nextIndex = uncheckedIndexes.find((index) => index > unitIndex) ?? uncheckedIndexes[0];
     if (nextIndex !== undefined) {
-      setCheckedUnitIds(item.card.id, itemStage, checkedIds);
-      return setPosition({ ...position, unitIndex: nextIndex, hasMoved: true });
+      setCheckedUnitIds(item.card.id, stage, checkedIds);
+      return setPosition({ ...position, unitIndex: nextIndex });
     }
-    setCheckedUnitIds(item.card.id, itemStage, []);
+    setCheckedUnitIds(item.card.id, stage, []);
     setCheckedCardIds([...new Set([...checkedCardIds, item.card.id])]);
     onMark(item, 'checked');
     moveToItem(itemIndex + 1);

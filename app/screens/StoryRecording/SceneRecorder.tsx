@@ -118,15 +118,17 @@ export function SceneRecorder({
     );
   }
 
+  // A revealed text fills a short screen, and must not push a problem out of view.
+  const isHintFirst = isShortScreen && notice !== 'nothingHeard' && !recorder.isDenied;
   const hint = step === 'recite' && (
     <RecitationHint key={sceneIndex} sentences={story.scenes[sceneIndex]?.sentences ?? []} />
   );
 
   return (
     <SceneFrame story={story} step={step} sceneIndex={sceneIndex} footer={renderToolbar()}>
-      {isShortScreen && hint}
+      {isHintFirst && hint}
       {renderMessage()}
-      {!isShortScreen && hint}
+      {!isHintFirst && hint}
       <SceneStrip scenes={story.scenes} currentIndex={sceneIndex} recordedCount={segments.length} />
     </SceneFrame>
   );

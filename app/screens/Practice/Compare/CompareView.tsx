@@ -7,9 +7,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { Clip, Token } from '@/api/generated';
 import { ChildAvatar } from '@/components/ChildAvatar';
-import { MascotMessage } from '@/components/MascotMessage';
 import { Banner, Button, Card, createStylesHook, Icon, spacing, Text } from '@/design-system';
-import { chooseHint, type Hint } from '@/domain/hints';
+import { chooseHint, isRetryHint } from '@/domain/hints';
 import { isLongText, type PracticeUnit } from '@/domain/practiceUnits';
 import type { MarkResult } from '@/domain/progress/records';
 import type { RecordingSegment } from '@/domain/recording';
@@ -26,15 +25,13 @@ import { ReadingText } from '../ReadingText';
 import { useIsShortScreen } from '../useIsShortScreen';
 import type { PracticeAudio } from '../usePracticeAudio';
 import type { PracticeOptions } from '../usePracticeOptions';
+import { HintMessage } from './HintMessage';
 import { TrackRow } from './TrackRow';
 import { useComparison } from './useComparison';
 
 const AVATAR_SIZE = 24;
 /** From this height the text keeps its full size beside both waveforms. */
 const TALL_SCREEN_HEIGHT = 900;
-/** Hints about a recording that is hardly worth comparing. They are shown above everything else. */
-const RETRY_HINTS: Hint[] = ['nothingHeard', 'tooShort', 'tooQuiet'];
-const PRAISE_HINTS: Hint[] = ['smooth', 'clear', 'fasterThanLastTry'];
 
 interface CompareViewProps {
   frame: PracticeFrameProps;
@@ -70,7 +67,8 @@ export function CompareView({
   const child = useActiveChild();
   const { height } = useWindowDimensions();
   const isTallScreen = height >= TALL_SCREEN_HEIGHT;
-  const cardStyle = useIsShortScreen() && styles.compactCard;
+  const isShortScreen = useIsShortScreen();
+  const cardStyle = isShortScreen && styles.compactCard;
   const comparison = useComparison({
     audio,
     clip,
@@ -81,91 +79,93 @@ export function CompareView({
   const recordingPeaks = useMemo(() => convertLevelsToPeaks(segment.levelsDb), [segment]);
 
   const hint = chooseHint(clip, segment, previousSegment);
-  const shouldRetry = RETRY_HINTS.includes(hint);
-  const restingPose = PRAISE_HINTS.includes(hint) ? 'cheer' : 'idle';
-  const hintMessage = (
-    <MascotMessage
-      title={t(`practice.hints.${hint}`)}
-      message={t(shouldRetry ? 'practice.compare.tryAgain' : 'practice.compare.question')}
-      pose={shouldRetry ? 'puzzled' : restingPose}
-    />
-  );
+  const shouldRetry = isRetryHint(hint);
+  // Only a tall screen shows the end of the page without a scroll.
+  const isHintFirst = shouldRetry || !isTallScreen;
+  const hasTranslation =
+    options.isTranslationShown && unit.translation && !isLongText(unit.sentences);
 
   return (
     <PracticeFrame {...frame} footer={<MarkButtons onMark={onMark} onBack={onBack} />}>
-      <PracticeSteps step={comparison.hasHeardRecording ? 'check' : 'compare'} />
-      {shouldRetry && hintMessage}
-      <PlaybackErrorBanner source={audio.modelPlayer} />
-      {comparison.isPurged && <Banner icon={speakerOff} message={t('practice.recordingPurged')} />}
-      <Card style={[styles.textCard, cardStyle]}>
-        <ReadingText
-          sentences={unit.sentences}
-          highlight={comparison.highlight}
-          maxHeight={height * (isTallScreen ? 0.24 : 0.18)}
-          isCompact={!isTallScreen}
-          onWordPress={(_token, wordIndex) => comparison.compareWord(wordIndex)}
-          onWordLongPress={(token) => {
-            comparison.stop();
-            onSpell(token);
-          }}
-        />
-        {options.isTranslationShown && unit.translation && !isLongText(unit.sentences) && (
-          <Text color="textSecondary" align="center" numberOfLines={2}>
-            {unit.translation}
-          </Text>
+      <View style={[styles.content, isShortScreen && styles.compactContent]}>
+        <PracticeSteps step={comparison.hasHeardRecording ? 'check' : 'compare'} />
+        {isHintFirst && <HintMessage hint={hint} />}
+        <PlaybackErrorBanner source={audio.modelPlayer} />
+        {comparison.isPurged && (
+          <Banner icon={speakerOff} message={t('practice.recordingPurged')} />
         )}
-        {clip.timings.length > 1 && (
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('practice.compare.tapWord')}
-          </Text>
-        )}
-      </Card>
-      <Card style={cardStyle}>
-        <TrackRow
-          track="model"
-          name={t('practice.compare.teacher')}
-          avatar={<Icon source={VOICE_IMAGES[options.voice]} size={AVATAR_SIZE} />}
-          peaks={clip.peaks}
-          durationMs={clip.durationMs}
-          source={comparison.players.model}
-          onToggle={() => comparison.toggle('model')}
-          onSeek={(positionMs) => comparison.playFrom('model', positionMs)}
-        />
-        <View style={styles.divider} />
-        <TrackRow
-          track="recording"
-          name={child?.nickname ?? t('practice.compare.me')}
-          avatar={child && <ChildAvatar avatar={child.avatar} size={AVATAR_SIZE} />}
-          peaks={recordingPeaks}
-          durationMs={segment.durationMs}
-          source={comparison.players.recording}
-          onToggle={() => comparison.toggle('recording')}
-          onSeek={(positionMs) => comparison.playFrom('recording', positionMs)}
-        />
-        <ButtonRow>
-          <Button
-            label={t('practice.compare.hearBoth')}
-            icon={arrowSwap}
-            variant="neutral"
-            isCompact
-            onPress={comparison.compareAll}
+        <Card style={[styles.textCard, cardStyle]}>
+          <ReadingText
+            sentences={unit.sentences}
+            highlight={comparison.highlight}
+            maxHeight={height * (isTallScreen ? 0.24 : 0.17)}
+            isCompact={!isTallScreen}
+            onWordPress={(_token, wordIndex) => comparison.compareWord(wordIndex)}
+            onWordLongPress={(token) => {
+              comparison.stop();
+              onSpell(token);
+            }}
           />
-          <Button
-            label={t('practice.compare.recordAgain')}
-            icon={mic}
-            variant={shouldRetry ? 'primary' : 'neutral'}
-            isCompact
-            onPress={onRecord}
+          {hasTranslation && !isShortScreen && (
+            <Text color="textSecondary" align="center" numberOfLines={2}>
+              {unit.translation}
+            </Text>
+          )}
+          {clip.timings.length > 1 && !isShortScreen && (
+            <Text variant="caption" color="textSecondary" align="center">
+              {t('practice.compare.tapWord')}
+            </Text>
+          )}
+        </Card>
+        <Card style={cardStyle}>
+          <TrackRow
+            track="model"
+            name={t('practice.compare.teacher')}
+            avatar={<Icon source={VOICE_IMAGES[options.voice]} size={AVATAR_SIZE} />}
+            peaks={clip.peaks}
+            durationMs={clip.durationMs}
+            source={comparison.players.model}
+            onToggle={() => comparison.toggle('model')}
+            onSeek={(positionMs) => comparison.playFrom('model', positionMs)}
           />
-        </ButtonRow>
-      </Card>
-      {!shouldRetry && hintMessage}
+          {!isShortScreen && <View style={styles.divider} />}
+          <TrackRow
+            track="recording"
+            name={child?.nickname ?? t('practice.compare.me')}
+            avatar={child && <ChildAvatar avatar={child.avatar} size={AVATAR_SIZE} />}
+            peaks={recordingPeaks}
+            durationMs={segment.durationMs}
+            source={comparison.players.recording}
+            onToggle={() => comparison.toggle('recording')}
+            onSeek={(positionMs) => comparison.playFrom('recording', positionMs)}
+          />
+          <ButtonRow>
+            <Button
+              label={t('practice.compare.hearBoth')}
+              icon={arrowSwap}
+              variant="neutral"
+              isCompact
+              onPress={comparison.compareAll}
+            />
+            <Button
+              label={t('practice.compare.recordAgain')}
+              icon={mic}
+              variant={shouldRetry ? 'primary' : 'neutral'}
+              isCompact
+              onPress={onRecord}
+            />
+          </ButtonRow>
+        </Card>
+        {!isHintFirst && <HintMessage hint={hint} />}
+      </View>
     </PracticeFrame>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  content: { flexGrow: 1, gap: spacing.lg },
+  compactContent: { gap: spacing.sm },
   textCard: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
-  compactCard: { padding: spacing.md, gap: spacing.xs },
+  compactCard: { padding: spacing.sm, gap: spacing.xs },
   divider: { height: 1, backgroundColor: colors.control },
 }));

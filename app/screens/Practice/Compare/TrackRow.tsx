@@ -11,6 +11,8 @@ import type { PlaybackSource } from '@/domain/playback';
 import { formatSeconds } from '@/domain/recording';
 import { usePlaybackStatus } from '@/hooks/useAudioPlayer';
 
+import { useIsShortScreen } from '../useIsShortScreen';
+
 interface TrackRowProps {
   track: Track;
   name: string;
@@ -22,6 +24,7 @@ interface TrackRowProps {
   onSeek: (positionMs: number) => void;
 }
 
+/** One waveform with its play button. Its speaker is named above it, or beside it on a short screen. */
 export function TrackRow({
   track,
   name,
@@ -32,11 +35,41 @@ export function TrackRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isPlaying = usePlaybackStatus(waveformProps.source, (status) => status.isPlaying);
+  const isShortScreen = useIsShortScreen();
   const isModel = track === 'model';
 
+  const controls = (
+    <>
+      <IconButton
+        icon={isPlaying ? pause : play}
+        label={t(`practice.compare.${isPlaying ? 'pause' : 'play'}.${track}`)}
+        variant={isModel ? 'primary' : 'recording'}
+        onPress={onToggle}
+      />
+      <Waveform
+        {...waveformProps}
+        label={t(`practice.compare.waveform.${track}`)}
+        color={isModel ? colors.accentForeground : colors.recordingAccent}
+      />
+    </>
+  );
+
+  if (isShortScreen) {
+    return (
+      <View style={styles.row}>
+        {controls}
+        <View style={styles.speaker}>
+          {avatar}
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1}>
+            {name}
+          </Text>
+        </View>
+      </View>
+    );
+  }
   return (
     <View style={styles.track}>
-      <View style={styles.header}>
+      <View style={styles.row}>
         {avatar}
         <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
           {name}
@@ -45,26 +78,15 @@ export function TrackRow({
           {t('practice.seconds', { seconds: formatSeconds(waveformProps.durationMs) })}
         </Text>
       </View>
-      <View style={styles.controls}>
-        <IconButton
-          icon={isPlaying ? pause : play}
-          label={t(`practice.compare.${isPlaying ? 'pause' : 'play'}.${track}`)}
-          variant={isModel ? 'primary' : 'recording'}
-          onPress={onToggle}
-        />
-        <Waveform
-          {...waveformProps}
-          label={t(`practice.compare.waveform.${track}`)}
-          color={isModel ? colors.accentForeground : colors.recordingAccent}
-        />
-      </View>
+      <View style={styles.controls}>{controls}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   track: { gap: spacing.xs },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
+  speaker: { width: 52, alignItems: 'center', gap: 2 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -31,14 +31,12 @@ import { listHandsFreeSteps } from './handsFreeSteps';
 export function HandsFreeSession<Item extends PracticeItem>({
   title,
   items,
-  initialIndex = 0,
   stage,
   onMark,
   onActiveTime,
   onRetryMedia,
   onClose,
-  onFinish = onClose,
-}: PracticeSessionProps<Item>): ReactNode {
+}: Omit<PracticeSessionProps<Item>, 'initialIndex'>): ReactNode {
   const { t } = useTranslation();
   const audio = usePracticeAudio(onActiveTime);
   const options = usePracticeOptions(stage);
@@ -96,20 +94,10 @@ export function HandsFreeSession<Item extends PracticeItem>({
     );
   }
   if (sequence.status === 'ready') {
-    const firstIndex = Math.max(
-      steps.findIndex(({ itemIndex }) => itemIndex === initialIndex),
-      0,
-    );
     return (
       <PracticeFrame
         {...frame}
-        footer={
-          <Button
-            label={t('practice.start')}
-            icon={play}
-            onPress={() => sequence.start(firstIndex)}
-          />
-        }
+        footer={<Button label={t('practice.start')} icon={play} onPress={sequence.start} />}
       >
         {recorder.isDenied && <MicrophoneBanner />}
         <HandsFreeIntro />
@@ -125,7 +113,7 @@ export function HandsFreeSession<Item extends PracticeItem>({
         cards={cards}
         playCard={playCard}
         onSave={saveMarks}
-        onClose={recordedItems.at(-1) === items.at(-1) ? onFinish : onClose}
+        onClose={onClose}
       />
     );
   }

@@ -7,6 +7,7 @@ import { createLessonCardSet } from '../../../../testing/fixtures/lessons';
 import { createSubscriptionHandlers } from '../../../../testing/handlers/account';
 import { createCardSetHandler } from '../../../../testing/handlers/library';
 import { pressButton } from '../../../../testing/interactions';
+import { pressSystemBack } from '../../../../testing/navigation';
 import { getHelloProgress, HELLO_DECK, studyLesson } from '../../../../testing/progress';
 import { renderApp } from '../../../../testing/renderApp';
 import { HandsFree } from '../HandsFree/HandsFree';
@@ -56,4 +57,28 @@ test('a locked activity opens the Paywall', async () => {
   await renderActivityRoute('listenToAll');
 
   expect(await screen.findByRole('button', { name: /Restore/ })).toBeOnTheScreen();
+});
+
+test('the locked state leads back to the Paywall', async () => {
+  apiServer.use(
+    ...createSubscriptionHandlers('expired'),
+    createCardSetHandler((lessonId) => createLessonCardSet(lessonId, 'locked')),
+  );
+  await renderActivityRoute('listenToAll');
+  await screen.findByRole('button', { name: /Restore/ });
+  pressSystemBack();
+
+  await pressButton('See plans');
+
+  expect(await screen.findByRole('button', { name: /Restore/ })).toBeOnTheScreen();
+});
+
+test('a dictation whose lesson has no word card left says so', async () => {
+  const cardSet = createLessonCardSet(HELLO_DECK.id);
+  const sentenceCards = cardSet.cards.filter(({ kind }) => kind !== 'word');
+  apiServer.use(createCardSetHandler(() => ({ ...cardSet, cards: sentenceCards })));
+
+  await renderActivityRoute('dictation');
+
+  expect(await screen.findByText('Nothing to practise here yet')).toBeOnTheScreen();
 });

@@ -24,6 +24,11 @@ async function tapWaveform(name, fraction) {
   await advanceTime();
 }
 
+/** Lists what has been audible since the model that a card plays on opening. */
+function listLaterOutputs(nativeAudio) {
+  return listOutputs(nativeAudio).slice(1);
+}
+
 /** Records 2 s of silence, 2 s of speech and 3 s of silence. */
 async function openCompare(card = CARDS.offer) {
   const context = await renderPractice([card]);
@@ -97,7 +102,7 @@ describe('recording', () => {
     await advanceTime(300);
     await press('Play my recording');
     expect(recordingFiles.fileNames.has('recording-1.m4a')).toBe(false);
-    expect(listOutputs(nativeAudio)).toEqual(['recording-2']);
+    expect(listLaterOutputs(nativeAudio)).toEqual(['recording-2']);
   });
 });
 
@@ -115,7 +120,7 @@ describe('with the microphone denied', () => {
     const { nativeAudio } = await renderPractice([CARDS.apple], { arrange });
     await press('My turn');
     await press('Listen');
-    expect(listOutputs(nativeAudio)).toEqual(['w1-female']);
+    expect(listLaterOutputs(nativeAudio)).toEqual(['w1-female']);
   });
 });
 
@@ -140,7 +145,7 @@ describe('Compare', () => {
   it("plays from a tap on the model's waveform", async () => {
     const { nativeAudio } = await openCompare();
     await tapWaveform('Teacher’s waveform', 0.3);
-    expect(listOutputs(nativeAudio)).toEqual(['s1-female']);
+    expect(listLaterOutputs(nativeAudio)).toEqual(['s1-female']);
     expect(screen.getByTestId('current-word')).toHaveTextContent('is');
   });
 
@@ -160,7 +165,7 @@ describe('Compare', () => {
     expect(nativeAudio.getActivePlayer().positionMs).toBe(780);
     await advanceTime(700);
     expect(nativeAudio.getActivePlayer().positionMs).toBe(2880);
-    expect(listOutputs(nativeAudio)).toEqual(['s1-female', 'recording-1']);
+    expect(listLaterOutputs(nativeAudio)).toEqual(['s1-female', 'recording-1']);
   });
 
   it('compares a paragraph sentence by sentence', async () => {
@@ -168,7 +173,7 @@ describe('Compare', () => {
     await recordAttempt();
     await press('Hear both');
     await advanceTime(10_000);
-    expect(listOutputs(nativeAudio)).toEqual([
+    expect(listLaterOutputs(nativeAudio)).toEqual([
       'p1-female',
       'recording-1',
       'p1-female',
