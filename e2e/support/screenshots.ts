@@ -34,14 +34,14 @@ function findUntranslatedLines(text, language) {
 /**
  * A test that runs once per screenshot project. `t` translates a message key into the project's
  * language. `capture(name)` saves the screen and fails on overflow, untranslated text, or a
- * control that is unlabelled or under 48 points.
+ * control that is unlabelled or under 48 points. Its optional `scroll` runs once the text is scaled.
  */
 export const test = baseTest.extend({
   t: async ({ locale }, provide) => {
     await provide(i18n.getFixedT(locale.slice(0, 2)));
   },
   capture: async ({ page, locale }, provide, { project }) => {
-    await provide(async (name) => {
+    await provide(async (name, scroll = undefined) => {
       await page.waitForFunction(() =>
         [...document.images].every((image) => {
           // A lazy image outside the viewport would never finish.
@@ -50,6 +50,7 @@ export const test = baseTest.extend({
         }),
       );
       await page.evaluate(scaleText, project.metadata.textScale);
+      await scroll?.();
       // Transitions run in JavaScript, where Playwright cannot finish them.
       await page.waitForTimeout(450);
       await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, project.name, `${name}.png`) });
