@@ -41,7 +41,8 @@ export function useDeck(ref: DeckRef) {
 export function useDecks(refs: DeckRef[]) {
   const { fileStore } = useServices();
   const queries = useQueries({ queries: refs.map((ref) => createDeckQuery(fileStore, ref)) });
-  const isSettled = queries.every((query) => query.isFetched);
+  // A failure cached by an earlier round does not count, because the deck is being fetched again.
+  const isSettled = queries.every((query) => query.data !== undefined || query.isFetchedAfterMount);
   return {
     decks: isSettled ? queries.flatMap((query) => query.data ?? []) : undefined,
     error: queries.find((query) => query.error)?.error ?? null,

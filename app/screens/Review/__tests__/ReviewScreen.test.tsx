@@ -68,21 +68,34 @@ test('a card that is not due can be practised from All cards', async () => {
   expect(await screen.findByText('Card 1 of 1')).toBeOnTheScreen();
 });
 
-test('the cards of a lesson that cannot be loaded are skipped', async () => {
-  apiServer.use(
-    http.get(`${API_URL}/cards`, ({ request }) =>
-      request.url.endsWith('hello')
-        ? HttpResponse.json(createLessonCardSet('hello'))
-        : HttpResponse.error(),
-    ),
-  );
-  await renderReview(() =>
-    LESSONS.slice(0, 2).forEach((lesson) => studyLesson({ lesson, daysAgo: 1 })),
-  );
+describe('the cards of a lesson that cannot be loaded', () => {
+  beforeEach(async () => {
+    apiServer.use(
+      http.get(`${API_URL}/cards`, ({ request }) =>
+        request.url.endsWith('hello')
+          ? HttpResponse.json(createLessonCardSet('hello'))
+          : HttpResponse.error(),
+      ),
+    );
+    await renderReview(() =>
+      LESSONS.slice(0, 2).forEach((lesson) => studyLesson({ lesson, daysAgo: 1 })),
+    );
+    await pressButton('Start review');
+  });
 
-  await pressButton('Start review');
+  test('are skipped', async () => {
+    expect(await screen.findByText('Card 1 of 3')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Card 1 of 3')).toBeOnTheScreen();
+  test('are in the next round once the lesson loads', async () => {
+    await screen.findByText('Card 1 of 3');
+    await pressButton('Close');
+    apiServer.resetHandlers();
+
+    await pressButton('Start review');
+
+    expect(await screen.findByText('Card 1 of 6')).toBeOnTheScreen();
+  });
 });
 
 test('a new phone lists the cards of a lesson studied elsewhere', async () => {
