@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button, Page, TextField } from '@/design-system';
+import { parseIsbn } from '@/domain/isbn';
 
 import { BackCoverIllustration } from './BackCoverIllustration';
 import { LookupSheet } from './LookupSheet';
@@ -17,8 +18,10 @@ export function IsbnEntryScreen(): ReactNode {
   const navigation = useNavigation();
   const lookup = useBookLookup();
   const [text, setText] = useState('');
+  const [rejectedText, setRejectedText] = useState<string | null>(null);
 
   function submitIsbn(): void {
+    if (parseIsbn(text) === null) return setRejectedText(text);
     Keyboard.dismiss();
     lookup.lookUpCode(text);
   }
@@ -41,6 +44,7 @@ export function IsbnEntryScreen(): ReactNode {
         autoFocus
         label={t('browse.isbnLabel')}
         hint={t('browse.isbnHint')}
+        error={text === rejectedText ? t('browse.isbnInvalid') : undefined}
         placeholder="978…"
         inputMode="numeric"
         maxLength={MAX_TYPED_LENGTH}

@@ -1,3 +1,4 @@
+import barcodeScanner from '@iconify-icons/fluent/barcode-scanner-24-filled';
 import imageAdd from '@iconify-icons/fluent/image-add-24-filled';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,9 +20,9 @@ export function LookupSheet({ lookup }: { lookup: BookLookup }): ReactNode {
   const closeSheet = () => setClosing({});
 
   function finishClosing(): void {
-    closing?.action?.();
     setClosing(null);
     lookup.clearOutcome();
+    closing?.action?.();
   }
 
   return (
@@ -37,7 +38,7 @@ export function LookupSheet({ lookup }: { lookup: BookLookup }): ReactNode {
           title={t('browse.notBookBarcode')}
           message={t('browse.notBookBarcodeHelp')}
         >
-          <Button label={t('common.retry')} onPress={closeSheet} />
+          <Button label={t('browse.scanAgain')} icon={barcodeScanner} onPress={closeSheet} />
         </EmptyState>
       )}
       {outcome?.kind === 'notInLibrary' && (
@@ -51,10 +52,15 @@ export function LookupSheet({ lookup }: { lookup: BookLookup }): ReactNode {
             icon={imageAdd}
             onPress={() => setClosing({ action: openNewImages })}
           />
-          <Button label={t('common.retry')} variant="text" onPress={closeSheet} />
+          <Button label={t('browse.findAnother')} variant="text" onPress={closeSheet} />
         </EmptyState>
       )}
-      {outcome?.kind === 'failed' && <ErrorState error={outcome.error} onRetry={closeSheet} />}
+      {outcome?.kind === 'failed' && (
+        <ErrorState
+          error={outcome.error}
+          onRetry={() => setClosing({ action: () => lookup.lookUpCode(outcome.isbn) })}
+        />
+      )}
       {outcome?.kind === 'severalEditions' &&
         outcome.textbooks.map((textbook) => (
           <TextbookRow

@@ -11,7 +11,7 @@ export type LookupOutcome =
   | { kind: 'notBookBarcode' }
   | { kind: 'notInLibrary' }
   | { kind: 'severalEditions'; textbooks: Textbook[] }
-  | { kind: 'failed'; error: unknown };
+  | { kind: 'failed'; isbn: string; error: unknown };
 
 export interface BookLookup {
   isSearching: boolean;
@@ -48,7 +48,7 @@ export function useBookLookup(): BookLookup {
     if (isbn === null) return setOutcome({ kind: 'notBookBarcode' });
     search.mutate(isbn, {
       onSuccess: showMatches,
-      onError: (error) => setOutcome({ kind: 'failed', error }),
+      onError: (error) => setOutcome({ kind: 'failed', isbn, error }),
     });
   }
 

@@ -113,13 +113,36 @@ describe('scanning', () => {
   });
 });
 
-test('an ISBN typed with dashes is looked up as digits', async () => {
-  const lookups = answerLookups(createNotFoundResponse);
-  await renderApp({ routes: [{ name: 'IsbnEntry' }] });
+describe('typing', () => {
+  async function submitIsbn(text) {
+    await renderApp({ routes: [{ name: 'IsbnEntry' }] });
+    await userEvent.paste(screen.getByLabelText('ISBN'), text);
+    await pressButton('Find the book');
+  }
 
-  await userEvent.paste(screen.getByLabelText('ISBN'), '978-7-107-38924-5');
-  await pressButton('Find the book');
+  test('an ISBN with dashes is looked up as digits', async () => {
+    const lookups = answerLookups(createNotFoundResponse);
 
-  await screen.findByText('Not in library yet — try New Images');
-  expect(lookups.mock.calls[0][0].params.isbn).toBe('9787107389245');
+    await submitIsbn('978-7-107-38924-5');
+
+    await screen.findByText('Not in library yet — try New Images');
+    expect(lookups.mock.calls[0][0].params.isbn).toBe('9787107389245');
+  });
+
+  test('a mistyped digit is reported beside the field', async () => {
+    await submitIsbn('9787107389246');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Not a book barcode. Compare all 13/);
+  });
+
+  test('Try again repeats a failed lookup', async () => {
+    answerLookups(() => HttpResponse.error());
+    await submitIsbn(TEXTBOOK.isbn);
+    await screen.findByText('Offline, try later');
+    answerLookups(() => HttpResponse.json([TEXTBOOK]));
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('My schoolbag')).toBeOnTheScreen();
+  });
 });
