@@ -4,9 +4,11 @@ import type { PhotoStore } from '@/services/photos/photoStore';
 import type { PhotoUploader } from '@/services/photos/photoUploader';
 
 class FakePhotoPicker implements PhotoPicker {
-  /** What the user picks next. Like Android's fallback picker, it ignores the limit. */
+  /** What the user picks next. It ignores the limit. */
   selectedUris = ['page-1'];
   cameraError: Error | null = null;
+  /** What the user picked while the system had ended the app. */
+  pendingUris: string[] = [];
 
   async pickPhotos() {
     return this.selectedUris;
@@ -15,6 +17,10 @@ class FakePhotoPicker implements PhotoPicker {
   async takePhoto() {
     if (this.cameraError) throw this.cameraError;
     return ['camera-page'];
+  }
+
+  async recoverPhotos() {
+    return this.pendingUris.splice(0);
   }
 }
 

@@ -1,14 +1,27 @@
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { CameraDeniedError, type PhotoPicker } from './photoPicker';
 
+const MIN_PHOTO_PICKER_API_LEVEL = 33;
+
 function listUris({ assets }: ImagePickerResult): string[] {
   return assets?.map(({ uri }) => uri) ?? [];
+}
+
+/**
+ * Before Android 13, a phone without Google services opens a document picker that has no limit, and
+ * the module drops the surplus silently. One URI more lets the caller report it.
+ */
+function getSelectionLimit(maxCount: number): number {
+  const mayLackLimit = Platform.OS === 'android' && Platform.Version < MIN_PHOTO_PICKER_API_LEVEL;
+  return mayLackLimit ? maxCount + 1 : maxCount;
 }
 
 export const expoPhotoPicker: PhotoPicker = {
@@ -17,7 +30,7 @@ export const expoPhotoPicker: PhotoPicker = {
       await launchImageLibraryAsync({
         allowsMultipleSelection: true,
         orderedSelection: true,
-        selectionLimit: maxCount,
+        selectionLimit: getSelectionLimit(maxCount),
       }),
     );
   },
@@ -31,5 +44,9 @@ export const expoPhotoPicker: PhotoPicker = {
       const isDenied = (error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS';
       throw isDenied ? new CameraDeniedError() : error;
     }
+  },
+  async recoverPhotos() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? listUris(result) : [];
   },
 };

@@ -43,8 +43,13 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderWidth: 2,
     borderRadius: radii.small + 4,
     borderColor: colors.control,
-    backgroundColor: colors.imageBackground,
+    backgroundColor: colors.onToolbar,
   },
-  line: { height: 5, borderRadius: radii.full, backgroundColor: colors.control },
+  line: {
+    height: 5,
+    borderRadius: radii.full,
+    backgroundColor: colors.waveformInactive,
+    opacity: 0.3,
+  },
   sparkles: { alignSelf: 'flex-start', marginLeft: spacing.md, marginRight: -spacing.md },
 }));

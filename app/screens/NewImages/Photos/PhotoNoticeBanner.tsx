@@ -1,5 +1,4 @@
 import cameraOff from '@iconify-icons/fluent/camera-off-24-filled';
-import imageMultiple from '@iconify-icons/fluent/image-multiple-24-filled';
 import imageOff from '@iconify-icons/fluent/image-off-24-filled';
 import wifiOff from '@iconify-icons/fluent/wifi-off-24-filled';
 import type { ReactNode } from 'react';
@@ -7,12 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { Banner } from '@/design-system';
-import { MAX_PHOTO_COUNT } from '@/domain/imageSets/generation';
 
 import type { PhotoNotice } from './usePhotoSelection';
 
 const ICONS = {
-  limit: imageMultiple,
   unreadable: imageOff,
   cameraDenied: cameraOff,
   offline: wifiOff,
@@ -28,11 +25,7 @@ export function PhotoNoticeBanner({ notice }: { notice: PhotoNotice }): ReactNod
     <Banner
       tint="coral"
       icon={ICONS[notice]}
-      message={
-        notice === 'offline'
-          ? t('common.offline')
-          : t(`imageSets.photos.${notice}`, { max: MAX_PHOTO_COUNT })
-      }
+      message={notice === 'offline' ? t('common.offline') : t(`imageSets.photos.${notice}`)}
       action={notice === 'cameraDenied' ? settingsAction : undefined}
     />
   );

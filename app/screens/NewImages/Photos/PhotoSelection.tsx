@@ -25,7 +25,7 @@ export function PhotoSelection(): ReactNode {
   const isOnline = useIsOnline();
   const { runWithAccess } = useSubscriptionGate();
   const selection = usePhotoSelection();
-  const { photos, pendingCount, notice } = selection;
+  const { photos, pendingCount, isPicking, notice } = selection;
   const [openSheet, setOpenSheet] = useState<'source' | 'order' | null>(null);
   const [openedPhoto, setOpenedPhoto] = useState('');
   // iOS presents the system picker only once the sheet has left the screen.
@@ -60,7 +60,7 @@ export function PhotoSelection(): ReactNode {
           </Text>
         </View>
         {banner}
-        <PhotoSourceButtons onSelect={selection.addPhotos} />
+        <PhotoSourceButtons isDisabled={isPicking} onSelect={selection.addPhotos} />
       </Card>
     );
   }
@@ -75,7 +75,6 @@ export function PhotoSelection(): ReactNode {
           {t('imageSets.photos.count', { count: photos.length, max: MAX_PHOTO_COUNT })}
         </Text>
       </View>
-      {notice !== 'offline' && banner}
       <PhotoGrid
         photos={photos}
         pendingCount={pendingCount}
@@ -84,18 +83,18 @@ export function PhotoSelection(): ReactNode {
           setOpenSheet('order');
         }}
         onRemove={selection.removePhoto}
-        onAdd={() => (selection.isFull ? selection.setNotice('limit') : setOpenSheet('source'))}
+        onAdd={() => (selection.isFull ? selection.reportLimit() : setOpenSheet('source'))}
       />
       {photos.length > 1 && !banner && (
         <Text variant="secondary" color="textSecondary">
           {t('imageSets.photos.reorderHint')}
         </Text>
       )}
-      {notice === 'offline' && banner}
+      {banner}
       <Button
         label={t('imageSets.photos.generate')}
         icon={sparkle}
-        isDisabled={pendingCount > 0}
+        isDisabled={isPicking || pendingCount > 0}
         onPress={generateCards}
       />
       <Sheet

@@ -8,19 +8,26 @@ import { Button, spacing } from '@/design-system';
 
 import type { PhotoSource } from './usePhotoSelection';
 
-export function PhotoSourceButtons({
-  onSelect,
-}: {
+interface PhotoSourceButtonsProps {
+  isDisabled?: boolean;
   onSelect: (source: PhotoSource) => void;
-}): ReactNode {
+}
+
+export function PhotoSourceButtons({ isDisabled, onSelect }: PhotoSourceButtonsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.buttons}>
-      <Button label={t('imageSets.photos.take')} icon={camera} onPress={() => onSelect('camera')} />
+      <Button
+        label={t('imageSets.photos.take')}
+        icon={camera}
+        isDisabled={isDisabled}
+        onPress={() => onSelect('camera')}
+      />
       <Button
         label={t('imageSets.photos.choose')}
         icon={imageMultiple}
         variant="neutral"
+        isDisabled={isDisabled}
         onPress={() => onSelect('library')}
       />
     </View>

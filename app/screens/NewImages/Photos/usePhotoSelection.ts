@@ -1,5 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { showToast } from '@/design-system';
 import { MAX_PHOTO_COUNT, moveItem } from '@/domain/imageSets/generation';
 import { useServices } from '@/services';
 import { CameraDeniedError } from '@/services/photos/photoPicker';
@@ -7,17 +9,28 @@ import { setDraftPhotos, useDraftStore } from '@/stores/imageSets/draft';
 import { useSessionStore } from '@/stores/session';
 
 export type PhotoSource = 'library' | 'camera';
-export type PhotoNotice = 'limit' | 'unreadable' | 'cameraDenied' | 'offline';
+export type PhotoNotice = 'unreadable' | 'cameraDenied' | 'offline';
 
 export function usePhotoSelection() {
+  const { t } = useTranslation();
   const { photoPicker, photoStore } = useServices();
   const photos = useDraftStore((draft) => draft.photos);
+  // The picker has left the screen long before it has fetched photos that are stored in the cloud.
+  const [isPicking, setIsPicking] = useState(false);
   const [pendingCount, setPendingCount] = useState(0);
   const [notice, setNotice] = useState<PhotoNotice | null>(null);
   const freeCount = MAX_PHOTO_COUNT - photos.length - pendingCount;
 
+  // A toast, because seven photos scroll a banner off a small screen.
+  function reportLimit(): void {
+    showToast(t('imageSets.photos.limit', { max: MAX_PHOTO_COUNT }));
+  }
+
   // One at a time, because a decoded camera photo takes 50 MB or more.
-  async function importPhotos(uris: string[]): Promise<void> {
+  async function importPhotos(pickedUris: string[]): Promise<void> {
+    if (pickedUris.length === 0) return;
+    if (pickedUris.length > freeCount) reportLimit();
+    const uris = pickedUris.slice(0, freeCount);
     const { childId } = useSessionStore.getState();
     setPendingCount((count) => count + uris.length);
     for (const uri of uris) {
@@ -34,17 +47,24 @@ export function usePhotoSelection() {
   }
 
   async function addPhotos(source: PhotoSource): Promise<void> {
+    if (isPicking) return;
     setNotice(null);
+    setIsPicking(true);
     try {
       const uris = await (source === 'camera'
         ? photoPicker.takePhoto()
         : photoPicker.pickPhotos(freeCount));
-      if (uris.length > freeCount) setNotice('limit');
-      await importPhotos(uris.slice(0, freeCount));
+      void importPhotos(uris);
     } catch (error) {
       setNotice(error instanceof CameraDeniedError ? 'cameraDenied' : 'unreadable');
     }
+    setIsPicking(false);
   }
+
+  const importRecoveredPhotos = useEffectEvent(importPhotos);
+  useEffect(() => {
+    photoPicker.recoverPhotos().then(importRecoveredPhotos, () => setNotice('unreadable'));
+  }, [photoPicker]);
 
   function removePhoto(fileName: string): void {
     setNotice(null);
@@ -57,6 +77,16 @@ export function usePhotoSelection() {
     setDraftPhotos(moveItem(photos, photos.indexOf(fileName), offset));
   }
 
-  const isFull = freeCount <= 0;
-  return { photos, pendingCount, isFull, notice, setNotice, addPhotos, removePhoto, movePhoto };
+  return {
+    photos,
+    pendingCount,
+    isPicking,
+    isFull: freeCount <= 0,
+    notice,
+    setNotice,
+    reportLimit,
+    addPhotos,
+    removePhoto,
+    movePhoto,
+  };
 }

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { CameraDeniedError } from '@/services/photos/photoPicker';
 import { useDraftStore } from '@/stores/imageSets/draft';
@@ -27,6 +27,35 @@ test('the eighth photo is refused with a message', async () => {
 
   expect(await screen.findByText('7 of 7')).toBeOnTheScreen();
   expect(screen.getByText(/up to 7 photos/)).toBeOnTheScreen();
+});
+
+test('Add a page with seven photos says that seven is the limit', async () => {
+  await choosePhotos(...'abcdefg');
+  await screen.findByText('7 of 7');
+
+  await pressButton('Add a page');
+
+  expect(screen.getByText(/up to 7 photos/)).toBeOnTheScreen();
+});
+
+test('a photo taken while Android had ended the app is added after the restart', async () => {
+  await renderApp({
+    routes: [NEW_IMAGES_ROUTE],
+    arrange: ({ photoPicker }) => photoPicker.pendingUris.push('camera-page'),
+  });
+
+  expect(await screen.findByText('1 of 7')).toBeOnTheScreen();
+});
+
+test('Generate waits for photos that the picker is still fetching', async () => {
+  const { photoPicker } = await choosePhotos('a');
+  const pickPhotos = jest.spyOn(photoPicker, 'pickPhotos').mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Add a page');
+  await pressButton('Choose photos');
+
+  await waitFor(() => expect(pickPhotos).toHaveBeenCalled());
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Generate' })).toBeDisabled());
 });
 
 test('a photo that cannot be converted is reported, and the others are kept', async () => {
