@@ -48,7 +48,7 @@ export const imageSets = defineMessages({
     failures: {
       offline: {
         title: 'Offline, try later',
-        help: 'Your photos are kept. Try again when you are connected again.',
+        help: 'Your photos are kept. Try again when you are connected.',
       },
       timeout: {
         title: 'That took too long',

@@ -1,3 +1,4 @@
+import { AxiosError, isAxiosError } from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
@@ -32,6 +33,12 @@ export function classifyFailure(error: unknown): GenerationFailure {
   return FAILURES_BY_STATUS[getErrorStatus(error) ?? 0] ?? 'error';
 }
 
+/** The upload's timeout is the generation's, so reaching it does not mean that the phone is offline. */
+function classifyUploadFailure(error: unknown): GenerationFailure {
+  const isTimeout = isAxiosError(error) && error.code === AxiosError.ECONNABORTED;
+  return isTimeout ? 'timeout' : classifyFailure(error);
+}
+
 export function abortUpload(): void {
   uploadController?.abort();
   useUploadStore.setState(useUploadStore.getInitialState());
@@ -57,7 +64,7 @@ export async function startUpload({ photoStore, photoUploader }: PhotoServices):
     // The set may be deleted later, and a repeated key would then reuse its id.
     if (!signal.aborted) useDraftStore.setState({ credentials, idempotencyKey: null });
   } catch (error) {
-    if (!signal.aborted) useUploadStore.setState({ failure: classifyFailure(error) });
+    if (!signal.aborted) useUploadStore.setState({ failure: classifyUploadFailure(error) });
   }
 }
 

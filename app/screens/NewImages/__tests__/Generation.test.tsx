@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 import { http, HttpResponse } from 'msw';
 
+import * as imageSetsApi from '@/api/imageSets';
 import { GENERATION_TIMEOUT_MS } from '@/domain/imageSets/generation';
 
 import { apiServer } from '../../../../testing/apiServer';
@@ -72,6 +74,15 @@ test.each([
   await renderDraft({ credentials: null });
 
   expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+test('an upload that times out is not reported as offline', async () => {
+  const error = new AxiosError('timeout exceeded', AxiosError.ECONNABORTED);
+  jest.spyOn(imageSetsApi, 'postPhotos').mockRejectedValueOnce(error);
+
+  await renderDraft({ credentials: null });
+
+  expect(await screen.findByText('That took too long')).toBeOnTheScreen();
 });
 
 test('an upload refused with 403 opens the Paywall', async () => {
