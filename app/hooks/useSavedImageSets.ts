@@ -6,6 +6,7 @@ import { getDeckKey } from '@/domain/progress/deck';
 import { useServices } from '@/services';
 import { createOutline } from '@/stores/decks';
 import { removeDownloads, startDownloads, type DownloadResult } from '@/stores/downloads/actions';
+import { useDownloadsStore } from '@/stores/downloads/store';
 import { deleteImageSetProgress, saveOutline } from '@/stores/progress/actions';
 import { useProgressStore } from '@/stores/progress/store';
 import { useSavedImageSetsStore, type SavedImageSet } from '@/stores/savedImageSets';
@@ -52,6 +53,8 @@ export function useSavedImageSets() {
       },
     ]);
     if (result !== 'downloaded') return result;
+    // `startDownloads` does not wait for a download that an interrupted save left running.
+    if (!(key in useDownloadsStore.getState())) return 'error';
     if (useProgressStore.getState().childId !== childId) {
       await removeDownloads(fileStore, [key]);
       return 'cancelled';

@@ -64,6 +64,16 @@ test('a set whose media failed to download is not saved', async () => {
   expect(savedImageSets.imageSets).toEqual([]);
 });
 
+test('a set is not saved while an earlier save is still downloading its media', async () => {
+  const { fileStore } = await renderWithProviders(<AppWithHook />);
+  fileStore.onDownload = () => new Promise(() => {});
+  act(() => void savedImageSets.saveImageSet(IMAGE_SET));
+
+  await act(() => savedImageSets.saveImageSet(IMAGE_SET));
+
+  expect(savedImageSets.imageSets).toEqual([]);
+});
+
 test('a renamed set shows its new title', async () => {
   await renderWithOpenedSet();
 
