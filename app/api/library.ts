@@ -17,11 +17,11 @@ export interface LessonContent {
 }
 
 async function fetchTextbook(textbookId: string) {
-  return (await getTextbook({ path: { textbookId }, throwOnError: true })).data;
+  return (await getTextbook({ path: { textbookId } })).data;
 }
 
 export async function fetchLessons(textbookId: string): Promise<Lesson[]> {
-  return (await listLessons({ query: { textbookId }, throwOnError: true })).data;
+  return (await listLessons({ query: { textbookId } })).data;
 }
 
 export async function fetchLessonContent(
@@ -29,14 +29,14 @@ export async function fetchLessonContent(
   signal?: AbortSignal,
 ): Promise<LessonContent> {
   const [lesson, cardSet] = await Promise.all([
-    getLesson({ path: { lessonId }, signal, throwOnError: true }),
-    getCardSet({ query: { lessonId }, signal, throwOnError: true }),
+    getLesson({ path: { lessonId }, signal }),
+    getCardSet({ query: { lessonId }, signal }),
   ]);
   return { lesson: lesson.data, cardSet: cardSet.data };
 }
 
 export async function postRenderRequest(body: RenderRequest, signal?: AbortSignal): Promise<void> {
-  await requestRender({ body, signal, throwOnError: true });
+  await requestRender({ body, signal });
 }
 
 /** A textbook with its lessons in order. A null `textbookId` fetches nothing. */

@@ -75,6 +75,6 @@ export async function postSyncOperations(
     record: encodeRecord(record),
   }));
   const body = { childId, cursor, operations };
-  const { data } = await syncProgress({ body, signal, throwOnError: true });
+  const { data } = await syncProgress({ body, signal });
   return { records: data.records.map(decodeRecord), cursor: data.cursor, hasMore: data.hasMore };
 }

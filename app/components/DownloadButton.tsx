@@ -1,6 +1,6 @@
-import cloudCheckmark from '@iconify-icons/fluent/cloud-checkmark-24-filled';
 import arrowClockwise from '@iconify-icons/fluent/arrow-clockwise-24-filled';
 import arrowDownload from '@iconify-icons/fluent/arrow-download-24-filled';
+import checkmarkUnderlineCircle from '@iconify-icons/fluent/checkmark-underline-circle-20-filled';
 import deleteIcon from '@iconify-icons/fluent/delete-24-filled';
 import errorCircle from '@iconify-icons/fluent/error-circle-24-filled';
 import { useState, type ReactNode } from 'react';
@@ -20,6 +20,7 @@ import {
 } from '@/design-system';
 import { formatByteSize } from '@/domain/byteSize';
 import { useDownload } from '@/hooks/useDownload';
+import { useDownloadMessage } from '@/hooks/useDownloadMessage';
 import { useSubscriptionGate } from '@/hooks/useSubscriptionGate';
 import type { DownloadSource } from '@/stores/downloads/store';
 
@@ -29,7 +30,7 @@ const statusIcons = {
   none: arrowDownload,
   downloading: arrowDownload,
   failed: errorCircle,
-  downloaded: cloudCheckmark,
+  downloaded: checkmarkUnderlineCircle,
 };
 
 /** Starts a download. Once it has started, opens a sheet with its progress, retry and deletion. */
@@ -41,6 +42,7 @@ export function DownloadButton({
   const { t } = useTranslation();
   const { content: ringColor } = useNeutralColors();
   const { runWithAccess, openPaywall } = useSubscriptionGate();
+  const getDownloadMessage = useDownloadMessage();
   const download = useDownload(source);
   const { status, fraction } = download;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -60,13 +62,10 @@ export function DownloadButton({
     void (status === 'downloaded' ? download.remove() : download.cancel());
   }
 
-  function getMessage(): string {
-    if (status === 'failed') return t(`offline.failure.${download.failure ?? 'error'}`);
-    if (status === 'downloaded')
-      return t('offline.ready', { size: formatByteSize(download.sizeBytes) });
-    const percent = Math.floor(fraction * 100);
-    return fraction === 0 ? t('offline.preparing') : t('offline.percent', { percent });
-  }
+  const message =
+    status === 'downloaded'
+      ? t('offline.ready', { size: formatByteSize(download.sizeBytes) })
+      : getDownloadMessage(download);
 
   return (
     <View>
@@ -90,7 +89,7 @@ export function DownloadButton({
         )}
         {status !== 'none' && (
           <Text color="textSecondary" align="center">
-            {getMessage()}
+            {message}
           </Text>
         )}
         <View style={styles.actions}>

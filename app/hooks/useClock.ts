@@ -22,15 +22,15 @@ export function useClockValue<Value extends number | string>(
 
 /** Returns the start of the local day, and re-renders when the day changes. */
 export function useTodayStart(): number {
-  return useSyncExternalStore(subscribeToClock, () => getDayStart(Date.now()));
+  return useClockValue(getDayStart);
 }
 
-function getDayPeriod(): 'morning' | 'afternoon' | 'evening' {
-  const hour = new Date().getHours();
+function getDayPeriod(now: number): 'morning' | 'afternoon' | 'evening' {
+  const hour = new Date(now).getHours();
   if (hour >= 5 && hour < 12) return 'morning';
   return hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
 }
 
 export function useDayPeriod(): ReturnType<typeof getDayPeriod> {
-  return useSyncExternalStore(subscribeToClock, getDayPeriod);
+  return useClockValue(getDayPeriod);
 }

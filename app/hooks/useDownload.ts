@@ -10,7 +10,6 @@ import {
 import {
   useDownloadsStore,
   useDownloadTasksStore,
-  type DownloadFailure,
   type DownloadSource,
 } from '@/stores/downloads/store';
 
@@ -28,7 +27,6 @@ export function useDownload(source: DownloadSource | DownloadSource[]) {
   const tasks = useDownloadTasksStore(
     useShallow((state) => missingSources.flatMap(({ key }) => state[key] ?? [])),
   );
-  const failure: DownloadFailure | null = tasks.find((task) => task.failure)?.failure ?? null;
 
   function getStatus(): DownloadStatus {
     if (sources.length > 0 && missingSources.length === 0) return 'downloaded';
@@ -37,10 +35,11 @@ export function useDownload(source: DownloadSource | DownloadSource[]) {
     return tasks.some((task) => task.failure === null) ? 'downloading' : 'failed';
   }
 
+  const status = getStatus();
   const completedCount = tasks.reduce((total, task) => total + task.fraction, downloads.length);
   return {
-    status: getStatus(),
-    failure,
+    status,
+    failure: status === 'failed' ? (tasks[0]?.failure ?? null) : null,
     fraction: completedCount / Math.max(sources.length, 1),
     sizeBytes: downloads.reduce((total, download) => total + download.sizeBytes, 0),
     start: () => startDownloads(fileStore, missingSources),

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Textbook } from '@/api/generated';
-import { MediaImage } from '@/components/MediaImage';
-import { Badge, Card, radii, spacing, Text } from '@/design-system';
+import { TextbookCover } from '@/components/TextbookCover';
+import { Badge, Card, spacing, Text } from '@/design-system';
 
 interface TextbookRowProps {
   textbook: Textbook;
@@ -15,7 +15,7 @@ export function TextbookRow({ textbook, onPress }: TextbookRowProps): ReactNode 
   const { t } = useTranslation();
   return (
     <Card onPress={onPress} style={styles.row}>
-      <MediaImage url={textbook.coverUrl} contentFit="cover" style={styles.cover} />
+      <TextbookCover url={textbook.coverUrl} width={78} />
       <View style={styles.text}>
         <Text variant="heading">{textbook.title}</Text>
         <Text variant="secondary" color="textSecondary">
@@ -32,6 +32,5 @@ export function TextbookRow({ textbook, onPress }: TextbookRowProps): ReactNode 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  cover: { width: 78, height: 104, borderRadius: radii.small },
   text: { flex: 1, alignItems: 'flex-start', gap: 6 },
 });

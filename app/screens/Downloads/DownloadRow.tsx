@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { MediaImage } from '@/components/MediaImage';
 import { IconButton, ListRow, sizes, spacing, Tile } from '@/design-system';
 import { formatByteSize } from '@/domain/byteSize';
+import { useDownloadMessage } from '@/hooks/useDownloadMessage';
 import { useSubscriptionGate } from '@/hooks/useSubscriptionGate';
 import { useOpenStory } from '@/screens/Stories/useOpenStory';
 import { useServices } from '@/services';
@@ -60,23 +61,17 @@ export function DownloadRow({ download }: { download: Download }): ReactNode {
   );
 }
 
-export function DownloadTaskRow({
-  task: { source, fraction, failure },
-}: {
-  task: DownloadTask;
-}): ReactNode {
+export function DownloadTaskRow({ task }: { task: DownloadTask }): ReactNode {
   const { t } = useTranslation();
   const { fileStore } = useServices();
   const { runWithAccess } = useSubscriptionGate();
+  const getDownloadMessage = useDownloadMessage();
+  const { source, failure } = task;
   const { key, kind, title, imageUrl } = source;
-  const progressMessage =
-    fraction === 0
-      ? t('offline.preparing')
-      : t('offline.percent', { percent: Math.floor(fraction * 100) });
   return (
     <ListRow
       title={title}
-      subtitle={failure ? t(`offline.failure.${failure}`) : progressMessage}
+      subtitle={getDownloadMessage(task)}
       leading={failure ? null : <Thumbnail kind={kind} imageUrl={imageUrl} />}
       trailing={
         <>

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Lesson, Textbook } from '@/api/generated';
-import { MediaImage } from '@/components/MediaImage';
-import { Card, Icon, radii, Text, useTheme } from '@/design-system';
+import { TextbookCover } from '@/components/TextbookCover';
+import { Card, Icon, Text, useTheme } from '@/design-system';
 import { useTextbookProgress } from '@/hooks/useTextbookProgress';
 
 export function TextbookCard({
@@ -25,11 +25,7 @@ export function TextbookCard({
       onPress={() => navigation.navigate('Textbook', { textbookId: textbook.id })}
       style={styles.card}
     >
-      <MediaImage
-        url={textbook.coverUrl}
-        contentFit="cover"
-        style={[styles.cover, { backgroundColor: colors.control }]}
-      />
+      <TextbookCover url={textbook.coverUrl} width={60} />
       <View style={styles.text}>
         <Text variant="overline" color="textSecondary">
           {t('lessons.home.myTextbook')}
@@ -46,6 +42,5 @@ export function TextbookCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
-  cover: { width: 60, height: 80, borderRadius: radii.small },
   text: { flex: 1, gap: 2 },
 });

@@ -3,22 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Textbook } from '@/api/generated';
-import { MediaImage } from '@/components/MediaImage';
-import { Badge, ListSkeleton, radii, Skeleton, spacing, Text, useTheme } from '@/design-system';
+import { COVER_ASPECT_RATIO, TextbookCover } from '@/components/TextbookCover';
+import { Badge, ListSkeleton, radii, Skeleton, spacing, Text } from '@/design-system';
 
-const COVER_SIZE = { width: 102, height: 136 };
+const COVER_WIDTH = 102;
 
 /** The cover and edition, by which a parent confirms that this is the child's book. */
 export function TextbookSummary({ textbook }: { textbook: Textbook }): ReactNode {
   const { t } = useTranslation();
-  const backgroundColor = useTheme().colors.control;
   return (
     <View style={styles.row}>
-      <MediaImage
-        url={textbook.coverUrl}
-        contentFit="cover"
-        style={[styles.cover, { backgroundColor }]}
-      />
+      <TextbookCover url={textbook.coverUrl} width={COVER_WIDTH} radius={radii.tile} />
       <View style={styles.details}>
         <Text variant="section" role="heading" maxFontSizeMultiplier={1.15}>
           {textbook.title}
@@ -45,7 +40,11 @@ export function TextbookSkeleton(): ReactNode {
   return (
     <>
       <View style={styles.row}>
-        <Skeleton {...COVER_SIZE} radius={radii.tile} />
+        <Skeleton
+          width={COVER_WIDTH}
+          height={COVER_WIDTH / COVER_ASPECT_RATIO}
+          radius={radii.tile}
+        />
         <View style={styles.details}>
           <Skeleton width="85%" height={24} />
           <Skeleton width="60%" height={20} />
@@ -59,7 +58,6 @@ export function TextbookSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  cover: { ...COVER_SIZE, borderRadius: radii.tile },
   details: { flex: 1, gap: spacing.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });
