@@ -54,5 +54,11 @@ export function GroupedList<Item>({
 const styles = StyleSheet.create({
   title: { paddingTop: spacing.xl, paddingBottom: spacing.sm },
   squareTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  squareBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  // The row extends under the next one, because a fractional row height would leave a visible gap.
+  squareBottom: {
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    paddingBottom: 1,
+    marginBottom: -1,
+  },
 });

@@ -1,4 +1,5 @@
 import lightBulb from '@iconify-icons/fluent-emoji-flat/light-bulb';
+import chevronRight from '@iconify-icons/fluent/chevron-right-24-filled';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,7 @@ export function NewImagesScreen(): ReactNode {
         <Text variant="secondary" style={[styles.tipText, { color: tints.yellow.text }]}>
           {t('imageSets.libraryTip')}
         </Text>
+        <Icon source={chevronRight} size={20} color={tints.yellow.text} />
       </Card>
       <SavedSetList />
     </Page>

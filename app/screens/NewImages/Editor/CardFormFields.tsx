@@ -13,9 +13,12 @@ const styles = StyleSheet.create({
   translation: { minHeight: sizes.button },
 });
 
+// iOS scrolls the page to a focused multiline field only if the field does not scroll itself.
+const MULTILINE_PROPS = { multiline: true, scrollEnabled: false };
+
 const FIELDS: { name: keyof CardFields; inputProps: TextInputProps }[] = [
-  { name: 'text', inputProps: { multiline: true, autoCapitalize: 'none', style: styles.text } },
-  { name: 'translation', inputProps: { multiline: true, style: styles.translation } },
+  { name: 'text', inputProps: { ...MULTILINE_PROPS, autoCapitalize: 'none', style: styles.text } },
+  { name: 'translation', inputProps: { ...MULTILINE_PROPS, style: styles.translation } },
   { name: 'speaker', inputProps: { autoCapitalize: 'words', autoCorrect: false } },
 ];
 
