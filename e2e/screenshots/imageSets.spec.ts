@@ -3,6 +3,7 @@ import {
   composePhotos,
   generateCards,
   openNewImages,
+  openTab,
   PAGES,
   pressButton,
 } from '../imageSets/helpers';
@@ -38,14 +39,23 @@ test('choosing photos', async ({ page, context, browser, t, capture }) => {
 
   await pressButton(page, t('imageSets.photos.add'));
   await capture('images-source');
-  await choosePhotos(page, [...photos, ...photos, ...photos]);
+  await choosePhotos(page, [...photos, ...photos, photos[0]]);
   await page.getByText(t('imageSets.photos.count', { count: 7, max: 7 })).waitFor();
+  await pressButton(page, t('imageSets.photos.add'));
+  await page.getByText(t('imageSets.photos.limit', { max: 7 })).waitFor();
   await capture('images-limit');
 
   await context.setOffline(true);
   await pressButton(page, t('imageSets.photos.generate'));
   await page.getByText(t('common.offline')).waitFor();
   await capture('images-offline');
+});
+
+test('a photo that cannot be opened', async ({ page, t, capture }) => {
+  await openNewImages(page);
+  await choosePhotos(page, [{ name: 'page.png', mimeType: 'image/png', buffer: Buffer.from('?') }]);
+  await page.getByText(t('imageSets.photos.unreadable')).scrollIntoViewIfNeeded();
+  await capture('images-unreadable');
 });
 
 test('generation', async ({ page, browser, t, capture }) => {
@@ -113,6 +123,11 @@ test('preview, editor and saved set', async ({ page, browser, t, capture }) => {
 
   await pressButton(page, 'Is this your little dog?');
   await capture('images-editor');
+  await page.route(/\/cards$/, (route) => route.abort(), { times: 1 });
+  await pressButton(page, t('common.done'));
+  await page.getByText(t('common.offline')).waitFor();
+  await page.getByText(t('imageSets.editor.merge')).scrollIntoViewIfNeeded();
+  await capture('images-editor-offline');
   await page.getByLabel(t('imageSets.editor.text')).fill('');
   await pressButton(page, t('common.done'));
   await page.getByText(t('imageSets.validation.textRequired')).scrollIntoViewIfNeeded();
@@ -122,6 +137,10 @@ test('preview, editor and saved set', async ({ page, browser, t, capture }) => {
 
   await pressButton(page, t('imageSets.preview.save'));
   await capture('images-save');
+  await changeImageSet(page, () => ({ mediaStatus: 'ready', cardSet: null }));
+  await pressButton(page, t('common.save'));
+  await page.getByText(t('imageSets.save.audioFailed')).waitFor();
+  await capture('images-save-failed');
   await changeImageSet(page, () => ({ mediaStatus: 'pending', cardSet: null }));
   await pressButton(page, t('common.save'));
   await capture('images-saving');
@@ -133,8 +152,13 @@ test('preview, editor and saved set', async ({ page, browser, t, capture }) => {
   await capture('images-practice');
   await pressButton(page, t('common.close'));
   await pressButton(page, t('common.back'));
+  await page.getByRole('tab', { name: t('common.tabs.Preview'), exact: true }).click();
+  await capture('home-image-set');
+  await openTab(page);
   await page.getByText(t('imageSets.saved.deviceOnly')).evaluate((note) => note.scrollIntoView());
   await capture('images-saved-sets');
   await pressButton(page, t('imageSets.saved.options', { title: 'Unit 2 My pet' }));
   await capture('images-set-options');
+  await pressButton(page, t('imageSets.saved.delete'));
+  await capture('images-set-deletion');
 });

@@ -1,5 +1,7 @@
 import { createFamily, openAsFamily, openMeTab, openSignedIn } from '../account/helpers';
 import {
+  createCheck,
+  createLessonProgress,
   createStudiedLesson,
   fetchCards,
   openNextLesson,
@@ -36,6 +38,8 @@ test('a typical day', async ({ page, t, capture }) => {
   await openWithProgress(page, createTypicalProgress);
   await expect(getButton(page, t('lessons.home.keepReading'))).toBeVisible();
   await capture('home');
+  await page.getByText(t('lessons.home.myTextbook')).evaluate((text) => text.scrollIntoView());
+  await capture('home-end');
 
   await page.getByRole('tab', { name: t('common.tabs.Review'), exact: true }).click();
   await capture('review');
@@ -61,9 +65,70 @@ test('a typical day', async ({ page, t, capture }) => {
   await getButton(page, t('common.back')).click();
   await openTextbook(page);
   await capture('textbook');
+  await page
+    .getByRole('button', { name: /^My schoolbag/ })
+    .evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await capture('textbook-contents');
   await getButton(page, t('lessons.textbook.changeUnit')).click();
   await capture('textbook-unit');
 });
+
+test('lessons in review and mastered, and their downloads', async ({ page, t, capture }) => {
+  await openWithProgress(page, createTypicalProgress);
+  await openTextbook(page);
+  for (const [title, name] of [
+    [/^What's your name/, 'lesson-review'],
+    [/^Hello!/, 'lesson-mastered'],
+  ]) {
+    await page.getByRole('button', { name: title }).click();
+    await expect(getButton(page, t('offline.status.downloaded'))).toBeVisible();
+    await capture(name);
+    await getButton(page, t('common.back')).click();
+  }
+
+  await getButton(page, t('common.back')).click();
+  await openDownloads(page, t);
+  await capture('downloads-complete');
+  await getButton(page, t('offline.deleteAll')).click();
+  await capture('downloads-deletion');
+});
+
+test('a review round without a connection', async ({ page, t, capture }) => {
+  await openWithProgress(page, createTypicalProgress);
+  await page.getByRole('tab', { name: t('common.tabs.Review'), exact: true }).click();
+  await getButton(page, t('review.start')).waitFor();
+  await page.route(/\/cards\?/, () => {});
+  await getButton(page, t('review.start')).click();
+  await capture('review-practice-loading');
+
+  await getButton(page, t('common.close')).click();
+  await page.route(/\/cards\?/, (route) => route.abort());
+  await getButton(page, t('review.start')).click();
+  await page.getByText(t('common.offline')).waitFor();
+  await capture('review-practice-offline');
+});
+
+/** By stage, the records of a lesson that the stage rules move to that stage. */
+const STAGE_RECORDS = {
+  review: (cards) => [
+    ...cards.map((card) => createCheck(card)),
+    createLessonProgress(cards[0].lessonId, 'preview'),
+  ],
+  mastered: (cards) => [
+    ...createStudiedLesson(cards, 'consolidate', { dayOffset: 4, passCount: 2 }),
+    ...cards.map((card) => createCheck(card, 'consolidate')),
+  ],
+};
+
+for (const [stage, createRecords] of Object.entries(STAGE_RECORDS)) {
+  test(`the move to ${stage}`, async ({ page, t, capture }) => {
+    await openWithProgress(page, async (fetchLessonCards) =>
+      createRecords(await fetchLessonCards('1b')),
+    );
+    await getButton(page, t('lessons.celebration.dismiss')).hover();
+    await capture(`celebration-${stage}`);
+  });
+}
 
 test('the first day', async ({ page, t, capture }) => {
   await openSignedIn(page, { nickname: '欧阳乐乐小朋友' });
