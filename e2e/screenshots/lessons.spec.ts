@@ -93,6 +93,19 @@ test('lessons in review and mastered, and their downloads', async ({ page, t, ca
   await capture('downloads-deletion');
 });
 
+test('words without an image', async ({ page, t, capture }) => {
+  await page.route(/\/cards\?/, async (route) => {
+    const response = await route.fetch();
+    const cardSet = await response.json();
+    const cards = cardSet.cards.map((card) => ({ ...card, imageUrl: null }));
+    await route.fulfill({ response, json: { ...cardSet, cards } });
+  });
+  await openSignedIn(page, { textbookId: TEXTBOOK_ID });
+  await openNextLesson(page);
+  await expect(getButton(page, t('offline.status.downloaded'))).toBeVisible();
+  await capture('lesson-no-images');
+});
+
 test('a review round without a connection', async ({ page, t, capture }) => {
   await openWithProgress(page, createTypicalProgress);
   await page.getByRole('tab', { name: t('common.tabs.Review'), exact: true }).click();

@@ -51,7 +51,7 @@ function WordGrid({ cards, isChecked, onCardPress }: CardListProps): ReactNode {
           onPress={() => onCardPress(card)}
           style={[styles.tile, card.text.includes(' ') ? { width } : { minWidth: width }]}
         >
-          <CardThumbnail kind={card.kind} imageUrl={card.imageUrl} size={44} />
+          <CardThumbnail {...card} size={44} />
           <View style={styles.labels}>
             <Text variant="row" align="center" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
               {card.text}
@@ -88,7 +88,7 @@ function CardRows({ cards, isChecked, onCardPress }: CardListProps): ReactNode {
           maxTitleLineCount={card.kind === 'paragraph' ? 2 : undefined}
           leading={
             <Tile>
-              <CardThumbnail kind={card.kind} imageUrl={getCardImageUrl(card)} />
+              <CardThumbnail {...card} imageUrl={getCardImageUrl(card)} />
             </Tile>
           }
           trailing={isChecked(card) ? <CheckMark /> : undefined}

@@ -87,7 +87,7 @@ export function ReviewList({
           maxTitleLineCount={2}
           leading={
             <Tile>
-              <CardThumbnail kind={card.kind} imageUrl={card.imageUrl} />
+              <CardThumbnail {...card} />
             </Tile>
           }
           trailing={item.lapses > 0 ? <Badge label={t('review.tricky')} tint="coral" /> : undefined}

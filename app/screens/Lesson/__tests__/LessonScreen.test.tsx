@@ -48,6 +48,12 @@ test.each([
   expect(await screen.findByText(hint, { exact: false })).toBeOnTheScreen();
 });
 
+test('a word without an image shows its initial', async () => {
+  await renderLesson();
+
+  expect(await screen.findByText('Aa', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 test('checking the last card celebrates the move to review', async () => {
   await renderLesson(() => studyLesson({ cardCount: 2 }));
 
