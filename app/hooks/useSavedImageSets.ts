@@ -9,6 +9,7 @@ import { removeDownloads, startDownloads, type DownloadResult } from '@/stores/d
 import { useDownloadsStore } from '@/stores/downloads/store';
 import { deleteImageSetProgress, saveOutline } from '@/stores/progress/actions';
 import { useProgressStore } from '@/stores/progress/store';
+import { deleteRecordings, listRecordedTargetIds } from '@/stores/recordings';
 import { useSavedImageSetsStore, type SavedImageSet } from '@/stores/savedImageSets';
 
 import { DECK_QUERY_KEY } from './useDeck';
@@ -25,7 +26,7 @@ function updateImageSets(update: (imageSets: SavedImageSet[]) => SavedImageSet[]
 
 /** The child's saved image sets, newest first. Each opens in the `Lesson` route as a deck. */
 export function useSavedImageSets() {
-  const { fileStore } = useServices();
+  const { fileStore, recordingFiles } = useServices();
   const queryClient = useQueryClient();
   const imageSets = useSavedImageSetsStore((state) => state.imageSets);
 
@@ -75,11 +76,18 @@ export function useSavedImageSets() {
     void queryClient.invalidateQueries({ queryKey: [...DECK_QUERY_KEY, getImageSetKey(id)] });
   }
 
-  /** Deletes the set's files and progress from this device. It makes no request. */
-  function deleteImageSet(id: string): Promise<void> {
+  /** Deletes the set's files, progress and recordings from this device. It makes no request. */
+  async function deleteImageSet(id: string): Promise<void> {
     updateImageSets((current) => current.filter((imageSet) => imageSet.id !== id));
     deleteImageSetProgress(id);
-    return removeDownloads(fileStore, [getImageSetKey(id)]);
+    // The ids of a set's cards and of their recording targets start with the set's id.
+    const targetIds = (await listRecordedTargetIds()).filter((targetId) =>
+      targetId.startsWith(`${id}.`),
+    );
+    await Promise.all([
+      ...targetIds.map((targetId) => deleteRecordings(targetId, recordingFiles)),
+      removeDownloads(fileStore, [getImageSetKey(id)]),
+    ]);
   }
 
   return { imageSets, saveImageSet, renameImageSet, deleteImageSet };

@@ -141,7 +141,7 @@ export const imageSets = defineMessages({
       rename: 'Rename',
       delete: 'Delete set',
       deleteTitle: 'Delete “{{title}}”?',
-      deleteMessage: 'Its cards, photos and progress are deleted for good.',
+      deleteMessage: 'Its cards, photos, recordings and progress are deleted for good.',
     },
     validation: {
       textRequired: 'Type an English word or sentence.',
@@ -257,7 +257,7 @@ export const imageSets = defineMessages({
       rename: '重命名',
       delete: '删除卡片组',
       deleteTitle: '删除“{{title}}”？',
-      deleteMessage: '卡片、照片和学习进度都会删除，无法恢复。',
+      deleteMessage: '卡片、照片、录音和学习进度\n都会删除，无法恢复。',
     },
     validation: {
       textRequired: '请输入英文单词或句子。',

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { AppNavigator } from '@/navigators/AppNavigator';
 import { markCard, markDeckOpened } from '@/stores/progress/actions';
 import { useProgressStore } from '@/stores/progress/store';
+import { addRecording, listRecordedTargetIds } from '@/stores/recordings';
 
 import { createLessonCardSet } from '../../../testing/fixtures/lessons';
 import { pressButton, recordAndMark } from '../../../testing/interactions';
@@ -89,4 +90,16 @@ test('deleting a set deletes its files and its progress', async () => {
 
   expect(fileStore.listFileNames()).toEqual([]);
   expect(useProgressStore.getState().progress.decks).toEqual({});
+});
+
+test("deleting a set deletes its recordings and keeps a lesson's", async () => {
+  const { recordingFiles } = await renderWithOpenedSet();
+  const recording = { id: 'recording', createdAt: 0, result: null, segments: [] };
+  for (const targetId of ['pets.w1', 'pets.s1#passage', 'hello.w1']) {
+    await addRecording(targetId, recording, recordingFiles);
+  }
+
+  await act(() => savedImageSets.deleteImageSet(DECK.id));
+
+  expect(await listRecordedTargetIds()).toEqual(['hello.w1']);
 });
