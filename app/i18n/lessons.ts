@@ -100,12 +100,12 @@ export const lessons = defineMessages({
       mastered: '已掌握',
     },
     celebration: {
-      review: { title: '全部过关啦！', message: '《{{title}}》明天会在“复习”里等你。' },
+      review: { title: '全部过关啦！', message: '《{{title}}》\n明天会在“复习”里等你。' },
       consolidate: {
         title: '你全都记住啦！',
         message: '《{{title}}》只差一步：\n把重点卡片背出来。',
       },
-      mastered: { title: '这一课掌握啦！', message: '《{{title}}》你已经会背了。' },
+      mastered: { title: '这一课掌握啦！', message: '《{{title}}》\n你已经会背了。' },
       dismiss: '太棒了！',
     },
     home: {

@@ -31,6 +31,7 @@ export function UnitSheet({ lessons, ...sheetProps }: UnitSheetProps): ReactNode
                 <MediaImage url={firstLesson.imageUrl} size={36} />
               </Tile>
             }
+            trailing={false}
             onPress={() => {
               selectCurrentLesson(firstLesson.id);
               sheetProps.onClose();
