@@ -74,7 +74,7 @@ export const practice = defineMessages({
     },
     hints: {
       nothingHeard: 'I couldn’t hear you.',
-      tooShort: 'That was much shorter than the text.',
+      tooShort: 'I think some words are missing.',
       tooQuiet: 'That was a little quiet. Speak up!',
       longPause: 'There was one long pause. Try it in one go!',
       fasterThanLastTry: 'Quicker than your last try!',
@@ -142,7 +142,7 @@ export const practice = defineMessages({
     speakMessage: '读给我听',
     recordingFailed: '没有录上，请再试一次。',
     recordingLost: '上次录到一半中断了。没关系，再读一遍就好！',
-    playbackFailed: '声音没有加载出来，请再点一次。',
+    playbackFailed: '声音没有加载出来，再试一次吧。',
     recordingPurged: '这条录音已不在手机上了。',
     microphone: {
       title: '麦克风没有打开',
@@ -171,8 +171,8 @@ export const practice = defineMessages({
       tryAgain: '点“重录”再试试。',
     },
     hints: {
-      nothingHeard: '我没听到声音。',
-      tooShort: '比原文短了很多哦。',
+      nothingHeard: '我没听到哦。',
+      tooShort: '好像还没读完哦。',
       tooQuiet: '声音有点小，大声一些吧！',
       longPause: '中间停了好一会儿，试试一口气读完！',
       fasterThanLastTry: '比上一次读得快！',

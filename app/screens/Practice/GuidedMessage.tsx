@@ -2,18 +2,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MascotMessage } from '@/components/MascotMessage';
+import { MicrophoneBanner } from '@/components/MicrophoneBanner';
+import { usePlaybackStatus } from '@/hooks/useAudioPlayer';
 
+import { PlaybackErrorBanner } from './PlaybackErrorBanner';
 import type { GuidedReading } from './useGuidedReading';
+import type { PracticeAudio } from './usePracticeAudio';
 
-/** Says whose turn it is in hands-free reading or role-play, or why it has paused. */
-export function GuidedMessage({
-  reading,
-  isPaused,
-}: {
+interface GuidedMessageProps {
+  audio: PracticeAudio;
   reading: GuidedReading;
   isPaused: boolean;
-}): ReactNode {
+}
+
+/** Says whose turn it is in hands-free reading or role-play, or why it has paused. */
+export function GuidedMessage({ audio, reading, isPaused }: GuidedMessageProps): ReactNode {
   const { t } = useTranslation();
+  const hasPlaybackError = usePlaybackStatus(audio.modelPlayer, (status) => status.hasError);
+  if (hasPlaybackError) return <PlaybackErrorBanner source={audio.modelPlayer} />;
+  if (isPaused && audio.recorder.isDenied) return <MicrophoneBanner />;
   if (isPaused) {
     return (
       <MascotMessage

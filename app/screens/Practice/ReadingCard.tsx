@@ -81,6 +81,6 @@ export function ReadingCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: spacing.sm },
+  card: { flexGrow: 1 },
   compactCard: { padding: spacing.md, gap: spacing.xs },
 });

@@ -4,7 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { FollowingScrollView } from '@/components/FollowingScrollView';
 import { HighlightedText, type ReadingSize } from '@/components/HighlightedText';
 import { spacing, Text } from '@/design-system';
-import { countTokens, groupIntoTurns, isLongText, type UnitSentence } from '@/domain/practiceUnits';
+import {
+  countTokens,
+  getSentenceStarts,
+  groupIntoTurns,
+  isLongText,
+  type UnitSentence,
+} from '@/domain/practiceUnits';
 
 import { useIsShortScreen } from './useIsShortScreen';
 
@@ -36,30 +42,51 @@ export function ReadingText({
   ...textProps
 }: PropsWithChildren<ReadingTextProps>): ReactNode {
   const isShortScreen = useIsShortScreen();
+  const isLong = isLongText(sentences);
   const turns = groupIntoTurns(sentences);
-  const isDialogue = turns.length > 1;
-  const size = isLongText(sentences)
-    ? 'paragraph'
-    : getReadingSize(countTokens(sentences), isCompact || isShortScreen);
+
+  function renderTurns() {
+    return turns.map(({ speaker, tokens, firstWordIndex }) => (
+      <View key={firstWordIndex}>
+        {turns.length > 1 && speaker && (
+          <Text variant="caption" color="textSecondary" style={styles.speaker}>
+            {speaker.name}
+          </Text>
+        )}
+        <HighlightedText
+          tokens={tokens}
+          firstWordIndex={firstWordIndex}
+          size="paragraph"
+          align="left"
+          {...textProps}
+        />
+      </View>
+    ));
+  }
+
+  /** A sentence that does not fit on the rest of a line starts on the next one. */
+  function renderSentences() {
+    const size = getReadingSize(countTokens(sentences), isCompact || isShortScreen);
+    const sentenceStarts = getSentenceStarts(sentences);
+    return (
+      <View style={styles.sentences}>
+        {sentences.map(({ tokens }, index) => (
+          <View key={index} style={styles.sentence}>
+            <HighlightedText
+              tokens={tokens}
+              firstWordIndex={sentenceStarts[index]}
+              size={size}
+              {...textProps}
+            />
+          </View>
+        ))}
+      </View>
+    );
+  }
 
   return (
     <FollowingScrollView style={[styles.scroll, { maxHeight }]} contentStyle={styles.turns}>
-      {turns.map(({ speaker, tokens, firstWordIndex }) => (
-        <View key={firstWordIndex}>
-          {isDialogue && speaker && (
-            <Text variant="caption" color="textSecondary" style={styles.speaker}>
-              {speaker.name}
-            </Text>
-          )}
-          <HighlightedText
-            tokens={tokens}
-            firstWordIndex={firstWordIndex}
-            size={size}
-            align={size === 'paragraph' ? 'left' : 'center'}
-            {...textProps}
-          />
-        </View>
-      ))}
+      {isLong ? renderTurns() : renderSentences()}
       {children}
     </FollowingScrollView>
   );
@@ -68,5 +95,7 @@ export function ReadingText({
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, marginHorizontal: -spacing.xs },
   turns: { gap: spacing.sm },
+  sentences: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  sentence: { maxWidth: '100%' },
   speaker: { paddingLeft: 3 },
 });

@@ -165,7 +165,12 @@ export function CompareView({
 const useStyles = createStylesHook(({ colors }) => ({
   content: { flexGrow: 1, gap: spacing.lg },
   compactContent: { gap: spacing.sm },
-  textCard: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
+  textCard: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
   compactCard: { padding: spacing.sm, gap: spacing.xs },
   divider: { height: 1, backgroundColor: colors.control },
 }));

@@ -1,4 +1,5 @@
 import ear from '@iconify-icons/fluent-emoji-flat/ear-light';
+import hourglass from '@iconify-icons/fluent-emoji-flat/hourglass-not-done';
 import writingHand from '@iconify-icons/fluent-emoji-flat/writing-hand-light';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Card, Icon, spacing, Text, useTheme } from '@/design-system';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+const IMAGES = { listen: ear, write: writingHand, paused: hourglass };
 const RADIUS = 46;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 
@@ -70,7 +72,7 @@ export function WritingPrompt({ phase, writingDurationMs }: WritingPromptProps):
           </Svg>
         </View>
         <View>
-          <Icon source={phase === 'listen' ? ear : writingHand} size={size * 0.46} />
+          <Icon source={IMAGES[phase]} size={size * 0.46} />
         </View>
       </View>
       <Text variant="pageTitle" align="center" aria-live="polite">

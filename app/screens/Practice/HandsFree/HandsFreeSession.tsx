@@ -12,7 +12,6 @@ import { markRecording } from '@/stores/recordings';
 import { GuidedMessage } from '../GuidedMessage';
 import { MediaState } from '../MediaState';
 import { PauseButton } from '../PauseButton';
-import { PlaybackErrorBanner } from '../PlaybackErrorBanner';
 import { PlaybackOptions } from '../PlaybackOptions';
 import { PracticeFrame } from '../PracticeFrame';
 import { RecorderToolbar, Toolbar, ToolbarButton } from '../Toolbar';
@@ -135,9 +134,7 @@ export function HandsFreeSession<Item extends PracticeItem>({
       onClose={finish}
       footer={recorder.state === 'recording' ? <RecorderToolbar recorder={recorder} /> : toolbar}
     >
-      {recorder.isDenied && <MicrophoneBanner />}
-      <PlaybackErrorBanner source={audio.modelPlayer} />
-      <GuidedMessage reading={reading} isPaused={isPaused} />
+      <GuidedMessage audio={audio} reading={reading} isPaused={isPaused} />
       <UnitCard unit={step.unit} highlight={reading.highlight} visibility={options.visibility} />
       <PlaybackOptions options={options} />
     </PracticeFrame>

@@ -7,14 +7,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { FollowingScrollView } from '@/components/FollowingScrollView';
 import { MascotMessage } from '@/components/MascotMessage';
-import { MicrophoneBanner } from '@/components/MicrophoneBanner';
 import { spacing } from '@/design-system';
 import type { Dialogue } from '@/domain/activities';
 import type { RecordingSegment } from '@/domain/recording';
 
 import { GuidedMessage } from '../GuidedMessage';
 import { PauseButton } from '../PauseButton';
-import { PlaybackErrorBanner } from '../PlaybackErrorBanner';
 import { PracticeFrame } from '../PracticeFrame';
 import { RecorderToolbar, Toolbar, ToolbarButton, ToolbarMainButton } from '../Toolbar';
 import { useGuidedReading } from '../useGuidedReading';
@@ -66,7 +64,6 @@ export function Conversation({
   const lineIndex = sequence.index % lines.length;
 
   function renderMessage() {
-    if (recorder.isDenied) return <MicrophoneBanner />;
     if (isFinished) {
       return (
         <MascotMessage
@@ -81,7 +78,9 @@ export function Conversation({
         <MascotMessage title={t('practice.rolePlay.playback')} pose="cheer" canSpeak={false} />
       );
     }
-    return <GuidedMessage reading={reading} isPaused={sequence.status === 'paused'} />;
+    return (
+      <GuidedMessage audio={audio} reading={reading} isPaused={sequence.status === 'paused'} />
+    );
   }
 
   const toolbar = (
@@ -122,10 +121,7 @@ export function Conversation({
       isScrollable={false}
       footer={recorder.state === 'recording' ? <RecorderToolbar recorder={recorder} /> : toolbar}
     >
-      <View style={styles.messages}>
-        {renderMessage()}
-        <PlaybackErrorBanner source={audio.modelPlayer} />
-      </View>
+      <View style={styles.message}>{renderMessage()}</View>
       <FollowingScrollView contentStyle={styles.lines}>
         {lines.map((line, index) => {
           const isOwn = line.speaker?.name === speakerName;
@@ -145,6 +141,6 @@ export function Conversation({
 }
 
 const styles = StyleSheet.create({
-  messages: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.sm },
+  message: { padding: spacing.lg, paddingBottom: spacing.sm },
   lines: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
 });
