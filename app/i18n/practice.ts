@@ -172,7 +172,7 @@ export const practice = defineMessages({
     },
     hints: {
       nothingHeard: '我没听到哦。',
-      tooShort: '好像还没读完哦。',
+      tooShort: '好像没读完。',
       tooQuiet: '声音有点小，大声一些吧！',
       longPause: '中间停了好一会儿，试试一口气读完！',
       fasterThanLastTry: '比上一次读得快！',

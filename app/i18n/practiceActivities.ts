@@ -96,7 +96,7 @@ export const practiceActivities = defineMessages({
       pausedHelp: '准备好了，就点“继续”。',
       finish: '结束',
       mark: '读得怎么样？',
-      markHelp: '听一听，选一选。',
+      markHelp: '听听再选吧。',
       markAll: '全部过关',
       play: '播放我读的 {{text}}',
       leaveTitle: '还没选完，要离开吗？',

@@ -1,10 +1,8 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/QueryState';
-import { radii, sizes, Skeleton, spacing } from '@/design-system';
 import { type ActivityName, isActivityAvailable } from '@/domain/activities';
 import type { DeckRef } from '@/domain/progress/deck';
 import { useDeck } from '@/hooks/useDeck';
@@ -16,6 +14,7 @@ import { HandsFree } from './HandsFree/HandsFree';
 import { ListenToAll } from './ListenToAll/ListenToAll';
 import { MediaState } from './MediaState';
 import { PracticeFrame } from './PracticeFrame';
+import { PracticeSkeleton } from './PracticeSkeleton';
 import { RolePlay } from './RolePlay/RolePlay';
 
 const ACTIVITIES = {
@@ -62,13 +61,7 @@ export function LessonActivityScreen({
     if (deck && !(isLocked && isFetching))
       return <MediaState status={deck.cardSet.mediaStatus} onRetry={() => void refetch()} />;
     if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
-    return (
-      <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
-        <Skeleton height={200} style={styles.skeletonCard} />
-        <Skeleton height={sizes.touchTarget} />
-        <Skeleton height={sizes.listRow} radius={radii.full} />
-      </View>
-    );
+    return <PracticeSkeleton />;
   }
   return (
     <PracticeFrame title={t(`practice.activities.${params.activity}`)} onClose={close}>
@@ -76,8 +69,3 @@ export function LessonActivityScreen({
     </PracticeFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { flexGrow: 1, gap: spacing.lg },
-  skeletonCard: { flexGrow: 1 },
-});
