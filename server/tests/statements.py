@@ -1,8 +1,6 @@
 from collections.abc import Callable
 
-from sqlalchemy import event
-
-from myna.database import get_engine
+from sqlalchemy import Engine, event
 
 
 def count_statements(action: Callable[[], object]) -> int:
@@ -12,9 +10,9 @@ def count_statements(action: Callable[[], object]) -> int:
     def record_statement(statement: str, **_: object) -> None:
         statements.append(statement)
 
-    event.listen(get_engine(), "before_cursor_execute", record_statement, named=True)
+    event.listen(Engine, "before_cursor_execute", record_statement, named=True)
     try:
         action()
     finally:
-        event.remove(get_engine(), "before_cursor_execute", record_statement)
+        event.remove(Engine, "before_cursor_execute", record_statement)
     return len(statements)

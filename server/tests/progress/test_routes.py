@@ -3,12 +3,11 @@ from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import event, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from myna.accounts.models import Account
 from myna.children.models import ChildProfile
-from myna.database import get_engine
 from myna.progress import service
 from myna.progress.models import CardCheck
 from myna.progress.schemas import MAX_OPERATION_COUNT
@@ -23,6 +22,7 @@ from tests.progress.devices import (
     build_review_item,
     build_story_progress,
 )
+from tests.statements import count_statements
 
 
 def build_record_of_each_type(index: int = 0) -> list[Json]:
@@ -37,17 +37,7 @@ def build_record_of_each_type(index: int = 0) -> list[Json]:
 
 def count_sync_statements(device: Device, operation_count: int) -> int:
     records = [record for index in range(operation_count // 5) for record in build_record_of_each_type(index)]
-    statements: list[object] = []
-
-    def record_statement(**arguments: object) -> None:
-        statements.append(arguments["statement"])
-
-    event.listen(get_engine(), "before_cursor_execute", record_statement, named=True)
-    try:
-        device.sync_records(*records)
-    finally:
-        event.remove(get_engine(), "before_cursor_execute", record_statement)
-    return len(statements)
+    return count_statements(lambda: device.sync_records(*records))
 
 
 def test_new_device_receives_every_record(phone: Device, tablet: Device) -> None:
@@ -86,7 +76,9 @@ def test_repeated_operation_writes_nothing(phone: Device) -> None:
     operations = build_operations(build_practice_session())
     phone.sync_operations(operations)
 
-    assert phone.sync_operations(operations)["records"] == []
+    response = phone.sync_operations(operations)
+
+    assert (response["records"], response["rejectedOperationIds"]) == ([], [])
 
 
 @pytest.mark.parametrize(
@@ -150,4 +142,38 @@ def test_concurrent_syncs_lose_no_record(phone: Device, tablet: Device) -> None:
 def test_statement_count_is_the_same_for_5_and_200_operations(phone: Device) -> None:
     phone.sync_records()
 
-    assert count_sync_statements(phone, 5) == count_sync_statements(phone, 200) <= 23
+    assert count_sync_statements(phone, 5) == count_sync_statements(phone, 200) <= 16
+
+
+def test_device_that_is_behind_receives_its_own_and_other_changes(phone: Device, tablet: Device) -> None:
+    phone.sync_records(build_card_check())
+
+    assert tablet.sync_records(build_story_progress()) == [build_card_check(), build_story_progress()]
+
+
+def test_new_record_past_the_limit_rejects_only_its_operation(
+    phone: Device, tablet: Device, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setattr(service, "MAX_RECORD_COUNT", 2)
+    phone.sync_records(build_story_progress())
+    operations = build_operations(build_card_check(cardId="last"), build_card_check(cardId="excess"))
+
+    assert phone.sync_operations(operations)["rejectedOperationIds"] == [operations[1]["id"]]
+    assert tablet.sync_records() == [build_story_progress(), build_card_check(cardId="last")]
+
+
+def test_stored_record_is_still_updated_at_the_limit(phone: Device, monkeypatch: pytest.MonkeyPatch) -> None:
+    monkeypatch.setattr(service, "MAX_RECORD_COUNT", 1)
+    phone.sync_records(build_story_progress())
+
+    records = phone.sync_records(build_story_progress(storyId="excess"), build_story_progress(step=2))
+
+    assert records == [build_story_progress(step=2)]
+
+
+def test_updates_do_not_count_toward_the_limit(phone: Device, monkeypatch: pytest.MonkeyPatch) -> None:
+    monkeypatch.setattr(service, "MAX_RECORD_COUNT", 2)
+    for step in (1, 2, 3):
+        phone.sync_records(build_story_progress(step=step))
+
+    assert phone.sync_records(build_card_check()) == [build_card_check()]

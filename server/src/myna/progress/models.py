@@ -18,12 +18,13 @@ ContentKey = Annotated[
 
 
 class ProgressRevision(Base):
-    """The last revision assigned to a record of the child. Its row lock serializes the child's syncs."""
+    """The last revision assigned to a record of the child, and the number of the child's records."""
 
     __tablename__ = "progress_revisions"
 
     child_id: Mapped[ChildKey]
     revision: Mapped[int]
+    record_count: Mapped[int]
 
 
 class AppliedOperation(Base):

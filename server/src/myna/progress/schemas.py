@@ -87,4 +87,6 @@ class SyncResponse(ApiModel):
     records: list[TaggedRecord] = Field(description="The merged records written since the request's cursor.")
     cursor: int
     has_more: bool = Field(description="Whether a request with the new cursor returns more records.")
-    rejected_operation_ids: list[UUID] = Field(description="Operations with an invalid record.")
+    rejected_operation_ids: list[UUID] = Field(
+        description="Operations with an invalid record, or with a new one past the child's record limit."
+    )

@@ -37,7 +37,12 @@ def create_record_table(name: str, *columns: sa.Column[Any]) -> None:
 
 
 def upgrade() -> None:
-    op.create_table("progress_revisions", create_child_key(), create_integer_column("revision"))
+    op.create_table(
+        "progress_revisions",
+        create_child_key(),
+        create_integer_column("revision"),
+        create_integer_column("record_count"),
+    )
     op.create_table(
         "applied_operations",
         create_child_key(),
