@@ -62,6 +62,40 @@ def test_no_story_repeats_within_60_days(
     assert all(len(set(story_ids[day : day + 61])) == 61 for day in range(5))
 
 
+def test_story_is_not_repeated_for_dates_requested_out_of_order(
+    library: StoryLibrary, signed_in_client: TestClient, child: ChildProfile
+) -> None:
+    library.write_book(*(create_story(f"tale-{number}") for number in range(5)))
+    library.load()
+
+    assert len({request_pick_id(signed_in_client, child, day) for day in (2, 0, 4, 1, 3)}) == 5
+
+
+def test_large_library_is_exhausted_before_any_repeat(
+    library: StoryLibrary, signed_in_client: TestClient, child: ChildProfile
+) -> None:
+    """Picks 30 days apart leave only the last two in the history."""
+    library.write_book(*(create_story(f"tale-{number}") for number in range(10)))
+    library.load()
+
+    assert len({request_pick_id(signed_in_client, child, 30 * month) for month in range(10)}) == 10
+
+
+def test_pick_is_replaced_when_a_lower_grade_makes_it_too_hard(
+    library: StoryLibrary, signed_in_client: TestClient, session: Session, account: Account
+) -> None:
+    library.write_book(create_story("hard", "long"))
+    library.load()
+    child = create_child(session, account, grade=6)
+    request_pick_id(signed_in_client, child)
+    library.write_book(create_story("hard", "long"), create_story("easy"))
+    library.load()
+
+    signed_in_client.patch(f"/children/{child.id}", json={"grade": 1})
+
+    assert request_pick_id(signed_in_client, child) == "easy"
+
+
 def test_small_library_repeats_the_least_recent_story(
     library: StoryLibrary, signed_in_client: TestClient, child: ChildProfile
 ) -> None:

@@ -91,6 +91,18 @@ def test_render_of_unknown_story_is_not_found(subscribed_client: TestClient) -> 
     assert subscribed_client.post("/media/renders", json={"storyId": "cats"}).status_code == 404
 
 
+def test_id_in_another_case_requests_the_same_renders(
+    library: StoryLibrary, subscribed_client: TestClient, task_queue: TaskQueue
+) -> None:
+    load_story(library)
+    subscribed_client.post("/media/renders", json={"storyId": "cats"})
+    task_queue.discard_tasks()
+
+    subscribed_client.post("/media/renders", json={"storyId": "CATS"})
+
+    assert task_queue.discard_tasks() == []
+
+
 def test_audio_does_not_wait_for_the_bulk_queue(
     library: StoryLibrary, subscribed_client: TestClient, task_queue: TaskQueue
 ) -> None:

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Path, Query, Response
 
-from myna.accounts.dependencies import require_account
+from myna.accounts.dependencies import CurrentAccount, require_account
 from myna.accounts.errors import UnauthorizedError
 from myna.database import DatabaseSession
 from myna.errors import MynaError, NotFoundError, describe_errors
@@ -10,7 +10,7 @@ from myna.etags import ETagRoute
 from myna.library import service
 from myna.library.isbn import is_valid_isbn
 from myna.library.schemas import CardSet, Lesson, Publisher, Textbook
-from myna.subscriptions.dependencies import HasAccess
+from myna.subscriptions.service import has_access
 
 router = APIRouter(
     tags=["library"],
@@ -70,7 +70,8 @@ def get_lesson(lesson_id: Annotated[str, Path(alias="lessonId")], session: Datab
 
 @router.get("/cards", response_model=CardSet, responses=describe_errors(NotFoundError))
 def get_card_set(
-    lesson_id: Annotated[str, Query(alias="lessonId")], session: DatabaseSession, has_access: HasAccess
+    lesson_id: Annotated[str, Query(alias="lessonId")], session: DatabaseSession, account: CurrentAccount
 ) -> Response:
     """Get a lesson's cards. If `mediaStatus` is pending or failed, call `POST /media/renders`."""
-    return Response(service.get_card_set_json(session, lesson_id, has_access), media_type="application/json")
+    card_set_json = service.get_card_set_json(session, lesson_id, has_access(session, account.id))
+    return Response(card_set_json, media_type="application/json")

@@ -2,7 +2,7 @@ import re
 from pathlib import Path as FilePath
 from typing import Annotated
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Depends, Path
 from fastapi.responses import FileResponse
 
 from myna.accounts.errors import UnauthorizedError
@@ -13,8 +13,9 @@ from myna.media import letters
 from myna.media.images import render_image
 from myna.media.schemas import LetterClips, RenderRequest, RenderResponse
 from myna.media.storage import PUBLIC_PREFIX, get_storage
+from myna.stories.images import ImageSize, render_story_image
 from myna.stories.jobs import request_story_render
-from myna.subscriptions.dependencies import ActiveSubscription, SubscriptionRequiredError
+from myna.subscriptions.dependencies import SubscriptionRequiredError, require_subscription
 
 MEDIA_TYPES = {
     ".jpg": "image/jpeg",
@@ -32,9 +33,10 @@ router = APIRouter(prefix="/media", tags=["media"])
 @router.post(
     "/renders",
     status_code=202,
+    dependencies=[Depends(require_subscription)],
     responses=describe_errors(UnauthorizedError, SubscriptionRequiredError, NotFoundError),
 )
-def request_render(body: RenderRequest, session: DatabaseSession, _: ActiveSubscription) -> RenderResponse:
+def request_render(body: RenderRequest, session: DatabaseSession) -> RenderResponse:
     """Queue the media that is missing or failed. `lesson:ID` and `story:ID` events announce the results."""
     if body.lesson_id is not None:
         return RenderResponse(media_status=request_lesson_render(session, body.lesson_id))
@@ -43,8 +45,12 @@ def request_render(body: RenderRequest, session: DatabaseSession, _: ActiveSubsc
     return RenderResponse(media_status=request_story_render(session, body.story_id or ""))
 
 
-@router.get("/letters", responses=describe_errors(UnauthorizedError, SubscriptionRequiredError))
-def get_letter_clips(session: DatabaseSession, _: ActiveSubscription) -> LetterClips:
+@router.get(
+    "/letters",
+    dependencies=[Depends(require_subscription)],
+    responses=describe_errors(UnauthorizedError, SubscriptionRequiredError),
+)
+def get_letter_clips(session: DatabaseSession) -> LetterClips:
     """Get the spoken letter names. The first request starts their render; poll while it is pending."""
     return letters.get_letter_clips(session)
 
@@ -64,6 +70,15 @@ def get_image(image_id: Annotated[str, Path(alias="imageId")]) -> FileResponse:
     if path is None:
         raise NotFoundError
     return create_immutable_response(path)
+
+
+@router.api_route("/story-images/{size}/{imageId}.webp", methods=["GET", "HEAD"], include_in_schema=False)
+def get_story_image(size: ImageSize, image_id: Annotated[str, Path(alias="imageId")]) -> FileResponse:
+    storage = get_storage()
+    name = render_story_image(storage, image_id, size) if IMAGE_ID_PATTERN.fullmatch(image_id) else None
+    if name is None:
+        raise NotFoundError
+    return create_immutable_response(storage.get_path(name))
 
 
 def create_immutable_response(path: FilePath) -> FileResponse:

@@ -14,7 +14,7 @@ from myna.hashing import compute_keyed_hash
 from myna.settings import get_settings
 
 PUBLIC_PREFIX = "public/"
-"""Files under this prefix are served to anyone who knows their URL. All others are never served."""
+"""Files under this prefix are served to anyone who knows their URL, at `/media/files/`."""
 
 
 class MediaStorage:

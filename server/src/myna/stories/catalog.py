@@ -1,9 +1,10 @@
 """Lists of books and stories. A page is one index range scan, whatever the size of the library."""
 
 from collections.abc import Sequence
+from functools import cache
 from typing import Any
 
-from sqlalchemy import Select, and_, select
+from sqlalchemy import Select, and_, bindparam, select
 from sqlalchemy.orm import Session, aliased
 
 from myna.errors import NotFoundError
@@ -50,6 +51,19 @@ class StoryNotFoundError(NotFoundError):
     message = "The library has no such story."
 
 
+def _join_books(query: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
+    # STRAIGHT_JOIN stops MySQL from starting at the small book table and then sorting every story.
+    return (
+        query.join(StoryBookRecord, StoryBookRecord.id == StoryRecord.book_id)
+        .where(StoryRecord.retired_at.is_(None))
+        .prefix_with("STRAIGHT_JOIN")
+    )
+
+
+# The StorySummary fields of every story that is not retired.
+SUMMARIES = _join_books(select(*_SUMMARY_COLUMNS).select_from(StoryRecord))
+
+
 def list_books(session: Session, cursor: int, limit: int) -> StoryBookPage:
     rows = session.execute(_BOOKS.where(StoryBookRecord.sort_order >= cursor).limit(limit + 1)).all()
     return StoryBookPage(
@@ -68,12 +82,13 @@ def list_stories(
     cursor: str | None,
     limit: int,
 ) -> StoryPage:
-    if search is None or not search.strip():
-        query, sort_key = select_summaries(), StoryRecord.sort_key
-    elif terms := create_query_terms(search):
-        query, sort_key = _select_matching_summaries(terms), StorySearchTerm.sort_key
-    else:
+    terms = create_query_terms(search or "")
+    if terms:
+        query, sort_key = _build_search_query(len(terms)), StorySearchTerm.sort_key
+    elif search and search.strip():
         return StoryPage(items=[], next_cursor=None)
+    else:
+        query, sort_key = SUMMARIES, StoryRecord.sort_key
 
     if book_id is not None:
         query = query.where(StoryRecord.book_id == book_id)
@@ -83,35 +98,27 @@ def list_stories(
         query = query.where(StoryRecord.id.in_(ids))
     if cursor is not None:
         query = query.where(sort_key > cursor)
-    rows = session.execute(query.order_by(sort_key).limit(limit + 1)).all()
+    parameters = {f"term_{index}": term for index, term in enumerate(terms)}
+    rows = session.connection().execute(query.order_by(sort_key).limit(limit + 1), parameters).all()
     return StoryPage(
         items=[StorySummary.model_validate(row._asdict()) for row in rows[:limit]],
         next_cursor=rows[limit - 1].sort_key if len(rows) > limit else None,
     )
 
 
-def select_summaries() -> Select[*tuple[Any, ...]]:
-    """Return a query for the StorySummary fields of every story that is not retired."""
-    return _join_books(select(*_SUMMARY_COLUMNS).select_from(StoryRecord))
-
-
 def _build_book(fields: dict[str, Any]) -> StoryBook:
-    level_counts = {level: fields[f"{level}_story_count"] for level in ("short", "medium", "long")}
+    level_counts = {level: fields[f"{level}_story_count"] for level in StoryLevel}
     return StoryBook(**fields, level_counts=level_counts, story_count=sum(level_counts.values()))
 
 
-def _select_matching_summaries(terms: Sequence[str]) -> Select[*tuple[Any, ...]]:
-    query = select(*_SUMMARY_COLUMNS).select_from(StorySearchTerm).where(StorySearchTerm.term == terms[0])
-    for term in terms[1:]:
+@cache
+def _build_search_query(term_count: int) -> Select[*tuple[Any, ...]]:
+    """Return a query for the stories that have all of the parameters `term_0`, `term_1` and so on."""
+    first = StorySearchTerm
+    query = select(*_SUMMARY_COLUMNS).select_from(first).where(first.term == bindparam("term_0"))
+    for index in range(1, term_count):
         other = aliased(StorySearchTerm)
-        query = query.join(other, and_(other.term == term, other.sort_key == StorySearchTerm.sort_key))
-    return _join_books(query.join(StoryRecord, StoryRecord.sort_key == StorySearchTerm.sort_key))
-
-
-def _join_books(query: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
-    # STRAIGHT_JOIN stops MySQL from starting at the small book table and then sorting every story.
-    return (
-        query.join(StoryBookRecord, StoryBookRecord.id == StoryRecord.book_id)
-        .where(StoryRecord.retired_at.is_(None))
-        .prefix_with("STRAIGHT_JOIN")
-    )
+        query = query.join(
+            other, and_(other.term == bindparam(f"term_{index}"), other.sort_key == first.sort_key)
+        )
+    return _join_books(query.join(StoryRecord, StoryRecord.sort_key == first.sort_key))

@@ -1,25 +1,83 @@
-"""One story per child and local date. Picks are stored, so a content load cannot change today's."""
+"""One story per child and local date. Picks are stored, so a content load cannot change today's.
+
+A child goes through the stories in the order of their content hashes, which is a shuffle with an index.
+"""
 
 from datetime import date, timedelta
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
 from myna.children.models import ChildProfile
-from myna.stories.catalog import StoryNotFoundError, select_summaries
+from myna.stories.catalog import SUMMARIES, StoryNotFoundError
 from myna.stories.models import DailyPickRecord, StoryRecord
 from myna.stories.schemas import DailyPick, StorySummary
 from myna.stories.types import StoryLevel
 
 NO_REPEAT_PERIOD = timedelta(days=60)
 
+_is_own_pick = DailyPickRecord.child_id == bindparam("child_id")
+_own_picks = select(DailyPickRecord.story_id).where(_is_own_pick)
+_suitable_stories = SUMMARIES.where(StoryRecord.level.in_(bindparam("levels")))
+_latest_pick_hash = (
+    select(StoryRecord.content_hash)
+    .select_from(DailyPickRecord)
+    .join(StoryRecord)
+    .where(_is_own_pick, DailyPickRecord.local_date < bindparam("local_date"))
+    .order_by(DailyPickRecord.local_date.desc())
+    .limit(1)
+    .scalar_subquery()
+)
+_last_pick_date = (
+    select(func.max(DailyPickRecord.local_date))
+    .where(_is_own_pick, DailyPickRecord.story_id == StoryRecord.id)
+    .scalar_subquery()
+)
+
+_STORED_STORY = _suitable_stories.where(
+    StoryRecord.id
+    == _own_picks.where(DailyPickRecord.local_date == bindparam("local_date")).scalar_subquery()
+)
+_NEXT_STORY = (
+    _suitable_stories.with_hint(StoryRecord, "FORCE INDEX (ix_stories_content_hash)")
+    .where(
+        StoryRecord.content_hash > func.coalesce(_latest_pick_hash, bindparam("initial_hash")),
+        StoryRecord.id.not_in(_own_picks),
+    )
+    .order_by(StoryRecord.content_hash)
+    .limit(1)
+)
+# NULL sorts first, so a story that was never picked precedes the least recent pick.
+_LEAST_RECENT_STORY = _suitable_stories.order_by(_last_pick_date, StoryRecord.content_hash).limit(1)
+
+_insert_pick = insert(DailyPickRecord)
+_UPSERT_PICK = _insert_pick.on_duplicate_key_update(story_id=_insert_pick.inserted.story_id)
+_DELETE_OLD_PICKS = delete(DailyPickRecord).where(
+    _is_own_pick, DailyPickRecord.local_date < bindparam("oldest_date")
+)
+
 
 def get_daily_pick(session: Session, child: ChildProfile, local_date: date) -> DailyPick:
-    """The caller holds the row lock of `child`, so two devices that ask at once agree on one pick."""
-    levels = _get_levels(child.grade)
-    story = _find_stored_pick(session, child, local_date, levels)
-    return DailyPick(date=local_date, story=story or _create_pick(session, child, local_date, levels))
+    """The caller holds the row lock of `child`, so two devices that ask at once agree on one pick.
+
+    A stored pick is replaced if it has been retired, or if a change of grade has made it too hard.
+    """
+    connection = session.connection()
+    pick = {"child_id": child.id, "local_date": local_date}
+    parameters = {**pick, "levels": _get_levels(child.grade), "initial_hash": child.id.hex}
+    story = connection.execute(_STORED_STORY, parameters).first()
+    if story is None:
+        connection.execute(_DELETE_OLD_PICKS, {**pick, "oldest_date": local_date - NO_REPEAT_PERIOD})
+        # The second query sorts the library, but runs only at the end of a pass through it.
+        story = (
+            connection.execute(_NEXT_STORY, parameters).first()
+            or connection.execute(_LEAST_RECENT_STORY, parameters).first()
+        )
+        if story is None:
+            raise StoryNotFoundError(f"The library has no story for grade {child.grade}.")
+        connection.execute(_UPSERT_PICK, {**pick, "story_id": story.id})
+    return DailyPick(date=local_date, story=StorySummary.model_validate(story._asdict()))
 
 
 def _get_levels(grade: int) -> list[StoryLevel]:
@@ -28,44 +86,3 @@ def _get_levels(grade: int) -> list[StoryLevel]:
     if grade <= 5:
         return [StoryLevel.SHORT, StoryLevel.MEDIUM]
     return list(StoryLevel)
-
-
-def _find_stored_pick(
-    session: Session, child: ChildProfile, local_date: date, levels: list[StoryLevel]
-) -> StorySummary | None:
-    """Return the stored pick, unless it has been retired or a change of grade has made it too hard."""
-    story_id = select(DailyPickRecord.story_id).filter_by(child_id=child.id, local_date=local_date)
-    query = select_summaries().where(
-        StoryRecord.id == story_id.scalar_subquery(), StoryRecord.level.in_(levels)
-    )
-    row = session.execute(query).first()
-    return StorySummary.model_validate(row._asdict()) if row else None
-
-
-def _create_pick(
-    session: Session, child: ChildProfile, local_date: date, levels: list[StoryLevel]
-) -> StorySummary:
-    is_own_pick = DailyPickRecord.child_id == child.id
-    session.execute(
-        delete(DailyPickRecord).where(is_own_pick, DailyPickRecord.local_date < local_date - NO_REPEAT_PERIOD)
-    )
-    last_picks = (
-        select(DailyPickRecord.story_id, func.max(DailyPickRecord.local_date).label("local_date"))
-        .where(is_own_pick)
-        .group_by(DailyPickRecord.story_id)
-        .subquery()
-    )
-    # NULL sorts first, so a story that was never picked precedes the least recent pick.
-    story_id = session.scalar(
-        select(StoryRecord.id)
-        .outerjoin(last_picks, last_picks.c.story_id == StoryRecord.id)
-        .where(StoryRecord.retired_at.is_(None), StoryRecord.level.in_(levels))
-        .order_by(last_picks.c.local_date, func.rand())
-        .limit(1)
-    )
-    if story_id is None:
-        raise StoryNotFoundError(f"The library has no story for grade {child.grade}.")
-    statement = insert(DailyPickRecord).values(child_id=child.id, local_date=local_date, story_id=story_id)
-    session.execute(statement.on_duplicate_key_update(story_id=story_id))
-    row = session.execute(select_summaries().where(StoryRecord.id == story_id)).one()
-    return StorySummary.model_validate(row._asdict())

@@ -4,7 +4,7 @@ import hashlib
 from dataclasses import dataclass
 
 from pydantic import BaseModel
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from myna.media.renders import RenderJob, request_renders
@@ -53,12 +53,10 @@ def create_story_jobs(story_id: str, inputs: StoryInputs) -> StoryJobs:
 
 def request_story_render(session: Session, story_id: str) -> RenderStatus:
     """Enqueue the story's missing or failed media, and return "ready" if all of it already is."""
-    render_inputs = session.scalar(
-        select(StoryRecord.render_inputs).where(StoryRecord.id == story_id, StoryRecord.retired_at.is_(None))
-    )
-    if render_inputs is None:
+    matching_jobs = _list_story_jobs(session, StoryRecord.id == story_id)
+    if not matching_jobs:
         raise StoryNotFoundError
-    jobs = create_story_jobs(story_id, StoryInputs.model_validate_json(render_inputs))
+    [jobs] = matching_jobs
     audio_status = request_renders(session, jobs.audio_jobs, INTERACTIVE_QUEUE)
     video_status = request_renders(session, jobs.video_jobs, BULK_QUEUE)
     return "ready" if audio_status == video_status == "ready" else "pending"
@@ -66,14 +64,18 @@ def request_story_render(session: Session, story_id: str) -> RenderStatus:
 
 def list_story_render_jobs(session: Session) -> list[RenderJob]:
     """Return the jobs of every story: all audio, then all video."""
+    all_jobs = _list_story_jobs(session)
+    audio_jobs = [job for jobs in all_jobs for job in jobs.audio_jobs]
+    return audio_jobs + [job for jobs in all_jobs for job in jobs.video_jobs]
+
+
+def _list_story_jobs(session: Session, *conditions: ColumnElement[bool]) -> list[StoryJobs]:
     rows = session.execute(
         select(StoryRecord.id, StoryRecord.render_inputs)
-        .where(StoryRecord.retired_at.is_(None))
+        .where(StoryRecord.retired_at.is_(None), *conditions)
         .order_by(StoryRecord.sort_key)
     )
-    all_jobs = [
+    return [
         create_story_jobs(story_id, StoryInputs.model_validate_json(render_inputs))
         for story_id, render_inputs in rows
     ]
-    audio_jobs = [job for jobs in all_jobs for job in jobs.audio_jobs]
-    return audio_jobs + [job for jobs in all_jobs for job in jobs.video_jobs]

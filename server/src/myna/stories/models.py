@@ -28,7 +28,11 @@ class StoryBookRecord(ContentRecord):
 
 class StoryRecord(ContentRecord):
     __tablename__ = "stories"
-    __table_args__ = (Index(None, "book_id", "sort_key"), Index(None, "level", "sort_key"))
+    __table_args__ = (
+        Index(None, "book_id", "sort_key"),
+        Index(None, "level", "sort_key"),
+        Index(None, "content_hash"),
+    )
 
     book_id: Mapped[str] = mapped_column(ForeignKey("story_books.id"))
     sort_key: Mapped[str] = mapped_column(SORT_KEY_TYPE, index=True)
@@ -41,7 +45,14 @@ class StoryRecord(ContentRecord):
     image_url: Mapped[str] = mapped_column(String(120))
     thumbnail_url: Mapped[str] = mapped_column(String(120))
     render_inputs: Mapped[str] = mapped_column(MEDIUMTEXT, deferred=True)
-    """StoryInputs JSON."""
+    """StoryInputs JSON. The load derives the remaining columns from it, so that a read need not parse it."""
+    silent_clips: Mapped[str] = mapped_column(MEDIUMTEXT, deferred=True)
+    """ClipsResult JSON without audio."""
+    female_narration_key: Mapped[str] = mapped_column(String(64))
+    male_narration_key: Mapped[str] = mapped_column(String(64))
+    clips_key: Mapped[str] = mapped_column(String(64))
+    video_key: Mapped[str | None] = mapped_column(String(64))
+    editor_video_url: Mapped[str | None] = mapped_column(String(120))
 
 
 class StorySearchTerm(Base):

@@ -24,8 +24,9 @@ class _StoredNarration(Narration):
 
 
 def render_narration(inputs: str, storage: MediaStorage) -> str:
+    """Return a Narration without `videoUrl`, which the API adds from the video's render."""
     narration = _get_or_render_narration(NarrationInputs.model_validate_json(inputs), storage)
-    return narration.model_dump_json(exclude={"audio_name"})
+    return narration.model_dump_json(by_alias=True, exclude={"audio_name", "video_url"})
 
 
 def render_story_clips(inputs: str, storage: MediaStorage) -> str:

@@ -83,11 +83,8 @@ class StoryScene(ApiModel):
     audio: VoiceClips | None
 
 
-class Story(StorySummary):
+class StoryDetails(StorySummary):
     source: str
-    scenes: list[StoryScene]
-    words: list[Word]
-    narrations: Narrations
     has_voice_choice: bool = Field(description="False if an editor's video supplies the only voice.")
     media_status: MediaStatus = Field(description="The status of the narration audio in both voices.")
     clip_status: MediaStatus = Field(
@@ -95,3 +92,9 @@ class Story(StorySummary):
     )
     video_status: MediaStatus
     content_version: str
+
+
+class Story(StoryDetails):
+    narrations: Narrations
+    scenes: list[StoryScene]
+    words: list[Word]

@@ -1,12 +1,7 @@
-from typing import Annotated
-
-from fastapi import Depends
-
 from myna.accounts.dependencies import CurrentAccount
 from myna.database import DatabaseSession
 from myna.errors import MynaError
-from myna.subscriptions.schemas import Subscription
-from myna.subscriptions.service import get_subscription
+from myna.subscriptions.service import has_access
 
 
 class SubscriptionRequiredError(MynaError):
@@ -15,22 +10,6 @@ class SubscriptionRequiredError(MynaError):
     message = "The subscription status must be trial, active or grace."
 
 
-def get_current_subscription(session: DatabaseSession, account: CurrentAccount) -> Subscription:
-    return get_subscription(session, account.id)
-
-
-CurrentSubscription = Annotated[Subscription, Depends(get_current_subscription)]
-
-
-async def check_access(subscription: CurrentSubscription) -> bool:
-    return subscription.status.grants_access
-
-
-async def require_subscription(subscription: CurrentSubscription) -> Subscription:
-    if not subscription.status.grants_access:
+def require_subscription(session: DatabaseSession, account: CurrentAccount) -> None:
+    if not has_access(session, account.id):
         raise SubscriptionRequiredError
-    return subscription
-
-
-HasAccess = Annotated[bool, Depends(check_access)]
-ActiveSubscription = Annotated[Subscription, Depends(require_subscription)]

@@ -5,11 +5,12 @@ from fastapi import APIRouter, Path
 
 from myna.accounts.dependencies import CurrentAccount
 from myna.accounts.errors import UnauthorizedError
+from myna.accounts.service import lock_account
 from myna.accounts.settings import get_account_settings
 from myna.database import DatabaseSession
 from myna.errors import NotFoundError, describe_errors
 from myna.rate_limits import RateLimitedError, enforce_rate_limit
-from myna.subscriptions.dependencies import CurrentSubscription
+from myna.subscriptions import service
 from myna.subscriptions.models import Receipt
 from myna.subscriptions.schemas import ReceiptResponse, ReceiptStatus, ReceiptSubmission, Subscription
 from myna.subscriptions.tasks import verify_receipt
@@ -21,8 +22,8 @@ router = APIRouter(
 
 
 @router.get("")
-def get_subscription(subscription: CurrentSubscription) -> Subscription:
-    return subscription
+def get_subscription(session: DatabaseSession, account: CurrentAccount) -> Subscription:
+    return service.get_subscription(session, account.id)
 
 
 @router.post("/receipts", status_code=202, responses=describe_errors(RateLimitedError))
@@ -31,6 +32,7 @@ def submit_receipt(
 ) -> ReceiptResponse:
     """Queue a store receipt for verification; poll the returned id for the result."""
     enforce_rate_limit("receipts", str(account.id), get_account_settings().receipt_limit_per_account)
+    lock_account(session, account.id)
     receipt = Receipt(account_id=account.id, payload=body.receipt, status=ReceiptStatus.PENDING)
     session.add(receipt)
     session.flush()

@@ -1,8 +1,7 @@
-from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from myna.accounts.service import lock_account
@@ -17,26 +16,32 @@ BILLING_RETRY_PERIOD = timedelta(days=60)
 FREQUENT_CHECK_INTERVAL = timedelta(hours=1)
 REGULAR_CHECK_INTERVAL = timedelta(days=1)
 
+_PURCHASES = select(Purchase).where(Purchase.account_id == bindparam("account_id"))
+_PURCHASE_STATES = _PURCHASES.with_only_columns(Purchase.status, Purchase.expires_at)
 
-def list_purchases(session: Session, account_id: UUID) -> Sequence[Purchase]:
-    return session.scalars(select(Purchase).where(Purchase.account_id == account_id)).all()
+
+def get_effective_status(status: str, expires_at: datetime) -> SubscriptionStatus:
+    return SubscriptionStatus.EXPIRED if expires_at <= get_current_time() else SubscriptionStatus(status)
 
 
-def get_effective_status(purchase: Purchase) -> SubscriptionStatus:
-    has_expired = purchase.expires_at <= get_current_time()
-    return SubscriptionStatus.EXPIRED if has_expired else SubscriptionStatus(purchase.status)
+def has_access(session: Session, account_id: UUID) -> bool:
+    rows = session.connection().execute(_PURCHASE_STATES, {"account_id": account_id}).all()
+    return any(get_effective_status(status, expires_at).grants_access for status, expires_at in rows)
 
 
 def get_subscription(session: Session, account_id: UUID) -> Subscription:
     """Describe the account's purchase that grants access longest, or else the one that expired last."""
-    purchases = list_purchases(session, account_id)
+    purchases = session.scalars(_PURCHASES, {"account_id": account_id}).all()
     if not purchases:
         return Subscription(
             status=SubscriptionStatus.NONE, product_id=None, expires_at=None, is_trial_eligible=True
         )
-    current = max(purchases, key=lambda item: (get_effective_status(item).grants_access, item.expires_at))
+    statuses = {
+        purchase: get_effective_status(purchase.status, purchase.expires_at) for purchase in purchases
+    }
+    current = max(purchases, key=lambda purchase: (statuses[purchase].grants_access, purchase.expires_at))
     return Subscription(
-        status=get_effective_status(current),
+        status=statuses[current],
         product_id=current.product_id,
         expires_at=current.expires_at,
         is_trial_eligible=not any(purchase.has_included_trial for purchase in purchases),

@@ -47,6 +47,13 @@ def upgrade() -> None:
         sa.Column("image_url", sa.String(120), nullable=False),
         sa.Column("thumbnail_url", sa.String(120), nullable=False),
         sa.Column("render_inputs", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("silent_clips", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("female_narration_key", sa.String(64), nullable=False),
+        sa.Column("male_narration_key", sa.String(64), nullable=False),
+        sa.Column("clips_key", sa.String(64), nullable=False),
+        sa.Column("video_key", sa.String(64), nullable=True),
+        sa.Column("editor_video_url", sa.String(120), nullable=True),
+        sa.Index("ix_stories_content_hash", "content_hash"),
         sa.Index("ix_stories_book_id_sort_key", "book_id", "sort_key"),
         sa.Index("ix_stories_level_sort_key", "level", "sort_key"),
     )

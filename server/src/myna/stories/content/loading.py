@@ -14,8 +14,10 @@ from myna.stories.content.artwork import Artwork
 from myna.stories.content.reading import ParsedStory, StoryContent
 from myna.stories.images import ImageWriter, get_image_url
 from myna.stories.inputs import VIDEO_RENDERER_VERSION, SceneInputs, SentenceInputs, StoryInputs
+from myna.stories.jobs import create_story_jobs
 from myna.stories.models import StoryBookRecord, StoryRecord, StorySearchTerm
 from myna.stories.search import create_index_terms
+from myna.stories.silent_clips import build_silent_clips
 from myna.stories.types import StoryLevel
 
 
@@ -66,6 +68,7 @@ def _create_book_rows(content: StoryContent, images: ImageWriter) -> list[Row]:
 
 
 def _create_story_row(story: ParsedStory, sort_key: str, inputs: StoryInputs) -> Row:
+    jobs = create_story_jobs(story.entry.id, inputs)
     return {
         "id": story.entry.id,
         "book_id": story.book_id,
@@ -78,6 +81,12 @@ def _create_story_row(story: ParsedStory, sort_key: str, inputs: StoryInputs) ->
         "image_url": get_image_url(inputs.scenes[0].image_id),
         "thumbnail_url": get_image_url(inputs.scenes[0].image_id, "thumbnail"),
         "render_inputs": inputs.model_dump_json(),
+        "silent_clips": build_silent_clips(inputs).model_dump_json(by_alias=True),
+        "female_narration_key": jobs.female_narration.key,
+        "male_narration_key": jobs.male_narration.key,
+        "clips_key": jobs.clips.key,
+        "video_key": jobs.video.key if jobs.video else None,
+        "editor_video_url": inputs.editor_video_url,
     }
 
 
