@@ -19,8 +19,13 @@ def test_unknown_path_gets_the_standard_error(client: TestClient) -> None:
     assert client.get("/unknown").json() == {"code": "not_found", "message": "Not Found"}
 
 
-def test_body_size_is_limited(client: TestClient) -> None:
-    assert client.post("/auth/code", json={"email": "a" * MAX_BODY_BYTES}).status_code == 413
+@pytest.mark.parametrize("has_content_length", [True, False])
+def test_oversized_body_gets_the_standard_error(client: TestClient, has_content_length: bool) -> None:
+    body = bytes(MAX_BODY_BYTES + 1)
+
+    response = client.post("/auth/code", content=body if has_content_length else iter([body]))
+
+    assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
 
 
 def test_large_response_is_compressed(client: TestClient) -> None:

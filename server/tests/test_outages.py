@@ -6,11 +6,12 @@ from uuid import uuid4
 import pytest
 from fastapi import WebSocketDisconnect, status
 from fastapi.testclient import TestClient
-from sqlalchemy import exc, make_url
+from sqlalchemy import exc, make_url, text
 from structlog.testing import capture_logs
 
+from myna import database
 from myna.accounts import dependencies
-from myna.database import create_database_engine
+from myna.database import REQUEST_TIMEOUT_SECONDS, create_database_engine, get_request_engine
 from myna.events import routes as event_routes
 from myna.settings import get_settings
 
@@ -72,4 +73,20 @@ def test_database_that_never_answers_times_out(monkeypatch: pytest.MonkeyPatch) 
         monkeypatch.setattr(get_settings(), "database_url", url.render_as_string())
 
         with pytest.raises(exc.OperationalError, match="timed out"):
-            create_database_engine(socket_timeout_seconds=0.05).connect()
+            create_database_engine(timeout_seconds=0.05).connect()
+
+
+@pytest.mark.usefixtures("migrated_database")
+def test_request_stops_waiting_for_a_lock_before_its_connection_times_out() -> None:
+    with get_request_engine().connect() as connection:
+        assert connection.scalar(text("SELECT @@innodb_lock_wait_timeout")) < REQUEST_TIMEOUT_SECONDS
+
+
+def test_request_that_queued_too_long_answers_503(
+    signed_in_client: TestClient, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setattr(database, "MAX_QUEUE_SECONDS", 0)
+
+    response = signed_in_client.get("/account")
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")

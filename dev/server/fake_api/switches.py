@@ -8,20 +8,19 @@ from pydantic import Field
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from myna.accounts.errors import UnauthorizedError
-from myna.errors import MynaError, NotFoundError, ServiceUnavailableError, create_error_response
+from myna.errors import (
+    InternalError,
+    MynaError,
+    NotFoundError,
+    ServiceUnavailableError,
+    create_error_response,
+)
 from myna.image_sets.errors import NoEnglishTextError
 from myna.rate_limits import RateLimitedError
 from myna.schemas import ApiModel
 from myna.subscriptions.dependencies import SubscriptionRequiredError
 
 SWITCHES_PATH = "/switches"
-
-
-class InternalError(MynaError):
-    status_code = 500
-    code = "internal_error"
-    message = "An unexpected error occurred."
-
 
 ERROR_TYPES: dict[int, type[MynaError]] = {
     error_type.status_code: error_type

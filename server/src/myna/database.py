@@ -1,5 +1,6 @@
 """The engine, the declarative base and the unit of work: one transaction per request, task or command."""
 
+import time
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime
@@ -12,13 +13,18 @@ from sqlalchemy import Dialect, Engine, MetaData, TypeDecorator, Uuid, create_en
 from sqlalchemy.dialects.mysql import DATETIME
 from sqlalchemy.orm import DeclarativeBase, Session
 
+from myna.errors import ServiceUnavailableError
 from myna.settings import get_settings
 
 POOL_SIZE = 15
 # Connections for work that opens its own session while requests occupy the pool.
 POOL_OVERFLOW = 10
-# Longer than InnoDB's 50 s lock wait. Without it, a server that vanishes blocks a process indefinitely.
-SOCKET_TIMEOUT_SECONDS = 60
+# Without a timeout, a server that vanishes blocks a process indefinitely.
+TASK_TIMEOUT_SECONDS = 60
+# The app abandons a request after 15 s. While MySQL is unresponsive, a request lasts at most two timeouts
+# (the ping of a pooled connection, then a new connection), or its time in the queue and one timeout.
+REQUEST_TIMEOUT_SECONDS = 6
+MAX_QUEUE_SECONDS = 8
 AFTER_COMMIT_KEY = "after_commit_callbacks"
 
 
@@ -54,7 +60,14 @@ class Base(DeclarativeBase):
     type_annotation_map: ClassVar[dict[Any, Any]] = {datetime: UtcDateTime, UUID: Uuid(native_uuid=False)}
 
 
-def create_database_engine(socket_timeout_seconds: float | None) -> Engine:
+def create_database_engine(timeout_seconds: float | None) -> Engine:
+    """`timeout_seconds` limits each connection attempt and each statement."""
+    connect_args: dict[str, object] = {"charset": "utf8mb4"}
+    variables = "time_zone = '+00:00'"
+    if timeout_seconds is not None:
+        connect_args |= dict.fromkeys(("connect_timeout", "read_timeout", "write_timeout"), timeout_seconds)
+        # MySQL keeps the locks of a waiting transaction after its client has timed out, so it gives up first.
+        variables += f", innodb_lock_wait_timeout = {max(1, int(timeout_seconds) - 1)}"
     return create_engine(
         get_settings().database_url,
         isolation_level="READ COMMITTED",
@@ -62,32 +75,29 @@ def create_database_engine(socket_timeout_seconds: float | None) -> Engine:
         max_overflow=POOL_OVERFLOW,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={
-            "charset": "utf8mb4",
-            "init_command": "SET time_zone = '+00:00'",
-            "read_timeout": socket_timeout_seconds,
-            "write_timeout": socket_timeout_seconds,
-        },
+        connect_args={**connect_args, "init_command": f"SET {variables}"},
     )
 
 
 @cache
 def get_engine() -> Engine:
-    return create_database_engine(SOCKET_TIMEOUT_SECONDS)
+    """Return the engine of tasks and commands."""
+    return create_database_engine(TASK_TIMEOUT_SECONDS)
+
+
+@cache
+def get_request_engine() -> Engine:
+    return create_database_engine(REQUEST_TIMEOUT_SECONDS)
 
 
 @contextmanager
-def open_session() -> Iterator[Session]:
+def open_session(engine: Engine | None = None) -> Iterator[Session]:
     """Yield a session that commits on success, then runs its `run_after_commit` callbacks."""
-    with Session(get_engine(), expire_on_commit=False) as session:
+    with Session(engine or get_engine(), expire_on_commit=False) as session:
         yield session
-        commit_session(session)
-
-
-def commit_session(session: Session) -> None:
-    session.commit()
-    for callback in session.info.pop(AFTER_COMMIT_KEY, []):
-        callback()
+        session.commit()
+        for callback in session.info.pop(AFTER_COMMIT_KEY, []):
+            callback()
 
 
 def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
@@ -95,8 +105,15 @@ def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
     session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
 
 
-def get_session() -> Iterator[Session]:
-    with open_session() as session:
+async def get_arrival_time() -> float:
+    return time.monotonic()
+
+
+def get_session(arrival_time: Annotated[float, Depends(get_arrival_time)]) -> Iterator[Session]:
+    """`arrival_time` is resolved before the request queues for `max_concurrency`."""
+    if time.monotonic() - arrival_time > MAX_QUEUE_SECONDS:
+        raise ServiceUnavailableError(f"No database connection was free within {MAX_QUEUE_SECONDS} s.")
+    with open_session(get_request_engine()) as session:
         yield session
 
 

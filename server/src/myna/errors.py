@@ -14,6 +14,7 @@ from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from myna.operations.request_logging import REQUEST_ID_HEADER
 from myna.schemas import ApiModel
 
 MAX_REPORTED_VALIDATION_ERRORS = 5
@@ -47,10 +48,22 @@ class NotFoundError(MynaError):
     message = "The resource does not exist."
 
 
+class BodyTooLargeError(MynaError):
+    status_code = 413
+    code = "body_too_large"
+    message = "The request body exceeds the size limit of the route."
+
+
 class InvalidRequestError(MynaError):
     status_code = 422
     code = "invalid_request"
     message = "The request failed validation."
+
+
+class InternalError(MynaError):
+    status_code = 500
+    code = "internal_error"
+    message = "An unexpected error occurred."
 
 
 class ServiceUnavailableError(MynaError):
@@ -101,6 +114,8 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        if error.status_code == BodyTooLargeError.status_code:
+            return create_error_response(BodyTooLargeError())
         code = HTTPStatus(error.status_code).name.lower()
         return JSONResponse({"code": code, "message": error.detail}, error.status_code, error.headers)
 
@@ -113,4 +128,6 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return JSONResponse({"code": "internal_error", "message": "An unexpected error occurred."}, 500)
+        # This handler runs outside of the middleware that adds the header to other responses.
+        request_id = structlog.contextvars.get_contextvars().get("request_id", "")
+        return create_error_response(InternalError(headers={REQUEST_ID_HEADER: request_id}))

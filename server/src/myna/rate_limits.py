@@ -6,7 +6,7 @@ from functools import cache
 from typing import Annotated
 
 from fastapi import Depends, Request
-from limits import parse
+from limits import RateLimitItem, parse
 from limits.storage import RedisStorage
 from limits.strategies import MovingWindowRateLimiter
 from pydantic import AfterValidator
@@ -47,16 +47,25 @@ def enforce_rate_limit(
     scope: str, identifier: str, limit: str, error_type: type[RateLimitedError] = RateLimitedError
 ) -> None:
     """Count one use of `scope` by `identifier`, and raise `error_type` if that exceeds `limit`."""
-    limiter = get_rate_limiter()
-    item = parse(limit)
-    key = compute_keyed_hash(scope, identifier)
-    if not limiter.hit(item, scope, key):
-        reset_time = limiter.get_window_stats(item, scope, key).reset_time
-        raise error_type(headers={"Retry-After": str(max(1, math.ceil(reset_time - time.time())))})
+    item, key = parse(limit), compute_keyed_hash(scope, identifier)
+    if not get_rate_limiter().hit(item, scope, key):
+        raise error_type(headers=_build_retry_headers(item, scope, key))
+
+
+def check_rate_limit(scope: str, identifier: str, limit: str) -> None:
+    """Raise `RateLimitedError` if one more use of `scope` would exceed `limit`, without counting a use."""
+    item, key = parse(limit), compute_keyed_hash(scope, identifier)
+    if not get_rate_limiter().test(item, scope, key):
+        raise RateLimitedError(headers=_build_retry_headers(item, scope, key))
 
 
 def reset_rate_limit(scope: str, identifier: str, limit: str) -> None:
     get_rate_limiter().clear(parse(limit), scope, compute_keyed_hash(scope, identifier))
+
+
+def _build_retry_headers(item: RateLimitItem, scope: str, key: str) -> dict[str, str]:
+    reset_time = get_rate_limiter().get_window_stats(item, scope, key).reset_time
+    return {"Retry-After": str(max(1, math.ceil(reset_time - time.time())))}
 
 
 async def get_client_address(request: Request) -> str:

@@ -56,17 +56,40 @@ def test_body_limit_applies_without_a_content_length(subscribed_client: TestClie
     assert subscribed_client.post("/image-sets", content=stream_body(), headers=headers).status_code == 413
 
 
-def test_upload_needs_a_subscription(signed_in_client: TestClient) -> None:
-    assert post_photos(signed_in_client, BLANK_PHOTO).status_code == 403
+def post_watched_body(client: TestClient) -> tuple[str, bool]:
+    """Return the error code of an upload, and whether the server read any of its body."""
+    chunks = iter([b"--x--"])
+    headers = {"Content-Type": "multipart/form-data; boundary=x", "Idempotency-Key": str(uuid4())}
+    response = client.post("/image-sets", content=(chunk for chunk in chunks), headers=headers)
+    return response.json()["code"], next(chunks, None) is None
 
 
-def test_uploads_are_rate_limited(subscribed_client: TestClient, monkeypatch: pytest.MonkeyPatch) -> None:
+@pytest.fixture
+def one_upload_limit(monkeypatch: pytest.MonkeyPatch) -> None:
     monkeypatch.setattr(get_image_set_settings(), "image_set_limit_per_account", "1 per hour")
+
+
+def test_upload_without_a_token_is_refused_unread(client: TestClient) -> None:
+    assert post_watched_body(client) == ("unauthorized", False)
+
+
+def test_upload_without_a_subscription_is_refused_unread(signed_in_client: TestClient) -> None:
+    assert post_watched_body(signed_in_client) == ("subscription_required", False)
+
+
+@pytest.mark.usefixtures("one_upload_limit")
+def test_upload_past_the_rate_limit_is_refused_unread(subscribed_client: TestClient) -> None:
     upload_photos(subscribed_client, BLANK_PHOTO)
 
-    response = post_photos(subscribed_client, BLANK_PHOTO)
+    assert post_watched_body(subscribed_client) == ("rate_limited", False)
 
-    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+
+@pytest.mark.usefixtures("one_upload_limit")
+def test_upload_can_be_repeated_at_the_rate_limit(subscribed_client: TestClient) -> None:
+    key = uuid4()
+    post_photos(subscribed_client, BLANK_PHOTO, idempotency_key=key)
+
+    assert post_photos(subscribed_client, BLANK_PHOTO, idempotency_key=key).status_code == 202
 
 
 def test_repeated_uploads_make_one_set(subscribed_client: TestClient, task_queue: TaskQueue) -> None:

@@ -1,7 +1,9 @@
 import json
+from unittest.mock import Mock
 
 import pytest
 import structlog
+from fastapi.testclient import TestClient
 from redis import ConnectionError as RedisConnectionError
 
 from myna.operations.logs import configure_logging
@@ -29,10 +31,7 @@ def test_readiness_succeeds_while_dependencies_answer(client):
 
 
 def test_readiness_fails_while_redis_is_unreachable(client, monkeypatch):
-    def raise_connection_error():
-        raise RedisConnectionError
-
-    monkeypatch.setattr(get_redis(), "ping", raise_connection_error)
+    monkeypatch.setattr(get_redis(), "ping", Mock(side_effect=RedisConnectionError))
 
     assert client.get("/health/ready").status_code == 503
 
@@ -40,6 +39,15 @@ def test_readiness_fails_while_redis_is_unreachable(client, monkeypatch):
 def test_request_log_has_the_response_request_id(client, capsys):
     response = client.get("/health/live")
 
+    assert read_log_events(capsys)[-1]["request_id"] == response.headers["X-Request-ID"]
+
+
+def test_unexpected_error_response_has_the_logged_request_id(app, monkeypatch, capsys):
+    monkeypatch.setattr(get_redis(), "ping", Mock(side_effect=RuntimeError))
+
+    response = TestClient(app, raise_server_exceptions=False).get("/health/ready")
+
+    assert response.status_code == 500
     assert read_log_events(capsys)[-1]["request_id"] == response.headers["X-Request-ID"]
 
 

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from myna.accounts.errors import InvalidCodeError, TooManyAttemptsError
 from myna.accounts.mail import send_code_mail
 from myna.accounts.models import EmailCode
-from myna.database import get_current_time, open_session
+from myna.database import get_current_time, get_request_engine, open_session
 from myna.hashing import compute_keyed_hash
 from myna.rate_limits import enforce_rate_limit, reset_rate_limit
 
@@ -32,7 +32,7 @@ def send_email_code(email: str) -> None:
         "code_hash": hash_code(email, code),
         "expires_at": get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
     }
-    with open_session() as session:
+    with open_session(get_request_engine()) as session:
         statement = insert(EmailCode).values(email_hash=hash_email(email), **values)
         session.execute(statement.on_duplicate_key_update(values))
     send_code_mail(email, code, CODE_LIFETIME_MINUTES)

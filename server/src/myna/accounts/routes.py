@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Depends
 
 from myna.accounts import service
-from myna.accounts.dependencies import CurrentAccount, CurrentAccountSession, limit_sign_in_rate
+from myna.accounts.dependencies import CurrentAccount, limit_sign_in_rate
 from myna.accounts.email_codes import consume_email_code, send_email_code
 from myna.accounts.errors import (
     InvalidCodeError,
@@ -44,8 +44,8 @@ def verify_code(body: CodeVerification, session: DatabaseSession) -> SignInRespo
 
 
 @router.post("/auth/sign-out", status_code=204, responses=describe_errors(UnauthorizedError))
-def sign_out(session: DatabaseSession, account_session: CurrentAccountSession) -> None:
-    service.revoke_session(session, account_session)
+def sign_out(session: DatabaseSession, account: CurrentAccount) -> None:
+    service.revoke_session(session, account.session_id)
 
 
 @router.get("/account", responses=describe_errors(UnauthorizedError))

@@ -4,9 +4,10 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from myna.accounts.email_codes import hash_email
+from myna.accounts.errors import UnauthorizedError
 from myna.accounts.models import Account, AccountSession, EmailCode
 from myna.accounts.schemas import AccountResponse, SignInResponse
-from myna.accounts.sessions import create_session_token
+from myna.accounts.sessions import SignedInAccount, create_session_token
 
 
 def find_or_create_account(session: Session, email: str) -> Account:
@@ -25,14 +26,15 @@ def sign_in(session: Session, account: Account) -> SignInResponse:
 
 
 def lock_account(session: Session, account_id: UUID) -> None:
-    """Serialize changes to one account's rows until the transaction ends."""
-    session.execute(select(Account.id).where(Account.id == account_id).with_for_update())
+    """Serialize changes to one account's rows, and its deletion, until the transaction ends."""
+    if session.scalar(select(Account.id).where(Account.id == account_id).with_for_update()) is None:
+        raise UnauthorizedError
 
 
-def revoke_session(session: Session, account_session: AccountSession) -> None:
-    session.execute(delete(AccountSession).where(AccountSession.id == account_session.id))
+def revoke_session(session: Session, session_id: UUID) -> None:
+    session.execute(delete(AccountSession).where(AccountSession.id == session_id))
 
 
-def delete_account(session: Session, account: Account) -> None:
+def delete_account(session: Session, account: SignedInAccount) -> None:
     session.execute(delete(EmailCode).where(EmailCode.email_hash == hash_email(account.email)))
     session.execute(delete(Account).where(Account.id == account.id))

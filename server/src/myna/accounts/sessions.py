@@ -1,10 +1,11 @@
 """Session tokens: a signed JWT names a database row, which holds the expiry and allows revocation."""
 
+from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
 from myna.accounts.errors import UnauthorizedError
@@ -16,6 +17,19 @@ SESSION_LIFETIME = timedelta(days=180)
 # Renewing at most this often keeps ordinary requests free of writes.
 RENEWAL_INTERVAL = timedelta(days=1)
 ALGORITHM = "HS256"
+
+_SESSION = (
+    select(Account.id, Account.email, AccountSession.expires_at)
+    .join_from(AccountSession, Account)
+    .where(AccountSession.id == bindparam("session_id"))
+)
+
+
+@dataclass(frozen=True)
+class SignedInAccount:
+    id: UUID
+    email: str
+    session_id: UUID
 
 
 def get_signing_key() -> jwt.Key:
@@ -29,21 +43,18 @@ def create_session_token(session: Session, account: Account) -> str:
     return jwt.encode({"sub": str(account.id), "jti": str(account_session.id)}, get_signing_key(), ALGORITHM)
 
 
-def authenticate_token(session: Session, token: str) -> AccountSession:
-    """Return the session that `token` names and extend its lifetime, or raise `UnauthorizedError`."""
+def authenticate_token(session: Session, token: str) -> SignedInAccount:
+    """Return the account of `token` and extend the session's lifetime, or raise `UnauthorizedError`."""
     try:
         claims = jwt.decode(token, get_signing_key(), [ALGORITHM], options={"require": ["jti"]})
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error
 
-    now = get_current_time()
-    account_session = session.get(AccountSession, UUID(claims["jti"]))
-    if account_session is None or account_session.expires_at <= now:
+    now, session_id = get_current_time(), UUID(claims["jti"])
+    row = session.connection().execute(_SESSION, {"session_id": session_id}).first()
+    if row is None or row.expires_at <= now:
         raise UnauthorizedError
-    if account_session.expires_at <= now + SESSION_LIFETIME - RENEWAL_INTERVAL:
-        session.execute(
-            update(AccountSession)
-            .where(AccountSession.id == account_session.id)
-            .values(expires_at=now + SESSION_LIFETIME)
-        )
-    return account_session
+    if row.expires_at <= now + SESSION_LIFETIME - RENEWAL_INTERVAL:
+        renewal = update(AccountSession).filter_by(id=session_id).values(expires_at=now + SESSION_LIFETIME)
+        session.execute(renewal)
+    return SignedInAccount(row.id, row.email, session_id)

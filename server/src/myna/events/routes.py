@@ -14,7 +14,7 @@ from pydantic import BaseModel, StringConstraints, ValidationError
 
 from myna.accounts.errors import UnauthorizedError
 from myna.accounts.sessions import authenticate_token
-from myna.database import open_session
+from myna.database import get_request_engine, open_session
 from myna.errors import OUTAGE_ERRORS, ServiceUnavailableError
 from myna.events.hub import EventHub, Subscriber
 
@@ -70,7 +70,7 @@ async def complete_handshake(websocket: WebSocket, hub: EventHub) -> None:
 
 
 def verify_token(token: str) -> None:
-    with open_session() as session:
+    with open_session(get_request_engine()) as session:
         authenticate_token(session, token)
 
 

@@ -1,5 +1,5 @@
 from myna.errors import MynaError, NotFoundError
-from myna.image_sets.limits import MAX_PHOTO_BYTES, MAX_PHOTO_COUNT, MAX_PIXEL_COUNT, MAX_UPLOAD_BYTES
+from myna.image_sets.limits import MAX_PHOTO_BYTES, MAX_PHOTO_COUNT, MAX_PIXEL_COUNT
 
 
 class ImageSetNotFoundError(NotFoundError):
@@ -27,7 +27,7 @@ class TooManyPixelsError(MynaError):
 class PhotoTooLargeError(MynaError):
     status_code = 413
     code = "photo_too_large"
-    message = f"A photo exceeds {MAX_PHOTO_BYTES} bytes, or the request body exceeds {MAX_UPLOAD_BYTES}."
+    message = f"A photo exceeds {MAX_PHOTO_BYTES} bytes."
 
 
 class NoEnglishTextError(MynaError):

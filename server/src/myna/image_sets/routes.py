@@ -1,8 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Header, Path, UploadFile
-from fastapi.concurrency import run_in_threadpool
+from fastapi import APIRouter, Depends, Header, Path
 from fastapi.responses import FileResponse
 
 from myna.accounts.dependencies import CurrentAccount
@@ -11,9 +10,8 @@ from myna.database import DatabaseSession
 from myna.errors import InvalidRequestError, NotFoundError, describe_errors
 from myna.image_sets import access, errors, lifecycle, service
 from myna.image_sets.files import get_photo_name
-from myna.image_sets.limits import MAX_UPLOAD_BYTES
 from myna.image_sets.models import ImageSetRecord
-from myna.image_sets.schemas import CreatedImageSet, ImageSet, ReplaceCardsRequest
+from myna.image_sets.schemas import ImageSet, ReplaceCardsRequest
 from myna.image_sets.settings import get_image_set_settings
 from myna.media.storage import get_storage
 from myna.rate_limits import RateLimitedError, enforce_rate_limit
@@ -46,38 +44,6 @@ def limit_edit_rate(account: CurrentAccount) -> None:
 
 
 LockedImageSet = Annotated[ImageSetRecord, Depends(require_image_set)]
-
-
-@router.post(
-    "",
-    status_code=202,
-    max_body_size=MAX_UPLOAD_BYTES,
-    dependencies=[Depends(require_subscription)],
-    responses=describe_errors(
-        *GATE_ERRORS,
-        errors.InvalidPhotoCountError,
-        errors.InvalidPhotoError,
-        errors.TooManyPixelsError,
-        errors.PhotoTooLargeError,
-        RateLimitedError,
-    ),
-)
-async def create_image_set(
-    session: DatabaseSession,
-    account: CurrentAccount,
-    idempotency_key: Annotated[UUID, Header(alias="Idempotency-Key")],
-    photos: list[UploadFile],
-) -> CreatedImageSet:
-    """Start recognizing 1 to 7 photos. `image-set:ID` events announce each page, and then the audio.
-
-    An upload that repeats an `Idempotency-Key` returns the first upload's set.
-    """
-    image_set_id = access.derive_image_set_id(account.id, idempotency_key)
-    files = [photo.file for photo in photos]
-    jpegs = await run_in_threadpool(service.create_image_set, session, account.id, image_set_id, files)
-    for page_index, jpeg in enumerate(jpegs):
-        await get_storage().write_file_async(get_photo_name(image_set_id, page_index), jpeg)
-    return CreatedImageSet(id=image_set_id, secret=access.derive_secret(image_set_id))
 
 
 @router.get(
@@ -131,9 +97,8 @@ def get_image_set_photo(
     signature: str,
 ) -> FileResponse:
     storage, name = get_storage(), get_photo_name(image_set_id, page_index)
-    if not access.is_valid_photo_signature(
-        image_set_id, page_index, expires, signature
-    ) or not storage.has_file(name):
+    is_signed = access.is_valid_photo_signature(image_set_id, page_index, expires, signature)
+    if not is_signed or not storage.has_file(name):
         raise NotFoundError
     return FileResponse(
         storage.get_path(name), media_type="image/jpeg", headers={"Cache-Control": "no-store"}

@@ -18,7 +18,15 @@ from myna.image_sets.schemas import IMAGE_SET_CARDS, CardInput, ImageSet, ImageS
 from myna.image_sets.settings import get_image_set_settings
 from myna.image_sets.tasks import enqueue_pending_pages, request_audio
 from myna.library.schemas import CardSet
-from myna.rate_limits import enforce_rate_limit
+from myna.rate_limits import check_rate_limit, enforce_rate_limit
+
+UPLOAD_SCOPE = "image-set"
+
+
+def check_upload_rate(session: Session, account_id: UUID, image_set_id: UUID) -> None:
+    """Raise `RateLimitedError` if `create_image_set` would. A repeated upload does not count."""
+    if session.get(ImageSetRecord, image_set_id) is None:
+        check_rate_limit(UPLOAD_SCOPE, str(account_id), get_image_set_settings().image_set_limit_per_account)
 
 
 def create_image_set(
@@ -32,7 +40,7 @@ def create_image_set(
     # A concurrent upload of the same set waits here until the first commits or rolls back.
     if not session.connection().execute(insert(ImageSetRecord).prefix_with("IGNORE"), row).rowcount:
         return []
-    enforce_rate_limit("image-set", str(account_id), get_image_set_settings().image_set_limit_per_account)
+    enforce_rate_limit(UPLOAD_SCOPE, str(account_id), get_image_set_settings().image_set_limit_per_account)
     photos = [encode_photo(decode_photo(file, index + 1)) for index, file in enumerate(files)]
     image_set = session.get_one(ImageSetRecord, image_set_id)
     image_set.pages = [PageRecord(page_index=index, status="pending") for index in range(len(photos))]

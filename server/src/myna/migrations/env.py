@@ -11,8 +11,8 @@ def render_item(item_type: str, item: object, autogenerate_context: object) -> s
     return "mysql.DATETIME(fsp=6)" if isinstance(item, UtcDateTime) else False
 
 
-# A migration of a large table can outlast any socket timeout.
-engine = create_database_engine(socket_timeout_seconds=None)
+# A migration of a large table can outlast any timeout.
+engine = create_database_engine(timeout_seconds=None)
 with engine.connect() as connection:
     context.configure(connection=connection, target_metadata=metadata, render_item=render_item)
     with context.begin_transaction():

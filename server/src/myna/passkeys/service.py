@@ -21,6 +21,7 @@ from webauthn.helpers.structs import (
 
 from myna.accounts.models import Account
 from myna.accounts.service import lock_account
+from myna.accounts.sessions import SignedInAccount
 from myna.database import get_current_time
 from myna.passkeys.challenges import CHALLENGE_LIFETIME, consume_challenge, save_challenge
 from myna.passkeys.errors import (
@@ -48,17 +49,17 @@ TIMEOUT_MS = int(CHALLENGE_LIFETIME.total_seconds() * 1000)
 VERIFICATION_ERRORS = (WebAuthnException, ValueError, LookupError, TypeError)
 
 
-def list_passkeys(session: Session, account: Account) -> Sequence[Passkey]:
+def list_passkeys(session: Session, account: SignedInAccount) -> Sequence[Passkey]:
     query = select(Passkey).where(Passkey.account_id == account.id).order_by(Passkey.created_at)
     return session.scalars(query).all()
 
 
-def require_passkey_capacity(session: Session, account: Account) -> None:
+def require_passkey_capacity(session: Session, account: SignedInAccount) -> None:
     if len(list_passkeys(session, account)) >= MAX_PASSKEY_COUNT:
         raise PasskeyLimitError
 
 
-def create_registration_challenge(session: Session, account: Account) -> RegistrationChallenge:
+def create_registration_challenge(session: Session, account: SignedInAccount) -> RegistrationChallenge:
     require_passkey_capacity(session, account)
     options = webauthn.generate_registration_options(
         rp_id=get_passkey_settings().require_rp_id(),
@@ -81,7 +82,9 @@ def create_registration_challenge(session: Session, account: Account) -> Registr
     return challenge
 
 
-def register_passkey(session: Session, account: Account, registration: PasskeyRegistration) -> Passkey:
+def register_passkey(
+    session: Session, account: SignedInAccount, registration: PasskeyRegistration
+) -> Passkey:
     challenge = consume_challenge(registration.challenge)
     if challenge.kind != "registration" or challenge.options.user.id != bytes_to_base64url(account.id.bytes):
         raise InvalidChallengeError
