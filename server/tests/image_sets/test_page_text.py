@@ -48,6 +48,21 @@ def read_texts(grid: str) -> list[str]:
         ("Let's play!", "Let's play!", None),
         ("20 May is my birthday.", "20 May is my birthday.", None),
         ("twelve 12", "twelve", None),
+        ("z00 动物园", "zoo", "动物园"),
+        ("Lost: a black bird.", "Lost: a black bird.", None),
+        ("12 twelve", "twelve", None),
+        ("went /went/ (go 的过去式) 去", "went", "（go的过去式）去"),
+        ("T-shirt /'ti:ʃɜ:t/ T恤衫", "T-shirt", "T恤衫"),
+        ("Where is Amy?    Amy在哪里？", "Where is Amy?", "Amy在哪里？"),
+        ("Mr. Green格林先生", "Mr. Green", "格林先生"),
+        ("be good at .… 擅长……", "be good at ...", "擅长……"),
+        ("How about ...? ……怎么样？", "How about ...?", "……怎么样？"),
+        ("mum (AmE mom) 妈妈", "mum", "妈妈"),
+        ("can't = cannot 不能", "can't", "不能"),
+        ("a group of —组", "a group of", "一组"),
+        ("—How old are you?    ——你几岁了？", "How old are you?", "你几岁了？"),
+        ("read aloud 朗读", "read aloud", "朗读"),
+        ("II. The kite is red. (T)", "The kite is red.", None),
     ],
 )
 def test_line_is_separated_into_text_and_translation(line: str, text: str, translation: str | None) -> None:
@@ -61,6 +76,44 @@ def test_chinese_below_a_sentence_is_its_translation() -> None:
         ("Hello!", "你好！"),
         ("I like cats.", "我喜欢猫。"),
     ]
+
+
+@pytest.mark.parametrize("translation", ["猫在书桌下面。", "你能回答问题吗？", "Tom 是我的朋友。"])
+def test_translation_below_a_sentence_is_not_taken_for_an_instruction_or_entry(translation: str) -> None:
+    [card] = read_grid(f"This is the English.\n{translation}").cards
+
+    assert card.translation == translation.replace(" ", "")
+
+
+def test_numbered_chinese_heading_is_not_a_translation() -> None:
+    assert read_grid("Who is your teacher?\n三、连词成句。").cards[0].translation is None
+
+
+@pytest.mark.parametrize(
+    ("line", "expected"),
+    [
+        ("( ) 1. There      a book on the desk.", "There ___ a book on the desk."),
+        ("2. She often      (go) to school.", "She often ___ (go) to school."),
+        ("3.      is your teacher?", "___ is your teacher?"),
+        ("4) I can      , but she can't.", "I can ___, but she can't."),
+        ("5. I have two", "I have two"),
+        ("6. is, this, my, classroom (.)", "is, this, my, classroom (.)"),
+    ],
+)
+def test_exercise_is_one_uncertain_card(line: str, expected: str) -> None:
+    assert [(card.text, card.is_uncertain) for card in read_grid(line).cards] == [(expected, True)]
+
+
+def test_numbered_word_beside_a_sentence_is_not_an_exercise() -> None:
+    assert read_texts("1. apple      It is red.") == ["apple", "It is red."]
+
+
+def test_spelled_page_number_is_not_a_card() -> None:
+    assert read_texts("This is my father.\n\n\n24 twenty-four") == ["This is my father."]
+
+
+def test_field_label_is_not_a_speaker() -> None:
+    assert read_grid("Tip: We say hello.").cards[0].speaker is None
 
 
 def test_headings_instructions_and_page_numbers_are_not_cards() -> None:
@@ -133,6 +186,12 @@ def test_word_list_is_read_by_column() -> None:
 
 def test_captions_are_read_by_row() -> None:
     assert read_texts("apple      pear\n\n\n\nlemon      peach") == ["apple", "pear", "lemon", "peach"]
+
+
+def test_long_text_below_a_grid_does_not_make_it_a_column() -> None:
+    grid = "apple         pear\n\n\nlemon         peach\n\n\n" + "I like it.\n" * 5
+
+    assert read_texts(grid)[:4] == ["apple", "pear", "lemon", "peach"]
 
 
 def test_sentence_continues_in_the_next_column() -> None:

@@ -6,15 +6,14 @@ from statistics import median
 
 from myna.image_sets.card_kinds import classify_text
 from myna.image_sets.recognition.entries import Entry, parse_entry
-from myna.image_sets.recognition.language import is_english_page, is_known_word, list_words
+from myna.image_sets.recognition.instructions import ACTIVITY_HEADING, UNIT_HEADING, is_chinese_instruction
+from myna.image_sets.recognition.language import is_english_page, is_known_word, is_spelled_number, list_words
 from myna.image_sets.recognition.layout import group_blocks, order_blocks
 from myna.image_sets.recognition.lines import PageLines
 from myna.image_sets.recognition.paragraphs import (
-    ACTIVITY_HEADING,
     MIN_HEADING_HEIGHT_RATIO,
     MIN_PROSE_LINE_COUNT,
     SENTENCE_END,
-    UNIT_HEADING,
     Paragraph,
     build_paragraphs,
 )
@@ -34,9 +33,9 @@ MAX_HEADING_WORD_COUNT = 8
 MIN_TITLE_HEIGHT_RATIO = 1.1
 
 _CHINESE_SENTENCE = re.compile(r"[^。！？]+[。！？]*[\"）]*")
-_CHINESE_INSTRUCTION = re.compile(
-    r"朗读|跟读|看图|听录音|[读听说写唱看演画]一[读听说写唱看演画]|回答问题|一组|下[列面]|上面的"
-)
+_LETTER_PAIR = re.compile(r"([A-Z]) ?(?i:\1)")
+# A blank, or the final mark of words that are to be put in order: "is, this, my, bag (.)".
+_EXERCISE_MARK = re.compile(r"___|\([.?!]\)")
 
 
 @dataclass(frozen=True)
@@ -57,6 +56,7 @@ class RecognizedPage:
 def build_cards(page: PageLines) -> RecognizedPage:
     lines = join_rows([line for line in page.lines if line.confidence >= MIN_LINE_CONFIDENCE])
     entries = [entry for entry in map(parse_entry, lines) if _has_content(entry)]
+    entries = _remove_spelled_page_number(entries)
     if not is_english_page(" ".join(entry.english for entry in entries)):
         return RecognizedPage(None, [])
     paragraphs = build_paragraphs(order_blocks(group_blocks(entries), page))
@@ -78,10 +78,18 @@ def _has_content(entry: Entry) -> bool:
     return bool(words) and entry.line.min_confidence >= MIN_UNKNOWN_WORD_CONFIDENCE
 
 
+def _remove_spelled_page_number(entries: list[Entry]) -> list[Entry]:
+    """Some books print "24 twenty-four" at the foot of a page. A page that teaches numbers has several."""
+    numbers = [entry for entry in entries if is_spelled_number(entry.line.text)]
+    if len(numbers) == 1 < len(entries) and numbers[0] is max(entries, key=lambda entry: entry.line.y):
+        return [entry for entry in entries if entry is not numbers[0]]
+    return entries
+
+
 def _is_heading(paragraph: Paragraph, body_height: float, *, is_first: bool) -> bool:
     text = paragraph.text
     word_count = len(text.split())
-    if word_count > MAX_HEADING_WORD_COUNT or paragraph.entries[0].speaker:
+    if word_count > MAX_HEADING_WORD_COUNT or paragraph.entries[0].speaker or _LETTER_PAIR.fullmatch(text):
         return False
     if UNIT_HEADING.match(text) or ACTIVITY_HEADING.fullmatch(text):
         return True
@@ -89,7 +97,7 @@ def _is_heading(paragraph: Paragraph, body_height: float, *, is_first: bool) -> 
         return not text.endswith(("!", "?"))
     if SENTENCE_END.search(text) or text[0].islower() or paragraph.entries[0].has_transcription:
         return False
-    if _CHINESE_INSTRUCTION.search(paragraph.entries[0].chinese) and word_count > 1:
+    if is_chinese_instruction(paragraph.entries[0].chinese) and word_count > 1:
         return True
     min_ratio = MIN_TITLE_HEIGHT_RATIO if is_first and word_count > 1 else MIN_HEADING_HEIGHT_RATIO
     is_large = paragraph.height > min_ratio * body_height
@@ -107,8 +115,7 @@ def _choose_title(headings: list[Paragraph]) -> str | None:
 
 def _split_cards(paragraph: Paragraph) -> list[RecognizedCard]:
     speaker = paragraph.entries[0].speaker
-    translation = "".join(part for part in paragraph.translations if not _CHINESE_INSTRUCTION.search(part))
-    translation = re.sub(r"^（([^（）]*)）$", r"\1", translation)
+    translation = re.sub(r"^（([^（）]*)）$", r"\1", "".join(paragraph.translations))
     texts = split_sentences(paragraph.text)
     is_prose = len(paragraph.entries) >= MIN_PROSE_LINE_COUNT and not speaker
     translations: list[str] = _CHINESE_SENTENCE.findall(translation)
@@ -149,7 +156,11 @@ def _balance_quotes(text: str) -> str:
 
 def _is_uncertain(text: str, paragraph: Paragraph) -> bool:
     words = set(list_words(text))
-    if "___" in text or (len(words) > 5 and not SENTENCE_END.search(text)):
+    # A list item that stops short has lost the blank at its end.
+    is_list_sentence = paragraph.entries[0].has_marker and classify_text(text) == "sentence"
+    if _EXERCISE_MARK.search(text) or (
+        (len(words) > 5 or is_list_sentence) and not SENTENCE_END.search(text)
+    ):
         return True
     for entry in paragraph.entries:
         shared_words = words.intersection(list_words(entry.english))

@@ -6,6 +6,7 @@ from functools import lru_cache
 import simplemma
 
 from myna.speech.dictionary import is_in_dictionary
+from myna.speech.numbers import expand_number
 from myna.speech.pinyin import is_pinyin_syllable
 
 HAN_CHARACTER = re.compile(r"[\u3400-\u9fff]")
@@ -25,6 +26,12 @@ def list_words(text: str) -> list[str]:
 def is_known_word(word: str) -> bool:
     stem = word.lower().removesuffix("n't").partition("'")[0]
     return stem.isascii() and bool(stem) and (is_in_dictionary(stem) or simplemma.is_known(stem, lang="en"))
+
+
+def is_spelled_number(text: str) -> bool:
+    """Return whether `text` is one number in digits and in words: "24 twenty-four"."""
+    numbers = re.findall(r"[0-9]+", text)
+    return len(numbers) == 1 and expand_number(numbers[0]) == list_words(text.lower())
 
 
 def is_english_page(text: str) -> bool:

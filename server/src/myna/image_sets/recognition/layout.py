@@ -128,7 +128,15 @@ def _merge_column_sections(rows: list[list[Block]], page: PageLines) -> list[lis
 
 def _is_read_by_column(columns: list[list[Block]], page: PageLines) -> bool:
     """Prose columns, word lists and two facing pages are; grids of bubbles and of captions are not."""
-    return _is_spread(columns, page) or sum(map(_is_text_column, columns)) >= len(columns) / 2
+    text_column_count = sum(_is_text_column(_select_side_by_side(column, columns)) for column in columns)
+    return _is_spread(columns, page) or text_column_count >= len(columns) / 2
+
+
+def _select_side_by_side(column: list[Block], columns: list[list[Block]]) -> list[Block]:
+    """Return the blocks of `column` that are neither above nor below all of the other columns."""
+    others = [block for other in columns if other is not column for block in other]
+    top, bottom = min(block.top for block in others), max(block.bottom for block in others)
+    return [block for block in column if block.top < bottom and block.bottom > top]
 
 
 def _is_text_column(column: list[Block]) -> bool:

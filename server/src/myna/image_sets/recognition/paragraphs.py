@@ -8,27 +8,13 @@ from statistics import median
 
 from myna.image_sets.card_kinds import classify_text
 from myna.image_sets.recognition.entries import Entry
+from myna.image_sets.recognition.instructions import ACTIVITY_HEADING, UNIT_HEADING, is_chinese_instruction
 from myna.image_sets.recognition.language import is_known_word, list_words
 from myna.image_sets.recognition.layout import Block
 from myna.image_sets.recognition.lines import measure_drop
 from myna.speech.word_lists import parse_words
 
 SENTENCE_END = re.compile(r"[.!?…][\"')]*$")
-UNIT_HEADING = re.compile(
-    r"(?:unit|lesson|module|chapter|part|section|appendix|revision|review|recycle|project) ?"
-    r"(?:\d+|[IVX]+|[A-D]|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)\b[.:]? ?",
-    re.IGNORECASE,
-)
-_ACTIVITY = (
-    "(?:listen|look|read|write|say|talk|learn|sing|chant|spell|match|circle|tick|point|repeat|act|ask|answer"
-    "|number|choose|check|think|do|draw|colou?r|practi[sc]e|find|guess|play|order|complete|judge|try)"
-)
-ACTIVITY_HEADING = re.compile(
-    rf"(?:[A-D] )?(?:let's {_ACTIVITY}|{_ACTIVITY}(?:, {_ACTIVITY})*,? and {_ACTIVITY}\.?"
-    r"|(?:story|fun|song|sound|cartoon|checkout|grammar|rhyme) time"
-    r"|vocabulary|word ?list|new words|words in each unit|(?:useful|words and) expressions)",
-    re.IGNORECASE,
-)
 _TITLE_ABBREVIATION = re.compile(r"\b(?:Mrs?|Ms|Dr)\.$")
 # A line that ends with one of these is always continued.
 _FUNCTION_WORDS = parse_words(
@@ -78,7 +64,8 @@ def _split_block(block: Block) -> list[Paragraph]:
                 paragraphs[-1].entries.append(entry)
             else:
                 paragraphs.append(Paragraph([entry]))
-        if entry.chinese and paragraphs:
+        # Chinese beside the English is its translation, whatever it says.
+        if entry.chinese and paragraphs and (entry.english or not is_chinese_instruction(entry.chinese)):
             paragraphs[-1].translations.append(entry.chinese)
     for paragraph, following in pairwise(paragraphs):
         paragraph.is_above_sentence = bool(re.search(r"[.!?]", following.text))

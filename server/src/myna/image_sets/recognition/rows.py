@@ -1,5 +1,6 @@
 """Joins the fragments that the detector makes of one printed line. Lengths are multiples of line height."""
 
+import re
 from collections import Counter
 
 from myna.image_sets.recognition.entries import NAME, parse_entry
@@ -11,10 +12,16 @@ MAX_HEIGHT_RATIO = 1.7
 MAX_WORD_GAP = 0.7
 MAX_JUSTIFIED_GAP = 2.5
 MAX_LABEL_GAP = 5
+MIN_BLANK_GAP = 1.5
+MAX_BLANK_GAP = 8
 MAX_TRANSLATION_GAP = 20
 MAX_NEIGHBOUR_DROP = 2
 MAX_CAPTION_DROP = 1.3
 MAX_HEADWORD_LENGTH = 4
+
+# The two sides of the blank in "( ) 1. There ___ a book on the desk."
+_BEFORE_BLANK = re.compile(r"(?:\(\s*\w?\s*\)\s*)?\d{1,2}\s?[.)、]\s*(?:[A-Z—].*)?")
+_AFTER_BLANK = re.compile(r"[(,A-Za-z].*[.!?].*")
 
 
 def join_rows(fragments: list[Line]) -> list[Line]:
@@ -27,6 +34,8 @@ def join_rows(fragments: list[Line]) -> list[Line]:
             rows.append(fragment)
         elif text_counts[row.text] > 1 and _is_label_without_colon(row, fragment):
             rows[rows.index(row)] = join_lines(row, fragment, ": ")
+        elif _is_blank_between(row, fragment):
+            rows[rows.index(row)] = join_lines(row, fragment, " ___ ")
         elif _is_continuation(row, fragment, fragments):
             rows[rows.index(row)] = join_lines(row, fragment)
         else:
@@ -50,12 +59,23 @@ def _is_label_without_colon(left: Line, right: Line) -> bool:
     return bool(NAME.fullmatch(left.text)) and is_speech and is_near
 
 
+def _is_blank_between(left: Line, right: Line) -> bool:
+    """The detector ignores the rule that marks a blank in an exercise, which leaves a gap."""
+    if not (_BEFORE_BLANK.fullmatch(left.text) and _AFTER_BLANK.fullmatch(right.text)):
+        return False
+    before, after = parse_entry(left), parse_entry(right)
+    if before.chinese or after.chinese or after.has_marker or not after.english:
+        return False
+    is_new_sentence = right.text[0].isupper() and (left.text[-1] in ".!?" or " " not in before.english)
+    return not is_new_sentence and MIN_BLANK_GAP < _measure_gap(left, right) < MAX_BLANK_GAP
+
+
 def _is_continuation(left: Line, right: Line, fragments: list[Line]) -> bool:
     gap = _measure_gap(left, right)
     left_entry, right_entry = parse_entry(left), parse_entry(right)
     if not left_entry.english:
         return left_entry.has_marker and not left_entry.chinese and gap < MAX_LABEL_GAP
-    if not right_entry.english and not right_entry.has_marker:
+    if not right_entry.english and (not right_entry.has_marker or right.text.startswith("—")):
         # A transcription, a translation or a page reference.
         is_taken = left_entry.chinese or any(_is_caption_of(right, line) for line in fragments)
         return gap < (MAX_WORD_GAP if is_taken else MAX_TRANSLATION_GAP)
