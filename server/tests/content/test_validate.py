@@ -47,7 +47,7 @@ def test_one_run_reports_every_error(sample_content: SampleContent) -> None:
         ({"speaker": "Tom"}, "Speaker 'Tom' is not in"),
         ({"kind": "grammar"}, "Missing explanation"),
         ({"text": "Hi, Zqxvork."}, "No known pronunciation for 'zqxvork'"),
-        ({"text": "I read{q9} it."}, "No known pronunciation for 'read{q9}'"),
+        ({"text": "I read{q9} it."}, "Invalid override in 'read{q9}'"),
         ({"text": "I read{ it."}, "Unmatched brace"),
         ({"text": "你好"}, "has no English word"),
     ],
@@ -95,7 +95,7 @@ def test_schema_error_names_list_items_by_id(sample_content: SampleContent) -> N
     ("data", "expected_entry", "expected_message"),
     [
         ("pear: 梨\nfig: 无花果\npear: 梨子\n", "line 3", "Duplicate key 'pear'"),
-        ("pear: 梨\nfig: a: b\n", "line 2", "Invalid YAML"),
+        ("pear: 梨\nfig: a: b\n", "line 2", "quote a value that contains ': '"),
         ("pear: 梨".encode("gbk"), "", "not UTF-8"),
         ("pear: \x00", "", "Invalid YAML"),
         ("", "", "empty"),

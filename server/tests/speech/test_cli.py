@@ -32,6 +32,22 @@ def test_uses_the_editors_pronunciations(tmp_path: Path) -> None:
     assert json.loads(result.stdout)["tokens"][0]["phones"] == ["t", "ah", "m", "aa", "t", "ow"]
 
 
+@pytest.mark.parametrize(
+    ("text", "expected_message"), [("你好", "has no English word"), ("I read{red it.", "Unmatched brace")]
+)
+def test_unspeakable_text_is_rejected(tmp_path: Path, text: str, expected_message: str) -> None:
+    result = run_synthesize(text, tmp_path / "line.wav")
+
+    assert result.exit_code == 1
+    assert expected_message in result.stderr
+
+
+def test_missing_content_directory_is_rejected(tmp_path: Path) -> None:
+    options = ["--output", str(tmp_path / "line.wav"), "--directory", str(tmp_path / "missing")]
+
+    assert CliRunner().invoke(app, ["speech", "synthesize", "Hello.", *options]).exit_code == 2
+
+
 def test_missing_flite_gives_one_line(tmp_path: Path, monkeypatch: pytest.MonkeyPatch) -> None:
     monkeypatch.setattr(flite, "_list_library_paths", lambda name: [str(tmp_path / name)])
     flite._load_libraries.cache_clear()

@@ -45,6 +45,8 @@ def get_marked_phones(text: str, pronunciations: dict[str, str] | None = None) -
         ("[close]", "k l ow z"),
         ("[Close] your eyes.", "k l ow z"),
         ("My home is [close] to school.", "k l ow s"),
+        ("Is it [close]?", "k l ow s"),
+        ("They [close] at nine.", "k l ow z"),
         ("We [use] chopsticks.", "y uw z"),
         ("It is no [use].", "y uw s"),
         ("I [used] to swim.", "y uw s t"),
@@ -75,6 +77,9 @@ def test_heteronym_follows_its_context(text: str, expected: str) -> None:
         ("[Dr.] Wu", "d aa k t er"),
         ("on Green [St.]", "s t r iy t"),
         ("[No.] 5", "n ah m b er"),
+        ("Bus [No.2]", "n ah m b er t uw"),
+        ("It is [Sat.], my birthday.", "s ae t er d ey"),
+        ("[Sat] on a wall", "s ae t"),
     ],
 )
 def test_contractions_and_abbreviations(text: str, expected: str) -> None:
@@ -89,6 +94,7 @@ def test_contractions_and_abbreviations(text: str, expected: str) -> None:
         ("Part [A] Let's talk", "ey"),
         ("[A] cat is here.", "ah"),
         ("It's [a] ___.", "ah"),
+        ("[a/an]", "ah ae n"),
         ("[A-P-E]", "ey p iy iy"),
         ("[Bb] is for ball.", "b iy"),
         ("I haven't got [PE].", "p iy iy"),
@@ -116,6 +122,7 @@ def test_letters_and_capitals(text: str, expected: str) -> None:
         ("[He] is here.", "hh iy"),
         ("[Sun] Wukong", "s w ah n"),
         ("the [Sun]", "s ah n"),
+        ("in [Hainan]", "hh ay n aa n"),
         ("[Mike] Zhang", "m ay k"),
     ],
 )
@@ -133,6 +140,10 @@ def test_pinyin(text: str, expected: str) -> None:
         ("tortoise's", "t ao r t ah s ih z"),
         ("crossly", "k r ao s l iy"),
         ("sooo", "s ow"),
+        ("putting", "p uh t ih ng"),
+        ("Puss", "p uh s"),
+        ("Monday", "m ah n d ey"),
+        ("Fridays", "f r ay d ey z"),
     ],
 )
 def test_dictionary_and_derived_words(word: str, expected: str) -> None:
@@ -157,12 +168,28 @@ def test_dictionary_and_derived_words(word: str, expected: str) -> None:
         ("1.6 m", "one point six meters"),
         ("3/4", "three quarters"),
         ("2 + 2 = 4", "two plus two equals four"),
+        ("5 - 2 = 3", "five minus two equals three"),
+        ("5 x 2", "five times two"),
+        ("5 ℃", "five degrees celsius"),
+        ("at 8.30", "at eight thirty"),
+        ("at 1.45 metres", "at one point four five metres"),
+        ("1 Oct.", "first october"),
+        ("1250 km", "one thousand two hundred and fifty kilometers"),
+        ("the 301 bus", "the three oh one bus"),
+        ("138 2468 1357", "one three eight two four six eight one three five seven"),
+        ("$1.05", "one dollar oh five"),
     ],
 )
 def test_numbers(text: str, expected: str) -> None:
     (tokens,) = transcribe_sentences([text], {})
 
     assert " ".join(word.spelling for token in tokens for word in token.words) == expected
+
+
+def test_dot_in_an_address_is_spoken() -> None:
+    [[token]] = transcribe_sentences(["amy@school.com"], {})
+
+    assert [word.spelling for word in token.words] == ["amy", "at", "school", "dot", "com"]
 
 
 @pytest.mark.parametrize("override", ["red", "r eh1 d", "R EH D"])

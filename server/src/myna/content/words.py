@@ -8,7 +8,7 @@ from myna.content.schemas import WordMapping
 from myna.library.glossary import normalize_headword
 from myna.library.pronunciations import PronunciationTracker
 from myna.speech.phones import InvalidPhonesError, parse_phones
-from myna.speech.text import split_tokens, strip_overrides
+from myna.speech.problems import describe_unknown_word, find_text_error
 from myna.speech.transcription import find_unknown_words
 
 
@@ -55,18 +55,15 @@ def check_spoken_texts(context: ContentContext) -> None:
     reported_words = set()
     for spoken_text in context.progress.track(context.texts, description="Checking pronunciations"):
         text, location = spoken_text.text, spoken_text.location
-        if not any(token.word for token in split_tokens(text)):
-            context.add_error(location, f"The text {text!r} has no English word")
-        if {"{", "}"} & set(strip_overrides(text)):
-            context.add_error(location, f"Unmatched brace in {text!r}")
+        if message := find_text_error(text):
+            context.add_error(location, message)
         tracker = PronunciationTracker(context.pronunciations)
         unknown_words = find_unknown_words(text, tracker)
         context.used_pronunciations[text] = tracker.used_entries
         for word in unknown_words:
             if (location.file, word) not in reported_words:
                 reported_words.add((location.file, word))
-                message = f"No known pronunciation for {word!r}; correct it, or add it to pronunciations/"
-                context.add_error(location, message)
+                context.add_error(location, describe_unknown_word(word))
 
 
 def _check_headword(context: ContentContext, kind: str, headword: str, location: Location) -> None:

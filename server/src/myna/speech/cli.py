@@ -6,6 +6,7 @@ from typing import Annotated, NoReturn
 import typer
 
 from myna.speech.phones import InvalidPhonesError, remove_stress
+from myna.speech.problems import describe_unknown_word, find_text_error
 
 app = typer.Typer(help="Inspect speech synthesis.", no_args_is_help=True)
 
@@ -21,8 +22,13 @@ def synthesize_text(
     output: Annotated[Path, typer.Option(dir_okay=False, help="The file to write: .wav, or else AAC.")],
     voice: VoiceOption = VoiceOption.FEMALE,
     directory: Annotated[
-        Path, typer.Option(help="The content directory whose pronunciations apply, if it exists.")
-    ] = Path("content"),
+        Path | None,
+        typer.Option(
+            exists=True,
+            file_okay=False,
+            help="The content directory whose pronunciations apply; by default content, if it exists.",
+        ),
+    ] = None,
     as_json: Annotated[bool, typer.Option("--json", help="Print the tokens as JSON.")] = False,
 ) -> None:
     """Speak a text, and print the timing and phones of each token."""
@@ -33,9 +39,9 @@ def synthesize_text(
     from myna.speech.transcription import find_unknown_words, transcribe_sentences
 
     sentences = split_sentences(text)
-    pronunciations = _read_pronunciations(directory)
-    if not sentences:
-        _exit_with_error("TEXT is empty")
+    pronunciations = _read_pronunciations(directory or Path("content"))
+    if message := find_text_error(text):
+        _exit_with_error(message)
     if not output.parent.is_dir():
         _exit_with_error(f"The directory {output.parent} does not exist")
     try:
@@ -46,7 +52,7 @@ def synthesize_text(
     write_audio(speech.samples, output)
 
     for word in find_unknown_words(text, pronunciations):
-        typer.echo(f"No known pronunciation for {word!r}; it was guessed", err=True)
+        typer.echo(f"warning: {describe_unknown_word(word)}", err=True)
     transcriptions = [token for tokens in transcribe_sentences(sentences, pronunciations) for token in tokens]
     pairs = list(zip(speech.timings, transcriptions, strict=True))
     if as_json:

@@ -11,6 +11,7 @@ from myna.speech.phones import VOWELS, Phones, ensure_stress, is_vowel, parse_ph
 # Flite stresses the wrong syllable of these. Their inflections follow the entries.
 _STRESS_CORRECTIONS = {
     "aesop": "iy1 s aa0 p",
+    "africa": "ae1 f r ih0 k ax0",
     "certificate": "s er0 t ih1 f ih0 k ax0 t",
     "collect": "k ax0 l eh1 k t",
     "enchant": "eh0 n ch ae1 n t",
@@ -18,9 +19,11 @@ _STRESS_CORRECTIONS = {
     "impress": "ih0 m p r eh1 s",
     "insult": "ih0 n s ah1 l t",
     "invite": "ih0 n v ay1 t",
+    "july": "jh uh0 l ay1",
     "kilometre": "k ih0 l aa1 m ax0 t er0",
     "kilometres": "k ih0 l aa1 m ax0 t er0 z",
     "koala": "k ow0 aa1 l ax0",
+    "luckiest": "l ah1 k iy0 ax0 s t",
     "superhero": "s uw1 p er0 hh iy1 r ow0",
 }
 _INFLECTION = re.compile(r"([a-z]{4,}?)(?:s|ed|ing|ly|ful|ness)")
@@ -43,6 +46,9 @@ def look_up_word(word: str) -> Phones | None:
     variants = list_variants(word)
     if not variants:
         return None
+    if word.endswith(("day", "days")):
+        # CMUdict also has "Mondee", but school books teach every weekday with the vowel of "day".
+        variants = [variant for variant in variants if "ey" in variant[-2:]] or variants
     predicted = predict_phones(word.replace("'", ""))
     if "'" in word:
         # Flite's prediction is for another word here: "were" for "we're".

@@ -136,6 +136,9 @@ def _is_close_adjective(context: TokenContext) -> bool:
     is_ending = context.previous_word in DETERMINERS and context.next_word in ("", "of")
     if is_ending or context.previous_head in MODALS | {"to"} or context.next_word in _OBJECT_STARTS:
         return False
+    if context.previous_word in SUBJECT_PRONOUNS:
+        # "Is it close?", but "They close at nine."
+        return not BE_FORMS.isdisjoint(context.preceding_words[1:2])
     is_held_close = context.previous_word in ("him", "her", "them", "me") and not context.next_word
     return is_held_close or context.previous_word in _CLOSE_ADJECTIVE_CUES
 
@@ -186,7 +189,8 @@ def _is_title(context: TokenContext) -> bool:
 
 
 def _is_before_number(context: TokenContext) -> bool:
-    return context.token.punctuation == "." and context.get_word(1)[:1].isdigit()
+    is_unspaced = re.fullmatch(r"[A-Za-z]+\.\d+", context.get_word(0)) is not None
+    return is_unspaced or (context.token.punctuation == "." and context.get_word(1)[:1].isdigit())
 
 
 _HETERONYMS = {

@@ -47,8 +47,8 @@ def _is_initialism(word: str, context: TokenContext) -> bool:
 def _is_article(context: TokenContext) -> bool:
     token = context.token
     if token.word not in ("a", "A"):
-        # Part of a longer token: "rock-a-bye" against "A-P-P-L-E" and "5A".
-        return bool(re.search(r"[A-Za-z]{2}-a-|^[Aa]-[a-z]{2}", token.word or ""))
+        # Part of a longer token: "rock-a-bye" and "a/an" against "A-P-P-L-E" and "5A".
+        return bool(re.search(r"[A-Za-z]{2}-a-|^[Aa][-/][a-z]{2}", token.word or ""))
     if context.previous_word in _BEFORE_LETTER or (context.previous_word in _LABELS and token.word == "A"):
         return False
     following = context.tokens[context.index + 1 : context.index + 2]

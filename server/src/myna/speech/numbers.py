@@ -71,6 +71,7 @@ MONTHS = [
 ]
 _MONTH_NAMES = frozenset(MONTHS) | {month[:3] for month in MONTHS} | {"sept"}
 _DIGIT_BY_DIGIT_CUES = frozenset({"room", "call", "dial", "bus", "flight"})
+_COUNTED_WORDS = frozenset({"children", "feet", "men", "people", "sheep", "women", "yuan"}) | _UNITS.keys()
 _MAX_CARDINAL_DIGITS = 12
 _AMOUNT = r"\d+(?:,\d{3})*(?:\.\d+)?"
 
@@ -82,6 +83,9 @@ def expand_number(text: str, previous_word: str = "", next_word: str = "") -> li
     """
     if text.isdecimal():
         return _expand_integer(text, previous_word, next_word)
+    is_after_at = previous_word == "at" and not _is_counted_word(next_word)
+    if (match := re.fullmatch(r"(\d{1,2})\.([0-5]\d)", text)) and (is_after_at or _is_time_suffix(next_word)):
+        return _expand_time(int(match[1]), int(match[2]), next_word)
     if re.fullmatch(_AMOUNT, text):
         return _expand_amount(text)
     if match := re.fullmatch(r"(\d{1,2}):(\d\d)", text):
@@ -112,19 +116,25 @@ def expand_unit(symbol: str, amount: str) -> list[str] | None:
 
 def _expand_integer(digits: str, previous_word: str, next_word: str) -> list[str]:
     is_code = len(digits) > 4 and not digits.endswith("00")
-    is_label = len(digits) >= 3 and previous_word in _DIGIT_BY_DIGIT_CUES
-    if is_code or is_label or (len(digits) > 1 and digits[0] == "0") or len(digits) > _MAX_CARDINAL_DIGITS:
+    is_label = len(digits) >= 3 and (previous_word in _DIGIT_BY_DIGIT_CUES or next_word == "bus")
+    is_phone_number = bool(re.search(r"\b\d{3,4} \d{4}\b", f"{previous_word} {digits} {next_word}"))
+    has_leading_zero = len(digits) > 1 and digits[0] == "0"
+    if is_code or is_label or is_phone_number or has_leading_zero or len(digits) > _MAX_CARDINAL_DIGITS:
         return _expand_digits(digits)
     number = int(digits)
-    if 1 <= number <= 31 and (previous_word in _MONTH_NAMES or next_word in MONTHS):
+    if 1 <= number <= 31 and (previous_word in _MONTH_NAMES or next_word in _MONTH_NAMES):
         return _expand_ordinal(number)
-    is_count = (next_word.endswith("s") and next_word not in ("is", "was", "as")) or next_word in (
-        "people",
-        "yuan",
-    )
-    if 1100 <= number <= 2099 and not is_count:
+    if 1100 <= number <= 2099 and not _is_counted_word(next_word):
         return _expand_year(number)
     return _expand_cardinal(number)
+
+
+def _is_counted_word(word: str) -> bool:
+    return word in _COUNTED_WORDS or (word.endswith("s") and word not in ("is", "was", "as"))
+
+
+def _is_time_suffix(word: str) -> bool:
+    return word.replace(".", "") in ("am", "pm", "o'clock")
 
 
 def _expand_cardinal(number: int) -> list[str]:
@@ -171,8 +181,7 @@ def _expand_year(year: int) -> list[str]:
 def _expand_time(hour: int, minute: int, next_word: str) -> list[str]:
     if minute:
         return _expand_cardinal(hour) + _expand_pair(minute)
-    has_own_suffix = next_word.replace(".", "") in ("am", "pm", "o'clock")
-    return _expand_cardinal(hour) + ([] if has_own_suffix else ["o'clock"])
+    return _expand_cardinal(hour) + ([] if _is_time_suffix(next_word) else ["o'clock"])
 
 
 def _expand_price(symbol: str, amount: str) -> list[str]:
@@ -185,7 +194,7 @@ def _expand_price(symbol: str, amount: str) -> list[str]:
     if whole == "0" and cents:
         return [*_expand_cardinal(cents), "pence" if symbol == "£" else "cents"]
     words = [*_expand_amount(whole), singular if whole == "1" else plural]
-    return words + _expand_cardinal(cents) if cents else words
+    return words + _expand_pair(cents) if cents else words
 
 
 def _expand_fraction(numerator: int, denominator: int) -> list[str]:

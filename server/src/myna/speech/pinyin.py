@@ -48,7 +48,7 @@ _COMMON_NAMES = parse_words(
     "bai cai cao chang chao chen cui dai dong du fei fu gao gong gu guan han hao hou hu hua hui jia jian "
     "jie jin jing ju kai kang lan lei li lian lin ling lu mei ming mulan ning ping qu ren rui shan shen shi "
     "shu su sui tai tao tian wan wang wei wen wu yan yang yao ye yi yin ying yong yu yue yun zou "
-    "sima tang ting"
+    "sima tang ting dalian fujian guilin hainan hebei nanjing shandong shenyang tianjin wuhan"
 )
 # English words that are read as pinyin only inside a Chinese name: "Mr He", "Sun Wukong".
 _AMBIGUOUS_NAMES = parse_words("an bo fan fang gang he hong long ma pan song sun tan")

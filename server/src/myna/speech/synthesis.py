@@ -22,7 +22,7 @@ from myna.speech.timings import (
 )
 from myna.speech.transcription import SpokenWord, Transcription, transcribe_sentences
 
-RENDERER_VERSION = 4
+RENDERER_VERSION = 5
 """Part of every render key. Increment it when a change alters the audio or timings of the same text."""
 
 # A faster or higher female voice has the same word error rate, so the pace that suits children is used.

@@ -42,9 +42,11 @@ _EXPANSIONS = {
     "cm": "centimeters",
 }
 _WEEKDAYS = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
-# "Sun.", "Sat.", "Jan." and "Mar." are words or names too, so they are expanded only before a number.
+# "Sun.", "Jan." and "Mar." are words or names too, so they are expanded only before a number.
 _DATE_ABBREVIATIONS = {name[:length]: name for name in MONTHS + _WEEKDAYS for length in (3, 4, 5)}
 _UNAMBIGUOUS_DATES = parse_words("mon tue tues thu thur thurs fri feb apr aug sep sept oct nov dec")
+_DATES_BEFORE_FULL_STOP = parse_words("wed sat")
+_DOMAIN_DOT = re.compile(r"\.(?=(?:com|cn|net|org|edu)\b)|(?<=\bwww)\.")
 _PART = re.compile(
     r"[¥$£€]?\d+(?:[:.,]\d+)*(?:st|nd|rd|th|%)?|(?:[A-Za-z]\.){2,}|[A-Za-z]+(?:'[A-Za-z]+)*|[&+=@#]"
 )
@@ -130,7 +132,8 @@ def _is_past_narration(token_lists: list[list[Token]], index: int) -> bool:
 def _transcribe_token(context: TokenContext, pronunciations: Pronunciations) -> Transcription:
     token = context.token
     if token.word is None:
-        return Transcription(token, ())
+        is_minus = token.text in ("-", "−", "–") and "=" in context.words and _is_between_numbers(context)
+        return Transcription(token, (_look_up_word("minus", pronunciations),) if is_minus else ())
     word = _remove_accents(token.word)
     if token.override is None:
         return Transcription(token, tuple(_transcribe_word(word, context, pronunciations)))
@@ -164,7 +167,7 @@ def _transcribe_word(word: str, context: TokenContext, pronunciations: Pronuncia
     if letters := get_spelled_letters(word, context):
         # Flite would treat the spelling "a" as an unaccented article.
         return [SpokenWord("ay" if letter == "a" else letter, LETTER_NAMES[letter]) for letter in letters]
-    parts = _PART.findall(word)
+    parts = _PART.findall(_DOMAIN_DOT.sub(" dot ", word))
     if parts != [word]:
         if "-" in word and (phones := find_listed_phones(lower, pronunciations)):
             return [SpokenWord(lower, phones)]
@@ -188,13 +191,21 @@ def _expand_word(word: str, context: TokenContext) -> list[str] | None:
         words = expand_number(word, previous, context.next_word)
         is_negative = context.token.text.startswith(("-", "−")) and word == context.token.word
         return ["minus", *words] if words and is_negative else words
-    if context.get_word(-1)[-1:].isdigit() and (unit := expand_unit(word, context.previous_word)):
+    symbol = f"°{word}" if context.token.text.startswith(("°", "℃", "℉")) else word
+    if context.get_word(-1)[-1:].isdigit() and (unit := expand_unit(symbol, context.previous_word)):
         return unit
+    if word == "x" and _is_between_numbers(context):
+        return ["times"]
     if lower in _DATE_ABBREVIATIONS and word.istitle():
-        is_before_number = context.token.punctuation == "." and context.get_word(1)[:1].isdigit()
-        if is_before_number or lower in _UNAMBIGUOUS_DATES:
+        has_full_stop = context.token.punctuation.startswith(".")
+        is_date = has_full_stop and (lower in _DATES_BEFORE_FULL_STOP or context.get_word(1)[:1].isdigit())
+        if is_date or lower in _UNAMBIGUOUS_DATES:
             return [_DATE_ABBREVIATIONS[lower]]
     return _EXPANSIONS[lower].split() if lower in _EXPANSIONS else None
+
+
+def _is_between_numbers(context: TokenContext) -> bool:
+    return context.get_word(-1).isdecimal() and context.get_word(1).isdecimal()
 
 
 def _get_s_stem(word: str, pronunciations: Pronunciations) -> str | None:
