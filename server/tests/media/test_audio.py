@@ -13,6 +13,7 @@ from myna.media.audio import (
     measure_speech_rms,
     normalize_loudness,
 )
+from myna.speech.synthesis import synthesize_speech
 
 
 def create_tone(amplitude: float) -> Samples:
@@ -27,6 +28,15 @@ def test_encoding_does_not_shift_the_audio(tmp_path: Path) -> None:
     onset = np.argmax(np.abs(decode_audio(tmp_path / "tone.m4a")) > 0.2)
 
     assert onset == pytest.approx(SAMPLE_RATE // 2, abs=32)
+
+
+def test_encoding_noise_is_30_db_below_the_speech(tmp_path: Path) -> None:
+    samples = synthesize_speech(["She sees six fish at the zoo."], "female", {}).samples
+    encode_audio(samples, tmp_path / "speech.m4a")
+
+    noise = decode_audio(tmp_path / "speech.m4a")[: len(samples)] - samples
+
+    assert 20 * np.log10(np.linalg.norm(samples) / np.linalg.norm(noise)) > 30
 
 
 def test_encoded_file_has_its_index_before_its_data(tmp_path: Path) -> None:
