@@ -6,10 +6,18 @@ from typing import Any, TypeVar
 
 import yaml
 from pydantic import BaseModel, ValidationError
+from pydantic_core import ErrorDetails
 
 from myna.content.problems import Location, Problem
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
+
+# By the start of PyYAML's own description.
+_SYNTAX_HINTS = {
+    "mapping values are not allowed": "quote a value that contains ': '",
+    "found character that cannot start": "indent with spaces, and quote a value that starts with a symbol",
+    "did not find expected": "check the indentation, brackets and quotation marks on this line and above",
+}
 
 
 class _ContentLoader(yaml.CBaseLoader):
@@ -41,7 +49,7 @@ def read_yaml_file(directory: Path, file: str, model: type[ModelT]) -> tuple[Mod
         return None, [Problem(Location(file), "The file is not UTF-8; save it with that encoding")]
     except yaml.MarkedYAMLError as error:
         entry = f"line {error.problem_mark.line + 1}" if error.problem_mark else ""
-        return None, [Problem(Location(file, entry), f"Invalid YAML: {error.problem}")]
+        return None, [Problem(Location(file, entry), _describe_syntax_error(error.problem or ""))]
     except yaml.YAMLError as error:
         return None, [Problem(Location(file), f"Invalid YAML: {error}")]
 
@@ -55,9 +63,31 @@ def read_yaml_file(directory: Path, file: str, model: type[ModelT]) -> tuple[Mod
         return model.model_validate(document), errors
     except ValidationError as error:
         return None, errors + [
-            Problem(Location(file, _describe_entry(document, detail["loc"])), detail["msg"])
+            Problem(Location(file, _describe_entry(document, detail["loc"])), _describe_schema_error(detail))
             for detail in error.errors()
         ]
+
+
+def _describe_syntax_error(problem: str) -> str:
+    hints = [hint for prefix, hint in _SYNTAX_HINTS.items() if problem.startswith(prefix)]
+    return "; ".join([f"Invalid YAML: {problem}", *hints])
+
+
+def _describe_schema_error(detail: ErrorDetails) -> str:
+    match detail["type"]:
+        case "missing":
+            return "Missing key"
+        case "extra_forbidden" if detail["input"] == "":
+            # In `{text: Hello, Amy!}`, YAML reads `Amy!` as a key without a value.
+            return "Unknown key; quote a value that contains a comma"
+        case "extra_forbidden":
+            return "Unknown key"
+        case "string_pattern_mismatch":
+            return (
+                f"{detail['input']!r} is not an id; expected lower-case letters and digits joined by hyphens"
+            )
+        case _:
+            return detail["msg"]
 
 
 def _describe_entry(document: object, path: Sequence[int | str]) -> str:

@@ -86,6 +86,7 @@ def test_sample_becomes_a_textbook(directory: Path) -> None:
         pytest.param(SAMPLE.replace("Unit 1,My things", "Unit 1: My things,"), id="title in the unit cell"),
         pytest.param(SAMPLE.replace("9799000099015", "979-9-000-09901-5"), id="hyphenated ISBN"),
         pytest.param(SAMPLE.replace(",word,", ",,").replace(",sentence,", ",,"), id="no kinds"),
+        pytest.param(SAMPLE.replace("\n,,", "\n,MYNA,", 1), id="publisher repeated in capitals"),
     ],
 )
 def test_equivalent_csv_gives_the_same_textbook(directory: Path, text: str) -> None:
@@ -93,6 +94,18 @@ def test_equivalent_csv_gives_the_same_textbook(directory: Path, text: str) -> N
         run_csv_import(directory, text, "--dry-run").stdout
         == run_csv_import(directory, SAMPLE, "--dry-run").stdout
     )
+
+
+def test_abbreviation_without_a_kind_is_a_word(directory: Path) -> None:
+    textbook = import_csv(directory, SAMPLE.replace(",word,morning,", ",,P.E.,"))
+
+    assert textbook.lessons[0].cards[0].kind == "word"
+
+
+def test_combining_accent_is_composed(directory: Path) -> None:
+    textbook = import_csv(directory, SAMPLE.replace(",morning,", ",cafe\u0301,"))
+
+    assert textbook.lessons[0].cards[0].text == "café"
 
 
 def test_workbook_with_merged_cells_and_a_numeric_isbn(directory: Path) -> None:

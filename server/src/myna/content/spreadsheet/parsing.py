@@ -90,7 +90,8 @@ def _parse_textbook_value(rows: Sequence[Row], column: Column, parse: Callable[[
     first_row = filled_rows[0]
     value = _parse_cell(first_row, column, parse)
     for row in filled_rows[1:]:
-        if _parse_cell(row, column, parse) != value:
+        is_repeated = row[column].casefold() == first_row[column].casefold()
+        if not is_repeated and _parse_cell(row, column, parse) != value:
             raise SpreadsheetError(
                 f"Row {row.number}, {column} {row[column]!r}: row {first_row.number} has "
                 f"{first_row[column]!r}; a sheet holds one textbook"

@@ -3,6 +3,7 @@
 import csv
 import io
 import re
+import unicodedata
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, time, timedelta
@@ -170,4 +171,5 @@ def _format_cell(value: object) -> str:
         return str(value).lower()
     if isinstance(value, float) and value.is_integer():
         return str(int(value))
-    return " ".join(_INVISIBLE_CHARACTERS.sub("", str(value)).split())
+    text = unicodedata.normalize("NFC", str(value))
+    return " ".join(_INVISIBLE_CHARACTERS.sub("", text).split())

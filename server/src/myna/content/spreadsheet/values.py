@@ -6,6 +6,7 @@ from collections.abc import Mapping
 from typing import TypeVar
 
 from myna.content.spreadsheet.columns import normalize_label
+from myna.image_sets.card_kinds import classify_text
 from myna.library.isbn import is_valid_isbn
 from myna.library.types import CardKind, StartGrade, Term
 from myna.speech.text import split_sentences
@@ -32,7 +33,6 @@ _UNIT_HEADING = re.compile(
     r"[\s:：.、–—-]+(.+)",
     re.IGNORECASE,
 )
-_MAX_PHRASE_WORD_COUNT = 4
 _MAX_SENTENCE_CARD_SENTENCE_COUNT = 2
 
 
@@ -43,7 +43,7 @@ def parse_kind(text: str) -> CardKind:
 def infer_kind(text: str, explanation: str) -> CardKind:
     if explanation:
         return "grammar"
-    if len(text.split()) <= _MAX_PHRASE_WORD_COUNT and text[-1] not in '.!?"”':
+    if classify_text(text) == "word":
         return "word"
     return "paragraph" if len(split_sentences(text)) > _MAX_SENTENCE_CARD_SENTENCE_COUNT else "sentence"
 
