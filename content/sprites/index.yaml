@@ -222,6 +222,8 @@ cuckoo: {height: 0.32, facing: right}
 wren: {height: 0.23, facing: right}
 nightingale: {height: 0.28, facing: right}
 bird: {height: 0.28, facing: right}
+parrot: {height: 0.42, facing: right}
+peacock: {height: 0.7, facing: right}
 robin: {height: 0.27, facing: right}
 magpie: {height: 0.34, facing: right}
 pigeon: {height: 0.32, facing: right}
@@ -281,6 +283,8 @@ hippo: {height: 0.75, facing: right}
 owl: {height: 0.42}
 swan: {height: 0.6, facing: right, anchor: surface}
 bee: {height: 0.2, facing: right, anchor: air}
+beetle: {height: 0.22, facing: right}
+fly: {height: 0.18, facing: right, anchor: air}
 wasp: {height: 0.24, facing: right, anchor: air}
 squirrel: {height: 0.36, facing: right}
 chipmunk: {height: 0.32, facing: right}
@@ -380,13 +384,11 @@ pea: {height: 0.08, kind: prop}
 mortar: {height: 0.5, kind: prop}
 nest: {height: 0.2, kind: prop}
 fire: {height: 0.42, kind: prop}
-sun: {height: 0.62, anchor: air}
+sun: {height: 0.52, anchor: air, kind: prop}
 moon: {height: 0.52, anchor: air, kind: prop}
 wind: {height: 0.48, facing: right, anchor: air}
 cloud: {height: 0.4, anchor: air, kind: prop}
 rain: {height: 0.58, anchor: air, kind: prop}
-question: {height: 0.25, anchor: overhead, kind: prop}
-surprise: {height: 0.25, anchor: overhead, kind: prop}
 flag: {height: 0.72, kind: prop}
 ball: {height: 0.18, kind: prop}
 golden-ball: {height: 0.17, kind: prop}
@@ -400,6 +402,8 @@ stones: {height: 0.12, kind: prop}
 rock: {height: 0.36, kind: prop}
 mountain: {height: 1.2, kind: prop}
 rainbow: {height: 0.55, anchor: air, kind: prop}
+flower: {height: 0.28, kind: prop}
+tea: {height: 0.14, kind: prop}
 lotus: {height: 0.24, anchor: surface, kind: prop}
 
 # Emoji animals
@@ -423,8 +427,6 @@ hatching-chick: {height: 0.24, emoji: hatching-chick}
 blackbird: {height: 0.32, facing: left, emoji: blackbird}
 penguin: {height: 0.5, emoji: penguin}
 flamingo: {height: 0.85, facing: left, emoji: flamingo}
-peacock: {height: 0.68, emoji: peacock}
-parrot: {height: 0.42, facing: left, emoji: parrot}
 phoenix: {height: 0.85, anchor: air, emoji: phoenix-bird}
 lizard: {height: 0.28, emoji: lizard}
 green-dragon: {height: 1.05, facing: left, emoji: dragon}
@@ -443,12 +445,10 @@ clam: {height: 0.24, emoji: oyster}
 snail: {height: 0.22, facing: left, emoji: snail}
 butterfly: {height: 0.24, anchor: air, emoji: butterfly}
 caterpillar: {height: 0.2, facing: left, emoji: bug}
-beetle: {height: 0.2, emoji: beetle}
 ladybird: {height: 0.18, emoji: lady-beetle}
 cricket: {height: 0.18, facing: left, emoji: cricket}
 scorpion: {height: 0.27, emoji: scorpion}
 mosquito: {height: 0.2, facing: left, anchor: air, emoji: mosquito}
-fly: {height: 0.18, anchor: air, emoji: fly}
 worm: {height: 0.17, emoji: worm}
 snowman: {height: 0.85, emoji: snowman-without-snow}
 ghost: {height: 0.7, anchor: air, emoji: ghost}
@@ -509,7 +509,6 @@ cookie: {height: 0.15, kind: prop, emoji: cookie}
 candy: {height: 0.14, kind: prop, emoji: candy}
 honey: {height: 0.24, kind: prop, emoji: honey-pot}
 milk: {height: 0.19, kind: prop, emoji: glass-of-milk}
-tea: {height: 0.14, kind: prop, emoji: teacup-without-handle}
 teapot: {height: 0.22, facing: left, kind: prop, emoji: teapot}
 salt: {height: 0.17, kind: prop, emoji: salt}
 butter: {height: 0.13, kind: prop, emoji: butter}
@@ -528,7 +527,6 @@ rose: {height: 0.32, kind: prop, emoji: rose}
 wilted-flower: {height: 0.3, kind: prop, emoji: wilted-flower}
 tulip: {height: 0.3, kind: prop, emoji: tulip}
 sunflower: {height: 0.48, kind: prop, emoji: sunflower}
-flower: {height: 0.28, kind: prop, emoji: blossom}
 cherry-blossom: {height: 0.19, kind: prop, emoji: cherry-blossom}
 hibiscus: {height: 0.21, kind: prop, emoji: hibiscus}
 hyacinth: {height: 0.32, kind: prop, emoji: hyacinth}
@@ -644,14 +642,16 @@ sled: {height: 0.3, kind: prop, emoji: sled}
 telescope: {height: 0.55, kind: prop, emoji: telescope}
 
 # Symbols
-zzz: {height: 0.25, anchor: overhead, kind: prop, emoji: zzz}
-heart: {height: 0.25, anchor: overhead, kind: prop, emoji: red-heart}
-broken-heart: {height: 0.25, anchor: overhead, kind: prop, emoji: broken-heart}
-idea: {height: 0.25, anchor: overhead, kind: prop, emoji: light-bulb}
-anger: {height: 0.25, anchor: overhead, kind: prop, emoji: anger-symbol}
-music: {height: 0.25, anchor: overhead, kind: prop, emoji: musical-notes}
-tears: {height: 0.25, anchor: overhead, kind: prop, emoji: sweat-droplets}
+question: {height: 0.25, anchor: overhead, kind: prop}
+surprise: {height: 0.25, anchor: overhead, kind: prop}
+zzz: {height: 0.25, anchor: overhead, kind: prop}
+tears: {height: 0.25, anchor: overhead, kind: prop}
+anger: {height: 0.25, anchor: overhead, kind: prop}
+heart: {height: 0.25, anchor: overhead, kind: prop}
+idea: {height: 0.25, anchor: overhead, kind: prop}
+music: {height: 0.25, anchor: overhead, kind: prop}
+dizzy: {height: 0.25, anchor: overhead, kind: prop}
+speech: {height: 0.25, anchor: overhead, kind: prop}
+thought: {height: 0.25, anchor: overhead, kind: prop}
+broken-heart: {height: 0.25, anchor: overhead, kind: prop}
 sparkles: {height: 0.25, anchor: overhead, kind: prop, emoji: sparkles}
-dizzy: {height: 0.25, anchor: overhead, kind: prop, emoji: dizzy}
-speech: {height: 0.25, anchor: overhead, kind: prop, emoji: speech-balloon}
-thought: {height: 0.25, anchor: overhead, kind: prop, emoji: thought-balloon}

@@ -120,6 +120,16 @@ def test_support_suits_the_terrain(terrain: Terrain, sprite: Sprite, expected: S
     assert compute_layout(terrain, [sprite])[0].support is expected
 
 
+def test_a_symbol_on_another_sprite_does_not_lower_the_sun() -> None:
+    sun = build_sprite("sun", height=0.6, anchor=Anchor.AIR, kind=SpriteKind.PROP)
+    heart = build_sprite("heart", height=0.25, anchor=Anchor.OVERHEAD, kind=SpriteKind.PROP)
+
+    with_symbol = compute_layout(Terrain.LAND, [build_sprite(), heart, sun])
+    without_symbol = compute_layout(Terrain.LAND, [build_sprite(), sun])
+
+    assert with_symbol[-1].box == without_symbol[-1].box
+
+
 def test_a_swimmer_crosses_the_waterline() -> None:
     [fish] = compute_layout(Terrain.SHORE, [build_sprite(height=0.3, anchor=Anchor.WATER)])
 

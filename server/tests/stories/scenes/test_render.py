@@ -84,6 +84,15 @@ def test_cover_leaves_the_title_area_plain() -> None:
     assert len(list_colors(cover.crop((24, 0, 360, 192)))) == 1
 
 
+@pytest.mark.parametrize(("anchor", "expected"), [(Anchor.GROUND, True), (Anchor.AIR, False)])
+def test_cover_puts_only_a_ground_sprite_on_the_ground(anchor: Anchor, expected: bool) -> None:
+    companion = build_sprite(height=0.5, anchor=anchor, body='<rect width="50" height="100" fill="blue"/>')
+
+    cover = render_cover(CoverColor.YELLOW, [build_sprite(), companion], 360)
+
+    assert (BLUE in list_colors(cover.crop((0, 420, 360, 480)))) is expected
+
+
 @pytest.mark.parametrize("sprite_count", [0, 3])
 def test_cover_requires_one_or_two_sprites(sprite_count: int) -> None:
     with pytest.raises(ValueError, match=f"sprites has {sprite_count} items"):

@@ -41,7 +41,8 @@ def artwork() -> Artwork:
 def run_preview(directory: Path, target: str, scene_line: str = "@ meadow fox") -> Result:
     """Preview a one-scene book that uses the starter artwork, writing to `directory`/output."""
     for name in ("sprites", "backgrounds"):
-        (directory / name).symlink_to(CONTENT_DIRECTORY / name)
+        if not (directory / name).exists():
+            (directory / name).symlink_to(CONTENT_DIRECTORY / name)
     (directory / "stories").mkdir()
     (directory / "stories/fables.yaml").write_text(BOOK.replace("SCENE_LINE", scene_line), encoding="utf-8")
     options = ["--output", str(directory / "output"), "--emoji-directory", str(EMOJI_DIRECTORY)]
@@ -91,3 +92,11 @@ def test_preview_names_what_it_cannot_draw(
 
     assert result.exit_code == 2
     assert expected in result.output
+
+
+@pytest.mark.parametrize("target", ["fables", "sprites"])
+def test_preview_names_a_sprite_without_a_file(tmp_path: Path, target: str) -> None:
+    (tmp_path / "sprites").mkdir()
+    (tmp_path / "sprites/index.yaml").write_text("fox: {height: 0.6}")
+
+    assert "'fox' has no usable SVG source" in run_preview(tmp_path, target).output

@@ -10,7 +10,7 @@ from PIL import Image
 from myna.stories.content.artwork import Artwork
 from myna.stories.content.reading import ParsedStory, StoryContent
 from myna.stories.content.schemas import BookEntry
-from myna.stories.scenes.artwork import MAX_SPRITE_COUNT, Sprite
+from myna.stories.scenes.artwork import MAX_SPRITE_COUNT, Background, Sprite
 from myna.stories.scenes.contact_sheet import Tile, render_contact_sheet
 from myna.stories.scenes.cover import render_cover
 from myna.stories.scenes.raster import rasterize_svg
@@ -90,8 +90,9 @@ def _render_scene_tile(artwork: Artwork, background_name: str, sprite_names: Seq
         raise PreviewError(f"unknown background {background_name!r} in {line!r}")
     if len(sprite_names) > MAX_SPRITE_COUNT:
         raise PreviewError(f"{line!r} has more than {MAX_SPRITE_COUNT} sprites")
-    sprites = _get_sprites(artwork, sprite_names)
-    return Tile(render_scene(artwork.backgrounds[background_name], sprites, _SCENE_WIDTH), line)
+    background, sprites = artwork.backgrounds[background_name], _get_sprites(artwork, sprite_names)
+    _require_source(background)
+    return Tile(render_scene(background, sprites, _SCENE_WIDTH), line)
 
 
 def _render_cover_tile(artwork: Artwork, book: BookEntry) -> Tile:
@@ -100,6 +101,7 @@ def _render_cover_tile(artwork: Artwork, book: BookEntry) -> Tile:
 
 
 def _render_sprite_tile(sprite: Sprite) -> Tile:
+    _require_source(sprite)
     image = rasterize_svg(sprite.svg, _SPRITE_SIZE, _SPRITE_SIZE)
     backdrop = Image.new("RGB", (_SPRITE_SIZE, _SPRITE_SIZE), _SPRITE_BACKDROP)
     backdrop.paste(image, ((_SPRITE_SIZE - image.width) // 2, _SPRITE_SIZE - image.height), image)
@@ -109,4 +111,11 @@ def _render_sprite_tile(sprite: Sprite) -> Tile:
 def _get_sprites(artwork: Artwork, names: Sequence[str]) -> list[Sprite]:
     if unknown_names := [name for name in names if name not in artwork.sprites]:
         raise PreviewError(f"unknown sprites: {', '.join(unknown_names)}")
+    for name in names:
+        _require_source(artwork.sprites[name])
     return [artwork.sprites[name] for name in names]
+
+
+def _require_source(item: Sprite | Background) -> None:
+    if not item.svg:
+        raise PreviewError(f"{item.name!r} has no usable SVG source; run `validate` for the cause")

@@ -5,7 +5,7 @@ from enum import StrEnum
 
 from PIL import Image
 
-from myna.stories.scenes.artwork import Facing, Sprite
+from myna.stories.scenes.artwork import Anchor, Facing, Sprite, SpriteKind
 from myna.stories.scenes.drawing import draw_placement
 from myna.stories.scenes.layout import Placement, Support, get_aspect_ratio
 from myna.stories.scenes.raster import Box, rasterize_svg, wrap_svg
@@ -17,6 +17,8 @@ _ART_AREA = Box(40, 205, 304, 235)
 _GAP = 8
 _MIN_HEIGHT_RATIO = 0.45
 _MAX_HEIGHT_RATIO = 1.35
+# The share of the free height that lies below an air sprite: a sun is higher than a dragon.
+_AIR_ELEVATIONS = {SpriteKind.CHARACTER: 0.4, SpriteKind.PROP: 0.85}
 
 
 class CoverColor(StrEnum):
@@ -68,7 +70,10 @@ def _place_sprites(sprites: Sequence[Sprite]) -> list[Placement]:
     for sprite, width, height, facing in zip(
         sprites, widths, heights, (Facing.RIGHT, Facing.LEFT), strict=False
     ):
-        box = Box(left, _ART_AREA.bottom - height * scale, width * scale, height * scale)
-        placements.append(Placement(sprite, box, sprite.facing not in (Facing.FRONT, facing), Support.SHADOW))
+        is_in_air = sprite.anchor is Anchor.AIR
+        elevation = _AIR_ELEVATIONS[sprite.kind] * (_ART_AREA.height - height * scale) if is_in_air else 0
+        box = Box(left, _ART_AREA.bottom - elevation - height * scale, width * scale, height * scale)
+        is_mirrored = sprite.facing not in (Facing.FRONT, facing)
+        placements.append(Placement(sprite, box, is_mirrored, Support.NONE if is_in_air else Support.SHADOW))
         left = box.right + _GAP
     return placements

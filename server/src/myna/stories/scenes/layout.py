@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from enum import StrEnum
+from itertools import pairwise
 
 from myna.stories.scenes.artwork import MAX_SPRITE_COUNT, Anchor, Facing, Sprite, SpriteKind, Terrain
 from myna.stories.scenes.raster import Box, measure_svg
@@ -111,7 +112,8 @@ def compute_layout(terrain: Terrain, sprites: Sequence[Sprite]) -> list[Placemen
         for index, sprite in enumerate(sprites)
     ]
     row = [sprite for sprite, attached in zip(sprites, is_attached, strict=True) if not attached]
-    row_placements = iter(_place_row(terrain, row, has_symbols=any(is_attached)))
+    has_symbol = [following for attached, following in pairwise([*is_attached, False]) if not attached]
+    row_placements = iter(_place_row(terrain, row, has_symbol))
     placements: list[Placement] = []
     for sprite, attached in zip(sprites, is_attached, strict=True):
         if attached:
@@ -127,7 +129,7 @@ def get_aspect_ratio(sprite: Sprite) -> float:
     return bounds.width / bounds.height
 
 
-def _place_row(terrain: Terrain, sprites: Sequence[Sprite], has_symbols: bool) -> list[Placement]:
+def _place_row(terrain: Terrain, sprites: Sequence[Sprite], has_symbol: Sequence[bool]) -> list[Placement]:
     if not sprites:
         return []
     supports = [_choose_support(terrain, sprite) for sprite in sprites]
@@ -135,8 +137,8 @@ def _place_row(terrain: Terrain, sprites: Sequence[Sprite], has_symbols: bool) -
         get_aspect_ratio(sprite) * _SUPPORT_WIDTH_RATIOS.get(support, 1)
         for sprite, support in zip(sprites, supports, strict=True)
     ]
-    top_margin = _MARGIN + (_OVERHEAD_SIZE if has_symbols else 0)
-    heights = _compute_heights(sprites, footprint_ratios, _GROUND_LINES[terrain] - top_margin)
+    top_margins = [_MARGIN + (_OVERHEAD_SIZE if is_present else 0) for is_present in has_symbol]
+    heights = _compute_heights(sprites, footprint_ratios, _GROUND_LINES[terrain] - max(top_margins))
     column_widths = _compute_column_widths(heights, footprint_ratios)
     free_width = SCENE_WIDTH - 2 * _MARGIN - sum(column_widths)
     gap = min(_MAX_GAP, max(_MIN_GAP, free_width / (len(sprites) + 1)))
@@ -146,7 +148,7 @@ def _place_row(terrain: Terrain, sprites: Sequence[Sprite], has_symbols: bool) -
     for index, sprite in enumerate(sprites):
         height = heights[index]
         width = height * get_aspect_ratio(sprite)
-        top = max(top_margin, _compute_top(terrain, sprite, supports[index], height))
+        top = max(top_margins[index], _compute_top(terrain, sprite, supports[index], height))
         box = Box(left + (column_widths[index] - width) / 2, top, width, height)
         is_mirrored = sprite.facing not in (Facing.FRONT, _choose_facing(sprites, index))
         placements.append(Placement(sprite, box, is_mirrored, supports[index]))

@@ -13,7 +13,7 @@ from myna.stories.scenes.raster import Box, rasterize_svg, wrap_svg
 from myna.stories.scenes.variants import apply_variants
 
 # Part of media cache keys: increment it when the same inputs give different pixels.
-SCENE_RENDERER_VERSION = 2
+SCENE_RENDERER_VERSION = 3
 
 # Scene units around a placement that contain any support.
 _LAYER_PADDING = 80
