@@ -27,7 +27,7 @@ blind: 看不见的
 blue: 蓝色（的） | blue-circle
 blue-green: 蓝绿色的
 bored: 觉得无聊的
-boring: 无聊的
+boring: 无聊的 | yawning-face
 brave: 勇敢的
 bright: 明亮的；聪明的
 broad: 宽的
@@ -84,7 +84,7 @@ enormous: 巨大的
 equal: 相等的；平等的
 everyday: 日常的
 excited: 兴奋的 | star-struck
-exciting: 令人兴奋的
+exciting: 令人兴奋的 | star-struck
 expensive: 昂贵的
 extra: 额外的
 faint: 晕倒；微弱的
@@ -117,7 +117,7 @@ funny: 好笑的 | face-with-tears-of-joy
 furious: 非常生气的 | pouting-face
 furry: 毛茸茸的
 gentle: 温柔的
-glad: 高兴的
+glad: 高兴的 | smiling-face-with-smiling-eyes
 golden: 金色的
 gone: 不见了；走了
 good: 好的 | thumbs-up-light
@@ -135,7 +135,7 @@ hard: 努力地；用力地；难的；硬的
 hard-working: 勤奋的
 harmless: 不会伤人的
 healthy: 健康的
-heavy: 重的
+heavy: 重的 | person-lifting-weights-light
 helpful: 乐于助人的
 high: 高的；高高地
 hollow: 空心的；洞
@@ -145,7 +145,7 @@ honest: 诚实的
 hot: 热的；烫的；辣的 | hot-face
 hotter: 更热的
 huge: 巨大的
-hungry: 饿的
+hungry: 饿的 | drooling-face
 icy: 冰冷的
 ill: 生病的 | face-with-thermometer
 important: 重要的
@@ -220,7 +220,7 @@ rich: 富有的
 ripe: 熟的
 rotten: 腐烂的
 rough: 粗糙的；粗暴的
-round: 圆的；围绕
+round: 圆的；围绕 | orange-circle
 royal: 王室的
 rude: 粗鲁的
 sad: 难过的 | crying-face

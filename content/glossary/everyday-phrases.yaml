@@ -19,11 +19,11 @@ hello: 你好 | waving-hand-light
 hey: 嘿
 hi: 嗨 | waving-hand-light
 hooray: 好哇 | party-popper
-hurry up: 快点
+hurry up: 快点 | person-running-light
 in front of: 在……前面
 line up: 排队
 look after: 照顾
-look for: 寻找
+look for: 寻找 | magnifying-glass-tilted-left
 miaow: 喵（猫叫声）
 miss: 想念；错过；没打中；女士
 moo: 哞（牛叫声）
@@ -44,7 +44,7 @@ quack: 嘎（鸭叫声）
 shh: 嘘 | shushing-face
 sir: 先生
 sit down: 坐下
-sorry: 对不起；难过的
+sorry: 对不起；难过的 | person-bowing-light
 stand up: 起立 | person-standing-light
 sure: 确信的；当然
 take off: 脱下；起飞

@@ -31,7 +31,7 @@ cream: 奶油
 cucumber: 黄瓜 | cucumber
 cup: 杯子 | teacup-without-handle
 dinner: 晚餐；正餐 | pot-of-food
-dish: 盘子；菜肴
+dish: 盘子；菜肴 | fork-and-knife-with-plate
 dough: 面团
 dumpling: 饺子；团子 | dumpling
 egg: 鸡蛋 | egg

@@ -128,7 +128,7 @@ less: 更少
 let: 让
 let's: 让我们
 lot: 许多；非常
-loudly: 大声地
+loudly: 大声地 | loudspeaker
 many: 许多
 may: 可以；五月
 maybe: 也许

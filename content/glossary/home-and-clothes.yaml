@@ -155,7 +155,7 @@ sheepskin: 羊皮
 sheet: 床单；一张
 shelf: 架子
 shelves: 架子（复数）
-shirt: 衬衫
+shirt: 衬衫 | necktie
 shoe: 鞋 | running-shoe
 shorts: 短裤 | shorts
 shower: 淋浴；一阵（雨）

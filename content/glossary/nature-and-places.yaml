@@ -1,11 +1,11 @@
 abroad: 在国外
-africa: 非洲
+africa: 非洲 | globe-showing-europe-africa
 air: 空气；空中
 airport: 机场 | airplane-departure
 america: 美国
 ash: 灰
 australia: 澳大利亚
-bamboo: 竹子
+bamboo: 竹子 | pine-decoration
 bank: 河岸；银行
 barn: 谷仓
 bathhouse: 澡堂
@@ -103,7 +103,7 @@ inn: 客栈
 island: 岛 | desert-island
 journey: 旅程
 kingdom: 王国
-lake: 湖
+lake: 湖 | national-park
 land: 土地；国度；降落
 lane: 小巷
 leaf: 叶子 | leaf-fluttering-in-wind
@@ -129,7 +129,7 @@ nature: 大自然 | national-park
 north: 北方
 north-west: 西北
 pagoda: 宝塔
-palace: 宫殿
+palace: 宫殿 | castle
 park: 公园 | national-park
 part: 部分；角色
 path: 小路
@@ -172,7 +172,7 @@ shop: 商店；购物 | convenience-store
 shore: 岸
 side: 一边；一方
 sign: 标志；招牌；迹象
-sky: 天空
+sky: 天空 | sun-behind-small-cloud
 smoke: 烟
 snow: 雪；下雪 | snowflake
 snowflake: 雪花 | snowflake
@@ -207,7 +207,7 @@ thunder: 雷；雷声
 ticket: 票 | ticket
 tip: 尖端
 top: 顶部
-tower: 塔
+tower: 塔 | tokyo-tower
 town: 城镇 | houses
 track: 足迹；小路
 tractor: 拖拉机 | tractor

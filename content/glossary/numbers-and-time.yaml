@@ -2,7 +2,7 @@ afternoon: 下午
 april: 四月
 august: 八月
 autumn: 秋天 | maple-leaf
-bedtime: 睡觉时间
+bedtime: 睡觉时间 | person-in-bed-light
 birthday: 生日 | birthday-cake
 calendar: 日历 | calendar
 centimetre: 厘米

@@ -108,7 +108,7 @@ hair: 头发；毛
 hand: 手；递给 | hand-with-fingers-splayed-light
 happiness: 幸福
 head: 头；朝……走
-headache: 头疼
+headache: 头疼 | face-with-head-bandage
 health: 健康
 heart: 心 | red-heart
 helper: 帮手

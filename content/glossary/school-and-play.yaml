@@ -1,6 +1,6 @@
 actor: 演员
 address: 地址
-answer: 回答；答案
+answer: 回答；答案 | person-raising-hand-light
 art: 美术 | artist-palette
 badminton: 羽毛球 | badminton
 bag: 袋子；包
@@ -53,7 +53,7 @@ homework: 家庭作业 | memo
 idea: 主意 | light-bulb
 ink: 墨水
 invention: 发明 | light-bulb
-joke: 玩笑
+joke: 玩笑 | face-with-tears-of-joy
 kite: 风筝 | kite
 kung: 功（功夫的“功”）
 kung fu: 功夫 | martial-arts-uniform
@@ -89,7 +89,7 @@ pe: 体育课 | person-running-light
 pen: 钢笔 | fountain-pen
 pencil: 铅笔 | pencil
 pencil case: 笔袋
-photo: 照片
+photo: 照片 | framed-picture
 piano: 钢琴 | musical-keyboard
 picture: 图画 | framed-picture
 playground: 操场 | playground-slide

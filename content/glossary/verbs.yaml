@@ -1,4 +1,4 @@
-add: 加上；补充说
+add: 加上；补充说 | plus
 agree: 同意；答应
 arms: 胳膊（复数） | flexed-biceps-light
 arrive: 到达
@@ -16,7 +16,7 @@ blow: 吹
 boil: 煮
 born: 出生
 borrow: 借入
-bought: 买（过去式）
+bought: 买（过去式） | shopping-bags
 break: 打破；断；课间休息
 breathe: 呼吸
 bring: 带来
@@ -24,7 +24,7 @@ broke: 打破；断（过去式）
 brought: 带来（过去式）
 brush: 刷；毛笔
 build: 建造
-built: 建造（过去式）
+built: 建造（过去式） | building-construction
 buy: 买 | shopping-bags
 call: 叫；喊；打电话
 came: 来（过去式）
@@ -38,7 +38,7 @@ change: 改变；换
 chase: 追赶
 chat: 聊天 | speech-balloon
 check: 检查 | check-mark
-cheer: 欢呼；加油；（cheer up）振作
+cheer: 欢呼；加油；（cheer up）振作 | raising-hands-light
 choose: 选择
 chose: 选择（过去式）
 clap: 拍手 | clapping-hands-light
@@ -82,7 +82,7 @@ fight: 争吵；打架；战斗
 fill: 装满；填满
 find: 找到
 finding: 找到
-finish: 完成
+finish: 完成 | chequered-flag
 fix: 修理 | wrench
 fixed: 修好了
 flew: 飞（过去式）
@@ -106,18 +106,18 @@ guess: 猜 | thinking-face
 hang: 悬挂
 happen: 发生
 hear: 听见 | ear-light
-heard: 听见（过去式）
+heard: 听见（过去式） | ear-light
 held: 拿着；抓住；举办（过去式）
 help: 帮助
 hid: 躲藏（过去式）
-hide: 躲藏
+hide: 躲藏 | see-no-evil-monkey
 hit: 打；撞
 hold: 拿着；抓住；装得下；举办
 hop: 单脚跳；蹦
 hope: 希望
 hug: 拥抱 | hugging-face
 hurry: 赶快；匆忙
-hurt: 疼；弄伤
+hurt: 疼；弄伤 | face-with-head-bandage
 invent: 发明
 invite: 邀请
 join: 加入；连接
@@ -151,7 +151,7 @@ make: 做；制作；使
 matter: 问题；要紧
 mean: 意思是；有意；小气的；刻薄的
 meet: 遇见；见面 | handshake
-melt: 融化
+melt: 融化 | melting-face
 met: 遇见（过去式）
 mind: 介意；头脑；想法
 mix: 混合
@@ -193,7 +193,7 @@ reuse: 再利用
 ride: 骑 | person-biking-light
 ring: 戒指；圆圈；响铃
 rise: 升起
-rode: 骑（过去式）
+rode: 骑（过去式） | person-biking-light
 roll: 滚动
 row: 划船；一排 | person-rowing-boat-light
 run: 跑 | person-running-light
@@ -204,7 +204,7 @@ sat: 坐（过去式）
 save: 救；节约；存（钱）
 saw: 看见（过去式）；锯子
 say: 说
-see: 看见
+see: 看见 | eyes
 sell: 卖
 send: 派；送；寄
 sent: 派；送；寄（过去式）
@@ -212,7 +212,7 @@ shake: 摇动；发抖
 share: 分享
 shine: 照耀；发光
 shook: 摇动；发抖；握（过去式）
-shout: 喊叫
+shout: 喊叫 | speaking-head
 show: 给……看；演出
 shut: 关上
 sing: 唱歌 | microphone
@@ -229,7 +229,7 @@ smell: 闻；气味 | nose-light
 smile: 微笑 | smiling-face-with-smiling-eyes
 sold: 卖（过去式）
 speak: 说；讲 | speaking-head
-spell: 拼写；咒语
+spell: 拼写；咒语 | input-latin-letters
 spend: 花费；度过
 spent: 花费；度过（过去式）
 spoke: 说（过去式）
@@ -241,21 +241,21 @@ stood: 站（过去式）
 stop: 停下
 study: 学习；书房
 succeed: 成功
-swam: 游泳（过去式）
+swam: 游泳（过去式） | person-swimming-light
 sweep: 扫 | broom
 swept: 扫（过去式）
 swim: 游泳 | person-swimming-light
 take: 拿；带；花费；乘坐
 talk: 说话 | speech-balloon
-taste: 尝；味道
-taught: 教（过去式）
-teach: 教
+taste: 尝；味道 | face-savoring-food
+taught: 教（过去式） | teacher-light
+teach: 教 | teacher-light
 tell: 告诉；讲；分辨
 think: 想；认为 | thinking-face
 thought: 想（过去式）；想法
 threw: 扔（过去式）
 throw: 扔
-tie: 系；绑
+tie: 系；绑 | knot
 told: 告诉（过去式）
 took: 拿；带；花费（过去式）
 touch: 摸；碰
@@ -266,7 +266,7 @@ understand: 明白
 use: 使用
 used: 使用（过去式）；过去常常；习惯的
 visit: 看望；参观
-wait: 等待
+wait: 等待 | hourglass-not-done
 wake: 醒来
 walk: 走路 | person-walking-light
 want: 想要
