@@ -1,6 +1,6 @@
+import arrowCircleDown from '@iconify-icons/fluent/arrow-circle-down-24-filled';
 import arrowClockwise from '@iconify-icons/fluent/arrow-clockwise-24-filled';
 import arrowDownload from '@iconify-icons/fluent/arrow-download-24-filled';
-import checkmarkUnderlineCircle from '@iconify-icons/fluent/checkmark-underline-circle-20-filled';
 import deleteIcon from '@iconify-icons/fluent/delete-24-filled';
 import errorCircle from '@iconify-icons/fluent/error-circle-24-filled';
 import { useState, type ReactNode } from 'react';
@@ -30,7 +30,7 @@ const statusIcons = {
   none: arrowDownload,
   downloading: arrowDownload,
   failed: errorCircle,
-  downloaded: checkmarkUnderlineCircle,
+  downloaded: arrowCircleDown,
 };
 
 /** Starts a download. Once it has started, opens a sheet with its progress, retry and deletion. */

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ErrorState } from '@/components/QueryState';
-import { LessonFrame, Skeleton } from '@/design-system';
+import { LessonFrame } from '@/design-system';
 import { getDeckKey, type CardRef } from '@/domain/progress/deck';
 import type { LessonStage } from '@/domain/progress/records';
 import { usePaywallOnRefusal } from '@/hooks/usePaywallOnRefusal';
 import { PracticeSession } from '@/screens/Practice/PracticeSession';
+import { PracticeSkeleton } from '@/screens/Practice/PracticeSkeleton';
 import type { Deck } from '@/stores/decks';
 import { addPracticeTime, markCard } from '@/stores/progress/actions';
 
@@ -20,14 +21,7 @@ export function PracticeLoading({ error, onRetry }: PracticeLoadingProps): React
   const navigation = useNavigation();
   return (
     <LessonFrame onClose={navigation.goBack}>
-      {error ? (
-        <ErrorState error={error} onRetry={onRetry} />
-      ) : (
-        <>
-          <Skeleton height={60} />
-          <Skeleton height={280} />
-        </>
-      )}
+      {error ? <ErrorState error={error} onRetry={onRetry} /> : <PracticeSkeleton />}
     </LessonFrame>
   );
 }

@@ -25,8 +25,8 @@ async function choosePhotos(...uris) {
 test('the eighth photo is refused with a message', async () => {
   await choosePhotos(...'abcdefgh');
 
-  expect(await screen.findByText('7 of 7')).toBeOnTheScreen();
   expect(screen.getByText(/up to 7 photos/)).toBeOnTheScreen();
+  expect(await screen.findByText('7 of 7')).toBeOnTheScreen();
 });
 
 test('Add a page with seven photos says that seven is the limit', async () => {
