@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addDays } from 'date-fns';
 import { randomUUID } from 'expo-crypto';
 
+import { waitForDuration } from '@/domain/delay';
 import {
   BillingError,
   NO_STORE_SUBSCRIPTION,
@@ -25,7 +26,7 @@ export const BILLING_OUTCOMES = [
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
 const PURCHASE_KEY = 'myna-dev/purchase';
-const SLOW_PURCHASE_MS = 8000;
+const SLOW_RESPONSE_MS = 8000;
 const TRIAL_DAY_COUNT = 7;
 
 const YEARLY: BillingProduct = {
@@ -67,6 +68,10 @@ function createSubscription(
 
 /** A store that charges nothing and ends each request as `getOutcome` says. */
 export function createFakeBilling(getOutcome: () => BillingOutcome): BillingService {
+  async function delayIfSlow(): Promise<void> {
+    if (getOutcome() === 'slow') await waitForDuration(SLOW_RESPONSE_MS);
+  }
+
   async function getStatus(): Promise<StoreSubscription> {
     const json = await AsyncStorage.getItem(PURCHASE_KEY);
     return json === null ? NO_STORE_SUBSCRIPTION : (JSON.parse(json) as StoreSubscription);
@@ -77,7 +82,7 @@ export function createFakeBilling(getOutcome: () => BillingOutcome): BillingServ
     if (outcome === 'cancelled' || outcome === 'failed' || outcome === 'unavailable') {
       throw new BillingError(outcome);
     }
-    if (outcome === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_PURCHASE_MS));
+    await delayIfSlow();
     const subscription = createSubscription(productId, outcome === 'slow' ? 'trial' : outcome);
     await AsyncStorage.setItem(PURCHASE_KEY, JSON.stringify(subscription));
     return subscription;
@@ -87,6 +92,7 @@ export function createFakeBilling(getOutcome: () => BillingOutcome): BillingServ
     managementUrl: STORE_MANAGEMENT_URL,
     async getProducts() {
       if (getOutcome() === 'unavailable') throw new BillingError('unavailable');
+      await delayIfSlow();
       return [YEARLY, MONTHLY];
     },
     purchase,
