@@ -144,3 +144,13 @@ def test_load_recovers_from_an_emptied_media_directory(
     card_set = subscribed_client.get("/cards?lessonId=hello").json()
     assert card_set["mediaStatus"] == "pending"
     assert subscribed_client.get(card_set["cards"][0]["imageUrl"]).status_code == 200
+
+
+def test_missing_setting_is_named(sample_content: SampleContent, monkeypatch: pytest.MonkeyPatch) -> None:
+    monkeypatch.delenv("MYNA_MEDIA_DIRECTORY")
+    # The uncached function reads the environment again.
+    monkeypatch.setattr("myna.settings.get_settings", get_settings.__wrapped__)
+
+    result = sample_content.run_command("load", *FONT_OPTION)
+
+    assert (result.exit_code, result.stderr) == (1, "MYNA_MEDIA_DIRECTORY: Field required\n")

@@ -112,6 +112,7 @@ def run_load(
     from myna.media.images import has_font, store_font
     from myna.media.storage import get_storage
 
+    _require_settings()
     storage = get_storage()
     fingerprint = storage.derive_name(compute_fingerprint(directory, emoji_directory, font_file))
     with open_session() as session:
@@ -151,6 +152,7 @@ def run_render(
     from myna.content.rendering import list_render_jobs, render_jobs
     from myna.database import open_session
 
+    _require_settings()
     _require_flite()
     with open_session() as session:
         jobs = [
@@ -187,6 +189,19 @@ def _read_directory(
         if check_words:
             check_spoken_texts(context)
     return context, content
+
+
+def _require_settings() -> None:
+    from pydantic import ValidationError
+
+    from myna.settings import get_settings
+
+    try:
+        get_settings()
+    except ValidationError as error:
+        for detail in error.errors():
+            typer.echo(f"MYNA_{str(detail['loc'][0]).upper()}: {detail['msg']}", err=True)
+        raise typer.Exit(1) from error
 
 
 def _require_flite() -> None:
