@@ -72,7 +72,7 @@ export const imageSets = defineMessages({
       },
       rateLimited: {
         title: 'That is a lot of pages!',
-        help: 'Please retry in a little while. Your photos are kept.',
+        help: 'Please try again in a little while. Your photos are kept.',
       },
       subscription: {
         title: 'A subscription is needed',
@@ -84,7 +84,7 @@ export const imageSets = defineMessages({
       },
       error: {
         title: 'The cards could not be made',
-        help: 'Your photos are kept. Please retry in a moment.',
+        help: 'Your photos are kept. Please try again in a moment.',
       },
     },
     preview: {

@@ -27,7 +27,7 @@ export const review = defineMessages({
   },
   zh: {
     title: '复习',
-    dueToday_other: '今天有 {{count}} 张',
+    dueToday_other: '今天 {{count}} 张',
     minutes_other: '大约 {{count}} 分钟',
     start: '开始复习',
     startRound: '先复习 {{count}} 张',

@@ -132,7 +132,11 @@ test('preview, editor and saved set', async ({ page, browser, t, capture }) => {
   await pressButton(page, t('common.done'));
   await page.getByText(t('imageSets.validation.textRequired')).scrollIntoViewIfNeeded();
   await capture('images-editor-invalid');
+  await pressButton(page, t('imageSets.editor.delete'));
+  await capture('images-editor-deletion');
+  await pressButton(page, t('common.cancel'));
   await pressButton(page, t('common.back'));
+  await capture('images-editor-discard');
   await pressButton(page, t('imageSets.editor.discard'));
 
   await pressButton(page, t('imageSets.preview.save'));
@@ -161,4 +165,8 @@ test('preview, editor and saved set', async ({ page, browser, t, capture }) => {
   await capture('images-set-options');
   await pressButton(page, t('imageSets.saved.delete'));
   await capture('images-set-deletion');
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('imageSets.saved.options', { title: 'Unit 2 My pet' }));
+  await pressButton(page, t('imageSets.saved.rename'));
+  await capture('images-set-rename');
 });

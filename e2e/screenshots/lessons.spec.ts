@@ -106,6 +106,22 @@ test('words without an image', async ({ page, t, capture }) => {
   await capture('lesson-no-images');
 });
 
+test('reviews that are partly restored', async ({ page, t, capture }) => {
+  const family = await createFamily({ textbookId: TEXTBOOK_ID });
+  const cards = await fetchCards(family);
+  await syncRecords(family, createStudiedLesson(cards, 'review', { dayOffset: 0 }));
+  await openAsFamily(page, family);
+  await page.getByRole('tab', { name: t('common.tabs.Review'), exact: true }).click();
+  await getButton(page, t('review.start')).waitFor();
+
+  await syncRecords(family, [createLessonProgress(`${TEXTBOOK_ID}-6b`, 'review')]);
+  await page.route(/\/cards\?/, (route) => route.abort());
+  await page.reload();
+  await page.getByRole('tab', { name: t('common.tabs.Review'), exact: true }).click();
+  await page.getByText(t('review.restoreFailed')).scrollIntoViewIfNeeded();
+  await capture('review-partly-restored');
+});
+
 test('a review round without a connection', async ({ page, t, capture }) => {
   await openWithProgress(page, createTypicalProgress);
   await page.getByRole('tab', { name: t('common.tabs.Review'), exact: true }).click();

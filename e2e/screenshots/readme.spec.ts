@@ -91,7 +91,6 @@ test('lessons.png', async ({ page, browser, t, capture }) => {
   await warmUpMicrophone(page);
   await holdHighlight(page, 'book');
   await openCard(page, 'I have a book and a pencil.');
-  await tapButton(page, t('practice.listen'));
   await expect(page.getByTestId('current-word')).toHaveText('book');
   await capture('practice');
   await expect(page.getByTestId('current-word')).toHaveText('book');

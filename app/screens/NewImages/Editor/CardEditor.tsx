@@ -91,6 +91,11 @@ export function CardEditor({
     saveCards(replaceCards(cards, index, replacedCount, [createCard(fields, pageIndex)])),
   );
 
+  function openDeleteSheet(): void {
+    if (replacement.isError) replacement.reset();
+    setIsDeleteOpen(true);
+  }
+
   function mergeCard(mergedCard: CardInput): void {
     form.reset(appendCardFields(form.getValues(), mergedCard), { keepDefaultValues: true });
     setReplacedCount(replacedCount + 1);
@@ -103,11 +108,7 @@ export function CardEditor({
       actions={
         card &&
         cards.length > 1 && (
-          <IconButton
-            icon={trash}
-            label={t('imageSets.editor.delete')}
-            onPress={() => setIsDeleteOpen(true)}
-          />
+          <IconButton icon={trash} label={t('imageSets.editor.delete')} onPress={openDeleteSheet} />
         )
       }
       footer={

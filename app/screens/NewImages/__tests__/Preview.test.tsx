@@ -115,16 +115,28 @@ describe('editing', () => {
     expect(await screen.findByText('Put the Chinese in the box below.')).toBeOnTheScreen();
   });
 
-  test('a failed edit keeps the typed text', async () => {
+  async function failEdit() {
     await openPreview();
     apiServer.use(http.put(`${IMAGE_SET_URL}/cards`, () => HttpResponse.error()));
 
     await pressButton('I have a dog.');
     await typeText('English', 'I have a cat.');
     await pressButton('Done');
+    await screen.findByText('Offline, try later');
+  }
 
-    expect(await screen.findByText('Offline, try later')).toBeOnTheScreen();
+  test('a failed edit keeps the typed text', async () => {
+    await failEdit();
+
     expect(screen.getByLabelText('English')).toHaveDisplayValue('I have a cat.');
+  });
+
+  test('the error of a failed edit is not shown in the delete sheet', async () => {
+    await failEdit();
+
+    await pressButton('Delete card');
+
+    expect(screen.queryByText('Offline, try later')).toBeNull();
   });
 
   test('leaving with an unsaved merge asks first', async () => {
