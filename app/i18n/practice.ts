@@ -141,7 +141,7 @@ export const practice = defineMessages({
     checked: '过关',
     speakMessage: '读给我听',
     recordingFailed: '没有录上，请再试一次。',
-    recordingLost: '上次录到一半中断了。没关系，再读一遍就好！',
+    recordingLost: '上次录到一半中断了。\n没关系，再读一遍就好！',
     playbackFailed: '声音没有加载出来，再试一次吧。',
     recordingPurged: '这条录音已不在手机上了。',
     microphone: {

@@ -13,6 +13,9 @@ test('practice', async ({ page, t, press, capture }) => {
   await openCard(page, 'Here is an apple for you.');
   await expect(page.getByTestId('current-word')).toBeVisible();
   await capture('practice-listen');
+  await expect(
+    page.getByRole('radio', { name: t('practice.voice.male'), exact: true }),
+  ).toBeInViewport({ ratio: 1 });
 
   await page.getByRole('button', { name: 'apple', exact: true }).click();
   await expect(page.getByTestId('current-letter')).toBeVisible();
@@ -34,6 +37,9 @@ test('practice', async ({ page, t, press, capture }) => {
     .last()
     .click({ position: { x: 24, y: 20 } });
   await capture('practice-compare');
+  await expect(
+    page.getByRole('button', { name: t('practice.compare.recordAgain') }),
+  ).toBeInViewport({ ratio: 1 });
   await press('practice.again');
   await press('practice.history.open', { count: 1 });
   await capture('practice-history');

@@ -6,6 +6,10 @@ import type { StoryScene } from '@/api/generated';
 import { MediaImage } from '@/components/MediaImage';
 import { createStylesHook, Icon, radii, spacing, useTheme } from '@/design-system';
 
+import { useIsShortScreen } from '../Practice/useIsShortScreen';
+
+const MAX_COLUMN_COUNT = 4;
+
 interface SceneStripProps {
   scenes: StoryScene[];
   currentIndex: number | null;
@@ -16,10 +20,18 @@ interface SceneStripProps {
 export function SceneStrip({ scenes, currentIndex, recordedCount }: SceneStripProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  // Two rows fill the space of a tall screen.
+  const columnCount = useIsShortScreen()
+    ? MAX_COLUMN_COUNT
+    : Math.min(Math.max(Math.ceil(scenes.length / 2), 2), MAX_COLUMN_COUNT);
+  const width = `${Math.floor(100 / columnCount)}%` as const;
   return (
     <View aria-hidden style={styles.strip}>
       {scenes.map(({ imageUrl }, index) => (
-        <View key={index} style={[styles.frame, index === currentIndex && styles.currentFrame]}>
+        <View
+          key={index}
+          style={[styles.frame, { width }, index === currentIndex && styles.currentFrame]}
+        >
           <MediaImage url={imageUrl} contentFit="cover" style={styles.image} />
           {index < recordedCount && (
             <View style={styles.badge}>
@@ -35,14 +47,13 @@ export function SceneStrip({ scenes, currentIndex, recordedCount }: SceneStripPr
 const useStyles = createStylesHook(({ colors }) => ({
   strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   frame: {
-    width: '25%',
     padding: 2,
     borderWidth: 3,
     borderRadius: radii.tile,
     borderColor: 'transparent',
   },
   currentFrame: { borderColor: colors.accent },
-  image: { aspectRatio: 3 / 2, borderRadius: 11, backgroundColor: colors.surface },
+  image: { aspectRatio: 16 / 9, borderRadius: 11, backgroundColor: colors.surface },
   badge: {
     position: 'absolute',
     top: spacing.xs,

@@ -180,6 +180,14 @@ describe('hands-free reading', () => {
     expect(screen.getByRole('button', { name: 'Continue' })).toBeVisible();
   });
 
+  it('shows only the error when the model fails to load', async () => {
+    const { nativeAudio } = await renderPractice([CARDS.offer], { Session: HandsFreeSession });
+    await press('Start');
+    await act(async () => nativeAudio.getActivePlayer().fail());
+    expect(screen.getByText(/The sound did not load/)).toBeVisible();
+    expect(screen.queryByText('Paused.')).toBeNull();
+  });
+
   it('lets the child mark the cards at the end', async () => {
     const { nativeAudio, listMarks } = await startRecording();
     await finishTurn(nativeAudio);

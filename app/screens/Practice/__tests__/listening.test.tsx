@@ -42,6 +42,13 @@ describe('listening', () => {
     expect(screen.getByTestId('current-word')).toHaveTextContent('an');
   });
 
+  it("highlights a word of a card's second sentence", async () => {
+    const { nativeAudio } = await renderPractice([CARDS.paragraph], { stage: 'mastered' });
+    await playTo(nativeAudio, CARDS.paragraph.audio.female.timings.at(-1).startMs);
+    const lastToken = CARDS.paragraph.sentences.at(-1).tokens.at(-1);
+    expect(screen.getByTestId('current-word')).toHaveTextContent(lastToken.text);
+  });
+
   it.each([
     ['preview', 0.75],
     ['review', 1],
