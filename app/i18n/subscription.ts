@@ -9,6 +9,7 @@ export const subscription = defineMessages({
     restoreHelp: 'Already paid on this store account?',
     manage: 'Manage in the store',
     manageHelp: 'Change plan, payment or cancel',
+    updatePayment: 'Update payment',
     periods: { month: 'Monthly', year: 'Yearly' },
     prices: { month: '{{price}} a month', year: '{{price}} a year' },
     benefits: {
@@ -20,6 +21,7 @@ export const subscription = defineMessages({
       title: 'Ten minutes of English, every\u00a0day',
       plans: 'Plans',
       bestValue: 'Best value',
+      monthlyEquivalent: '{{price}} a month',
       startTrial: 'Start {{dayCount}}-day free trial',
       subscribe: 'Subscribe',
       trialTerms: 'Then {{price}}, renewing until you cancel.',
@@ -99,6 +101,7 @@ export const subscription = defineMessages({
     restoreHelp: '之前买过会员？',
     manage: '到应用商店管理',
     manageHelp: '更换方案或取消续费',
+    updatePayment: '更新付款方式',
     periods: { month: '连续包月', year: '连续包年' },
     prices: { month: '每月 {{price}}', year: '每年 {{price}}' },
     benefits: {
@@ -110,6 +113,7 @@ export const subscription = defineMessages({
       title: '每天十分钟，开口说英语',
       plans: '会员方案',
       bestValue: '最划算',
+      monthlyEquivalent: '折合每月 {{price}}',
       startTrial: '免费试用 {{dayCount}} 天',
       subscribe: '开通会员',
       trialTerms: '试用结束后{{price}}\n自动续费，可随时取消',

@@ -47,7 +47,7 @@ export function ProductOption({ product, isSelected, onSelect }: ProductOptionPr
         </View>
         {product.monthlyPrice !== null && (
           <Text variant="secondary" color="textSecondary">
-            {t('subscription.prices.month', { price: product.monthlyPrice })}
+            {t('subscription.paywall.monthlyEquivalent', { price: product.monthlyPrice })}
           </Text>
         )}
       </View>

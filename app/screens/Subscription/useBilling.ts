@@ -1,12 +1,16 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { isOfflineError } from '@/api/errors';
 import type { RejectionReason } from '@/api/generated';
-import { subscriptionQuery } from '@/api/subscription';
+import { subscriptionQuery, useSubscription } from '@/api/subscription';
 import { grantsAccess } from '@/domain/subscription';
 import { useReceiptDelivery } from '@/hooks/useReceiptDelivery';
 import { useServices } from '@/services';
-import { BillingError, type StoreSubscription } from '@/services/account/billing';
+import { BillingError } from '@/services/account/billing';
+import { usePendingReceipts } from '@/stores/purchases';
+
+const STORE_REQUEST_KEY = ['storeRequest'];
+const CONFIRMATION_KEY = ['receiptConfirmation'];
 
 export type PurchaseNotice =
   | BillingError['reason']
@@ -21,6 +25,8 @@ export type PurchaseState =
   | { step: 'waitingForStore' | 'confirming' }
   /** The store has completed the purchase, and the server has not yet confirmed it. */
   | { step: 'unconfirmed'; isOffline: boolean; retry: () => void };
+
+type StoreRequest = { type: 'purchase'; productId: string } | { type: 'restore' };
 
 export function useProducts() {
   const { billing } = useServices();
@@ -37,49 +43,67 @@ function getFailureNotice(error: Error): PurchaseNotice {
   return isOfflineError(error) ? 'offline' : 'failed';
 }
 
-/** Runs a purchase or a restore at the store, then has the server confirm its receipt. */
+/**
+ * Runs a purchase or a restore at the store, then has the server confirm its receipt. The state
+ * includes a purchase that an earlier screen left unfinished, so that it is not made twice.
+ */
 export function usePurchaseFlow() {
   const { billing } = useServices();
   const queryClient = useQueryClient();
   const deliverReceipt = useReceiptDelivery();
+  const hasAccess = grantsAccess(useSubscription().data);
+  const pendingReceipt = usePendingReceipts(({ receipts }) => receipts[0]);
+  const isWaitingForStore = useIsMutating({ mutationKey: STORE_REQUEST_KEY }) > 0;
+  const isConfirming = useIsMutating({ mutationKey: CONFIRMATION_KEY }) > 0;
 
-  const confirmation = useMutation({ mutationFn: deliverReceipt });
+  const confirmation = useMutation({ mutationKey: CONFIRMATION_KEY, mutationFn: deliverReceipt });
   const storeRequest = useMutation({
-    mutationFn: async (sendRequest: () => Promise<StoreSubscription>) => {
+    mutationKey: STORE_REQUEST_KEY,
+    mutationFn: async (request: StoreRequest): Promise<PurchaseNotice | undefined> => {
       confirmation.reset();
-      // Nobody is charged while the server that grants access is unreachable.
-      await queryClient.fetchQuery({ ...subscriptionQuery, staleTime: 0 });
-      const { receipt } = await sendRequest();
-      if (receipt !== null) confirmation.mutate(receipt);
-      return receipt;
+      // Nobody is charged while the server is unreachable, or after a purchase on another phone.
+      const subscription = await queryClient.fetchQuery({ ...subscriptionQuery, staleTime: 0 });
+      if (request.type === 'purchase' && grantsAccess(subscription)) return 'confirmed';
+
+      const { receipt } = await (request.type === 'purchase'
+        ? billing.purchase(request.productId)
+        : billing.restore());
+      if (receipt === null) return 'nothingToRestore';
+      confirmation.mutate(receipt);
+      return undefined;
     },
   });
 
-  function getState(): PurchaseState {
-    if (storeRequest.isIdle) return { step: 'idle' };
-    if (storeRequest.isPending) return { step: 'waitingForStore' };
-    if (storeRequest.isError) return { step: 'idle', notice: getFailureNotice(storeRequest.error) };
-    const receipt = storeRequest.data;
-    if (receipt === null) return { step: 'idle', notice: 'nothingToRestore' };
+  function getUnconfirmedReceipt(): string | undefined {
+    const isUndecided = confirmation.isError || confirmation.data?.status === 'pending';
+    if (isUndecided) return confirmation.variables;
+    return hasAccess ? undefined : pendingReceipt;
+  }
 
-    if (confirmation.isIdle || confirmation.isPending) return { step: 'confirming' };
-    if (confirmation.isError || confirmation.data.status === 'pending') {
-      const isOffline = isOfflineError(confirmation.error);
-      return { step: 'unconfirmed', isOffline, retry: () => confirmation.mutate(receipt) };
+  function getNotice(): PurchaseNotice | undefined {
+    if (confirmation.isSuccess) {
+      return confirmation.data.rejectionReason ?? (hasAccess ? 'confirmed' : 'expired');
     }
-    const hasAccess = grantsAccess(queryClient.getQueryData(subscriptionQuery.queryKey));
-    const verifiedNotice = hasAccess ? 'confirmed' : 'expired';
-    return { step: 'idle', notice: confirmation.data.rejectionReason ?? verifiedNotice };
+    return storeRequest.isError ? getFailureNotice(storeRequest.error) : storeRequest.data;
+  }
+
+  function getState(): PurchaseState {
+    if (isWaitingForStore) return { step: 'waitingForStore' };
+    if (isConfirming) return { step: 'confirming' };
+    const receipt = getUnconfirmedReceipt();
+    if (receipt === undefined) return { step: 'idle', notice: getNotice() };
+    const isOffline = isOfflineError(confirmation.error);
+    return { step: 'unconfirmed', isOffline, retry: () => confirmation.mutate(receipt) };
   }
 
   const state = getState();
-  function startRequest(sendRequest: () => Promise<StoreSubscription>): void {
-    if (state.step === 'idle') storeRequest.mutate(sendRequest);
+  function startRequest(request: StoreRequest): void {
+    if (state.step === 'idle') storeRequest.mutate(request);
   }
 
   return {
     state,
-    purchase: (productId: string) => startRequest(() => billing.purchase(productId)),
-    restore: () => startRequest(() => billing.restore()),
+    purchase: (productId: string) => startRequest({ type: 'purchase', productId }),
+    restore: () => startRequest({ type: 'restore' }),
   };
 }

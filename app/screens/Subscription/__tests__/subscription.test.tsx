@@ -29,7 +29,10 @@ function serveReceipt(status, rejectionReason = null) {
   );
 }
 
-beforeEach(() => apiServer.use(...createSubscriptionHandlers('none')));
+beforeEach(() => {
+  apiServer.use(...createSubscriptionHandlers('none'));
+  openBrowserAsync.mockClear();
+});
 
 describe('Paywall', () => {
   test('buys the selected tier on the terms that it shows', async () => {
@@ -72,6 +75,39 @@ describe('Paywall', () => {
 
     expect(await screen.findByText('Offline, try later')).toBeVisible();
     expect(billing.purchase).not.toHaveBeenCalled();
+  });
+
+  test('charges nothing after a purchase on another phone', async () => {
+    const { billing } = await renderPaywall();
+    await screen.findByRole('button', { name: TRIAL_BUTTON });
+    apiServer.use(...createSubscriptionHandlers('active'));
+
+    await pressButton(TRIAL_BUTTON);
+
+    expect(await screen.findByText('Privacy policy')).toBeVisible();
+    expect(billing.purchase).not.toHaveBeenCalled();
+  });
+
+  test('offers no purchase while an earlier one is unconfirmed', async () => {
+    serveRoute('post', '/subscription/receipts', HttpResponse.error);
+    await renderPaywall({ arrange: () => usePendingReceipts.setState({ receipts: ['earlier'] }) });
+
+    expect(await screen.findByText(/You do not need to pay again/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: TRIAL_BUTTON })).toBeNull();
+  });
+
+  test('offers no purchase while the store has not answered an earlier one', async () => {
+    await renderPaywall({
+      routes: [{ name: 'Subscription' }],
+      arrange: ({ billing }) => billing.purchase.mockReturnValue(new Promise(() => {})),
+    });
+    await pressButton('See plans');
+    await pressButton(TRIAL_BUTTON);
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Waiting for the store')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'See plans' })).toBeNull();
   });
 
   test('explains a receipt that belongs to another account', async () => {
@@ -145,6 +181,16 @@ describe('Subscription', () => {
     });
 
     expect(await screen.findByText('Free trial')).toBeVisible();
+  });
+
+  test('a payment problem links to the store', async () => {
+    apiServer.use(...createSubscriptionHandlers('grace'));
+    const { billing } = await renderApp({ routes: [{ name: 'Subscription' }] });
+
+    await pressButton('Update payment');
+    await passParentCheck();
+
+    await waitFor(() => expect(openBrowserAsync).toHaveBeenCalledWith(billing.managementUrl));
   });
 
   test('the link to the store opens only after the parent check', async () => {
