@@ -24,6 +24,7 @@ import {
 } from '@/design-system';
 import { SLEEP_TIMER_MINUTES } from '@/domain/stories/sleepTimer';
 import { usePlaybackStatus } from '@/hooks/useAudioPlayer';
+import { useLanguage } from '@/hooks/useLanguage';
 import type { BedtimeSession } from '@/stores/bedtime/session';
 import { useBedtimeStore } from '@/stores/bedtime/store';
 
@@ -31,7 +32,7 @@ import { useIsShortScreen } from '../Practice/useIsShortScreen';
 import { useLocalizedTitle } from '../Stories/useLocalizedTitle';
 import { NightScene } from './NightScene';
 import { PlaylistSheet } from './PlaylistSheet';
-import { useBedtimeStatus } from './useBedtimeStatus';
+import { useBedtimePlayback } from './useBedtimePlayback';
 
 export function BedtimeScreen(): ReactNode {
   const session = useBedtimeStore((state) => state.session);
@@ -50,11 +51,12 @@ function BedtimePlayer({ session }: { session: BedtimeSession }): ReactNode {
   const navigation = useNavigation();
   const isShortScreen = useIsShortScreen();
   const localizeTitle = useLocalizedTitle();
-  const status = useBedtimeStatus(session);
+  const isChinese = useLanguage() === 'zh';
+  const playback = useBedtimePlayback(session);
   const [isPlaylistOpen, setIsPlaylistOpen] = useState(false);
-  const upNextMessage = status.nextStory
+  const upNextMessage = playback.nextStory
     ? t('stories.bedtime.upNext', {
-        title: localizeTitle(status.nextStory.title, status.nextStory.translation),
+        title: localizeTitle(playback.nextStory.title, playback.nextStory.translation),
       })
     : t('stories.bedtime.lastStory');
   const timerOptions = [
@@ -86,32 +88,37 @@ function BedtimePlayer({ session }: { session: BedtimeSession }): ReactNode {
         <NightScene />
         <View style={styles.group}>
           <Text variant={isShortScreen ? 'heading' : 'section'} align="center" numberOfLines={2}>
-            {status.story.title}
+            {playback.story.title}
           </Text>
+          {isChinese && (
+            <Text variant="label" align="center" numberOfLines={1}>
+              {playback.story.translation}
+            </Text>
+          )}
           <Text aria-live="polite" color="textSecondary" variant="secondary" align="center">
-            {status.problemMessage ?? upNextMessage}
+            {playback.problemMessage ?? upNextMessage}
           </Text>
-          <StoryProgress session={session} isPreparing={status.isPreparing} />
+          <StoryProgress session={session} isPreparing={playback.isPreparing} />
         </View>
         <View style={styles.controls}>
           <IconButton
             icon={previous}
             label={t('stories.bedtime.previous')}
-            isDisabled={!status.previousStory}
+            isDisabled={!playback.previousStory}
             onPress={() => session.skipStories(-1)}
           />
           <IconButton
-            icon={status.isPlaying ? pause : play}
-            label={t(status.isPlaying ? 'stories.player.pause' : 'stories.player.play')}
+            icon={playback.isPlaying ? pause : play}
+            label={t(playback.isPlaying ? 'stories.player.pause' : 'stories.player.play')}
             variant="recording"
             size={isShortScreen ? 64 : 80}
-            isDisabled={status.isPreparing}
-            onPress={() => session.togglePlayback()}
+            isDisabled={playback.isPreparing}
+            onPress={playback.togglePlayback}
           />
           <IconButton
             icon={next}
             label={t('stories.bedtime.next')}
-            isDisabled={!status.nextStory}
+            isDisabled={!playback.nextStory}
             onPress={() => session.skipStories(1)}
           />
         </View>
@@ -119,13 +126,13 @@ function BedtimePlayer({ session }: { session: BedtimeSession }): ReactNode {
           <View style={styles.timerMessage}>
             <Icon source={timerIcon} size={18} color={colors.textSecondary} />
             <Text variant="secondary" color="textSecondary">
-              {status.timerMessage}
+              {playback.timerMessage}
             </Text>
           </View>
           <SegmentedControl<number | null>
             label={t('stories.bedtime.timer')}
             options={timerOptions}
-            value={status.timer?.minuteCount ?? null}
+            value={playback.timer?.minuteCount ?? null}
             onChange={(minuteCount) => session.setTimer(minuteCount)}
           />
         </View>

@@ -22,7 +22,7 @@ import {
 import type { BedtimeSession } from '@/stores/bedtime/session';
 import { stopBedtime, useBedtimeStore } from '@/stores/bedtime/store';
 
-import { useBedtimeStatus } from './useBedtimeStatus';
+import { useBedtimePlayback } from './useBedtimePlayback';
 
 const MINI_PLAYER_HEIGHT = 64;
 
@@ -55,7 +55,8 @@ function MiniPlayer({ session }: { session: BedtimeSession }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { story, isPlaying, isPreparing, problemMessage, timerMessage } = useBedtimeStatus(session);
+  const { story, isPlaying, isPreparing, problemMessage, timerMessage, togglePlayback } =
+    useBedtimePlayback(session);
   return (
     <View style={styles.bar}>
       <Touchable
@@ -85,7 +86,7 @@ function MiniPlayer({ session }: { session: BedtimeSession }): ReactNode {
         label={t(isPlaying ? 'stories.player.pause' : 'stories.player.play')}
         variant="recording"
         isDisabled={isPreparing}
-        onPress={() => session.togglePlayback()}
+        onPress={togglePlayback}
       />
       <IconButton
         icon={dismiss}

@@ -54,5 +54,5 @@ export const NightScene = memo(function NightScene(): ReactNode {
 });
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, minHeight: 140, overflow: 'hidden', borderRadius: radii.panel },
+  frame: { flex: 1, minHeight: 120, overflow: 'hidden', borderRadius: radii.panel },
 });

@@ -19,6 +19,10 @@ import { loadStory, readDownloadedStories } from '../stories';
 const PREFETCH_COUNT = 2;
 const PREFETCH_INTERVAL_MS = 4000;
 const RENDER_POLL_INTERVAL_MS = 600;
+const RENDER_TIMEOUT_MS = 60_000;
+
+/** The server withholds a story's narration, because the subscription has ended. */
+export class StoryLockedError extends Error {}
 
 export interface BedtimeState {
   story: StorySummary;
@@ -54,8 +58,8 @@ export class BedtimeSession {
   readonly store;
   private readonly loadedStories = new Map<string, Story>();
   private readonly unsubscribe: () => void;
-  /** Changes with each selected story, which ends the wait for the previous one. */
-  private selectionCount = 0;
+  /** Aborts the wait for the selected story's narration. */
+  private loadController = new AbortController();
   private lastPrefetchTime = 0;
   private wasPlaying = false;
   private volume = 1;
@@ -79,7 +83,8 @@ export class BedtimeSession {
   }
 
   playStory(story: StorySummary, positionMs = 0): void {
-    this.selectionCount += 1;
+    this.loadController.abort();
+    this.loadController = new AbortController();
     this.player.pause();
     this.store.setState({ story, isPreparing: true, error: null });
     this.player.setLockScreenMetadata({
@@ -87,7 +92,7 @@ export class BedtimeSession {
       artist: story.bookTitle,
       artworkUrl: this.dependencies.resolveMediaUri(story.thumbnailUrl),
     });
-    void this.playWhenRendered(story.id, positionMs, this.selectionCount);
+    void this.playWhenRendered(story.id, positionMs, this.loadController.signal);
   }
 
   skipStories(offset: number): void {
@@ -111,7 +116,7 @@ export class BedtimeSession {
   }
 
   release(): void {
-    this.selectionCount += 1;
+    this.loadController.abort();
     this.unsubscribe();
     this.player.release();
   }
@@ -131,26 +136,40 @@ export class BedtimeSession {
     return story;
   }
 
-  private async playWhenRendered(storyId: string, positionMs: number, selection: number) {
-    const isSelected = () => selection === this.selectionCount;
+  private async waitForNarration(storyId: string, signal: AbortSignal): Promise<Narration> {
+    const deadline = Date.now() + RENDER_TIMEOUT_MS;
+    // A locked Android screen freezes this wait, which must not start playback hours later.
+    while (!signal.aborted && Date.now() < deadline) {
+      const story = await this.refreshStory(storyId);
+      const narration = getNarration(story);
+      if (narration) return narration;
+      const message = `Narration of storyId=${storyId} is ${story.mediaStatus}`;
+      if (story.mediaStatus === 'locked') throw new StoryLockedError(message);
+      if (story.mediaStatus !== 'pending') throw new Error(message);
+      await waitForDuration(RENDER_POLL_INTERVAL_MS, signal);
+    }
+    throw new Error(`The wait for the narration of storyId=${storyId} timed out or was aborted`);
+  }
+
+  private async playWhenRendered(storyId: string, positionMs: number, signal: AbortSignal) {
+    const requestTime = Date.now();
     try {
-      let narration = getNarration(this.loadedStories.get(storyId));
-      while (!narration) {
-        const story = await this.refreshStory(storyId);
-        narration = getNarration(story);
-        if (!narration && story.mediaStatus !== 'pending') {
-          throw new Error(`Narration of storyId=${storyId} is ${story.mediaStatus}`);
-        }
-        if (!narration) await waitForDuration(RENDER_POLL_INTERVAL_MS);
-        if (!isSelected()) return;
-      }
+      const narration =
+        getNarration(this.loadedStories.get(storyId)) ??
+        (await this.waitForNarration(storyId, signal));
+      if (signal.aborted) return;
       this.player.load(this.dependencies.resolveMediaUri(narration.audioUrl));
       if (this.player.getStatus().positionMs !== positionMs) this.player.seekTo(positionMs);
       this.store.setState({ isPreparing: false });
-      this.player.play();
+
+      const { timer } = this.store.getState();
+      const didExpireWhileWaiting =
+        hasExpired(timer, Date.now()) && !hasExpired(timer, requestTime);
+      if (!didExpireWhileWaiting) this.player.play();
     } catch (error) {
+      if (signal.aborted) return;
       this.loadedStories.delete(storyId);
-      if (isSelected()) this.store.setState({ isPreparing: false, error });
+      this.store.setState({ isPreparing: false, error });
     }
   }
 

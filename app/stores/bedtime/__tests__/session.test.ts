@@ -93,6 +93,22 @@ it('does not start the next story after the deadline', async () => {
   expect(session.store.getState().story.id).toBe('fox');
 });
 
+it('does not start a story that loads after the deadline', async () => {
+  const native = await startSession();
+  session.setTimer(15);
+  apiServer.use(
+    createStoryHandler((id) => {
+      advanceClock(16 * MINUTE_MS);
+      return createStory(id);
+    }),
+  );
+
+  session.playStory(STORY_SUMMARIES[3]!);
+
+  await waitFor(() => expect(native.source).toBe('/media/wind-female.m4a'));
+  expect(session.player.getStatus().isPlaying).toBe(false);
+});
+
 it('continues with the next story and shows it on the lock screen', async () => {
   const native = await startSession();
 
@@ -135,6 +151,19 @@ it('waits for the narration of a story that was never rendered', async () => {
   const native = await startSession();
 
   expect(native.source).toBe('/media/fox-female.m4a');
+});
+
+it('stops waiting for a narration after a minute', async () => {
+  apiServer.use(
+    createStoryHandler((id) => {
+      advanceClock(MINUTE_MS);
+      return createUnrenderedStory(id);
+    }),
+  );
+
+  createSession();
+
+  await waitFor(() => expect(session.store.getState().error).not.toBeNull());
 });
 
 it('loads the story again when played after a failure', async () => {

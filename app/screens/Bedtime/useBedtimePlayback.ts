@@ -5,12 +5,16 @@ import { isOfflineError } from '@/api/errors';
 import { getRemainingMinuteCount, hasExpired } from '@/domain/stories/sleepTimer';
 import { usePlaybackStatus } from '@/hooks/useAudioPlayer';
 import { useClockValue } from '@/hooks/useClock';
-import { getAdjacentStory, type BedtimeSession } from '@/stores/bedtime/session';
+import { useSubscriptionGate } from '@/hooks/useSubscriptionGate';
+import { getAdjacentStory, StoryLockedError, type BedtimeSession } from '@/stores/bedtime/session';
 
-/** The session's state, worded for the Bedtime screen and the mini player. */
-export function useBedtimeStatus({ store, player }: BedtimeSession) {
+/** The session's messages and play button, shared by the Bedtime screen and the mini player. */
+export function useBedtimePlayback(session: BedtimeSession) {
+  const { store, player } = session;
   const { t } = useTranslation();
+  const { openPaywall } = useSubscriptionGate();
   const state = useStore(store);
+  const isLocked = state.error instanceof StoryLockedError;
   const isPlaying = usePlaybackStatus(player, (status) => status.isPlaying);
   const hasPlaybackError = usePlaybackStatus(player, (status) => status.hasError);
   const nextStory = getAdjacentStory(state, 1);
@@ -23,8 +27,14 @@ export function useBedtimeStatus({ store, player }: BedtimeSession) {
 
   function getProblemMessage(): string | null {
     if (state.isPreparing) return t('stories.player.preparing');
+    if (isLocked) return t('stories.player.locked');
     if (isOfflineError(state.error)) return t('common.offline');
     return state.error !== null || hasPlaybackError ? t('stories.bedtime.failed') : null;
+  }
+
+  function togglePlayback(): void {
+    if (isLocked) openPaywall(() => session.togglePlayback());
+    else session.togglePlayback();
   }
 
   return {
@@ -34,5 +44,6 @@ export function useBedtimeStatus({ store, player }: BedtimeSession) {
     previousStory: getAdjacentStory(state, -1),
     timerMessage,
     problemMessage: getProblemMessage(),
+    togglePlayback,
   };
 }
