@@ -36,6 +36,7 @@ interface ToggleState {
 interface PlayerControlsProps {
   player: VideoPlayer;
   narration: Narration | null;
+  onPlay: () => void;
   subtitles: ToggleState;
   translation: ToggleState;
 }
@@ -43,6 +44,7 @@ interface PlayerControlsProps {
 export function PlayerControls({
   player,
   narration,
+  onPlay,
   subtitles,
   translation,
 }: PlayerControlsProps): ReactNode {
@@ -54,6 +56,12 @@ export function PlayerControls({
     ({ positionMs }) => getNextSentenceStart(spans, positionMs) !== null,
   );
   const getPositionMs = () => player.getStatus().positionMs;
+
+  function togglePlayback(): void {
+    if (isPlaying) return player.pause();
+    player.play();
+    onPlay();
+  }
 
   return (
     <View style={styles.row}>
@@ -74,7 +82,7 @@ export function PlayerControls({
         variant="primary"
         size={PLAY_BUTTON_SIZE}
         isDisabled={!narration}
-        onPress={() => (isPlaying ? player.pause() : player.play())}
+        onPress={togglePlayback}
       />
       <IconButton
         icon={next}

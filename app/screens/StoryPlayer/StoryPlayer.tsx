@@ -16,6 +16,7 @@ import { useWordHighlight } from '@/hooks/useWordHighlight';
 import { updateSettings, useSettingsStore } from '@/stores/settings';
 import { createStorySource } from '@/stores/stories';
 
+import { useActiveTime } from '../Practice/useActiveTime';
 import { useIsShortScreen } from '../Practice/useIsShortScreen';
 import { PlayerControls } from './PlayerControls';
 import { PlayerOptions, SLOW_RATE } from './PlayerOptions';
@@ -33,7 +34,7 @@ export function StoryPlayer({ story }: { story: Story }): ReactNode {
   const isShortScreen = useIsShortScreen();
   const scrollRef = useRef<ScrollView>(null);
   const { voice, speed, isTranslationShown } = useSettingsStore();
-  const { setStoryStep } = useProgressActions();
+  const { setStoryStep, addPracticeTime } = useProgressActions();
   const reachedStepNumber = useStoryProgress(story.id)?.step ?? 1;
   const [selectedStepNumber, setSelectedStepNumber] = useState<number | null>(null);
   const [isSubtitlesOn, setIsSubtitlesOn] = useState(true);
@@ -53,6 +54,8 @@ export function StoryPlayer({ story }: { story: Story }): ReactNode {
   const lineIndex = usePlaybackStatus(player, ({ positionMs }) =>
     findSentenceIndex(narration?.sentenceSpans ?? [], positionMs),
   );
+  const activitySources = useMemo(() => [player], [player]);
+  useActiveTime(addPracticeTime, activitySources);
   useEffect(() => player.setRate(speed === 'slow' ? SLOW_RATE : 1), [player, speed]);
 
   function selectStep(nextStepNumber: number): void {
@@ -68,9 +71,13 @@ export function StoryPlayer({ story }: { story: Story }): ReactNode {
     scrollRef.current?.scrollToEnd();
   }
 
+  function scrollToVideo(): void {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
   function showVideoWithSubtitles(): void {
     setIsSubtitlesOn(true);
-    scrollRef.current?.scrollTo({ y: 0 });
+    scrollToVideo();
   }
 
   function spellWord(token: Token): void {
@@ -117,6 +124,7 @@ export function StoryPlayer({ story }: { story: Story }): ReactNode {
       <PlayerControls
         player={player}
         narration={narration}
+        onPlay={scrollToVideo}
         subtitles={{
           isOn: areSubtitlesShown,
           isDisabled: isTextLocked,

@@ -1,16 +1,17 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 
 import type { Narration } from '@/api/generated';
 import type { PlaybackStatus } from '@/domain/playback';
 import { getResumePosition } from '@/domain/stories/timeline';
 import { mapToSameWord } from '@/domain/wordTiming';
 import { useMediaResolver } from '@/hooks/useMediaResolver';
-import { useProgressActions, useStoryProgress } from '@/hooks/useProgress';
+import { useStoryProgress } from '@/hooks/useProgress';
 import { useServices } from '@/services';
 import type { VideoPlayer } from '@/services/video';
 
-const SAVE_INTERVAL_MS = 5000;
+import { useSavedPosition } from './useSavedPosition';
 
 function isMidSentence({ sentenceSpans }: Narration, status: PlaybackStatus): boolean {
   const { isPlaying, positionMs } = status;
@@ -29,6 +30,7 @@ export function useStoryPlayback(
   narration: Narration | null,
   shouldAutoplay: boolean,
 ): VideoPlayer {
+  const navigation = useNavigation();
   const { createVideoPlayer, audioFocus } = useServices();
   const [player] = useState(() => createVideoPlayer(audioFocus));
   const lastPositionMs = useStoryProgress(storyId)?.lastPositionMs ?? 0;
@@ -36,13 +38,15 @@ export function useStoryPlayback(
   const resolveMediaUri = useMediaResolver();
   const uri = url && resolveMediaUri(url);
   const loadedNarrationRef = useRef<Narration | null>(null);
-  const isFocusedRef = useRef(false);
 
   useFocusEffect(
     useCallback(() => {
-      isFocusedRef.current = true;
+      // In the background, expo-video on Android pauses no player that is still buffering.
+      const subscription = AppState.addEventListener('change', (state) => {
+        if (state !== 'active') player.pause();
+      });
       return () => {
-        isFocusedRef.current = false;
+        subscription.remove();
         player.pause();
       };
     }, [player]),
@@ -66,8 +70,8 @@ export function useStoryPlayback(
     } else {
       player.load(uri, mapToSameWord(previous.timings, narration.timings, status.positionMs));
     }
-    if (previous === null ? shouldAutoplay && isFocusedRef.current : status.isPlaying)
-      player.play();
+    const isVisible = navigation.isFocused() && AppState.currentState !== 'background';
+    if (previous === null ? shouldAutoplay && isVisible : status.isPlaying) player.play();
   });
 
   useEffect(() => {
@@ -84,21 +88,4 @@ export function useStoryPlayback(
   );
   useSavedPosition(storyId, player);
   return player;
-}
-
-function useSavedPosition(storyId: string, player: VideoPlayer): void {
-  const { setStoryPosition } = useProgressActions();
-  useEffect(() => {
-    let savedMs: number | null = null;
-    let wasPlaying = false;
-    return player.subscribe(({ isPlaying, positionMs, didFinish }) => {
-      const isDue =
-        isPlaying && (savedMs === null || Math.abs(positionMs - savedMs) >= SAVE_INTERVAL_MS);
-      if (isDue || didFinish || (wasPlaying && !isPlaying)) {
-        savedMs = positionMs;
-        setStoryPosition(storyId, didFinish ? 0 : positionMs);
-      }
-      wasPlaying = isPlaying;
-    });
-  }, [storyId, player, setStoryPosition]);
 }

@@ -1,5 +1,7 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
+import { AppState } from 'react-native';
 
 import { startDownloads } from '@/stores/downloads/actions';
 import { useDownloadsStore } from '@/stores/downloads/store';
@@ -87,6 +89,20 @@ describe('playback', () => {
     expect(video.currentTime).toBe(3);
   });
 
+  it('counts its playback as practice time', async () => {
+    const { video } = await renderPlayingStory();
+    const startTime = Date.now();
+    const clock = jest.spyOn(Date, 'now');
+    for (const elapsedMs of [15_000, 30_000]) {
+      clock.mockReturnValue(startTime + elapsedMs);
+      act(() => video.advanceTo(elapsedMs / 10));
+    }
+    clock.mockRestore();
+
+    const [session] = Object.values(useProgressStore.getState().progress.sessions);
+    expect(session?.durationMs).toBeGreaterThanOrEqual(30_000);
+  });
+
   it('pauses and spells a tapped word', async () => {
     const { video, nativeAudio } = await renderPlayingStory();
     fireEvent.press(getSubtitles().getByRole('button', { name: 'hungry.' }));
@@ -102,6 +118,32 @@ describe('playback', () => {
     await pressButton('Full text');
     await pressButton('Play from: He walks away.');
     expect(video.currentTime).toBe(6);
+  });
+});
+
+describe('in the background', () => {
+  const { currentState } = AppState;
+  afterEach(() => {
+    AppState.currentState = currentState;
+    focusManager.setFocused(true);
+  });
+
+  it('pauses a video that is still buffering', async () => {
+    const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+    const { video } = await renderPlayingStory();
+    act(() => video.setStatus('loading'));
+
+    act(() => addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+
+    expect(video.playing).toBe(false);
+  });
+
+  it('does not start a story whose narration arrives', async () => {
+    AppState.currentState = 'background';
+
+    await renderApp({ routes });
+
+    expect(await screen.findByRole('button', { name: 'Play', disabled: false })).toBeOnTheScreen();
   });
 });
 
