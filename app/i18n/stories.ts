@@ -23,6 +23,7 @@ export const stories = defineMessages({
       showAll: 'Show all lengths',
     },
     moreFailed: 'More stories did not load.',
+    moreOffline: 'More stories need a connection.',
     search: {
       title: 'Search',
       field: 'Title in English or Chinese',
@@ -162,6 +163,7 @@ export const stories = defineMessages({
       showAll: '显示全部篇幅',
     },
     moreFailed: '更多故事没有加载出来。',
+    moreOffline: '联网后能看到更多故事。',
     search: {
       title: '搜索',
       field: '中文或英文故事名',

@@ -13,6 +13,7 @@ import { useBedtimeStore } from '@/stores/bedtime/store';
 import { useStartBedtime } from '../Bedtime/useStartBedtime';
 import { BookShelfSkeleton, BookShelves } from './BookShelves';
 import { countStories, LevelFilter, NoStories } from './levels';
+import { NextPageState } from './NextPageState';
 import { ContinueReadingSection, DownloadedSection } from './PersonalSections';
 import { TodaysPickCard } from './TodaysPickCard';
 import { useTodaysPick } from './useTodaysPick';
@@ -64,8 +65,11 @@ export function StoriesScreen(): ReactNode {
           return (
             <>
               {allBooks.length > 0 && <LevelFilter level={level} onChange={setLevel} />}
-              {books.length === 0 && <NoStories level={level} onChange={setLevel} />}
+              {books.length === 0 && !booksQuery.hasNextPage && (
+                <NoStories level={level} onChange={setLevel} />
+              )}
               <BookShelves books={books} level={level} />
+              <NextPageState query={booksQuery} skeleton={<BookShelfSkeleton />} />
             </>
           );
         }}

@@ -1,24 +1,24 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { StoryLevel } from '@/api/generated';
 import { useStoryBooks } from '@/api/stories';
-import { QueryState } from '@/components/QueryState';
-import { Page, spacing, useBottomPadding } from '@/design-system';
+import { Page, radii, Skeleton, spacing, useBottomPadding } from '@/design-system';
 
 import { useMiniPlayer } from '../Bedtime/MiniPlayer';
-import { BookLink } from './BookCover';
-import { BookShelfSkeleton } from './BookShelves';
+import { BookLink, COVER_ASPECT_RATIO } from './BookCover';
 import { countStories, LevelFilter, NoStories } from './levels';
+import { NextPageState } from './NextPageState';
 import { useLocalizedTitle } from './useLocalizedTitle';
 
 const COLUMN_COUNT = 2;
 
 type StoryCollectionProps = StaticScreenProps<{ collection: string; level?: StoryLevel }>;
 
-/** All the books of one collection, as a grid. */
+/** All the books of one collection, as a grid. It opens from a shelf, so some have been loaded. */
 export function StoryCollectionScreen({ route: { params } }: StoryCollectionProps): ReactNode {
   const navigation = useNavigation();
   const localizeTitle = useLocalizedTitle();
@@ -27,6 +27,8 @@ export function StoryCollectionScreen({ route: { params } }: StoryCollectionProp
   const booksQuery = useStoryBooks();
   const [level, setLevel] = useState(params.level);
   const books = booksQuery.data?.filter((book) => book.collection === params.collection) ?? [];
+  // A collection's books are adjacent, so only the last collection can continue on the next page.
+  const isComplete = !booksQuery.hasNextPage || booksQuery.data?.at(-1) !== books.at(-1);
 
   return (
     <Page
@@ -50,10 +52,11 @@ export function StoryCollectionScreen({ route: { params } }: StoryCollectionProp
             <LevelFilter level={level} onChange={setLevel} />
           </View>
         }
-        ListEmptyComponent={
-          <QueryState query={booksQuery} skeleton={<BookShelfSkeleton />}>
-            {() => <NoStories level={level} onChange={setLevel} />}
-          </QueryState>
+        ListEmptyComponent={isComplete ? <NoStories level={level} onChange={setLevel} /> : null}
+        ListFooterComponent={
+          isComplete ? null : (
+            <NextPageState query={booksQuery} skeleton={<CoverRowSkeleton width={coverWidth} />} />
+          )
         }
         contentContainerStyle={{ paddingHorizontal: spacing.sm, paddingBottom }}
       />
@@ -61,4 +64,23 @@ export function StoryCollectionScreen({ route: { params } }: StoryCollectionProp
   );
 }
 
-const styles = StyleSheet.create({ cell: { padding: spacing.sm } });
+function CoverRowSkeleton({ width }: { width: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.row}>
+      {Array.from({ length: COLUMN_COUNT }, (_, index) => (
+        <Skeleton
+          key={index}
+          width={width}
+          height={width / COVER_ASPECT_RATIO}
+          radius={radii.tile}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { padding: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.lg, padding: spacing.sm },
+});

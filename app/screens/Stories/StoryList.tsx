@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { useStoryList } from '@/api/stories';
 import { QueryState } from '@/components/QueryState';
-import { Button, radii, Skeleton, spacing, Text, useBottomPadding } from '@/design-system';
+import { radii, Skeleton, spacing, useBottomPadding } from '@/design-system';
 
+import { NextPageState } from './NextPageState';
 import { StoryRow } from './StoryRow';
 import { useOpenStory } from './useOpenStory';
 
@@ -18,21 +19,9 @@ interface StoryListProps {
 
 /** A paged, virtualized list of stories with its loading, error and offline states. */
 export function StoryList({ query, header, emptyState }: StoryListProps): ReactNode {
-  const { t } = useTranslation();
   const openStory = useOpenStory();
   const paddingBottom = useBottomPadding();
   const loadNextPage = () => void query.fetchNextPage({ cancelRefetch: false });
-
-  const nextPageState = query.isFetchNextPageError ? (
-    <View style={styles.failure}>
-      <Text color="textSecondary" align="center">
-        {t('stories.moreFailed')}
-      </Text>
-      <Button label={t('common.retry')} variant="neutral" isCompact onPress={loadNextPage} />
-    </View>
-  ) : (
-    <StoryRowsSkeleton rowCount={1} />
-  );
 
   return (
     <FlashList
@@ -52,7 +41,9 @@ export function StoryList({ query, header, emptyState }: StoryListProps): ReactN
           {() => emptyState}
         </QueryState>
       }
-      ListFooterComponent={query.hasNextPage ? nextPageState : null}
+      ListFooterComponent={
+        <NextPageState query={query} skeleton={<StoryRowsSkeleton rowCount={1} />} />
+      }
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
     />
   );
@@ -77,7 +68,6 @@ function StoryRowsSkeleton({ rowCount }: { rowCount: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  failure: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
   skeletonRow: {
     flexDirection: 'row',
     alignItems: 'center',

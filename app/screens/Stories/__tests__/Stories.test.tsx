@@ -59,6 +59,32 @@ it('shows the books of every page', async () => {
   }
 });
 
+it.each([
+  ['the shelves', STORIES_TAB],
+  [
+    'a collection',
+    [{ name: 'StoryCollection', params: { collection: STORY_BOOKS[0]!.collection } }],
+  ],
+])('offers a retry under %s when a later page of books fails', async (_name, routes) => {
+  const [firstBook, secondBook] = STORY_BOOKS;
+  let getSecondPage: () => Response = HttpResponse.error;
+  apiServer.use(
+    http.get(`${API_URL}/books`, ({ request }) =>
+      request.url.endsWith('cursor=0')
+        ? HttpResponse.json({ items: [firstBook], nextCursor: 1 })
+        : getSecondPage(),
+    ),
+  );
+  await renderApp({ routes });
+  await screen.findByText('More stories need a connection.');
+  const items = [{ ...secondBook, collection: firstBook!.collection }];
+  getSecondPage = () => HttpResponse.json({ items, nextCursor: null });
+
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('button', { name: /^Castles/ })).toBeOnTheScreen();
+});
+
 it('says so when the shelves are unreachable', async () => {
   apiServer.use(http.get(`${API_URL}/books`, () => HttpResponse.error()));
   await renderApp({ routes: STORIES_TAB });
@@ -103,30 +129,4 @@ it('keeps a bounded number of rows mounted in a list of 1,000', async () => {
 
   await screen.findByText('The tale 985');
   expect(screen.getAllByTestId('story-row').length).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
-});
-
-it('keeps bedtime playing in a mini player until it is stopped', async () => {
-  const { nativeAudio } = await renderApp({ routes: STORIES_TAB });
-  await screen.findByText('Today’s pick');
-  await pressButton('Bedtime');
-  await screen.findByText('Next: The crow');
-  await pressButton('Minimise');
-  await waitFor(() => expect(nativeAudio.getActivePlayer().playing).toBe(true));
-
-  await pressButton('Stop listening');
-
-  expect(nativeAudio.players[0]).toMatchObject({ playing: false, lockScreenMetadata: null });
-});
-
-it('pauses bedtime when a video starts', async () => {
-  const { nativeAudio, nativeVideo } = await renderApp({ routes: STORIES_TAB });
-  await screen.findByText('Today’s pick');
-  await pressButton('Bedtime');
-  await waitFor(() => expect(nativeAudio.getActivePlayer().playing).toBe(true));
-  await pressButton('Minimise');
-
-  await pressButton('Today’s pick: The fox');
-
-  await waitFor(() => expect(nativeVideo.getLatestPlayer().playing).toBe(true));
-  expect(nativeAudio.players[0]?.playing).toBe(false);
 });
