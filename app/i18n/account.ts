@@ -206,7 +206,7 @@ export const account = defineMessages({
     },
     management: {
       title: '账号',
-      subtitle: '登录方式与注销',
+      subtitle: '退出登录、注销账号',
       signedInAs: '当前账号',
       signOut: '退出登录',
       signOutTitle: '退出登录？',

@@ -1,6 +1,7 @@
 import add from '@iconify-icons/fluent/add-24-filled';
 import deleteIcon from '@iconify-icons/fluent/delete-24-filled';
 import key from '@iconify-icons/fluent/key-24-filled';
+import warning from '@iconify-icons/fluent/warning-24-filled';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { format } from 'date-fns';
 import { useState, type ReactNode } from 'react';
@@ -11,6 +12,7 @@ import { deletePasskey, type PasskeyResponse } from '@/api/generated';
 import { ErrorText } from '@/components/ErrorText';
 import { QueryState } from '@/components/QueryState';
 import {
+  Banner,
   Button,
   Card,
   ConfirmSheet,
@@ -39,6 +41,17 @@ export function PasskeyList(): ReactNode {
       setSelectedId(null);
     },
   });
+
+  // A full-size error state would push Sign out off a small screen.
+  if (query.isLoadingError) {
+    return (
+      <Banner
+        icon={warning}
+        message={getErrorMessage(query.error)}
+        action={{ label: t('common.retry'), onPress: query.refetch }}
+      />
+    );
+  }
 
   return (
     <QueryState query={query} skeleton={<ListSkeleton rowCount={1} />}>

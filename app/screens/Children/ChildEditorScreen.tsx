@@ -23,7 +23,7 @@ export function ChildEditorScreen({ route }: StaticScreenProps<{ childId?: strin
   const { data: children } = useChildren();
   // A snapshot, so that the form outlasts the child's deletion while it closes.
   const [child] = useState(() => children?.find(({ id }) => id === route.params.childId));
-  const { control, handleSubmit, formState } = useChildForm(child);
+  const { control, isDirty, createSubmitHandler } = useChildForm(child);
   const creation = useCreateChild();
   const update = useChildUpdate(child?.id ?? '');
   const save = child ? update : creation;
@@ -49,14 +49,14 @@ export function ChildEditorScreen({ route }: StaticScreenProps<{ childId?: strin
           <Button
             label={t('common.save')}
             isLoading={save.isPending}
-            onPress={handleSubmit((fields) => save.mutate(fields))}
+            onPress={createSubmitHandler(save.mutate)}
           />
         </>
       }
     >
       <ChildFormFields control={control} />
       {child && <ChildDeletion child={child} onDeleted={() => setIsDeleted(true)} />}
-      <DiscardGuard hasUnsavedInput={formState.isDirty && !isFinished} />
+      <DiscardGuard hasUnsavedInput={isDirty && !isFinished} />
     </Page>
   );
 }

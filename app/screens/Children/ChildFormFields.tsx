@@ -28,6 +28,7 @@ export function ChildFormFields({ control }: { control: Control<ChildFields> }):
   return (
     <>
       <TextField
+        ref={nickname.field.ref}
         label={t('account.child.nickname')}
         value={nickname.field.value}
         error={nickname.fieldState.error && nicknameError}

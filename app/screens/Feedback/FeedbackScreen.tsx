@@ -88,6 +88,7 @@ export function FeedbackScreen(): ReactNode {
         onChange={category.field.onChange}
       />
       <TextField
+        ref={message.field.ref}
         label={t('me.feedback.message')}
         placeholder={t(`me.feedback.placeholders.${category.field.value}`)}
         hint={`${message.field.value.length} / ${MAX_FEEDBACK_LENGTH}`}
@@ -98,6 +99,7 @@ export function FeedbackScreen(): ReactNode {
         onChangeText={message.field.onChange}
       />
       <TextField
+        ref={replyEmail.field.ref}
         label={t('me.feedback.replyEmail')}
         hint={t('me.feedback.replyHint')}
         value={replyEmail.field.value}

@@ -6,7 +6,7 @@ import { useChildren, useCreateChild } from '@/api/children';
 import { ErrorText } from '@/components/ErrorText';
 import { LinkRow } from '@/components/LinkRow';
 import { QueryState } from '@/components/QueryState';
-import { Button, Card, Mascot, Page, spacing, Text } from '@/design-system';
+import { Button, Card, Mascot, Page, radii, sizes, Skeleton, spacing, Text } from '@/design-system';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useSignOut } from '@/hooks/useSignOut';
 import { selectChild } from '@/stores/session';
@@ -15,6 +15,8 @@ import { ChildFormFields } from '../Children/ChildFormFields';
 import { ChildRow } from '../Children/ChildRow';
 import { useChildForm } from '../Children/useChildForm';
 import { PasskeyOfferSheet } from './PasskeyOfferSheet';
+
+const MASCOT_SIZE = 88;
 
 /** Selects a child after sign-in: creates the first, takes the only one, or asks which. */
 export function SetupScreen(): ReactNode {
@@ -25,11 +27,16 @@ export function SetupScreen(): ReactNode {
     if (onlyChildId) selectChild(onlyChildId);
   }, [onlyChildId]);
 
-  if (onlyChildId) return <Page />;
+  if (onlyChildId)
+    return (
+      <Page>
+        <SetupSkeleton />
+      </Page>
+    );
   if (query.data?.length === 0) return <FirstChildForm />;
   return (
     <Page>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<SetupSkeleton />}>
         {(children) => (
           <>
             <Greeting
@@ -52,7 +59,7 @@ export function SetupScreen(): ReactNode {
 function FirstChildForm(): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const { control, handleSubmit } = useChildForm();
+  const { control, createSubmitHandler } = useChildForm();
   const { mutate: createChild, isPending, error } = useCreateChild();
   return (
     <Page
@@ -62,7 +69,7 @@ function FirstChildForm(): ReactNode {
           <Button
             label={t('account.setup.submit')}
             isLoading={isPending}
-            onPress={handleSubmit((fields) => createChild(fields))}
+            onPress={createSubmitHandler(createChild)}
           />
         </>
       }
@@ -84,7 +91,29 @@ function Greeting({ title, subtitle }: { title: string; subtitle: string }): Rea
         </Text>
         <Text color="textSecondary">{subtitle}</Text>
       </View>
-      <Mascot size={88} />
+      <Mascot size={MASCOT_SIZE} />
+    </View>
+  );
+}
+
+/** The greeting and three rows, which become the form's fields or the children. */
+function SetupSkeleton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+      <View style={styles.greeting}>
+        <View style={styles.skeletonLines}>
+          <Skeleton width="85%" height={28} />
+          <Skeleton width="60%" height={16} />
+        </View>
+        <Mascot size={MASCOT_SIZE} />
+      </View>
+      {[0, 1, 2].map((index) => (
+        <View key={index} style={styles.skeletonField}>
+          <Skeleton width="30%" height={14} />
+          <Skeleton height={sizes.button} radius={radii.tile} />
+        </View>
+      ))}
     </View>
   );
 }
@@ -98,4 +127,7 @@ function OtherAccountLink(): ReactNode {
 const styles = StyleSheet.create({
   greeting: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   greetingText: { flex: 1, gap: spacing.xs },
+  skeleton: { flexGrow: 1, gap: spacing.lg },
+  skeletonLines: { flex: 1, gap: spacing.md },
+  skeletonField: { gap: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
+import { Keyboard } from 'react-native';
 
 import { useSessionStore } from '@/stores/session';
 
@@ -121,6 +122,19 @@ describe('setup', () => {
 
     expect(await screen.findByText('Enter a nickname of 1 to 12 characters.')).toBeVisible();
     expect(screen.getByText('Choose a grade.')).toBeVisible();
+  });
+
+  test('a missing grade dismisses the keyboard that covers its error', async () => {
+    apiServer.use(...createChildHandlers());
+    await renderApp({ session: WITHOUT_CHILD });
+    await pressButton('Not now');
+    await typeText('Child’s nickname', '乐乐');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await pressButton('Start reading');
+
+    await screen.findByText('Choose a grade.');
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test('a failed save keeps the input', async () => {
