@@ -125,6 +125,7 @@ export const me = defineMessages({
       licences: 'Licences',
       art: 'Pictures, type and voices',
       software: 'Software',
+      nativeLibraries: 'Native libraries',
     },
   },
   zh: {
@@ -244,6 +245,7 @@ export const me = defineMessages({
       licences: '开源许可',
       art: '图片、字体和语音',
       software: '软件',
+      nativeLibraries: '原生程序库',
     },
   },
 });
