@@ -22,9 +22,13 @@ export const legal = defineMessages({
           title: 'Feedback',
           body: 'Feedback is stored without your account. We know who wrote it only if you add a reply address.',
         },
+        scanning: {
+          title: 'Scanning a barcode',
+          body: 'The camera’s picture stays on this phone. On Android, barcodes are read by Google’s ML Kit, which may send Google the phone’s model, an installation identifier, and figures on its own use and speed. You can type the number or browse instead.',
+        },
         tracking: {
           title: 'No ads, no tracking',
-          body: 'Myna has no advertising or analytics, and we do not sell your data. Our servers see your network address, and use it to limit repeated requests.',
+          body: 'Myna has no advertising or analytics of its own, and we do not sell your data. Our servers see your network address, and use it to limit repeated requests.',
         },
         control: {
           title: 'You are in control',
@@ -80,9 +84,13 @@ export const legal = defineMessages({
           title: '意见反馈',
           body: '反馈不与账号关联。只有您留下回复邮箱，我们才知道是谁写的。',
         },
+        scanning: {
+          title: '扫描条形码',
+          body: '扫码画面只在这部手机上处理。安卓手机使用 Google 的 ML Kit 识别条形码，它可能向 Google 发送手机型号、安装标识，以及它自身的使用和性能数据。您也可以输入书号或按出版社查找。',
+        },
         tracking: {
           title: '没有广告，没有追踪',
-          body: '八哥跟读没有广告和统计分析，也不会出售您的数据。服务器会看到您的网络地址，用来限制过于频繁的请求。',
+          body: '八哥跟读本身没有广告和统计分析，也不会出售您的数据。服务器会看到您的网络地址，用来限制过于频繁的请求。',
         },
         control: {
           title: '一切由您做主',
