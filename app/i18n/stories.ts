@@ -64,6 +64,7 @@ export const stories = defineMessages({
     steps: {
       label: 'Step {{step}}: {{title}}',
       next: 'Next step',
+      restart: 'Start over',
       moreStories: 'More stories',
       watch: {
         title: 'Watch the story',
@@ -138,6 +139,7 @@ export const stories = defineMessages({
       noTimer: 'Plays to the end of the book',
       stopsIn_one: 'Stops in {{count}} minute',
       stopsIn_other: 'Stops in {{count}} minutes',
+      locked: 'Stories need a subscription',
       timerEnded: 'Time to sleep. Good night!',
       failed: 'The story did not load. Tap play to try again.',
     },
@@ -204,6 +206,7 @@ export const stories = defineMessages({
     steps: {
       label: '第 {{step}} 步：{{title}}',
       next: '下一步',
+      restart: '从头看',
       moreStories: '更多故事',
       watch: { title: '看故事', help: '从头看一遍，看看发生了什么。', action: '看一遍' },
       readAlong: { title: '逐句跟读', help: '听一句，自己读一句。', action: '去跟读' },
@@ -253,8 +256,9 @@ export const stories = defineMessages({
       timerOff: '不定时',
       noTimer: '播完这本书后停止',
       stopsIn_other: '{{count}} 分钟后停止',
+      locked: '开通会员就能听故事',
       timerEnded: '该睡觉啦，晚安！',
-      failed: '故事没有加载出来，点播放再试一次。',
+      failed: '没加载出来，点播放重试。',
     },
   },
 });

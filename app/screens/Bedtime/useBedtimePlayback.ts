@@ -27,7 +27,7 @@ export function useBedtimePlayback(session: BedtimeSession) {
 
   function getProblemMessage(): string | null {
     if (state.isPreparing) return t('stories.player.preparing');
-    if (isLocked) return t('stories.player.locked');
+    if (isLocked) return t('stories.bedtime.locked');
     if (isOfflineError(state.error)) return t('common.offline');
     return state.error !== null || hasPlaybackError ? t('stories.bedtime.failed') : null;
   }

@@ -5,24 +5,16 @@ import textDescription from '@iconify-icons/fluent/text-description-24-filled';
 import weatherMoon from '@iconify-icons/fluent/weather-moon-24-filled';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Story } from '@/api/generated';
-import {
-  createStylesHook,
-  Icon,
-  radii,
-  sizes,
-  spacing,
-  Text,
-  Touchable,
-  type IconSource,
-} from '@/design-system';
+import { spacing } from '@/design-system';
 import { usePlaybackStatus } from '@/hooks/useAudioPlayer';
 import type { VideoPlayer } from '@/services/video';
 import { updateSettings, useSettingsStore } from '@/stores/settings';
 
 import { useStartBedtime } from '../Bedtime/useStartBedtime';
+import { OptionButton } from './OptionButton';
 
 export const SLOW_RATE = 0.75;
 
@@ -39,7 +31,6 @@ export function PlayerOptions({
   isTranscriptDisabled,
   onOpenTranscript,
 }: PlayerOptionsProps): ReactNode {
-  const styles = useStyles();
   const { t } = useTranslation();
   const startBedtime = useStartBedtime();
   const voice = useSettingsStore((settings) => settings.voice);
@@ -54,14 +45,14 @@ export function PlayerOptions({
 
   return (
     <View style={styles.row}>
-      <Option
+      <OptionButton
         icon={isSlow ? animalTurtle : animalRabbit}
         label={speedLabel}
         accessibilityLabel={t('stories.player.speed', { value: speedLabel })}
         onPress={() => player.setRate(isSlow ? 1 : SLOW_RATE)}
       />
       {story.hasVoiceChoice && (
-        <Option
+        <OptionButton
           icon={personVoice}
           label={voiceLabel}
           accessibilityLabel={t('stories.player.voice', { value: voiceLabel })}
@@ -69,52 +60,19 @@ export function PlayerOptions({
           onPress={() => updateSettings({ voice: voice === 'female' ? 'male' : 'female' })}
         />
       )}
-      <Option
+      <OptionButton
         icon={textDescription}
         label={t('stories.player.transcript')}
         isDisabled={isTranscriptDisabled}
         onPress={onOpenTranscript}
       />
-      <Option icon={weatherMoon} label={t('stories.player.listenOnly')} onPress={listenOnly} />
+      <OptionButton
+        icon={weatherMoon}
+        label={t('stories.player.listenOnly')}
+        onPress={listenOnly}
+      />
     </View>
   );
 }
 
-interface OptionProps {
-  icon: IconSource;
-  label: string;
-  accessibilityLabel?: string;
-  isDisabled?: boolean;
-  onPress: () => void;
-}
-
-function Option({ icon, label, accessibilityLabel, isDisabled, onPress }: OptionProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <Touchable
-      aria-label={accessibilityLabel ?? label}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={styles.option}
-    >
-      <Icon source={icon} size={22} />
-      <Text variant="caption" align="center" maxFontSizeMultiplier={1.2}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
-const useStyles = createStylesHook(({ colors }) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  option: {
-    flex: 1,
-    minHeight: sizes.button,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.tile,
-    backgroundColor: colors.surface,
-  },
-}));
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: spacing.sm } });

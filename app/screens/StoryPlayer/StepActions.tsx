@@ -1,3 +1,4 @@
+import arrowCounterclockwise from '@iconify-icons/fluent/arrow-counterclockwise-24-filled';
 import bookOpen from '@iconify-icons/fluent/book-open-24-filled';
 import chat from '@iconify-icons/fluent/chat-24-filled';
 import checkmark from '@iconify-icons/fluent/checkmark-24-filled';
@@ -6,17 +7,19 @@ import library from '@iconify-icons/fluent/library-24-filled';
 import mic from '@iconify-icons/fluent/mic-24-filled';
 import play from '@iconify-icons/fluent/play-24-filled';
 import star from '@iconify-icons/fluent/star-24-filled';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Story } from '@/api/generated';
-import { Button, IconButton, spacing } from '@/design-system';
+import { Button, spacing } from '@/design-system';
 import { getStoryStep, STORY_STEPS } from '@/domain/stories/steps';
+import { usePlaybackStatus } from '@/hooks/useAudioPlayer';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
 import type { VideoPlayer } from '@/services/video';
 
 import { useIsShortScreen } from '../Practice/useIsShortScreen';
+import { OptionButton } from './OptionButton';
 
 const STEP_ICONS = {
   watch: play,
@@ -46,11 +49,12 @@ export function StepActions({
   onAdvance,
 }: StepActionsProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useStackNavigation();
   const isShortScreen = useIsShortScreen();
   const [completedStepNumber, setCompletedStepNumber] = useState<number | null>(null);
   const step = getStoryStep(stepNumber);
   const isVideoStep = step === 'watch' || step === 'follow';
+  const isWatching = usePlaybackStatus(player, ({ isPlaying }) => isVideoStep && isPlaying);
   const isCompleted = completedStepNumber === stepNumber;
   const isLastStep = stepNumber === STORY_STEPS.length;
 
@@ -87,46 +91,47 @@ export function StepActions({
     });
   }
 
-  const openBook = () =>
-    navigation.dispatch(StackActions.popTo('StoryBook', { bookId: story.bookId }));
+  const openBook = () => navigation.popTo('StoryBook', { bookId: story.bookId });
 
-  const handsFreeProps = {
-    label: t('practice.activities.handsFree'),
-    icon: headset,
-    onPress: startHandsFree,
-  };
-  // A short screen has no height for a second row, so an icon button replaces the buttons' icons.
-  const isHandsFreeInline = step === 'readAlong' && isShortScreen;
+  const hasHandsFree = step === 'readAlong';
+  // A small screen has no width for the icons beside a third button.
+  const hasIcons = !(hasHandsFree && isShortScreen);
+  const action = isWatching
+    ? { label: t('stories.steps.restart'), icon: arrowCounterclockwise }
+    : { label: t(`stories.steps.${step}.action`), icon: STEP_ICONS[step] };
   const nextIcon = isLastStep ? library : checkmark;
 
   return (
-    <>
-      {step === 'readAlong' && !isShortScreen && (
-        <Button {...handsFreeProps} variant="neutral" isCompact />
+    <View style={styles.row}>
+      {hasHandsFree && (
+        <OptionButton
+          label={t('practice.activities.handsFree')}
+          icon={headset}
+          onPress={startHandsFree}
+          style={styles.handsFree}
+        />
       )}
-      <View style={styles.row}>
-        {isHandsFreeInline && <IconButton {...handsFreeProps} />}
-        <Button
-          label={t(`stories.steps.${step}.action`)}
-          icon={isHandsFreeInline ? undefined : STEP_ICONS[step]}
-          variant={isCompleted ? 'neutral' : 'primary'}
-          isDisabled={isVideoStep && !isPlayable}
-          onPress={startStep}
-          style={styles.button}
-        />
-        <Button
-          label={t(isLastStep ? 'stories.steps.moreStories' : 'stories.steps.next')}
-          icon={isHandsFreeInline ? undefined : nextIcon}
-          variant={isCompleted ? 'primary' : 'neutral'}
-          onPress={isLastStep ? openBook : onAdvance}
-          style={styles.button}
-        />
-      </View>
-    </>
+      <Button
+        label={action.label}
+        icon={hasIcons ? action.icon : undefined}
+        variant={isCompleted || isWatching ? 'neutral' : 'primary'}
+        isDisabled={isVideoStep && !isPlayable}
+        onPress={startStep}
+        style={styles.button}
+      />
+      <Button
+        label={t(isLastStep ? 'stories.steps.moreStories' : 'stories.steps.next')}
+        icon={hasIcons ? nextIcon : undefined}
+        variant={isCompleted ? 'primary' : 'neutral'}
+        onPress={isLastStep ? openBook : onAdvance}
+        style={styles.button}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  button: { flex: 1, paddingHorizontal: spacing.sm },
+  handsFree: { paddingVertical: spacing.xs },
+  button: { flex: 1.8, paddingHorizontal: spacing.xs },
 });

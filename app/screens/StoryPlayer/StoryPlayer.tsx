@@ -11,6 +11,7 @@ import { getStoryStep, isTextHidden } from '@/domain/stories/steps';
 import { findSentenceIndex, listStoryLines } from '@/domain/stories/timeline';
 import { playHaptic } from '@/hooks/haptics';
 import { usePlaybackStatus } from '@/hooks/useAudioPlayer';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useProgressActions, useStoryProgress } from '@/hooks/useProgress';
 import { useWordHighlight } from '@/hooks/useWordHighlight';
 import { updateSettings, useSettingsStore } from '@/stores/settings';
@@ -32,6 +33,7 @@ export function StoryPlayer({ story }: { story: Story }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isShortScreen = useIsShortScreen();
+  const isChinese = useLanguage() === 'zh';
   const scrollRef = useRef<ScrollView>(null);
   const { voice, speed, isTranslationShown } = useSettingsStore();
   const { setStoryStep, addPracticeTime } = useProgressActions();
@@ -98,6 +100,7 @@ export function StoryPlayer({ story }: { story: Story }): ReactNode {
   return (
     <Page
       title={story.title}
+      subtitle={isChinese ? story.translation : undefined}
       onBack={navigation.goBack}
       actions={<DownloadButton source={createStorySource(story)} />}
       scrollRef={scrollRef}

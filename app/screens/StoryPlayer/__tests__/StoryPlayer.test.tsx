@@ -157,6 +157,13 @@ describe('steps', () => {
     expect(getProgress()?.step).toBe(2);
   });
 
+  it('offers to start over while the video plays', async () => {
+    const { video } = await renderPlayingStory();
+    act(() => video.advanceTo(3600));
+    await pressButton('Start over');
+    expect(video.currentTime).toBe(0);
+  });
+
   it('reads along sentence by sentence in step 2', async () => {
     await renderApp({ routes, arrange: () => setStoryStep('fox', 2) });
     await pressButton('Read along');
