@@ -162,7 +162,7 @@ export const account = defineMessages({
       limitReached: '一个账号最多可以添加 {{maxCount}} 个孩子。',
       delete: '删除这个孩子的资料',
       deleteTitle: '删除“{{nickname}}”？',
-      deleteMessage: '这个孩子的学习进度、录音和卡片组都会被删除，且无法恢复。',
+      deleteMessage: '这个孩子的学习进度、录音和卡片组将永久删除。',
     },
     avatars: {
       panda: '熊猫',
@@ -210,7 +210,7 @@ export const account = defineMessages({
       signedInAs: '当前账号',
       signOut: '退出登录',
       signOutTitle: '退出登录？',
-      signOutMessage: '录音和已下载的内容会留在这部手机上，再次登录后还能使用。',
+      signOutMessage: '录音和已下载的内容会留在这部手机上，下次登录还能用。',
       unsyncedMessage:
         '还有学习进度没有上传。这些进度会留在这部手机上，要在这里再次登录后才会同步到其他设备。',
       delete: '注销账号',

@@ -3,10 +3,10 @@ import send from '@iconify-icons/fluent/send-24-filled';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type ScrollView } from 'react-native';
 
 import { getErrorStatus } from '@/api/errors';
 import { submitFeedback } from '@/api/feedback';
@@ -34,6 +34,15 @@ export function FeedbackScreen(): ReactNode {
   const message = useController({ control, name: 'message' });
   const replyEmail = useController({ control, name: 'replyEmail' });
 
+  // The address is the only field that the server checks more strictly than the form.
+  const isEmailRejected = getErrorStatus(submission.error) === 422;
+  const isEmailInvalid = replyEmail.fieldState.invalid || isEmailRejected;
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    // On a small screen the address's error is below the fold.
+    if (isEmailInvalid) scrollRef.current?.scrollToEnd();
+  }, [isEmailInvalid]);
+
   const sendFeedback = handleSubmit((fields) =>
     submission.mutate({
       ...fields,
@@ -57,13 +66,12 @@ export function FeedbackScreen(): ReactNode {
     );
   }
 
-  // The address is the only field that the server checks more strictly than the form.
-  const isEmailRejected = getErrorStatus(submission.error) === 422;
   const messageError = t('me.feedback.invalidMessage', { maxLength: MAX_FEEDBACK_LENGTH });
   return (
     <Page
       title={t('me.feedback.title')}
       onBack={navigation.goBack}
+      scrollRef={scrollRef}
       footer={
         <>
           {submission.error && !isEmailRejected && (
@@ -103,9 +111,7 @@ export function FeedbackScreen(): ReactNode {
         label={t('me.feedback.replyEmail')}
         hint={t('me.feedback.replyHint')}
         value={replyEmail.field.value}
-        error={
-          replyEmail.fieldState.error || isEmailRejected ? t('account.invalidEmail') : undefined
-        }
+        error={isEmailInvalid ? t('account.invalidEmail') : undefined}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -7,6 +7,7 @@ export interface BillingProduct {
   price: string;
   /** The equivalent price of one month, for a longer period. */
   monthlyPrice: string | null;
+  /** Null if the store would give this store account no trial. */
   trialDayCount: number | null;
 }
 
