@@ -151,3 +151,15 @@ export async function setBillingOutcome(page, outcome) {
     `${getAppUrl()}&billing=${outcome}`,
   );
 }
+
+/** Taps the last button whose label starts with `label`. */
+export function tapLastButton(page, label) {
+  return page
+    .getByRole('button', { name: new RegExp(`^${label}`) })
+    .last()
+    .click();
+}
+
+export function waitForText(page, text) {
+  return expect(page.getByText(text).last()).toBeVisible();
+}

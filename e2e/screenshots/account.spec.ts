@@ -1,6 +1,5 @@
 import {
   addVirtualAuthenticator,
-  answerParentCheck,
   callApi,
   createEmailAddress,
   createFamily,
@@ -9,7 +8,8 @@ import {
   openMeTab,
   openSignedIn,
   passParentCheck,
-  setBillingOutcome,
+  tapLastButton,
+  waitForText,
 } from '../account/helpers';
 import {
   createCheck,
@@ -17,8 +17,6 @@ import {
   createReviewItem,
   fetchCards,
   FIRST_LESSON_ID,
-  openCard,
-  openLesson,
   syncRecords,
   TEXTBOOK_ID,
 } from '../lessons/helpers';
@@ -29,22 +27,15 @@ import { expect, test } from '../support/screenshots';
 
 const MINUTES_BY_DAYS_AGO = [9, 5, 13, 8, 0, 10, 7, 6, 0, 11, 4, 8, 0, 0, 6, 9, 3, 0, 5, 4];
 
-function press(page, label) {
-  return page
-    .getByRole('button', { name: new RegExp(`^${label}`) })
-    .last()
-    .click();
-}
-
-function waitForText(page, text) {
-  return expect(page.getByText(text).last()).toBeVisible();
-}
-
 function scrollTo(page, text) {
   return page
     .getByRole('heading', { name: text, exact: true })
     .last()
-    .evaluate((element) => element.scrollIntoView());
+    .evaluate((element) => {
+      // Clears the fade at the top of the page.
+      element.style.scrollMarginTop = '32px';
+      element.scrollIntoView();
+    });
 }
 
 async function seedProgress(family) {
@@ -82,7 +73,9 @@ test('sign-in and setup', async ({ page, t, capture }) => {
   await page.goto(getAppUrl());
   await page.getByLabel(t('account.signIn.email')).fill(email);
   await capture('sign-in');
-  const code = await receiveSignInCode(email, () => press(page, t('account.signIn.sendCode')));
+  const code = await receiveSignInCode(email, () =>
+    tapLastButton(page, t('account.signIn.sendCode')),
+  );
   await page.getByLabel(t('account.code.label')).fill(code === '123456' ? '654321' : '123456');
   await waitForText(page, t('account.code.wrong'));
   await capture('sign-in-wrong-code');
@@ -91,68 +84,31 @@ test('sign-in and setup', async ({ page, t, capture }) => {
   await page.getByLabel(t('account.code.label')).fill(code);
   await waitForText(page, t('common.offline'));
   await capture('setup-offline');
+  await page.route('**/children', (route) => route.fulfill({ status: 500, json: {} }));
+  await tapLastButton(page, t('common.retry'));
+  await waitForText(page, t('common.error'));
+  await capture('setup-error');
   await page.unroute('**/children');
-  await press(page, t('common.retry'));
+  await tapLastButton(page, t('common.retry'));
   await waitForText(page, t('account.passkeys.offerTitle'));
   await capture('passkey-offer');
-  await press(page, t('account.passkeys.notNow'));
+  await tapLastButton(page, t('account.passkeys.notNow'));
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await tapLastButton(page, t('account.setup.submit'));
+  await waitForText(page, t('account.child.missingGrade'));
+  await capture('setup-invalid');
   await page.getByRole('radio', { name: t('common.grade', { grade: 3 }) }).click();
   await page.getByLabel(t('account.child.nickname')).fill('乐乐');
+  await scrollTo(page, t('account.setup.title'));
   await capture('setup');
 });
 
-test('paywall and subscription', async ({ page, t, capture }) => {
-  await openSignedIn(page, { subscription: 'none' });
-  await openMeTab(page);
-  await capture('me-empty');
-  await press(page, t('subscription.title'));
-  await answerParentCheck(page, 1);
-  await capture('parent-check');
-  await passParentCheck(page);
-  await capture('subscription-none');
-  await press(page, t('subscription.seePlans'));
-  await capture('paywall');
-
-  const trialLabel = t('subscription.paywall.startTrial', { dayCount: 7 });
-  await setBillingOutcome(page, 'failed');
-  await press(page, trialLabel);
-  await waitForText(page, t('subscription.notices.failed'));
-  await capture('paywall-failed');
-  await setBillingOutcome(page, 'trial');
-  const heldRoute = new Promise((resolve) => page.route('**/receipts', resolve, { times: 1 }));
-  await press(page, trialLabel);
-  await waitForText(page, t('subscription.confirming.title'));
-  await capture('paywall-confirming');
-  await (await heldRoute).abort();
-  await waitForText(page, t('subscription.unconfirmed.message'));
-  await capture('paywall-unconfirmed');
-  await press(page, t('common.retry'));
-  await waitForText(page, t('subscription.states.trial.title'));
-  await capture('subscription-trial');
-});
-
-for (const status of ['active', 'grace', 'expired']) {
-  test(`subscription ${status}`, async ({ page, t, capture }) => {
-    await openSignedIn(page, { subscription: status });
-    await openMeTab(page);
-    await press(page, t('subscription.title'));
-    await passParentCheck(page);
-    await waitForText(page, t(`subscription.states.${status}.title`));
-    await capture(`subscription-${status}`);
-  });
-}
-
-test('store unavailable and locked parent check', async ({ page, t, capture }) => {
-  await openLesson(page, { subscription: 'none' });
-  await setBillingOutcome(page, 'unavailable');
-  await openCard(page, 'apple');
-  await waitForText(page, t('subscription.storeUnavailable.title'));
-  await capture('paywall-unavailable');
-  await setBillingOutcome(page, 'trial');
-  await press(page, t('common.retry'));
-  await press(page, t('subscription.restore'));
-  for (let attempt = 0; attempt < 3; attempt += 1) await answerParentCheck(page, 1);
-  await capture('parent-check-locked');
+test('setup with two children', async ({ page, t, capture }) => {
+  const family = await createFamily({ nickname: '乐乐', subscription: 'none' });
+  await callApi(family.token, 'POST', '/children', { nickname: 'Mia', grade: 1, avatar: 'fox' });
+  await openAsFamily(page, { ...family, childId: null });
+  await waitForText(page, t('account.child.chooseTitle'));
+  await capture('setup-children');
 });
 
 test('report', async ({ page, t, capture }) => {
@@ -163,16 +119,16 @@ test('report', async ({ page, t, capture }) => {
   await waitForText(page, t('me.chart.minutes', { count: 52 }));
   await capture('me');
 
-  await press(page, t('me.report.title'));
+  await tapLastButton(page, t('me.report.title'));
   await page.getByRole('button', { name: /^apple/ }).click();
   await recordAttempt(page);
-  await press(page, t('practice.again'));
+  await tapLastButton(page, t('practice.again'));
   await recordAttempt(page);
-  await press(page, t('common.close'));
+  await tapLastButton(page, t('common.close'));
   await waitForText(page, t('me.report.recordings.earliest'));
   await page.getByRole('radio', { name: t('me.chart.month') }).click();
   await capture('report');
-  for (const section of ['recordings', 'lessons']) {
+  for (const section of ['recordings', 'lessons', 'stories']) {
     await scrollTo(page, t(`me.report.${section}.title`));
     await capture(`report-${section}`);
   }
@@ -184,54 +140,82 @@ test('children, feedback and about', async ({ page, t, capture }) => {
   await openAsFamily(page, family);
   await openMeTab(page);
   await capture('me-long-name');
-  await press(page, t('me.report.title'));
+  await tapLastButton(page, t('me.report.title'));
   await capture('report-empty');
-  await press(page, t('common.back'));
+  await tapLastButton(page, t('common.back'));
 
-  await press(page, t('me.switchChild'));
+  await tapLastButton(page, t('me.switchChild'));
   await capture('children');
-  await press(page, t('account.child.editLabel', { nickname: 'Mia' }));
+  await tapLastButton(page, t('account.child.editLabel', { nickname: 'Mia' }));
   await passParentCheck(page);
   await capture('child-editor');
-  await press(page, t('common.back'));
-  await press(page, t('common.back'));
+  await tapLastButton(page, t('account.child.delete'));
+  await capture('child-deletion');
+  await tapLastButton(page, t('common.cancel'));
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await tapLastButton(page, t('common.back'));
+  await tapLastButton(page, t('common.back'));
 
-  await press(page, t('me.feedback.title'));
+  await tapLastButton(page, t('me.feedback.title'));
   await passParentCheck(page);
   await capture('feedback');
   await page.getByLabel(t('me.feedback.message')).fill('More stories, please');
-  await press(page, t('me.feedback.send'));
+  await page.getByLabel(t('me.feedback.replyEmail')).fill('parent');
+  await tapLastButton(page, t('me.feedback.send'));
+  await waitForText(page, t('account.invalidEmail'));
+  await capture('feedback-invalid');
+  await page.getByLabel(t('me.feedback.replyEmail')).clear();
+  await tapLastButton(page, t('me.feedback.send'));
   await waitForText(page, t('me.feedback.sent.title'));
   await capture('feedback-sent');
-  await press(page, t('common.done'));
+  await tapLastButton(page, t('common.done'));
 
-  await press(page, t('me.about.title'));
+  await tapLastButton(page, t('me.about.title'));
   await passParentCheck(page);
   await capture('about');
-  await press(page, t('legal.privacy.title'));
+  await tapLastButton(page, t('legal.privacy.title'));
   await capture('privacy');
-  await press(page, t('common.back'));
-  await press(page, t('me.about.licences'));
+  await tapLastButton(page, t('common.back'));
+  await tapLastButton(page, t('legal.terms.title'));
+  await capture('terms');
+  await tapLastButton(page, t('common.back'));
+  await tapLastButton(page, t('me.about.licences'));
   await capture('licences');
+  await scrollTo(page, t('me.about.software'));
+  await capture('licences-software');
+  await tapLastButton(page, 'axios');
+  await capture('licence-text');
 });
 
 test('settings and account', async ({ page, t, capture }) => {
   await addVirtualAuthenticator(page);
   await openSignedIn(page);
   await openAccountPage(page);
-  await press(page, t('account.passkeys.add'));
+  await waitForText(page, t('account.passkeys.explanation'));
+  await capture('account-empty');
+  await tapLastButton(page, t('account.passkeys.add'));
   await waitForText(page, t('account.passkeys.added'));
   await expect(page.getByText(t('account.passkeys.added'))).toBeHidden();
   await capture('account');
-  await press(page, t('account.management.delete'));
-  await capture('account-deletion');
-  await press(page, t('common.cancel'));
+  await tapLastButton(page, t('account.management.signOut'));
+  await capture('account-sign-out');
+  await tapLastButton(page, t('common.cancel'));
   await expect(page.getByRole('dialog')).toBeHidden();
-  await press(page, t('common.back'));
+  await tapLastButton(page, t('account.management.delete'));
+  await capture('account-deletion');
+  await tapLastButton(page, t('common.cancel'));
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await tapLastButton(page, t('common.back'));
   await capture('settings');
   await page.getByRole('switch', { name: t('me.reminder.label') }).click();
+  await page
+    .getByRole('switch', { name: t('me.reminder.label') })
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await capture('settings-reminder');
   await scrollTo(page, t('me.settings.general'));
   await capture('settings-general');
+  await scrollTo(page, t('me.settings.storage.title'));
+  await capture('settings-storage');
 });
 
 test('passkey page', async ({ page, locale, capture }) => {

@@ -29,8 +29,8 @@ async function openWithProgress(page, steps) {
   await openStoriesTab(page);
 }
 
-function serveUnrenderedStory(page, status) {
-  return page.route(STORY_URL, async (route) => {
+function serveUnrenderedStory(page, status, url = STORY_URL) {
+  return page.route(url, async (route) => {
     const response = await route.fetch();
     const narrations = { female: null, male: null };
     await route.fulfill({
@@ -67,15 +67,80 @@ test('story lists', async ({ page, t, capture }) => {
 });
 
 test('story collection', async ({ page, t, capture }) => {
-  await page.route(/\/books\?/, async (route) => {
-    const response = await route.fetch();
-    const books = (await response.json()).items.map((book) => ({ ...book, collection: 'fables' }));
-    await route.fulfill({ response, json: { items: books, nextCursor: null } });
-  });
   await openSignedIn(page);
   await openStoriesTab(page);
-  await page.getByText(t('stories.seeAll'), { exact: true }).last().click();
+  await page.getByText(t('stories.seeAll'), { exact: true }).first().click();
   await capture('stories-collection');
+
+  await page
+    .getByRole('radio', { name: t('stories.level.long') })
+    .last()
+    .click();
+  await expect(page.getByText(t('stories.empty.level'))).toBeVisible();
+  await capture('stories-collection-empty');
+});
+
+// A collection opens from its shelf, so only its later books can be loading or missing.
+test('story collection with a later page of books', async ({ page, t, capture }) => {
+  await page.route(/\/books\?cursor=0/, async (route) => {
+    const { items } = await (await route.fetch()).json();
+    await route.fulfill({ json: { items: items.slice(0, 3), nextCursor: 3 } });
+  });
+  const laterPageUrl = /\/books\?cursor=3/;
+  const heldRoute = new Promise((resolve) => page.route(laterPageUrl, resolve, { times: 1 }));
+  await openSignedIn(page);
+  await openStoriesTab(page);
+  await page.getByText(t('stories.seeAll'), { exact: true }).click();
+  await page.getByRole('progressbar').last().scrollIntoViewIfNeeded();
+  await capture('stories-collection-loading');
+
+  await (await heldRoute).abort();
+  await expect(page.getByText(t('stories.moreOffline')).last()).toBeVisible();
+  await capture('stories-collection-offline');
+
+  await page.route(laterPageUrl, (route) => route.fulfill({ status: 500, json: {} }));
+  await tapButton(page, t('common.retry'));
+  await expect(page.getByText(t('stories.moreFailed')).last()).toBeVisible();
+  await capture('stories-collection-error');
+});
+
+test('downloaded story', async ({ page, t, capture }) => {
+  await openSignedIn(page);
+  await openStoriesTab(page);
+  await openStory(page);
+  await tapButton(page, t('offline.status.none'));
+  await page
+    .getByRole('button', { name: t('offline.status.downloaded'), exact: true })
+    .waitFor({ timeout: 120_000 });
+  await tapButton(page, t('common.back'));
+  await tapButton(page, t('common.back'));
+  await page
+    .getByRole('button', { name: new RegExp(`^${t('stories.downloaded')}`) })
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await capture('stories-downloaded');
+});
+
+test('bedtime states', async ({ page, t, capture }) => {
+  const storyUrl = /\/stories\/[\w-]+$/;
+  const heldRoute = new Promise((resolve) => page.route(storyUrl, resolve, { times: 1 }));
+  await openSignedIn(page);
+  await openStoriesTab(page);
+  await tapButton(page, t('stories.bedtime.title'));
+  await capture('bedtime-loading');
+
+  await (await heldRoute).abort();
+  await expect(page.getByText(t('common.offline')).last()).toBeVisible();
+  await capture('bedtime-offline');
+
+  await page.route(storyUrl, (route) => route.fulfill({ status: 500, json: {} }));
+  await tapButton(page, t('stories.player.play'));
+  await expect(page.getByText(t('stories.bedtime.failed')).last()).toBeVisible();
+  await capture('bedtime-error');
+
+  await serveUnrenderedStory(page, 'locked', storyUrl);
+  await tapButton(page, t('stories.player.play'));
+  await expect(page.getByText(t('stories.bedtime.locked')).last()).toBeVisible();
+  await capture('bedtime-locked');
 });
 
 test('story player', async ({ page, t, capture }) => {
