@@ -28,7 +28,7 @@ function listBundledPackageDirectories(): string[] {
 function readParagraphs(filePath: string): string {
   return readFileSync(filePath, 'utf8')
     .split(/\n\s*\n/)
-    .map((paragraph) => paragraph.replace(/-{4,}|\s+/g, ' ').trim())
+    .map((paragraph) => paragraph.replace(/^#+|-{4,}|\s+/g, ' ').trim())
     .filter(Boolean)
     .join('\n\n');
 }

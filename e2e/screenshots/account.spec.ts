@@ -162,7 +162,7 @@ test('children, feedback and about', async ({ page, t, capture }) => {
   await page.getByLabel(t('me.feedback.message')).fill('More stories, please');
   await page.getByLabel(t('me.feedback.replyEmail')).fill('parent');
   await tapLastButton(page, t('me.feedback.send'));
-  await waitForText(page, t('account.invalidEmail'));
+  await expect(page.getByText(t('account.invalidEmail'))).toBeInViewport();
   await capture('feedback-invalid');
   await page.getByLabel(t('me.feedback.replyEmail')).clear();
   await tapLastButton(page, t('me.feedback.send'));

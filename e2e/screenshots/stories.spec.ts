@@ -149,6 +149,7 @@ test('story player', async ({ page, t, capture }) => {
   await openStory(page);
   await tapButton(page, t('stories.player.play'));
   await waitForHighlight(page);
+  await expect(page.getByTestId(/^story-(video|still)$/)).toBeInViewport({ ratio: 0.9 });
   await capture('story-player');
 
   await tapButton(page, t('stories.player.transcript'));

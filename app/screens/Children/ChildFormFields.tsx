@@ -21,6 +21,7 @@ export function ChildFormFields({ control }: { control: Control<ChildFields> }):
   const { t } = useTranslation();
   const styles = useStyles();
   const nickname = useController({ control, name: 'nickname' });
+  const { ref: nicknameRef } = nickname.field;
   const grade = useController({ control, name: 'grade' });
   const avatar = useController({ control, name: 'avatar' });
   const nicknameError = t('account.child.invalidNickname', { maxLength: MAX_NICKNAME_LENGTH });
@@ -28,7 +29,7 @@ export function ChildFormFields({ control }: { control: Control<ChildFields> }):
   return (
     <>
       <TextField
-        ref={nickname.field.ref}
+        ref={nicknameRef}
         label={t('account.child.nickname')}
         value={nickname.field.value}
         error={nickname.fieldState.error && nicknameError}

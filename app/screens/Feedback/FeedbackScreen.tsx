@@ -32,7 +32,9 @@ export function FeedbackScreen(): ReactNode {
   });
   const category = useController({ control, name: 'category' });
   const message = useController({ control, name: 'message' });
+  const { ref: messageRef } = message.field;
   const replyEmail = useController({ control, name: 'replyEmail' });
+  const { ref: replyEmailRef } = replyEmail.field;
 
   // The address is the only field that the server checks more strictly than the form.
   const isEmailRejected = getErrorStatus(submission.error) === 422;
@@ -96,7 +98,7 @@ export function FeedbackScreen(): ReactNode {
         onChange={category.field.onChange}
       />
       <TextField
-        ref={message.field.ref}
+        ref={messageRef}
         label={t('me.feedback.message')}
         placeholder={t(`me.feedback.placeholders.${category.field.value}`)}
         hint={`${message.field.value.length} / ${MAX_FEEDBACK_LENGTH}`}
@@ -107,7 +109,7 @@ export function FeedbackScreen(): ReactNode {
         onChangeText={message.field.onChange}
       />
       <TextField
-        ref={replyEmail.field.ref}
+        ref={replyEmailRef}
         label={t('me.feedback.replyEmail')}
         hint={t('me.feedback.replyHint')}
         value={replyEmail.field.value}

@@ -132,6 +132,6 @@ export function StepActions({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  handsFree: { paddingVertical: spacing.xs },
+  handsFree: { minWidth: 76, paddingVertical: spacing.xs },
   button: { flex: 1.8, paddingHorizontal: spacing.xs },
 });

@@ -103,10 +103,12 @@ describe('Paywall', () => {
     });
     await pressButton('See plans');
     await pressButton(TRIAL_BUTTON);
+    await screen.findByText('Waiting for the store');
 
     await pressButton('Close');
 
-    expect(await screen.findByText('Waiting for the store')).toBeVisible();
+    await screen.findByRole('heading', { name: 'Subscription' });
+    expect(screen.getByText('Waiting for the store')).toBeVisible();
     expect(screen.queryByRole('button', { name: 'See plans' })).toBeNull();
   });
 
