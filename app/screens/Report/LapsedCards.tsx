@@ -29,7 +29,7 @@ export function LapsedCards({ entries }: { entries: ReviewEntry[] }): ReactNode 
             subtitle={t('me.report.lapsed.count', { count: entry.item.lapses })}
             leading={
               <Tile>
-                <CardThumbnail kind={entry.card.kind} imageUrl={entry.card.imageUrl} />
+                <CardThumbnail {...entry.card} />
               </Tile>
             }
             maxTitleLineCount={2}
