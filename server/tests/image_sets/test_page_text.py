@@ -1,6 +1,7 @@
 """The text steps, on lines laid out in a monospaced grid instead of recognized."""
 
 import re
+from collections import defaultdict
 
 import pytest
 
@@ -11,15 +12,16 @@ CHARACTER_WIDTH = 20
 LINE_HEIGHT = 50
 
 
-def read_grid(grid: str, confidence: float = 1) -> RecognizedPage:
-    """Two or more spaces separate the fragments of a row."""
+def read_grid(grid: str, confidences: dict[str, float] | None = None) -> RecognizedPage:
+    """Two or more spaces separate the fragments of a row. `confidences` is keyed by fragment text."""
+    confidences = defaultdict(lambda: 1.0, confidences or {})
     lines = [
         Line(
             text=match[0],
             points=tuple((column * CHARACTER_WIDTH, row * LINE_HEIGHT) for column in match.span()),
             height=LINE_HEIGHT,
-            confidence=confidence,
-            min_confidence=confidence,
+            confidence=confidences[match[0]],
+            min_confidence=confidences[match[0]],
         )
         for row, text in enumerate(grid.splitlines())
         for match in re.finditer(r"\S+(?: \S+)*", text)
@@ -222,4 +224,14 @@ def test_page_in_another_language_has_no_cards() -> None:
     [("I like cats.", 0.99, False), ("I like cats.", 0.8, True), ("I like my brothr.", 0.93, True)],
 )
 def test_low_confidence_marks_a_card(text: str, confidence: float, is_uncertain: bool) -> None:
-    assert read_grid(text, confidence).cards[0].is_uncertain is is_uncertain
+    assert read_grid(text, {text: confidence}).cards[0].is_uncertain is is_uncertain
+
+
+def test_low_confidence_headword_keeps_its_translation_and_is_marked() -> None:
+    page = read_grid("pencil    铅笔\nruler     尺子\nbook      书", {"ruler": 0.6})
+
+    assert [(card.text, card.translation, card.is_uncertain) for card in page.cards] == [
+        ("pencil", "铅笔", False),
+        ("ruler", "尺子", True),
+        ("book", "书", False),
+    ]

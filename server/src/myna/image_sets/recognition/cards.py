@@ -17,7 +17,7 @@ from myna.image_sets.recognition.paragraphs import (
     Paragraph,
     build_paragraphs,
 )
-from myna.image_sets.recognition.rows import join_rows
+from myna.image_sets.recognition.rows import join_rows, restore_headwords
 from myna.image_sets.types import ImageCardKind
 from myna.speech.text import split_sentences
 
@@ -54,7 +54,8 @@ class RecognizedPage:
 
 
 def build_cards(page: PageLines) -> RecognizedPage:
-    lines = join_rows([line for line in page.lines if line.confidence >= MIN_LINE_CONFIDENCE])
+    rows = join_rows([line for line in page.lines if line.confidence >= MIN_LINE_CONFIDENCE])
+    lines = restore_headwords(rows, [line for line in page.lines if line.confidence < MIN_LINE_CONFIDENCE])
     entries = [entry for entry in map(parse_entry, lines) if _has_content(entry)]
     entries = _remove_spelled_page_number(entries)
     if not is_english_page(" ".join(entry.english for entry in entries)):

@@ -43,6 +43,28 @@ def join_rows(fragments: list[Line]) -> list[Line]:
     return rows
 
 
+def restore_headwords(rows: list[Line], rejected_fragments: list[Line]) -> list[Line]:
+    """Join each translation that has no English to the low-confidence fragment beside it.
+
+    Otherwise the word would be lost, and its translation would continue the entry above.
+    """
+    return [_restore_headword(row, rejected_fragments, rows) for row in rows]
+
+
+def _restore_headword(row: Line, rejected_fragments: list[Line], rows: list[Line]) -> Line:
+    entry = parse_entry(row)
+    if entry.english or not entry.chinese:
+        return row
+    headwords = [
+        fragment
+        for fragment in rejected_fragments
+        if fragment.left < row.left
+        and _is_on_same_row(fragment, row)
+        and _is_continuation(fragment, row, rows)
+    ]
+    return join_lines(max(headwords, key=lambda line: line.right), row) if headwords else row
+
+
 def _is_on_same_row(left: Line, right: Line) -> bool:
     small, large = sorted((left.height, right.height))
     is_level = abs(measure_drop(left, right)) < MAX_ROW_DROP * small
