@@ -16,6 +16,7 @@ TEXTS = st.text(alphabet="aB1 .,!?\"'’—_你\n", max_size=40)
         ['"Help!"', "The fox said nothing."],
         ["Take the No. 5 bus.", "No.", "I can't."],
         ["It is 1.5 metres.", "Wow!"],
+        ["I live on Park St.", "It is near St. Paul's."],
         ["J. K. Rowling wrote it."],
         ["I got an A.", "So did I.", "Good!"],
         ["We meet at 9 a.m. Monday."],

@@ -178,6 +178,8 @@ def test_dictionary_and_derived_words(word: str, expected: str) -> None:
         ("the 301 bus", "the three oh one bus"),
         ("138 2468 1357", "one three eight two four six eight one three five seven"),
         ("$1.05", "one dollar oh five"),
+        ("Part III", "part three"),
+        ("Queen Elizabeth II", "queen elizabeth the second"),
     ],
 )
 def test_numbers(text: str, expected: str) -> None:

@@ -72,6 +72,9 @@ MONTHS = [
 _MONTH_NAMES = frozenset(MONTHS) | {month[:3] for month in MONTHS} | {"sept"}
 _DIGIT_BY_DIGIT_CUES = frozenset({"room", "call", "dial", "bus", "flight"})
 _COUNTED_WORDS = frozenset({"children", "feet", "men", "people", "sheep", "women", "yuan"}) | _UNITS.keys()
+# "I", "V" and "X" alone are a pronoun or letters far more often.
+_ROMAN_NUMERALS = {"II": 2, "III": 3, "IV": 4, "VI": 6, "VII": 7, "VIII": 8, "IX": 9, "XI": 11, "XII": 12}
+_NUMBERED_WORDS = frozenset({"act", "book", "chapter", "grade", "lesson", "part", "section", "unit", "war"})
 _MAX_CARDINAL_DIGITS = 12
 _AMOUNT = r"\d+(?:,\d{3})*(?:\.\d+)?"
 
@@ -106,6 +109,14 @@ def expand_number(text: str, previous_word: str = "", next_word: str = "") -> li
     if re.fullmatch(r"\d{3,}(?:-\d{3,})+", text):
         return _expand_digits(text.replace("-", ""))
     return None
+
+
+def expand_roman_numeral(text: str, name: str) -> list[str] | None:
+    """Return the words for a numeral after the capitalized `name`: "Part two", "Elizabeth the second"."""
+    if text not in _ROMAN_NUMERALS or not name.istitle():
+        return None
+    number = _ROMAN_NUMERALS[text]
+    return _expand_cardinal(number) if name.lower() in _NUMBERED_WORDS else ["the", *_expand_ordinal(number)]
 
 
 def expand_unit(symbol: str, amount: str) -> list[str] | None:

@@ -11,7 +11,7 @@ from myna.speech.flite import predict_phones
 from myna.speech.heteronyms import choose_heteronym
 from myna.speech.letters import get_spelled_letters
 from myna.speech.lexicon import LETTER_NAMES, Pronunciations, add_s_suffix, find_listed_phones, find_phones
-from myna.speech.numbers import MONTHS, expand_number, expand_unit
+from myna.speech.numbers import MONTHS, expand_number, expand_roman_numeral, expand_unit
 from myna.speech.phones import InvalidPhonesError, Phones, ensure_stress, parse_phones
 from myna.speech.pinyin import convert_pinyin, is_ambiguous_name, is_pinyin
 from myna.speech.text import Token, split_sentences, split_tokens
@@ -194,6 +194,8 @@ def _expand_word(word: str, context: TokenContext) -> list[str] | None:
     symbol = f"°{word}" if context.token.text.startswith(("°", "℃", "℉")) else word
     if context.get_word(-1)[-1:].isdigit() and (unit := expand_unit(symbol, context.previous_word)):
         return unit
+    if numeral := expand_roman_numeral(word, context.get_word(-1)):
+        return numeral
     if word == "x" and _is_between_numbers(context):
         return ["times"]
     if lower in _DATE_ABBREVIATIONS and word.istitle():
