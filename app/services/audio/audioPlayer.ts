@@ -19,6 +19,8 @@ export interface AudioPlayer extends PlaybackSource {
   /** Stops all other audio and video, then plays. After the end it restarts from position 0. */
   play(): void;
   pause(): void;
+  /** Stops all other audio ahead of a delayed `play`. The signal aborts when any audio starts. */
+  reservePlayback(): AbortSignal;
   /** Seeks exactly. May be called straight after `load`; a following `play` waits for it. */
   seekTo(positionMs: number): void;
   /** Keeps the pitch, and persists across `load`. */

@@ -92,6 +92,12 @@ export class ExpoAudioPlayer implements AudioPlayer {
     this.publish({ isPlaying: false, isBuffering: false });
   };
 
+  reservePlayback() {
+    const reservation = new AbortController();
+    void this.focus.acquire(() => reservation.abort());
+    return reservation.signal;
+  }
+
   seekTo(positionMs: number) {
     if (this.isReleased) return;
     this.hasEnded = false;

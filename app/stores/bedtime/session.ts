@@ -153,6 +153,7 @@ export class BedtimeSession {
 
   private async playWhenRendered(storyId: string, positionMs: number, signal: AbortSignal) {
     const requestTime = Date.now();
+    const reservation = this.player.reservePlayback();
     try {
       const narration =
         getNarration(this.loadedStories.get(storyId)) ??
@@ -165,7 +166,7 @@ export class BedtimeSession {
       const { timer } = this.store.getState();
       const didExpireWhileWaiting =
         hasExpired(timer, Date.now()) && !hasExpired(timer, requestTime);
-      if (!didExpireWhileWaiting) this.player.play();
+      if (!didExpireWhileWaiting && !reservation.aborted) this.player.play();
     } catch (error) {
       if (signal.aborted) return;
       this.loadedStories.delete(storyId);

@@ -58,6 +58,19 @@ it('pauses on the next status event when the clock jumps past the timer', async 
   expect(native.playing).toBe(false);
 });
 
+it('does not interrupt audio that started while its story loaded', async () => {
+  const { createAudioPlayer, fileStore } = createFakeServices();
+  const dependencies = { player: createAudioPlayer(), fileStore, resolveMediaUri: String };
+  session = new BedtimeSession(dependencies, STORY_SUMMARIES[0]!, 0);
+  const otherPlayer = createAudioPlayer();
+
+  otherPlayer.load('card.m4a');
+  otherPlayer.play();
+
+  await waitFor(() => expect(session.store.getState().isPreparing).toBe(false));
+  expect(otherPlayer.getStatus().isPlaying).toBe(true);
+});
+
 it('fades out before the deadline', async () => {
   const native = await startSession();
   advanceClock(0);
