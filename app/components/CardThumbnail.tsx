@@ -10,18 +10,12 @@ import { MediaImage } from './MediaImage';
 
 const kindEmoji = { paragraph: openBook, grammar: lightBulb };
 
-interface CardThumbnailProps extends Pick<CardOutline, 'kind' | 'imageUrl'> {
-  text?: string;
+interface CardThumbnailProps extends Pick<CardOutline, 'kind' | 'text' | 'imageUrl'> {
   size?: number;
 }
 
 /** A card's image. Without one, a word shows its initial and another card a symbol of its kind. */
-export function CardThumbnail({
-  kind,
-  text = '',
-  imageUrl,
-  size = 36,
-}: CardThumbnailProps): ReactNode {
+export function CardThumbnail({ kind, text, imageUrl, size = 36 }: CardThumbnailProps): ReactNode {
   if (imageUrl) return <MediaImage url={imageUrl} size={size} />;
   if (kind === 'word') return <LetterBlock word={text} size={size} />;
   if (kind === 'sentence') return <Mascot size={size} />;

@@ -25,6 +25,7 @@ export { Tile } from './components/Tile';
 export { showToast, ToastHost } from './components/Toast';
 export { Touchable } from './components/Touchable';
 export { FloatingBarHeightContext, useBottomInset, useBottomPadding } from './insets';
+export { useIsKeyboardVisible } from './keyboard';
 export { ControlLabelsContext } from './labels';
 export { drawMascot, type MascotPose } from './mascot';
 export { fontAssets } from './primitives/fonts';

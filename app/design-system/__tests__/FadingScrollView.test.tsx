@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { FadingScrollView } from '../components/FadingScrollView';
 
@@ -18,6 +19,8 @@ function listFadeIds() {
     .map(({ props }) => props.testID as string);
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('content that fits has no fade', () => {
   renderScrollView(VIEWPORT_HEIGHT);
 
@@ -36,4 +39,12 @@ test('content scrolled to its end fades at the top only', () => {
   fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: VIEWPORT_HEIGHT } } });
 
   expect(listFadeIds()).toEqual(['top-fade']);
+});
+
+test('the bottom does not fade above the keyboard', () => {
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+
+  renderScrollView(2 * VIEWPORT_HEIGHT);
+
+  expect(listFadeIds()).toEqual([]);
 });

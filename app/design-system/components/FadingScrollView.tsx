@@ -2,6 +2,7 @@ import chevronDown from '@iconify-icons/fluent/chevron-down-24-filled';
 import { useContext, useRef, useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
+import { useIsKeyboardVisible } from '../keyboard';
 import { spacing } from '../primitives/scale';
 import { SurfaceContext } from '../surface';
 import { useTheme } from '../theme';
@@ -26,6 +27,8 @@ export function FadingScrollView({
 }: FadingScrollViewProps): ReactNode {
   const { colors } = useTheme();
   const color = useContext(SurfaceContext) === 'card' ? colors.surface : colors.background;
+  // The system scrolls the caret to the very edge, where the fade would cover it.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const metricsRef = useRef({ offset: 0, viewportHeight: 0, contentHeight: 0 });
   const [hasContentAbove, setHasContentAbove] = useState(false);
   const [hasContentBelow, setHasContentBelow] = useState(false);
@@ -52,7 +55,7 @@ export function FadingScrollView({
         }}
       />
       {hasContentAbove && <EdgeFade edge="top" color={color} height={spacing.lg} />}
-      {hasBottomFade && hasContentBelow && (
+      {hasBottomFade && hasContentBelow && !isKeyboardVisible && (
         <EdgeFade edge="bottom" color={color} height={spacing.xxl}>
           <Icon source={chevronDown} size={16} color={colors.textSecondary} />
         </EdgeFade>

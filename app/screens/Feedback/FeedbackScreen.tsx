@@ -12,10 +12,16 @@ import { getErrorStatus } from '@/api/errors';
 import { submitFeedback } from '@/api/feedback';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorText } from '@/components/ErrorText';
-import { Button, EmptyState, Page, SegmentedControl, TextField } from '@/design-system';
+import {
+  Button,
+  EmptyState,
+  Page,
+  SegmentedControl,
+  TextField,
+  useIsKeyboardVisible,
+} from '@/design-system';
 import { feedbackSchema, MAX_FEEDBACK_LENGTH } from '@/domain/accountForms';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 
 import { APP_VERSION } from '../About/appVersion';
 

@@ -9,9 +9,8 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorText } from '@/components/ErrorText';
 import { LinkRow } from '@/components/LinkRow';
 import { MeadowScene } from '@/components/MeadowScene';
-import { Button, Page, spacing, Text, TextField } from '@/design-system';
+import { Button, Page, spacing, Text, TextField, useIsKeyboardVisible } from '@/design-system';
 import { signInSchema } from '@/domain/accountForms';
-import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { usePasskeySignIn } from '@/hooks/usePasskeys';
 
 import { useIsShortScreen } from '../Practice/useIsShortScreen';
