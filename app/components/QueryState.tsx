@@ -4,16 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { isOfflineError } from '@/api/errors';
 import { Button, EmptyState, ListSkeleton } from '@/design-system';
+import { useSessionStore } from '@/stores/session';
 
 /** The offline or error state of a screen whose request failed. */
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   const isOffline = isOfflineError(error);
+  const canOpenDownloads = useSessionStore(({ childId }) => childId !== null);
   return (
     <EmptyState
       pose={isOffline ? 'offline' : 'puzzled'}
       title={t(isOffline ? 'common.offline' : 'common.error')}
-      message={t(isOffline ? 'common.offlineHelp' : 'common.errorHelp')}
+      message={t(isOffline && canOpenDownloads ? 'common.offlineHelp' : 'common.errorHelp')}
     >
       <Button label={t('common.retry')} icon={arrowClockwise} onPress={onRetry} />
     </EmptyState>

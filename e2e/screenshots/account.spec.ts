@@ -17,10 +17,11 @@ import {
   createReviewItem,
   fetchCards,
   FIRST_LESSON_ID,
+  openCard,
   syncRecords,
   TEXTBOOK_ID,
 } from '../lessons/helpers';
-import { recordAttempt } from '../practice/helpers';
+import { openRenderedLesson, recordAttempt } from '../practice/helpers';
 import { getApiUrl, getAppUrl } from '../support/environment';
 import { receiveSignInCode } from '../support/mailbox';
 import { expect, test } from '../support/screenshots';
@@ -164,6 +165,10 @@ test('children, feedback and about', async ({ page, t, capture }) => {
   await tapLastButton(page, t('me.feedback.send'));
   await expect(page.getByText(t('account.invalidEmail'))).toBeInViewport();
   await capture('feedback-invalid');
+  await tapLastButton(page, t('common.back'));
+  await capture('feedback-discard');
+  await tapLastButton(page, t('common.cancel'));
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByLabel(t('me.feedback.replyEmail')).clear();
   await tapLastButton(page, t('me.feedback.send'));
   await waitForText(page, t('me.feedback.sent.title'));
@@ -197,6 +202,10 @@ test('settings and account', async ({ page, t, capture }) => {
   await waitForText(page, t('account.passkeys.added'));
   await expect(page.getByText(t('account.passkeys.added'))).toBeHidden();
   await capture('account');
+  await tapLastButton(page, t('account.passkeys.removeLabel', { name: 'Browser' }));
+  await capture('passkey-removal');
+  await tapLastButton(page, t('common.cancel'));
+  await expect(page.getByRole('dialog')).toBeHidden();
   await tapLastButton(page, t('account.management.signOut'));
   await capture('account-sign-out');
   await tapLastButton(page, t('common.cancel'));
@@ -216,6 +225,26 @@ test('settings and account', async ({ page, t, capture }) => {
   await capture('settings-general');
   await scrollTo(page, t('me.settings.storage.title'));
   await capture('settings-storage');
+});
+
+test('warnings about data on this phone', async ({ page, t, capture }) => {
+  await page.route(/\/progress\/sync/, (route) => route.abort());
+  await openRenderedLesson(page);
+  await openCard(page, 'apple');
+  await recordAttempt(page);
+  await tapLastButton(page, t('common.close'));
+  await tapLastButton(page, t('common.back'));
+  await tapLastButton(page, t('common.back'));
+  await openAccountPage(page);
+  await tapLastButton(page, t('account.management.signOut'));
+  await waitForText(page, t('account.management.unsyncedMessage'));
+  await capture('account-sign-out-unsynced');
+
+  await tapLastButton(page, t('common.cancel'));
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await tapLastButton(page, t('common.back'));
+  await tapLastButton(page, t('me.settings.storage.clear'));
+  await capture('settings-clear-recordings');
 });
 
 test('passkey page', async ({ page, locale, capture }) => {

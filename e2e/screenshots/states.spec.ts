@@ -138,12 +138,6 @@ const EMPTY_STATES = [
     'lessons.lesson.emptyTitle',
   ],
   ['lesson-removed', SCREENS.lesson, NOT_FOUND, 'lessons.lesson.missingTitle'],
-  [
-    'stories-tab-empty',
-    { ...SCREENS['stories-tab'], path: '/books' },
-    { json: { items: [], nextCursor: null } },
-    'stories.empty.library',
-  ],
   ['story-player-removed', SCREENS['story-player'], NOT_FOUND, 'stories.player.removed'],
 ];
 
@@ -158,6 +152,17 @@ for (const [name, { path, textbookId, open }, response, titleKey] of EMPTY_STATE
     await capture(name);
   });
 }
+
+test('an empty story library', async ({ page, t, capture }) => {
+  await page.route(matchApiPath('/daily-pick'), (route) => route.fulfill(NOT_FOUND));
+  await page.route(matchApiPath('/books'), (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await openSignedIn(page);
+  await openStoriesTab(page);
+  await waitForText(page, t('stories.empty.library'));
+  await capture('stories-tab-empty');
+});
 
 test('sign-in with a wrong address and offline', async ({ page, t, capture }) => {
   await page.goto(getAppUrl());
