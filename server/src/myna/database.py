@@ -23,8 +23,8 @@ POOL_OVERFLOW = 10
 TASK_TIMEOUT_SECONDS = 60
 # The app abandons a request after 15 s. While MySQL is unresponsive, a request lasts at most two timeouts
 # (the ping of a pooled connection, then a new connection), or its time in the queue and one timeout.
-REQUEST_TIMEOUT_SECONDS = 6
-MAX_QUEUE_SECONDS = 8
+REQUEST_TIMEOUT_SECONDS = 5
+MAX_QUEUE_SECONDS = 7
 AFTER_COMMIT_KEY = "after_commit_callbacks"
 
 
