@@ -6,9 +6,11 @@ import path from 'node:path';
 
 import englishTexts from '../app/assets/locales/en.json';
 import chineseTexts from '../app/assets/locales/zh.json';
+import bundledPackageDirectories from './bundledPackages.json';
 
 const OUTPUT_DIRECTORY = 'build/release';
 const MAX_BUNDLE_BYTES = 6_000_000;
+const PACKAGE_DIRECTORY = /^\/(.*node_modules\/(?:@[^/]+\/)?[^/]+)\//;
 
 /** docs/release-checklist.md gives the use of each. */
 const EXPECTED_ANDROID_PERMISSIONS = [
@@ -69,6 +71,17 @@ function checkBundle(platform: string): void {
     sources.filter((source) => /^\/(dev|testing|e2e)\//.test(source)),
     [],
     `The ${platform} bundle holds development code`,
+  );
+
+  const packageDirectories = new Set(
+    sources.flatMap((source) => PACKAGE_DIRECTORY.exec(source)?.[1] ?? []),
+  );
+  const unlistedDirectories = [...packageDirectories].filter(
+    (name) => !bundledPackageDirectories.includes(name),
+  );
+  assert(
+    unlistedDirectories.length === 0,
+    `The Licences screen omits ${unlistedDirectories.join(', ')}; add each to scripts/bundledPackages.json`,
   );
 
   const { size } = statSync(bundlePath);
