@@ -56,6 +56,18 @@ export function getDueEntries([firstDay]: ReviewDay[]): ReviewEntry[] {
   return firstDay?.daysUntilDue === 0 ? firstDay.entries : [];
 }
 
+/**
+ * Returns `entries` up to the tenth that `isLoadable` accepts. The others stay in the round, which
+ * skips them and says so.
+ */
+export function selectReviewRound(
+  entries: ReviewEntry[],
+  isLoadable: (entry: ReviewEntry) => boolean,
+): ReviewEntry[] {
+  const lastEntry = entries.filter(isLoadable)[REVIEW_ROUND_SIZE - 1];
+  return lastEntry ? entries.slice(0, entries.indexOf(lastEntry) + 1) : entries;
+}
+
 export function estimateReviewMinutes(cardCount: number): number {
   return Math.ceil((cardCount * SECONDS_PER_CARD) / 60);
 }

@@ -1,7 +1,10 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import { getDayStart } from '@/domain/progress/calendar';
+import { startDownloads } from '@/stores/downloads/actions';
+import { createLessonSource } from '@/stores/lessonDownloads';
 
 import { apiServer } from '../../../../testing/apiServer';
 import { API_URL } from '../../../../testing/apiUrl';
@@ -96,6 +99,21 @@ describe('the cards of a lesson that cannot be loaded', () => {
 
     expect(await screen.findByText('Card 1 of 6')).toBeOnTheScreen();
   });
+});
+
+test('an offline round reaches downloaded cards that are due after ten others', async () => {
+  const twelveCards = LESSONS.flatMap(({ id }) => createLessonCardSet(id).cards);
+  const { fileStore } = await renderReview(() => {
+    studyLesson({ cardSet: { ...createLessonCardSet('hello'), cards: twelveCards }, daysAgo: 2 });
+    studyLesson({ lesson: NAMES_LESSON, daysAgo: 1 });
+  });
+  await act(() => startDownloads(fileStore, [createLessonSource(NAMES_LESSON)]));
+  apiServer.use(http.all(`${API_URL}/*`, () => HttpResponse.error()));
+  act(() => onlineManager.setOnline(false));
+
+  await pressButton('Review 10 cards');
+
+  expect(await screen.findByText('Card 1 of 3')).toBeOnTheScreen();
 });
 
 test('a new phone lists the cards of a lesson studied elsewhere', async () => {
