@@ -40,9 +40,24 @@ registerScopeLoader(async ({ accountId, childId }) => {
   keyPrefix = nextPrefix;
 });
 
-/** Updates run one after another, each on the result of the last. */
+function listFileNames(recordings: readonly Recording[]): string[] {
+  return recordings.flatMap(({ segments }) => segments.map(({ fileName }) => fileName));
+}
+
+/** Returns false if the device refuses the write. */
+async function writeRecordings(key: string, recordings: Recording[]): Promise<boolean> {
+  if (recordings.length > 0) return writeStoredValue(key, format, recordings);
+  await AsyncStorage.removeItem(key);
+  return true;
+}
+
+/**
+ * Updates run one after another, each on the result of the last. A file that `update` drops is
+ * deleted from `files` after the write, because a stored recording that lacks a file is lost whole.
+ */
 function updateRecordings(
   targetId: string,
+  files: RecordingFiles | null,
   update: (recordings: Recording[]) => Recording[],
 ): Promise<void> {
   const prefix = keyPrefix;
@@ -51,38 +66,20 @@ function updateRecordings(
     const stored = (await readStoredValue(prefix + targetId, format)) ?? [];
     const recordings = update(stored);
     if (prefix === keyPrefix) useRecordingsStore.setState({ [targetId]: recordings });
-    if (recordings === stored) return;
-    if (recordings.length === 0) await AsyncStorage.removeItem(prefix + targetId);
-    else await writeStoredValue(prefix + targetId, format, recordings);
+    if (recordings === stored || !(await writeRecordings(prefix + targetId, recordings))) return;
+    const keptFileNames = listFileNames(recordings);
+    for (const fileName of listFileNames(stored)) {
+      if (!keptFileNames.includes(fileName)) files?.delete(fileName);
+    }
   }
   const result = lastUpdate.then(run, run);
   lastUpdate = result;
   return result;
 }
 
-function listFileNames(recordings: readonly Recording[]): string[] {
-  return recordings.flatMap(({ segments }) => segments.map(({ fileName }) => fileName));
-}
-
-/** Like `updateRecordings`, and deletes each file that the update leaves without a recording. */
-function replaceRecordings(
-  targetId: string,
-  files: RecordingFiles,
-  update: (recordings: Recording[]) => Recording[],
-): Promise<void> {
-  return updateRecordings(targetId, (previous) => {
-    const recordings = update(previous);
-    const keptFileNames = listFileNames(recordings);
-    for (const fileName of listFileNames(previous)) {
-      if (!keptFileNames.includes(fileName)) files.delete(fileName);
-    }
-    return recordings;
-  });
-}
-
 /** Reads a target's recordings, dropping those with a file that the system has purged. */
 export function loadRecordings(targetId: string, files: RecordingFiles): Promise<void> {
-  return replaceRecordings(targetId, files, (recordings) => {
+  return updateRecordings(targetId, files, (recordings) => {
     const intact = recordings.filter(({ segments }) =>
       segments.every(({ fileName }) => files.getUri(fileName) !== null),
     );
@@ -99,7 +96,7 @@ export function addRecording(
   recording: Recording,
   files: RecordingFiles,
 ): Promise<void> {
-  return replaceRecordings(targetId, files, (previous) => {
+  return updateRecordings(targetId, files, (previous) => {
     const others = previous.filter(({ id }) => id !== recording.id);
     return [recording, ...others].slice(0, MAX_RECORDINGS_PER_TARGET);
   });
@@ -107,11 +104,11 @@ export function addRecording(
 
 /** Deletes a target's recordings, with their files. */
 export function deleteRecordings(targetId: string, files: RecordingFiles): Promise<void> {
-  return replaceRecordings(targetId, files, () => []);
+  return updateRecordings(targetId, files, () => []);
 }
 
 export function markRecording(targetId: string, id: string, result: MarkResult): Promise<void> {
-  return updateRecordings(targetId, (recordings) =>
+  return updateRecordings(targetId, null, (recordings) =>
     recordings.map((recording) => (recording.id === id ? { ...recording, result } : recording)),
   );
 }

@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { FakeRecordingFiles } from '../../../testing/fakes/audio';
 import {
   addRecording,
@@ -38,6 +40,16 @@ describe('the recordings store', () => {
     await Promise.all([...'1234567'].map((id) => record(id)));
     expect(await loadIds()).toEqual([...'76543']);
     expect([...files.fileNames]).toEqual([...'34567']);
+  });
+
+  it('keeps the stored version of a recording when the write of its replacement fails', async () => {
+    await record('1');
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk is full'));
+    const segments = [{ fileName: 'replacement', durationMs: 50, levelsDb: [-20] }];
+
+    await addRecording('card', { id: '1', createdAt: 0, result: null, segments }, files);
+
+    expect(await loadIds()).toEqual(['1']);
   });
 
   it('restores a recording with its mark', async () => {
