@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DownloadTask } from '@/stores/downloads/store';
 
-/** Returns a function that words the failure or else the progress of an unfinished download. */
+/** Returns a function that formats the failure, or else the progress, of an unfinished download. */
 export function useDownloadMessage(): (task: Pick<DownloadTask, 'fraction' | 'failure'>) => string {
   const { t } = useTranslation();
   return ({ fraction, failure }) => {

@@ -5,7 +5,7 @@ import { showToast } from '@/design-system';
 import { useServices } from '@/services';
 import { discardUnsavedRecordings } from '@/stores/unsavedRecordings';
 
-/** Cleans up after a kill, and tells the child once if it ended a recording. */
+/** Deletes the audio files that a killed process left, and reports an interrupted recording once. */
 export function useRecordingTasks(): void {
   const { t } = useTranslation();
   const { recordingFiles } = useServices();

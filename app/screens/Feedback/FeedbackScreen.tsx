@@ -47,7 +47,7 @@ export function FeedbackScreen(): ReactNode {
   const isEmailInvalid = replyEmail.fieldState.invalid || isEmailRejected;
   const scrollRef = useRef<ScrollView>(null);
   useEffect(() => {
-    // On a small screen the address's error is below the fold.
+    // On a small screen the address's error is below the viewport.
     if (isEmailInvalid) scrollRef.current?.scrollToEnd();
   }, [isEmailInvalid]);
 

@@ -17,7 +17,7 @@ function listUris({ assets }: ImagePickerResult): string[] {
 
 /**
  * Before Android 13, a phone without Google services opens a document picker that has no limit, and
- * the module drops the surplus silently. One URI more lets the caller report it.
+ * the module truncates its result silently. `maxCount + 1` lets the caller detect the overflow.
  */
 function getSelectionLimit(maxCount: number): number {
   const mayLackLimit = Platform.OS === 'android' && Platform.Version < MIN_PHOTO_PICKER_API_LEVEL;
