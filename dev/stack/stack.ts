@@ -19,7 +19,14 @@ export interface Stack {
 }
 
 function getCommands(options: StackOptions): Record<string, [string, ...string[]]> {
-  const worker = ['--quiet', '--app=dev.server.worker', 'worker'];
+  const celery = ['celery', '--quiet', '--app=dev.server.worker'] as const;
+  const worker = [
+    ...celery,
+    'worker',
+    '--without-heartbeat',
+    '--without-gossip',
+    '--without-mingle',
+  ] as const;
   const schedulePath = path.join(options.dataDirectory, 'beat-schedule');
   return {
     mailbox: ['python', '-m', 'dev.server.mailbox', `--port=${options.mailboxPort}`],
@@ -29,16 +36,9 @@ function getCommands(options: StackOptions): Record<string, [string, ...string[]
       `--host=${options.apiHost}`,
       `--port=${options.apiPort}`,
     ],
-    worker: [
-      'celery',
-      ...worker,
-      '--queues=interactive',
-      '--hostname=interactive',
-      '--concurrency=2',
-      '--beat',
-      `--schedule=${schedulePath}`,
-    ],
-    'bulk worker': ['celery', ...worker, '--queues=bulk', '--hostname=bulk', '--concurrency=1'],
+    worker: [...worker, '--queues=interactive', '--hostname=interactive', '--concurrency=2'],
+    'bulk worker': [...worker, '--queues=bulk', '--hostname=bulk', '--concurrency=1'],
+    scheduler: [...celery, 'beat', `--schedule=${schedulePath}`],
   };
 }
 
