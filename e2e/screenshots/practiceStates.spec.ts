@@ -97,7 +97,8 @@ test('an activity loading and empty', async ({ page, t, press, capture, captureM
 test('practice loading and failing', async ({ page, t, capture, captureMessage }) => {
   const family = await createFamily();
   await syncRecords(family, createStudiedLesson(await fetchCards(family)));
-  const openReviewTab = () => page.getByRole('tab', { name: t('common.tabs.Review') }).click();
+  const openReviewTab = () =>
+    page.getByRole('tab', { name: t('common.tabs.Review'), exact: true }).click();
   const dueCard = page.getByRole('button', { name: /^apple/ });
   await openAsFamily(page, family);
   await openReviewTab();
