@@ -8,6 +8,7 @@ from myna.accounts.errors import UnauthorizedError
 from myna.accounts.models import Account, AccountSession, EmailCode
 from myna.accounts.schemas import AccountResponse, SignInResponse
 from myna.accounts.sessions import SignedInAccount, create_session_token
+from myna.children.models import ChildProfile
 
 
 def find_or_create_account(session: Session, email: str) -> Account:
@@ -36,5 +37,8 @@ def revoke_session(session: Session, session_id: UUID) -> None:
 
 
 def delete_account(session: Session, account: SignedInAccount) -> None:
+    # One cascade through the progress of every child could exceed the statement timeout.
+    for child_id in session.scalars(select(ChildProfile.id).filter_by(account_id=account.id)).all():
+        session.execute(delete(ChildProfile).filter_by(id=child_id))
     session.execute(delete(EmailCode).where(EmailCode.email_hash == hash_email(account.email)))
     session.execute(delete(Account).where(Account.id == account.id))
