@@ -82,6 +82,11 @@ def test_request_stops_waiting_for_a_lock_before_its_connection_times_out() -> N
         assert connection.scalar(text("SELECT @@innodb_lock_wait_timeout")) < REQUEST_TIMEOUT_SECONDS
 
 
+def test_wait_for_a_pooled_connection_times_out() -> None:
+    """Uploads, sign-in codes and WebSockets open their own sessions, outside of the request queue."""
+    assert get_request_engine().pool.timeout() == REQUEST_TIMEOUT_SECONDS
+
+
 def test_request_that_queued_too_long_answers_503(
     signed_in_client: TestClient, monkeypatch: pytest.MonkeyPatch
 ) -> None:

@@ -61,7 +61,7 @@ class Base(DeclarativeBase):
 
 
 def create_database_engine(timeout_seconds: float | None) -> Engine:
-    """`timeout_seconds` limits each connection attempt and each statement."""
+    """`timeout_seconds` limits each wait for the pool, each connection attempt and each statement."""
     connect_args: dict[str, object] = {"charset": "utf8mb4"}
     variables = "time_zone = '+00:00'"
     if timeout_seconds is not None:
@@ -73,6 +73,7 @@ def create_database_engine(timeout_seconds: float | None) -> Engine:
         isolation_level="READ COMMITTED",
         pool_size=POOL_SIZE,
         max_overflow=POOL_OVERFLOW,
+        pool_timeout=timeout_seconds,
         pool_pre_ping=True,
         hide_parameters=True,
         connect_args={**connect_args, "init_command": f"SET {variables}"},
