@@ -74,11 +74,20 @@ def test_story_is_not_repeated_for_dates_requested_out_of_order(
 def test_large_library_is_exhausted_before_any_repeat(
     library: StoryLibrary, signed_in_client: TestClient, child: ChildProfile
 ) -> None:
-    """Picks 30 days apart leave only the last two in the history."""
+    """Picks 30 days apart leave only the last three in the history."""
     library.write_book(*(create_story(f"tale-{number}") for number in range(10)))
     library.load()
 
     assert len({request_pick_id(signed_in_client, child, 30 * month) for month in range(10)}) == 10
+
+
+def test_child_who_returns_after_60_days_continues_with_another_story(
+    library: StoryLibrary, signed_in_client: TestClient, child: ChildProfile
+) -> None:
+    library.write_book(*(create_story(f"tale-{number}") for number in range(5)))
+    library.load()
+
+    assert request_pick_id(signed_in_client, child, 0) != request_pick_id(signed_in_client, child, 90)
 
 
 def test_pick_is_replaced_when_a_lower_grade_makes_it_too_hard(

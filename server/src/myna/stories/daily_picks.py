@@ -1,6 +1,6 @@
 """One story per child and local date. Picks are stored, so a content load cannot change today's.
 
-A child goes through the stories in the order of their content hashes, which is a shuffle with an index.
+A child goes through the stories in the order of their content hashes, which is pseudorandom and indexed.
 """
 
 from datetime import date, timedelta
@@ -68,7 +68,6 @@ def get_daily_pick(session: Session, child: ChildProfile, local_date: date) -> D
     parameters = {**pick, "levels": _get_levels(child.grade), "initial_hash": child.id.hex}
     story = connection.execute(_STORED_STORY, parameters).first()
     if story is None:
-        connection.execute(_DELETE_OLD_PICKS, {**pick, "oldest_date": local_date - NO_REPEAT_PERIOD})
         # The second query sorts the library, but runs only at the end of a pass through it.
         story = (
             connection.execute(_NEXT_STORY, parameters).first()
@@ -77,6 +76,8 @@ def get_daily_pick(session: Session, child: ChildProfile, local_date: date) -> D
         if story is None:
             raise StoryNotFoundError(f"The library has no story for grade {child.grade}.")
         connection.execute(_UPSERT_PICK, {**pick, "story_id": story.id})
+        # The deletion comes last, because even an old latest pick is the position in the order.
+        connection.execute(_DELETE_OLD_PICKS, {**pick, "oldest_date": local_date - NO_REPEAT_PERIOD})
     return DailyPick(date=local_date, story=StorySummary.model_validate(story._asdict()))
 
 
