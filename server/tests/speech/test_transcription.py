@@ -179,6 +179,7 @@ def test_dictionary_and_derived_words(word: str, expected: str) -> None:
         ("138 2468 1357", "one three eight two four six eight one three five seven"),
         ("$1.05", "one dollar oh five"),
         ("Part III", "part three"),
+        ("Module II", "module two"),
         ("Queen Elizabeth II", "queen elizabeth the second"),
     ],
 )

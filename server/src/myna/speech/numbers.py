@@ -2,6 +2,8 @@
 
 import re
 
+from myna.speech.word_lists import parse_words
+
 _ONES = [
     "zero",
     "one",
@@ -74,7 +76,7 @@ _DIGIT_BY_DIGIT_CUES = frozenset({"room", "call", "dial", "bus", "flight"})
 _COUNTED_WORDS = frozenset({"children", "feet", "men", "people", "sheep", "women", "yuan"}) | _UNITS.keys()
 # "I", "V" and "X" alone are a pronoun or letters far more often.
 _ROMAN_NUMERALS = {"II": 2, "III": 3, "IV": 4, "VI": 6, "VII": 7, "VIII": 8, "IX": 9, "XI": 11, "XII": 12}
-_NUMBERED_WORDS = frozenset({"act", "book", "chapter", "grade", "lesson", "part", "section", "unit", "war"})
+_NUMBERED_WORDS = parse_words("act book chapter class grade lesson level module part section unit volume war")
 _MAX_CARDINAL_DIGITS = 12
 _AMOUNT = r"\d+(?:,\d{3})*(?:\.\d+)?"
 
