@@ -34,6 +34,7 @@ export const practice = defineMessages({
     pause: 'Pause',
     start: 'Start',
     myTurn: 'My turn',
+    myTurnToTell: 'My turn',
     stop: 'Stop',
     recording: 'Recording',
     secondsLeft: '{{seconds}} s left',
@@ -47,6 +48,7 @@ export const practice = defineMessages({
     recordingPurged: 'This recording is no longer on the phone.',
     microphone: {
       title: 'The microphone is off',
+      summary: 'Recording needs the microphone.',
       message:
         'Myna needs it to record your reading, which stays on this phone. You can still listen.',
     },
@@ -133,6 +135,7 @@ export const practice = defineMessages({
     pause: '暂停',
     start: '开始',
     myTurn: '我来读',
+    myTurnToTell: '我来讲',
     stop: '停止',
     recording: '正在录音',
     secondsLeft: '还剩 {{seconds}} 秒',
@@ -146,6 +149,7 @@ export const practice = defineMessages({
     recordingPurged: '这条录音已不在手机上了。',
     microphone: {
       title: '麦克风没有打开',
+      summary: '跟读要用麦克风',
       message: '打开后才能跟读，录音只保存在这部手机上。',
     },
     media: {

@@ -244,6 +244,8 @@ test('warnings about data on this phone', async ({ page, t, capture }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
   await tapLastButton(page, t('common.back'));
   await tapLastButton(page, t('me.settings.storage.clear'));
+  await passParentCheck(page);
+  await waitForText(page, t('me.settings.storage.clearTitle'));
   await capture('settings-clear-recordings');
 });
 

@@ -146,7 +146,7 @@ test('a denied microphone', async ({ page, context, press, captureMessage }) => 
   await denyMicrophone(context);
   await openRenderedLesson(page);
   await openCard(page, 'apple');
-  await captureMessage('practice-microphone-denied', 'practice.microphone.title');
+  await captureMessage('practice-microphone-denied', 'common.openSettings');
   await press('common.close');
 
   await press('practice.activities.rolePlay');
@@ -180,7 +180,7 @@ test('an interrupted retelling', async ({ page, t, press, captureMessage }) => {
   await recordPhrase(page);
   await captureMessage('story-retell-silence', 'stories.recording.nothingHeard');
 
-  await press('practice.myTurn');
+  await press('practice.myTurnToTell');
   await expect(page.getByRole('button', { name: t('practice.stop') })).toBeEnabled();
   await captureMessage('story-retell-recording', 'stories.recording.listening');
 

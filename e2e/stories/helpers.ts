@@ -21,7 +21,7 @@ export async function openStory(page, title = STORY_TITLE) {
 
 /** Records the microphone's test phrase, in either language. */
 export async function recordPhrase(page) {
-  await tapButton(page, /^(My turn|我来读)$/);
+  await tapButton(page, /^(My turn|我来讲)$/);
   await expect(page.getByRole('toolbar').getByText(/^0:0[2-9]$/)).toBeVisible();
   await tapButton(page, /^(Stop|停止)$/);
 }

@@ -62,7 +62,8 @@ export function ListenView({
   const isRecording = recorder.state === 'recording';
   const isLocked = recorder.state !== 'idle';
   // On a short screen the page scrolls, so the options are pinned unless the banner needs the space.
-  const areOptionsPinned = useIsShortScreen() && !recorder.isDenied;
+  const isShortScreen = useIsShortScreen();
+  const areOptionsPinned = isShortScreen && !recorder.isDenied;
   const explanation = unit.isTemporary ? null : cursor.item?.card.explanation;
 
   const visibility = limitVisibility(options.visibility, hasPrompt(unit));
@@ -104,7 +105,7 @@ export function ListenView({
       }
     >
       {recorder.isDenied ? (
-        <MicrophoneBanner />
+        <MicrophoneBanner isCompact={isShortScreen} />
       ) : (
         <PracticeSteps step={instruction === 'listen' ? 'listen' : 'speak'} />
       )}

@@ -97,7 +97,7 @@ export function SceneRecorder({
           ) : (
             previousButton
           )}
-          <ToolbarMainButton label={t('practice.myTurn')} icon={mic} onPress={record} />
+          <ToolbarMainButton label={t('practice.myTurnToTell')} icon={mic} onPress={record} />
         </Toolbar>
       );
     }

@@ -15,7 +15,7 @@ interface TableOfContentsProps {
 }
 
 export function TableOfContents({ lessons, isCurrentTextbook }: TableOfContentsProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { getStage, nextLessonId } = useTextbookProgress(lessons);
 
   if (lessons.length === 0) return <EmptyState title={t('lessons.textbook.emptyTitle')} />;
@@ -23,7 +23,7 @@ export function TableOfContents({ lessons, isCurrentTextbook }: TableOfContentsP
     <View key={unit.firstLesson.id} style={styles.unit}>
       <View>
         <Text variant="overline" color="textSecondary">
-          {formatUnitLabel(unit.firstLesson)}
+          {formatUnitLabel(unit.firstLesson, i18n.language)}
         </Text>
         <Text variant="heading" role="heading">
           {unit.firstLesson.unitTitle}

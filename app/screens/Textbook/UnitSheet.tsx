@@ -17,14 +17,14 @@ interface UnitSheetProps {
 
 /** Asks which unit the class is on, and makes its first lesson the next one. */
 export function UnitSheet({ lessons, ...sheetProps }: UnitSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   return (
     <Sheet {...sheetProps} title={t('lessons.textbook.unitQuestion')}>
       <Card isFlush>
         {groupByUnit(lessons).map(({ firstLesson }) => (
           <ListRow
             key={firstLesson.id}
-            title={formatUnitLabel(firstLesson)}
+            title={formatUnitLabel(firstLesson, i18n.language)}
             subtitle={firstLesson.unitTitle}
             leading={
               <Tile>

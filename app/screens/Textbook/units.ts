@@ -16,6 +16,6 @@ export function groupByUnit(lessons: Lesson[]): Unit[] {
   return units;
 }
 
-export function formatUnitLabel({ unitLabel, unitTranslation }: Lesson): string {
-  return unitTranslation ? `${unitLabel} · ${unitTranslation}` : unitLabel;
+export function formatUnitLabel({ unitLabel, unitTranslation }: Lesson, language: string): string {
+  return language === 'zh' && unitTranslation ? `${unitLabel} · ${unitTranslation}` : unitLabel;
 }

@@ -4,6 +4,7 @@ import { http, HttpResponse } from 'msw';
 
 import { DiskFullError } from '@/services/files';
 import { useDownloadsStore } from '@/stores/downloads/store';
+import { useSettingsStore } from '@/stores/settings';
 
 import { apiServer } from '../../../../testing/apiServer';
 import { API_URL } from '../../../../testing/apiUrl';
@@ -29,8 +30,8 @@ test('each lesson has a stage badge', async () => {
   expect(screen.getAllByText('Not started')).toHaveLength(2);
 });
 
-test('a unit is headed by its label and its Chinese title', async () => {
-  await renderTextbook();
+test('in Chinese, a unit is headed by its label and its Chinese title', async () => {
+  await renderTextbook({ arrange: () => useSettingsStore.setState({ language: 'zh' }) });
 
   expect(await screen.findByText('Unit 2 · 在学校')).toBeOnTheScreen();
 });
