@@ -21,9 +21,9 @@ _CLOSERS = "\"'”’)]」』"
 _OPENERS = "\"'“‘([「『—–-"
 _SENTENCE_END = re.compile(rf"[.!?…。！？][{re.escape(_CLOSERS)}]*$")
 _TITLES = frozenset({"mr.", "mrs.", "ms.", "dr.", "prof.", "mt.", "st.", "e.g.", "i.e.", "vs."})
-# "St." or "Dr." before one of these ends a street name and its sentence. "He" and "She" can be surnames.
+# "St." before one of these ends a street name and its sentence.
 _SENTENCE_OPENER = re.compile(
-    r"(?:I|You|It|We|They|The|This|That|There|Then|My|Your|Our|Is|Can|Go|Turn|Take|Walk|How|What|Where)\b"
+    r"(?:I|You|He|She|It|We|They|The|This|That|There|Then|My|Your|Our|Is|Can|Go|Turn|Take|Walk|How|What|Where)\b"
 )
 _NUMBER_PREFIXES = re.compile(r"(?:no|p|pp|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)\.")
 _INITIAL = re.compile(r"[A-Z]\.")
@@ -84,7 +84,7 @@ def _is_sentence_end(chunks: list[str], index: int) -> bool:
     following = chunks[index + 1].lstrip(_OPENERS)
     if not following[:1].isalnum() or following[0].islower():
         return False
-    if current in ("St.", "Dr.") and _SENTENCE_OPENER.match(following):
+    if current == "St." and _SENTENCE_OPENER.match(following):
         return True
     if current.lower() in _TITLES or (index == 0 and _LIST_MARKER.fullmatch(current)):
         return False
