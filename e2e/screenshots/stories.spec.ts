@@ -180,7 +180,7 @@ test('story practice', async ({ page, t, capture }) => {
   await expect(page.getByRole('button', { name: t('stories.player.play') })).toBeEnabled();
   await capture('story-player-read-along');
   await tapButton(page, t('stories.steps.readAlong.action'));
-  await expect(page.getByRole('button', { name: t('practice.myTurnToTell') })).toBeVisible();
+  await expect(page.getByRole('button', { name: t('practice.myTurn') })).toBeVisible();
   await capture('story-practice');
 });
 
